@@ -1,0 +1,51 @@
+import { DateTime } from 'luxon';
+
+/** A calendar date as "YYYY-MM-DD". It is never an instant, and it sorts as text. */
+export type CalendarDate = string;
+
+/** A calendar month as "YYYY-MM". */
+export type CalendarMonth = string;
+
+/** The time zone in which a date begins first. No device's today is later than its today. */
+export const EARLIEST_TIME_ZONE = 'UTC+14';
+
+const CALENDAR_DATE_PATTERN = /^\d{4}-\d{2}-\d{2}$/;
+
+/** Returns midnight UTC of `date`. Calendar arithmetic runs in UTC, which has no daylight saving. */
+export function toDateTime(date: CalendarDate): DateTime<true> {
+  const dateTime = DateTime.fromISO(date, { zone: 'utc' });
+  if (!dateTime.isValid) {
+    throw new RangeError(`date must be a valid YYYY-MM-DD date, received "${date}"`);
+  }
+  return dateTime;
+}
+
+export function isCalendarDate(text: string): boolean {
+  return CALENDAR_DATE_PATTERN.test(text) && DateTime.fromISO(text, { zone: 'utc' }).isValid;
+}
+
+/** Returns the date of `instant` in `timeZone`. The app omits `timeZone`: named zones are unreliable in Hermes. */
+export function getCalendarDate(instant: Date, timeZone = 'system'): CalendarDate {
+  const dateTime = DateTime.fromJSDate(instant, { zone: timeZone });
+  if (!dateTime.isValid) {
+    throw new RangeError(`instant and timeZone must be valid, received ${instant.getTime()} and "${timeZone}"`);
+  }
+  return dateTime.toISODate();
+}
+
+export function addDays(date: CalendarDate, dayCount: number): CalendarDate {
+  return toDateTime(date).plus({ days: dayCount }).toISODate();
+}
+
+/** Returns `to` − `from` in days; negative when `to` is earlier. */
+export function countDaysBetween(from: CalendarDate, to: CalendarDate): number {
+  return toDateTime(to).diff(toDateTime(from), 'days').days;
+}
+
+export function getMonth(date: CalendarDate): CalendarMonth {
+  return date.slice(0, 'YYYY-MM'.length);
+}
+
+export function addMonths(month: CalendarMonth, monthCount: number): CalendarMonth {
+  return getMonth(toDateTime(`${month}-01`).plus({ months: monthCount }).toISODate());
+}

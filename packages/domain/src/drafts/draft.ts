@@ -1,0 +1,89 @@
+import type { CalendarDate } from '../dates/calendar-date';
+import type { DecimalString } from '../money/minor-units';
+import type { DocumentType, TransactionSource, TransactionType } from '../transactions/transaction';
+
+export type DraftSource = Exclude<TransactionSource, 'manual'>;
+export type DraftStatus = 'processing' | 'ready' | 'failed' | 'saved' | 'discarded';
+
+export type ExtractedFieldName = 'type' | 'amount' | 'currency' | 'date' | 'merchant' | 'taxAmount' | 'categoryId';
+
+/** A position in the stored image as fractions of its width and height, with the origin at the top left. */
+export type ImagePoint = { x: number; y: number };
+
+/** Why a statement row probably moves money between the user's own accounts. */
+export type TransferKind = 'cardRepayment' | 'ownAccount' | 'currencyExchange' | 'cashWithdrawal';
+
+/** Extracted values, each null when the input does not state it. */
+export type DraftFields = {
+  type: TransactionType | null;
+  isRefund: boolean;
+  amount: DecimalString | null;
+  currency: string;
+  /** True when no currency was detected, so that `currency` is the home currency. */
+  isCurrencyDefaulted: boolean;
+  date: CalendarDate | null;
+  merchant: string | null;
+  taxAmount: DecimalString | null;
+  categoryId: string | null;
+  note: string | null;
+  /** Tags by name, because a message or a CSV file can name tags that do not exist yet. */
+  tagNames: string[];
+  /** From 0 to 1; 0 for a field that is null. */
+  confidence: Record<ExtractedFieldName, number>;
+  /** For a photo: the corners of the text that each field was read from. */
+  regions?: Partial<Record<ExtractedFieldName, ImagePoint[]>>;
+  /** For an invoice: both parties, so that changing `type` can swap `merchant`. */
+  parties?: { seller: string | null; buyer: string | null };
+  /** For a statement or CSV row. */
+  transferKind?: TransferKind;
+  /** For a CSV row: a category that the file names and the user does not have yet. */
+  newCategoryName?: string;
+};
+
+export type DraftErrorCode =
+  | 'unreadable'
+  | 'timeout'
+  | 'unavailable'
+  | 'invalid_file'
+  | 'limit_exceeded'
+  | 'password_required'
+  | 'wrong_password'
+  | 'ambiguous_date_order'
+  | 'ambiguous_decimal_separator'
+  | 'no_amount'
+  | 'transcription_failed';
+
+export type Draft = {
+  id: string;
+  batchId: string;
+  source: DraftSource;
+  status: DraftStatus;
+  /** Null until extraction has succeeded. */
+  fields: DraftFields | null;
+  /** The reason for the status `failed`, written for the user. */
+  error: string | null;
+  errorCode: DraftErrorCode | null;
+  attachmentId: string | null;
+  documentType: DocumentType | null;
+  createdAt: string;
+};
+
+/** Whether opening balance + rows = closing balance. `difference` is zero when the statement adds up. */
+export type BalanceCheck = {
+  currency: string;
+  openingBalance: DecimalString;
+  closingBalance: DecimalString;
+  difference: DecimalString;
+};
+
+/** The optional fields describe a batch, so they are present only in a response for one `batchId`. */
+export type DraftsResponse = { drafts: Draft[]; transcript?: string; fileName?: string; balanceCheck?: BalanceCheck };
+
+export const UNREADABLE_DOCUMENT_MESSAGE = "Couldn't read this document";
+
+const LOW_CONFIDENCE_THRESHOLD = 0.8;
+
+/** Review highlights a field with low confidence. */
+export function isLowConfidence(confidence: number): boolean {
+  return confidence < LOW_CONFIDENCE_THRESHOLD;
+}

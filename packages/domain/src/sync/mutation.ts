@@ -1,0 +1,35 @@
+import type { Budget } from '../budgets/budget';
+import type { Category } from '../catalog/category';
+import type { Tag } from '../catalog/tag';
+import type { TransactionFields } from '../transactions/transaction';
+
+/** With `draftId`, the transaction takes that draft's source and attachment, and the draft becomes `saved`. */
+export type NewTransaction = TransactionFields & { id: string; draftId?: string };
+
+export type MutationRequest =
+  | { type: 'createTransaction'; payload: NewTransaction }
+  | { type: 'createTransactions'; payload: { transactions: NewTransaction[] } }
+  // `attachmentId: null` removes the attachment.
+  | { type: 'updateTransaction'; payload: Partial<TransactionFields> & { id: string; attachmentId?: null } }
+  | { type: 'deleteTransaction'; payload: { id: string } }
+  | { type: 'createCategory'; payload: Omit<Category, 'key'> }
+  | { type: 'updateCategory'; payload: Partial<Pick<Category, 'name' | 'color' | 'icon'>> & { id: string } }
+  // `replacementId: null` reassigns the category's transactions to the fallback category.
+  | { type: 'deleteCategory'; payload: { id: string; replacementId: string | null } }
+  | { type: 'createTag'; payload: Tag }
+  | { type: 'updateTag'; payload: Tag }
+  | { type: 'deleteTag'; payload: { id: string } }
+  // A budget is addressed by its category, so two devices that each create one edit the same row.
+  | { type: 'setBudget'; payload: Budget }
+  | { type: 'deleteBudget'; payload: Pick<Budget, 'categoryId'> }
+  | { type: 'discardDrafts'; payload: { draftIds: string[] } };
+
+export type MutationType = MutationRequest['type'];
+
+/** The device generates `id`. The server applies each id once, and a repeat returns the first result. */
+export type Mutation = MutationRequest & { id: string };
+
+/** `error` is the reason for a rejection, written for the user. */
+export type MutationResult = { id: string; status: 'applied' } | { id: string; status: 'rejected'; error: string };
+
+export type PushResponse = { results: MutationResult[] };

@@ -1,0 +1,34 @@
+import { toMinorUnits } from '../money/minor-units';
+import { convertAmount } from '../rates/conversion';
+import { getMerchantKey } from '../text/merchant-key';
+import { normalizeText } from '../text/normalize-text';
+import type { Transaction } from './transaction';
+
+/** A transaction with the values that filters and aggregates read, derived once. */
+export type IndexedTransaction = Transaction & {
+  /** `amountHome` in minor units; negative for a refund. */
+  homeMinorUnits: bigint;
+  /** `taxAmount` at this row's rate, in home minor units; negative for a refund. */
+  homeTaxMinorUnits: bigint;
+  merchantKey: string;
+  /** The normalised merchant and note. */
+  searchKey: string;
+};
+
+export function indexTransaction(transaction: Transaction, homeCurrency: string): IndexedTransaction {
+  const { amountHome, taxAmount, rateToHome, merchant, note } = transaction;
+  const sign = transaction.isRefund ? -1n : 1n;
+  const homeTax = taxAmount === null ? '0' : convertAmount(taxAmount, rateToHome, homeCurrency);
+  return {
+    ...transaction,
+    homeMinorUnits: sign * toMinorUnits(amountHome, homeCurrency),
+    homeTaxMinorUnits: sign * toMinorUnits(homeTax, homeCurrency),
+    merchantKey: getMerchantKey(merchant),
+    searchKey: normalizeText(`${merchant} ${note}`),
+  };
+}
+
+/** Returns the effect on the net amount in home minor units: positive for money in, negative for money out. */
+export function getCashFlow({ type, homeMinorUnits }: IndexedTransaction): bigint {
+  return type === 'income' ? homeMinorUnits : -homeMinorUnits;
+}
