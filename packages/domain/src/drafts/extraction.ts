@@ -56,3 +56,15 @@ export class ExtractionError extends Error {
     this.code = code;
   }
 }
+
+/** The JSON body of the model service's `POST /extract`. */
+export type ExtractionRequest = {
+  input: (Omit<FileInput, 'bytes'> & { base64: string }) | TextInput;
+  context: ExtractionContext;
+};
+
+/** The JSON body of the model service's `POST /transcribe`. */
+export type TranscriptionRequest = { audioBase64: string; context: ExtractionContext };
+
+/** The status with which the model service returns an `ExtractionError`, as `{ code, message }`. */
+export const EXTRACTION_ERROR_STATUS = 422;
