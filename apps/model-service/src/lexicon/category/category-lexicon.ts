@@ -1,0 +1,12 @@
+import type { CategoryKey } from '@expense-tracker/domain';
+
+import type { KeywordList } from '../keyword-list';
+
+export type CategoryKeywords = Partial<Record<CategoryKey, KeywordList>>;
+
+export type CategoryLexicon = {
+  /** Kinds of business and of payment, which nearly determine the category: "pharmacy", "rent". */
+  merchants: CategoryKeywords;
+  /** Goods and other words of a document, which are weaker evidence: "milk", "waiter". */
+  items: CategoryKeywords;
+};
