@@ -1,6 +1,8 @@
 import { object } from 'yup';
 
-import type { DecimalString } from '../money/minor-units';
+import { type DecimalString, toDecimalString } from '../money/minor-units';
+import { convertAmount, getExchangeRate } from '../rates/conversion';
+import { BUNDLED_RATE_SNAPSHOT, type RateSnapshot } from '../rates/rate-snapshot';
 import { currencySchema, idSchema, positiveAmountSchema } from '../validation/field-schemas';
 
 /** A user has at most one budget for each `categoryId`. */
@@ -23,6 +25,15 @@ export function getBudgetLevel(spent: bigint, limit: bigint): BudgetLevel {
     return 'exceeded';
   }
   return spent * 100n > limit * WARNING_THRESHOLD_PERCENT ? 'warning' : 'normal';
+}
+
+/** Converts `budget` at the latest rate. The result is at least one minor unit, so that it stays a valid budget. */
+export function convertBudget(budget: Budget, homeCurrency: string, latestSnapshot: RateSnapshot): Budget {
+  const request = { currency: budget.currency, homeCurrency, date: latestSnapshot.date };
+  const { rateToHome } = getExchangeRate([latestSnapshot, BUNDLED_RATE_SNAPSHOT], request);
+  const convertedAmount = convertAmount(budget.monthlyAmount, rateToHome, homeCurrency);
+  const monthlyAmount = Number(convertedAmount) === 0 ? toDecimalString(1n, homeCurrency) : convertedAmount;
+  return { ...budget, monthlyAmount, currency: homeCurrency };
 }
 
 export const budgetSchema = object({

@@ -6,16 +6,22 @@ import type { TransactionFields } from '../transactions/transaction';
 /** With `draftId`, the transaction takes that draft's source and attachment, and the draft becomes `saved`. */
 export type NewTransaction = TransactionFields & { id: string; draftId?: string };
 
+/** The changed fields. `attachmentId: null` removes the attachment. */
+export type TransactionUpdate = Partial<TransactionFields> & { id: string; attachmentId?: null };
+
+export type CategoryUpdate = Partial<Pick<Category, 'name' | 'color' | 'icon'>> & { id: string };
+
+/** `replacementId: null` reassigns the category's transactions to the fallback category. */
+export type CategoryDeletion = { id: string; replacementId: string | null };
+
 export type MutationRequest =
   | { type: 'createTransaction'; payload: NewTransaction }
   | { type: 'createTransactions'; payload: { transactions: NewTransaction[] } }
-  // `attachmentId: null` removes the attachment.
-  | { type: 'updateTransaction'; payload: Partial<TransactionFields> & { id: string; attachmentId?: null } }
+  | { type: 'updateTransaction'; payload: TransactionUpdate }
   | { type: 'deleteTransaction'; payload: { id: string } }
   | { type: 'createCategory'; payload: Omit<Category, 'key'> }
-  | { type: 'updateCategory'; payload: Partial<Pick<Category, 'name' | 'color' | 'icon'>> & { id: string } }
-  // `replacementId: null` reassigns the category's transactions to the fallback category.
-  | { type: 'deleteCategory'; payload: { id: string; replacementId: string | null } }
+  | { type: 'updateCategory'; payload: CategoryUpdate }
+  | { type: 'deleteCategory'; payload: CategoryDeletion }
   | { type: 'createTag'; payload: Tag }
   | { type: 'updateTag'; payload: Tag }
   | { type: 'deleteTag'; payload: { id: string } }
@@ -33,3 +39,9 @@ export type Mutation = MutationRequest & { id: string };
 export type MutationResult = { id: string; status: 'applied' } | { id: string; status: 'rejected'; error: string };
 
 export type PushResponse = { results: MutationResult[] };
+
+/** Returns how much a mutation counts toward `MAX_PUSH_ROWS`: the length of its `transactions`, else 1. */
+export function countMutationRows({ payload }: { payload?: unknown }): number {
+  const hasTransactions = typeof payload === 'object' && payload !== null && 'transactions' in payload;
+  return hasTransactions && Array.isArray(payload.transactions) ? payload.transactions.length : 1;
+}

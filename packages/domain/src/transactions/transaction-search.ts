@@ -1,9 +1,9 @@
+import type { NamedEntity } from '../catalog/name-key';
 import { parseAmountInput } from '../money/amount-input';
 import type { DecimalString } from '../money/minor-units';
 import { normalizeText } from '../text/normalize-text';
 import type { IndexedTransaction } from './indexed-transaction';
 
-type NamedEntity = { id: string; name: string };
 type TransactionPredicate = (transaction: IndexedTransaction) => boolean;
 
 export type SearchCatalog = { categories: readonly NamedEntity[]; tags: readonly NamedEntity[] };
