@@ -1,0 +1,91 @@
+import type { CategoryKey } from '@expense-tracker/domain';
+
+// The demo account is that of a freelancer in Berlin who has clients abroad and takes three trips.
+
+export const DEMO_EMAIL = 'demo@example.com';
+export const DEMO_HOME_CURRENCY = 'EUR';
+
+export type DemoPattern = {
+  merchant: string;
+  category: CategoryKey;
+  /** The lowest and highest amount, in major units. */
+  amounts: [number, number];
+  currency?: string;
+  /** The tax rate in percent that the amount includes. */
+  taxPercent?: number;
+  tags?: string[];
+  note?: string;
+  isRefund?: boolean;
+};
+
+/** Occurs on `day` of every month. */
+type MonthlyPattern = DemoPattern & { day: number };
+
+/** Occurs on each day with `probability`. */
+export type DailyPattern = DemoPattern & { probability: number };
+
+type Trip = { monthsAgo: number; firstDay: number; lastDay: number; patterns: DailyPattern[] };
+
+// prettier-ignore
+export const MONTHLY_PATTERNS: MonthlyPattern[] = [
+  { day: 1, merchant: 'Rent', category: 'housing', amounts: [1150, 1150] },
+  { day: 1, merchant: 'Nordlicht GmbH', category: 'freelance', amounts: [2400, 3600], taxPercent: 19, tags: ['Business'] },
+  { day: 2, merchant: 'City Transit', category: 'transport', amounts: [58, 58], taxPercent: 7, note: 'Monthly pass' },
+  { day: 3, merchant: 'Health insurance', category: 'insurance', amounts: [312.4, 312.4] },
+  { day: 5, merchant: 'Stadtwerke', category: 'utilities', amounts: [64, 92], taxPercent: 19 },
+  { day: 7, merchant: 'Cloud hosting', category: 'software', amounts: [18, 26], currency: 'USD', tags: ['Business'] },
+  { day: 8, merchant: 'Brightline Studio', category: 'freelance', amounts: [900, 2500], currency: 'USD', tags: ['Business'] },
+  { day: 12, merchant: 'Design suite', category: 'software', amounts: [23.79, 23.79], taxPercent: 19, tags: ['Business'] },
+  { day: 15, merchant: 'Funknetz Mobile', category: 'utilities', amounts: [29.99, 29.99], taxPercent: 19 },
+  { day: 20, merchant: 'World index fund', category: 'dividends', amounts: [14, 48], currency: 'USD' },
+  { day: 28, merchant: 'Savings account', category: 'interest', amounts: [11, 16] },
+];
+
+// prettier-ignore
+export const HOME_PATTERNS: DailyPattern[] = [
+  { probability: 0.26, merchant: 'Markthalle', category: 'groceries', amounts: [18, 72], taxPercent: 7 },
+  { probability: 0.2, merchant: 'Bäckerei Sonnenkorn', category: 'groceries', amounts: [3, 11], taxPercent: 7 },
+  { probability: 0.28, merchant: 'Café Linden', category: 'dining', amounts: [4, 26], taxPercent: 19 },
+  { probability: 0.08, merchant: 'Trattoria Luna', category: 'dining', amounts: [32, 88], taxPercent: 19, tags: ['Family'] },
+  { probability: 0.06, merchant: 'Taxi', category: 'transport', amounts: [12, 34], taxPercent: 7, tags: ['Business'] },
+  { probability: 0.06, merchant: 'Kaufhaus Mitte', category: 'shopping', amounts: [19, 140], taxPercent: 19 },
+  { probability: 0.01, merchant: 'Kaufhaus Mitte', category: 'shopping', amounts: [19, 49], taxPercent: 19, isRefund: true },
+  { probability: 0.04, merchant: 'Apotheke am Park', category: 'health', amounts: [6, 38], taxPercent: 19 },
+  { probability: 0.06, merchant: 'Kino Astra', category: 'entertainment', amounts: [12, 36], taxPercent: 7, tags: ['Family'] },
+  { probability: 0.04, merchant: 'Papier & Co', category: 'office', amounts: [8, 64], taxPercent: 19, tags: ['Business'] },
+];
+
+// prettier-ignore
+export const TRIPS: Trip[] = [
+  {
+    monthsAgo: 1, firstDay: 9, lastDay: 11,
+    patterns: [
+      { probability: 1, merchant: 'Canal Street Hotel', category: 'travel', amounts: [128, 128], currency: 'GBP', taxPercent: 20, tags: ['Business'], note: 'Client workshop' },
+      { probability: 1, merchant: 'Harbor Deli', category: 'dining', amounts: [9, 42], currency: 'GBP', taxPercent: 20, tags: ['Business'] },
+    ],
+  },
+  {
+    monthsAgo: 3, firstDay: 13, lastDay: 22,
+    patterns: [
+      { probability: 1, merchant: 'Hotel Sakura', category: 'travel', amounts: [13200, 13200], currency: 'JPY', taxPercent: 10, tags: ['Japan trip'] },
+      { probability: 1, merchant: 'らーめん 一番', category: 'dining', amounts: [900, 2800], currency: 'JPY', taxPercent: 10, tags: ['Japan trip'] },
+      { probability: 0.7, merchant: 'Metro', category: 'transport', amounts: [400, 2400], currency: 'JPY', tags: ['Japan trip'] },
+    ],
+  },
+  {
+    monthsAgo: 9, firstDay: 10, lastDay: 24,
+    patterns: [
+      { probability: 1, merchant: 'Hoa Sen Homestay', category: 'travel', amounts: [850000, 850000], currency: 'VND' },
+      { probability: 1, merchant: 'Phở Hà Nội', category: 'dining', amounts: [60000, 420000], currency: 'VND' },
+    ],
+  },
+];
+
+/** Monthly amounts in the home currency. A null category is the overall budget. */
+export const DEMO_BUDGETS: { category: CategoryKey | null; monthlyAmount: string }[] = [
+  { category: null, monthlyAmount: '3000' },
+  { category: 'groceries', monthlyAmount: '500' },
+  { category: 'dining', monthlyAmount: '300' },
+  { category: 'transport', monthlyAmount: '120' },
+  { category: 'software', monthlyAmount: '80' },
+];

@@ -1,0 +1,64 @@
+import path from 'node:path';
+import { parseArgs } from 'node:util';
+
+import { createApp } from '../src/app';
+import { configSchema, parseConfig } from '../src/config';
+import { openDatabase } from '../src/database/open-database';
+import type { Dependencies } from '../src/dependencies';
+import { createDiskAttachmentStorage } from '../src/features/attachments/attachment-storage';
+import { createModelServiceExtractor } from '../src/features/extraction/extractor';
+import { syncRates } from '../src/features/rates/rate-jobs';
+import { startWorker } from '../src/jobs/start-worker';
+import { createLogger } from '../src/logger';
+import { createModelServiceClient } from '../src/model-service-client';
+import { runProcess } from '../src/run-process';
+import { createDatabaseIfMissing, DEFAULT_DATABASE_URL } from './database-admin';
+import { seedDemoAccount } from './demo/seed-demo-account';
+import { registerDevRoutes } from './dev-routes';
+import { DATA_DIRECTORY, loadDevSecret } from './dev-secrets';
+import { createFakeExtractor } from './fake-extractor';
+import { createFakeMailer } from './fake-mailer';
+import { createFakeRateSource } from './fake-rate-source';
+
+// The dev entry: the API and its worker in one process, with fakes for the services outside this repository.
+await runProcess(async () => {
+  const hasFakeModels = parseArgs({ options: { 'fake-models': { type: 'boolean' } } }).values['fake-models'];
+  const config = parseConfig(configSchema.omit(['SMTP_URL', 'MAIL_FROM']), {
+    DATABASE_URL: DEFAULT_DATABASE_URL,
+    SIGNING_KEY: loadDevSecret('signing-key'),
+    ATTACHMENT_DIRECTORY: path.join(DATA_DIRECTORY, 'attachments'),
+    MODEL_SERVICE_URL: `http://127.0.0.1:${process.env.MODEL_SERVICE_PORT ?? 3001}`,
+    MODEL_SERVICE_TOKEN: loadDevSecret('model-service-token'),
+    API_HOST: '0.0.0.0',
+    LOG_LEVEL: 'warn',
+    ...process.env,
+  });
+  const logger = createLogger(config.LOG_LEVEL);
+  await createDatabaseIfMissing(config.DATABASE_URL);
+  const database = await openDatabase(config.DATABASE_URL, logger);
+
+  const mailer = createFakeMailer((email, code) => console.log(`Sign-in code for ${email}: ${code}`));
+  const modelServiceClient = createModelServiceClient(config.MODEL_SERVICE_URL, config.MODEL_SERVICE_TOKEN);
+  const dependencies: Dependencies = {
+    attachmentStorage: createDiskAttachmentStorage(config.ATTACHMENT_DIRECTORY),
+    database,
+    extractor: hasFakeModels ? createFakeExtractor() : createModelServiceExtractor(modelServiceClient),
+    logger,
+    mailer,
+    rateSource: createFakeRateSource(),
+    signingKey: config.SIGNING_KEY,
+  };
+  await syncRates(dependencies);
+  await seedDemoAccount(dependencies);
+
+  const worker = await startWorker(dependencies, config.DATABASE_URL);
+  const app = await createApp(dependencies);
+  registerDevRoutes(app, database, mailer);
+  await app.listen({ host: config.API_HOST, port: config.API_PORT });
+
+  return async () => {
+    await app.close();
+    await worker.stop();
+    await database.destroy();
+  };
+});

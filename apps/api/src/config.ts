@@ -1,0 +1,43 @@
+import { type AnyObjectSchema, type InferType, number, object, string, ValidationError } from 'yup';
+
+const MIN_SECRET_LENGTH = 32;
+
+/** A fault in the settings. Entry points print its message without a stack trace. */
+export class ConfigurationError extends Error {
+  override readonly name = 'ConfigurationError';
+}
+
+const secretSchema = string().required().min(MIN_SECRET_LENGTH);
+const urlSchema = string()
+  .required()
+  .test({ name: 'url', message: '${path} must be a URL', skipAbsent: true, test: (value) => URL.canParse(value) });
+
+export const configSchema = object({
+  DATABASE_URL: urlSchema,
+  SIGNING_KEY: secretSchema,
+  ATTACHMENT_DIRECTORY: string().required(),
+  MODEL_SERVICE_URL: urlSchema,
+  MODEL_SERVICE_TOKEN: secretSchema,
+  SMTP_URL: urlSchema,
+  MAIL_FROM: string().required(),
+  API_HOST: string().default('127.0.0.1'),
+  API_PORT: number().integer().min(0).default(3000),
+  LOG_LEVEL: string().oneOf(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+});
+
+export type Config = InferType<typeof configSchema>;
+
+/** Validates `environment`, and reports every invalid setting in one error. */
+export function parseConfig<Schema extends AnyObjectSchema>(
+  schema: Schema,
+  environment: NodeJS.ProcessEnv,
+): InferType<Schema> {
+  try {
+    return schema.validateSync({ ...environment }, { abortEarly: false, stripUnknown: true });
+  } catch (error) {
+    if (error instanceof ValidationError) {
+      throw new ConfigurationError(`Invalid settings (see .env.example):\n  ${error.errors.join('\n  ')}`);
+    }
+    throw error;
+  }
+}

@@ -1,0 +1,87 @@
+import type {
+  Budget,
+  Category,
+  DocumentType,
+  DraftErrorCode,
+  DraftFields,
+  DraftSource,
+  DraftStatus,
+  RateSnapshot,
+  Tag,
+  Tombstone,
+  Transaction,
+} from '@expense-tracker/domain';
+import type { Generated } from 'kysely';
+
+type UserRow = { userId: string; id: string };
+type SyncedRow = UserRow & { version: number };
+
+type ProfileTable = {
+  id: string;
+  authSubject: string;
+  homeCurrency: string;
+  isOnboarded: Generated<boolean>;
+  businessName: Generated<string>;
+  trialEndsAt: Date;
+  version: Generated<number>;
+  resetVersion: Generated<number>;
+  createdAt: Generated<Date>;
+};
+
+type TransactionTable = SyncedRow &
+  Omit<Transaction, 'tagIds' | 'documentType' | 'createdAt' | 'updatedAt'> & {
+    merchantKey: string;
+    createdAt: Generated<Date>;
+    updatedAt: Generated<Date>;
+  };
+
+type AttachmentTable = UserRow & {
+  kind: 'image' | 'pdf';
+  documentType: DocumentType | null;
+  storageKey: string;
+  sizeBytes: number;
+};
+
+type BatchTable = UserRow & {
+  source: DraftSource;
+  timeZone: string;
+  locale: string;
+  createdAt: Generated<Date>;
+};
+
+type DraftTable = UserRow & {
+  batchId: string;
+  rowIndex: number;
+  status: DraftStatus;
+  fields: DraftFields | null;
+  error: string | null;
+  errorCode: DraftErrorCode | null;
+  attachmentId: string | null;
+  deadline: Date;
+};
+
+/** The tables in `migrations/`, with camelCase names. The migrations document the columns. */
+export type Schema = {
+  attachments: AttachmentTable;
+  batches: BatchTable;
+  budgets: SyncedRow & Budget;
+  categories: SyncedRow & Category & { nameKey: string };
+  databaseEpoch: { epoch: string };
+  drafts: DraftTable;
+  mutationResults: UserRow & { error: string | null };
+  profiles: ProfileTable;
+  rateLimitWindows: { subject: string; limitName: string; requestCount: number; endsAt: Date };
+  rateSnapshots: RateSnapshot & { fetchedAt: Generated<Date> };
+  sessions: UserRow & { expiresAt: Date };
+  signInCodes: { email: string; codeHash: Buffer; attemptCount: number; expiresAt: Date };
+  subscriptions: UserRow & {
+    providerRef: string;
+    status: 'active' | 'past_due' | 'canceled';
+    period: 'month' | 'year';
+    currentPeriodEnd: Date;
+  };
+  tags: SyncedRow & Tag & { nameKey: string };
+  tombstones: SyncedRow & Tombstone & { replacementId: string | null; isMerged: Generated<boolean> };
+  transactions: TransactionTable;
+  transactionTags: { userId: string; transactionId: string; tagId: string };
+};

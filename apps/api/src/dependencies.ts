@@ -1,0 +1,19 @@
+import type { Logger } from 'pino';
+
+import type { Database } from './database/database';
+import type { AttachmentStorage } from './features/attachments/attachment-storage';
+import type { Mailer } from './features/auth/mailer';
+import type { Extractor } from './features/extraction/extractor';
+import type { RateSource } from './features/rates/rate-source';
+
+/** What an entry point constructs and passes to `createApp` and `startWorker`. A service picks the parts it uses. */
+export type Dependencies = {
+  attachmentStorage: AttachmentStorage;
+  database: Database;
+  extractor: Extractor;
+  logger: Logger;
+  mailer: Mailer;
+  rateSource: RateSource;
+  /** Signs session tokens and keys the hashes of sign-in codes. */
+  signingKey: string;
+};

@@ -1,0 +1,39 @@
+import { ApiError, idSchema, MAX_IMAGE_BYTES } from '@expense-tracker/domain';
+import type { FastifyInstance } from 'fastify';
+import { object } from 'yup';
+
+import { runAsUser, writeAsUser } from '../../database/scope';
+import type { Dependencies } from '../../dependencies';
+import { getIdParameter } from '../../http/id-parameter';
+import { readUploadedFile } from '../../http/uploaded-file';
+import { findAttachment } from './attachment-repository';
+import { attachToTransaction, type NewAttachment } from './attachment-service';
+import { normalizeImage } from './normalize-image';
+
+const CONTENT_TYPES = { image: 'image/jpeg', pdf: 'application/pdf' };
+
+const uploadQuerySchema = object({ transactionId: idSchema.required() });
+
+export function registerAttachmentRoutes(app: FastifyInstance, { attachmentStorage, database }: Dependencies): void {
+  app.get('/attachments/:id', async (request, reply) => {
+    const id = getIdParameter(request);
+    const attachment = await runAsUser(database, request.session.userId, (scope) => findAttachment(scope, id));
+    if (!attachment) {
+      throw new ApiError('not_found', "This attachment doesn't exist");
+    }
+    const bytes = await attachmentStorage.readFile(attachment.storageKey);
+    // The app keeps its own copy, which it can delete. The system's HTTP cache would outlive the account.
+    return reply.type(CONTENT_TYPES[attachment.kind]).header('cache-control', 'no-store').send(bytes);
+  });
+
+  app.post('/attachments/:id', async (request, reply) => {
+    const id = getIdParameter(request);
+    const { transactionId } = uploadQuerySchema.validateSync(request.query);
+    const { bytes } = await readUploadedFile(request, MAX_IMAGE_BYTES);
+    const photo: NewAttachment = { id, kind: 'image', documentType: 'receipt', bytes: await normalizeImage(bytes) };
+    await writeAsUser(database, request.session.userId, (scope) =>
+      attachToTransaction(scope, attachmentStorage, transactionId, photo),
+    );
+    return reply.status(204).send();
+  });
+}

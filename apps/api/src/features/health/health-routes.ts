@@ -1,0 +1,11 @@
+import type { FastifyInstance } from 'fastify';
+import { sql } from 'kysely';
+
+import type { Dependencies } from '../../dependencies';
+
+export function registerHealthRoutes(app: FastifyInstance, { database }: Dependencies): void {
+  app.get('/health', { config: { access: 'public' } }, async () => {
+    await sql`select 1`.execute(database);
+    return { status: 'ok' };
+  });
+}

@@ -1,0 +1,47 @@
+import { getCurrentPlan, type Profile } from '@expense-tracker/domain';
+import type { Insertable, Updateable } from 'kysely';
+
+import type { Schema } from '../../database/schema';
+import { createAccountDeletedError, type Scope, type UserScope } from '../../database/scope';
+
+export async function getProfile({ databaseTransaction, userId }: UserScope): Promise<Profile> {
+  const row = await databaseTransaction
+    .selectFrom('profiles')
+    .select(['id', 'authSubject as email', 'homeCurrency', 'isOnboarded', 'businessName', 'trialEndsAt', 'createdAt'])
+    .select((expression) =>
+      expression
+        .selectFrom('subscriptions')
+        .select(({ fn }) => fn.max('currentPeriodEnd').as('proUntil'))
+        .where('userId', '=', userId)
+        .where('status', '=', 'active')
+        .as('proUntil'),
+    )
+    .where('id', '=', userId)
+    .executeTakeFirstOrThrow(() => createAccountDeletedError());
+
+  const planDates = { trialEndsAt: row.trialEndsAt.toISOString(), proUntil: row.proUntil?.toISOString() ?? null };
+  return { ...row, ...planDates, plan: getCurrentPlan(planDates, new Date()), createdAt: row.createdAt.toISOString() };
+}
+
+export async function findProfileId({ databaseTransaction }: Scope, email: string): Promise<string | undefined> {
+  const profile = await databaseTransaction
+    .selectFrom('profiles')
+    .select('id')
+    .where('authSubject', '=', email)
+    .executeTakeFirst();
+  return profile?.id;
+}
+
+export async function insertProfile(
+  { databaseTransaction }: Scope,
+  profile: Insertable<Schema['profiles']>,
+): Promise<void> {
+  await databaseTransaction.insertInto('profiles').values(profile).execute();
+}
+
+export async function updateProfileRow(
+  { databaseTransaction, userId }: UserScope,
+  changes: Updateable<Schema['profiles']>,
+): Promise<void> {
+  await databaseTransaction.updateTable('profiles').set(changes).where('id', '=', userId).execute();
+}

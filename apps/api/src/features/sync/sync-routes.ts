@@ -1,0 +1,53 @@
+import {
+  ApiError,
+  BYTES_PER_MEGABYTE,
+  countMutationRows,
+  idSchema,
+  MAX_PUSH_MUTATIONS,
+  MAX_PUSH_ROWS,
+  type PushResponse,
+} from '@expense-tracker/domain';
+import type { FastifyInstance } from 'fastify';
+import { array, mixed, object, string } from 'yup';
+
+import { runAsUser, writeAsUser } from '../../database/scope';
+import type { Dependencies } from '../../dependencies';
+import { parseCursor } from './cursor';
+import { pullChanges } from './pull-service';
+import { pushMutations, type UnvalidatedMutation } from './push-service';
+
+// Holds MAX_PUSH_ROWS rows whose merchant and note have their full length in three-byte characters.
+const MAX_PUSH_BYTES = 5 * BYTES_PER_MEGABYTE;
+
+const pushBodySchema = object({ mutations: array().required() });
+const mutationSchema = object({ id: idSchema.required(), type: string().required(), payload: mixed().nullable() });
+const pullQuerySchema = object({ cursor: string() });
+
+function parseMutations(body: unknown): UnvalidatedMutation[] {
+  const entries = pushBodySchema.validateSync(body).mutations;
+  if (entries.length > MAX_PUSH_MUTATIONS) {
+    throw new ApiError(
+      'too_large',
+      `A push can have at most ${MAX_PUSH_MUTATIONS} mutations, received ${entries.length}`,
+    );
+  }
+  const mutations = entries.map((entry) => mutationSchema.validateSync(entry));
+  const rowCount = mutations.reduce((count, mutation) => count + countMutationRows(mutation), 0);
+  if (rowCount > MAX_PUSH_ROWS) {
+    throw new ApiError('too_large', `A push can have at most ${MAX_PUSH_ROWS} rows, received ${rowCount}`);
+  }
+  return mutations;
+}
+
+export function registerSyncRoutes(app: FastifyInstance, { database }: Dependencies): void {
+  app.post('/sync/push', { bodyLimit: MAX_PUSH_BYTES }, async ({ session, body }): Promise<PushResponse> => {
+    const mutations = parseMutations(body);
+    return { results: await writeAsUser(database, session.userId, (scope) => pushMutations(scope, mutations)) };
+  });
+
+  app.get('/sync/pull', ({ session, query }) => {
+    const cursorText = pullQuerySchema.validateSync(query).cursor;
+    const cursor = cursorText ? parseCursor(cursorText) : null;
+    return runAsUser(database, session.userId, (scope) => pullChanges(scope, cursor));
+  });
+}

@@ -1,0 +1,23 @@
+import type { Config } from './config';
+import { openDatabase } from './database/open-database';
+import type { Dependencies } from './dependencies';
+import { createDiskAttachmentStorage } from './features/attachments/attachment-storage';
+import { createSmtpMailer } from './features/auth/mailer';
+import { createModelServiceExtractor } from './features/extraction/extractor';
+import { createFeedRateSource, PUBLIC_RATE_FEEDS } from './features/rates/rate-source';
+import { createLogger } from './logger';
+import { createModelServiceClient } from './model-service-client';
+
+export async function createProductionDependencies(config: Config): Promise<Dependencies> {
+  const logger = createLogger(config.LOG_LEVEL);
+  const modelServiceClient = createModelServiceClient(config.MODEL_SERVICE_URL, config.MODEL_SERVICE_TOKEN);
+  return {
+    attachmentStorage: createDiskAttachmentStorage(config.ATTACHMENT_DIRECTORY),
+    database: await openDatabase(config.DATABASE_URL, logger),
+    extractor: createModelServiceExtractor(modelServiceClient),
+    logger,
+    mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
+    rateSource: createFeedRateSource(PUBLIC_RATE_FEEDS),
+    signingKey: config.SIGNING_KEY,
+  };
+}
