@@ -13,6 +13,8 @@ export * from './dates/calendar-date';
 export * from './dates/period';
 export * from './drafts/draft';
 export * from './drafts/extraction';
+export * from './export/csv-cells';
+export * from './export/csv-writer';
 export * from './limits';
 export * from './money/amount-input';
 export * from './money/currencies';
