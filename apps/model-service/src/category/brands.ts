@@ -1,16 +1,72 @@
+import { readFileSync } from 'node:fs';
+
 import type { CategoryKey } from '@expense-tracker/domain';
 
 import { SERVICE_BRANDS } from '../lexicon/brands/service-brands';
+import { getShopTypeCategory } from '../lexicon/brands/shop-types';
 import { listKeywordEntries } from '../lexicon/keyword-list';
 import { createKeywordMatcher } from '../lexicon/keyword-matcher';
+import { countLetters, type TextSpan } from '../readers/text-span';
 
-export type Brand = { name: string; categoryKey: CategoryKey; countries: string[] };
+export type BrandMatch = TextSpan & {
+  /** As the brand spells it. */
+  name: string;
+  /** The brand's main business first; a supermarket may also sell fuel. */
+  categoryKeys: CategoryKey[];
+  /** The OpenStreetMap tag value of the main business, such as "fuel". Null for a brand without shops. */
+  shopType: string | null;
+  /** Empty for an international brand. */
+  countries: string[];
+  /** True for a name that identifies the brand wherever it appears. Many others are also ordinary words. */
+  isWellKnown: boolean;
+  /** True when the brand makes up most of the text. */
+  isWholeName: boolean;
+};
 
-const BRANDS = listKeywordEntries(SERVICE_BRANDS).map(([name, categoryKey]): Brand => ({
-  name,
-  categoryKey,
-  countries: [],
-}));
+type BrandEntry = { name: string; categoryKey: CategoryKey; shopType: string | null; countries: string[] };
 
-/** Finds brand names in a text. Brands that share a name are the labels of one match. */
-export const findBrands = createKeywordMatcher(BRANDS.map((brand) => [brand.name, brand] as const));
+const MIN_WHOLE_NAME_SHARE = 0.7;
+
+/** Each row holds a name, a shop type and the countries. The rows of one name start with its main business. */
+function readShopBrands(): BrandEntry[] {
+  const rows = readFileSync(new URL('../lexicon/brands/shop-brands.tsv', import.meta.url), 'utf8').split(/\r?\n/);
+  return rows.flatMap((row) => {
+    const [name = '', shopType = '', ...countries] = row.split('\t');
+    const categoryKey = getShopTypeCategory(shopType);
+    return categoryKey ? [{ name, categoryKey, shopType, countries }] : [];
+  });
+}
+
+const ENTRIES: BrandEntry[] = [
+  ...listKeywordEntries(SERVICE_BRANDS).map(([name, categoryKey]) => ({
+    name,
+    categoryKey,
+    shopType: null,
+    countries: [],
+  })),
+  ...readShopBrands(),
+];
+const findEntries = createKeywordMatcher(ENTRIES.map((entry) => [entry.name, entry] as const));
+
+/** Finds brand names in a short text. With `country`, skips brands that trade only elsewhere. */
+export function findBrands(text: string, country?: string): BrandMatch[] {
+  return findEntries(text).flatMap(({ start, end, labels }) => {
+    const entries = labels.filter(({ countries }) => !country || countries.length === 0 || countries.includes(country));
+    const [mainEntry] = entries;
+    if (!mainEntry) {
+      return [];
+    }
+    const shops = entries.filter(({ shopType }) => shopType !== null);
+    const isInternational = shops.some(({ countries }) => countries.length === 0);
+    return {
+      start,
+      end,
+      name: mainEntry.name,
+      categoryKeys: [...new Set(entries.map(({ categoryKey }) => categoryKey))],
+      shopType: shops.find(({ categoryKey }) => categoryKey === mainEntry.categoryKey)?.shopType ?? null,
+      countries: isInternational ? [] : [...new Set(shops.flatMap(({ countries }) => countries))],
+      isWellKnown: mainEntry.shopType === null,
+      isWholeName: countLetters(mainEntry.name) >= MIN_WHOLE_NAME_SHARE * countLetters(text),
+    };
+  });
+}

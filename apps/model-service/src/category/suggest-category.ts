@@ -1,66 +1,72 @@
-import {
-  type ExtractionContext,
-  getMerchantKey,
-  isFallbackCategory,
-  type TransactionType,
-} from '@expense-tracker/domain';
+import { getMerchantKey, type TransactionType } from '@expense-tracker/domain';
 
-import { createKeywordMatcher, type KeywordMatcher } from '../lexicon/keyword-matcher';
-import { findBrands } from './brands';
-import { scoreCategoryWords } from './category-words';
+import { type BrandMatch, findBrands } from './brands';
+import { scoreCategories } from './score-categories';
+import { type CategoryContext, getUserIndex, type UserCategory } from './user-categories';
 
 export type CategoryQuery = {
   /** The kind of category to suggest. A refund of an expense is an expense. */
   type: TransactionType;
   /** A merchant, a payer or the description of a statement row. */
   merchant: string | null;
-  /** Further text: the lines of a document, a note or a sentence. */
+  /** Further text: a note, a sentence, or the lines of a document joined with "\n". */
   details?: string;
+  /** The ISO 3166 code of the merchant's country, which excludes the brands of other countries. */
+  country?: string;
 };
 
 export type CategorySuggestion = { categoryId: string; confidence: number };
 
-type CategoryContext = Pick<ExtractionContext, 'categories' | 'merchants'>;
-type UserCategory = CategoryContext['categories'][number];
-type UserIndex = { categoryIdsByMerchant: Map<string, string[]>; findCategoryNames: KeywordMatcher<UserCategory> };
-
 const HISTORY_CONFIDENCE = 0.98;
-const NAME_CONFIDENCE = 0.9;
-const CLEAR_WORDS_CONFIDENCE = 0.85;
-const MIXED_WORDS_CONFIDENCE = 0.6;
-const CLEAR_SCORE_RATIO = 2;
+const CLEAR_CONFIDENCE = 0.9;
+const UNCLEAR_CONFIDENCE = 0.6;
+const CLEAR_SCORE_RATIO = 1.4;
+/** The score that a default category gains when the text names it, which matters after it was renamed. */
+const NAMED_CATEGORY_SCORE = 4;
 
-// A statement asks for thousands of suggestions with one context.
-const userIndexCache = new WeakMap<CategoryContext, UserIndex>();
+function suggestFromHistory({ type, merchant }: CategoryQuery, context: CategoryContext): CategorySuggestion | null {
+  const savedIds = merchant ? getUserIndex(context).categoryIdsByMerchantKey.get(getMerchantKey(merchant)) : [];
+  const categoryId = savedIds?.find((savedId) =>
+    context.categories.some(({ id, kind }) => id === savedId && kind === type),
+  );
+  return categoryId ? { categoryId, confidence: HISTORY_CONFIDENCE } : null;
+}
 
-function buildUserIndex({ categories, merchants }: CategoryContext): UserIndex {
-  const categoryIdsByMerchant = new Map<string, string[]>();
-  for (const { name, categoryId } of merchants) {
-    const key = getMerchantKey(name);
-    categoryIdsByMerchant.set(key, [...(categoryIdsByMerchant.get(key) ?? []), categoryId]);
+function findNamedCategories(
+  { type, merchant, details = '' }: CategoryQuery,
+  brands: BrandMatch[],
+  context: CategoryContext,
+): UserCategory[] {
+  const shopTypes = brands.filter((brand) => brand.isWellKnown || brand.isWholeName).map(({ shopType }) => shopType);
+  // One line of a document does not describe the purchase: a supermarket receipt that lists coffee is not "Coffee".
+  const description = details.includes('\n') ? null : details;
+  return [merchant, description, ...shopTypes]
+    .flatMap((text) => (text ? getUserIndex(context).findCategories(text) : []))
+    .flatMap(({ labels }) => labels)
+    .filter(({ kind }) => kind === type);
+}
+
+function suggestFromText(query: CategoryQuery, context: CategoryContext): CategorySuggestion | null {
+  const merchant = query.merchant ?? '';
+  const brands = findBrands(merchant, query.country);
+  const namedCategories = findNamedCategories(query, brands, context);
+  const customCategory = namedCategories.find(({ key }) => key === null);
+  if (customCategory) {
+    return { categoryId: customCategory.id, confidence: CLEAR_CONFIDENCE };
   }
-  const names = categories
-    .filter((category) => !isFallbackCategory(category))
-    .flatMap((category) => [category.name, category.name.replace(/s$/i, '')].map((name) => [name, category] as const));
-  return { categoryIdsByMerchant, findCategoryNames: createKeywordMatcher(names) };
-}
-
-function getUserIndex(context: CategoryContext): UserIndex {
-  const index = userIndexCache.get(context) ?? buildUserIndex(context);
-  userIndexCache.set(context, index);
-  return index;
-}
-
-function suggestFromWords(merchant: string, details: string, categories: UserCategory[]): CategorySuggestion | null {
-  const scores = scoreCategoryWords(merchant, details);
-  const [best, second] = categories
-    .map(({ id, key }) => ({ id, score: key ? (scores.get(key) ?? 0) : 0 }))
-    .sort((first, other) => other.score - first.score);
+  const scores = scoreCategories(merchant, brands, query.details ?? '');
+  const [best, runnerUp] = context.categories
+    .filter(({ kind }) => kind === query.type)
+    .map((category) => {
+      const textScore = (category.key && scores.get(category.key)) ?? 0;
+      return { id: category.id, score: textScore + (namedCategories.includes(category) ? NAMED_CATEGORY_SCORE : 0) };
+    })
+    .sort((first, second) => second.score - first.score);
   if (!best || best.score === 0) {
     return null;
   }
-  const isClear = best.score >= CLEAR_SCORE_RATIO * (second?.score ?? 0);
-  return { categoryId: best.id, confidence: isClear ? CLEAR_WORDS_CONFIDENCE : MIXED_WORDS_CONFIDENCE };
+  const isClear = best.score >= CLEAR_SCORE_RATIO * (runnerUp?.score ?? 0);
+  return { categoryId: best.id, confidence: isClear ? CLEAR_CONFIDENCE : UNCLEAR_CONFIDENCE };
 }
 
 /**
@@ -68,30 +74,5 @@ function suggestFromWords(merchant: string, details: string, categories: UserCat
  * the merchant, a category that the user created and the text names, the brand, then merchant and item words.
  */
 export function suggestCategory(query: CategoryQuery, context: CategoryContext): CategorySuggestion | null {
-  const { categoryIdsByMerchant, findCategoryNames } = getUserIndex(context);
-  const merchant = query.merchant ?? '';
-  const details = query.details ?? '';
-  const categories = context.categories.filter(({ kind }) => kind === query.type);
-
-  const savedIds = merchant === '' ? [] : (categoryIdsByMerchant.get(getMerchantKey(merchant)) ?? []);
-  const savedId = savedIds.find((categoryId) => categories.some(({ id }) => id === categoryId));
-  if (savedId) {
-    return { categoryId: savedId, confidence: HISTORY_CONFIDENCE };
-  }
-
-  const namedCategories = findCategoryNames(`${merchant}\n${details}`)
-    .flatMap(({ labels }) => labels)
-    .filter(({ kind }) => kind === query.type);
-  const brandCategories = findBrands(merchant).flatMap(({ labels }) =>
-    categories.filter(({ key }) => key === labels[0]?.categoryKey),
-  );
-  const category = namedCategories.find(({ key }) => key === null) ?? brandCategories[0];
-  if (category) {
-    return { categoryId: category.id, confidence: NAME_CONFIDENCE };
-  }
-  const [namedCategory] = namedCategories;
-  return (
-    suggestFromWords(merchant, details, categories) ??
-    (namedCategory ? { categoryId: namedCategory.id, confidence: NAME_CONFIDENCE } : null)
-  );
+  return suggestFromHistory(query, context) ?? suggestFromText(query, context);
 }

@@ -13,3 +13,7 @@ export function maskSpans(text: string, spans: readonly TextSpan[]): string {
   }
   return codeUnits.join('');
 }
+
+export function countLetters(text: string): number {
+  return text.match(/\p{L}/gu)?.length ?? 0;
+}

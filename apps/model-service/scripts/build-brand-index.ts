@@ -1,0 +1,64 @@
+// Derives src/lexicon/brands/shop-brands.tsv from dist/json/nsi.json of the npm package name-suggestion-index.
+import { readFileSync, writeFileSync } from 'node:fs';
+
+import { getShopTypeCategory } from '../src/lexicon/brands/shop-types';
+
+type SourceItem = { locationSet: { include?: unknown[] }; tags: Record<string, string> };
+type SourceIndex = { nsi: Record<string, { items: SourceItem[] }> };
+
+const OUTPUT_URL = new URL('../src/lexicon/brands/shop-brands.tsv', import.meta.url);
+const SOURCE_PATH_PATTERN =
+  /^brands\/|^transit\/route\/(?:train|subway|tram)$|^operators\/amenity\/(?:parking|post_office)$/;
+const NAME_TAGS_BY_TREE: Record<string, string[]> = {
+  brands: ['brand', 'name', 'brand:en'],
+  transit: ['network', 'network:short', 'operator'],
+  operators: ['operator'],
+};
+// A brand with several shop types is mainly the earliest of these. "*" stands for every other type.
+const SHOP_TYPE_PRECEDENCE = [
+  'supermarket',
+  'furniture',
+  'doityourself',
+  'fuel',
+  'convenience',
+  '*',
+  'cafe',
+  'charging_station',
+];
+
+function getPrecedence(row: string): number {
+  const [, shopType = ''] = row.split('\t');
+  return SHOP_TYPE_PRECEDENCE.indexOf(SHOP_TYPE_PRECEDENCE.includes(shopType) ? shopType : '*');
+}
+
+function listCountries({ locationSet }: SourceItem): string[] {
+  // A location is a country ("de"), a part of one ("us-ca.geojson"), a larger region ("150") or a coordinate.
+  const countries = (locationSet.include ?? []).map((location) => /^[a-z]{2}(?=$|-)/.exec(String(location))?.[0]);
+  if (!countries.every((country) => country !== undefined)) {
+    return [];
+  }
+  // "fx" is metropolitan France.
+  return [...new Set(countries.map((country) => (country === 'fx' ? 'FR' : country.toUpperCase())))];
+}
+
+function listRows(path: string, items: SourceItem[]): string[] {
+  const [tree = '', , shopType = ''] = path.split('/');
+  if (!SOURCE_PATH_PATTERN.test(path) || !getShopTypeCategory(shopType)) {
+    return [];
+  }
+  return items.flatMap((item) => {
+    const names = (NAME_TAGS_BY_TREE[tree] ?? []).flatMap((tag) => item.tags[tag]?.split(';') ?? []);
+    return names
+      .filter((name) => /\p{L}/u.test(name))
+      .map((name) => [name.trim(), shopType, ...listCountries(item)].join('\t'));
+  });
+}
+
+const [sourcePath] = process.argv.slice(2);
+if (!sourcePath) {
+  throw new Error('Usage: npx tsx scripts/build-brand-index.ts <path of nsi.json>');
+}
+const { nsi } = JSON.parse(readFileSync(sourcePath, 'utf8')) as SourceIndex;
+const rows = new Set(Object.entries(nsi).flatMap(([path, { items }]) => listRows(path, items)));
+const sortedRows = [...rows].sort().sort((first, second) => getPrecedence(first) - getPrecedence(second));
+writeFileSync(OUTPUT_URL, `${sortedRows.join('\n')}\n`);

@@ -1,0 +1,38 @@
+import type { CategoryLexicon } from './category-lexicon';
+
+export const SPANISH: CategoryLexicon = {
+  merchants: {
+    groceries: `supermercado*, hipermercado, minimercado, abarrotes, carnicería, frutería, panadería, verdulería,
+      alimentación`,
+    dining: `café, restaurante, cafetería, cervecería, taberna, taquería, marisquería, heladería, pastelería, mesón,
+      parrilla, asador, almuerzo, cena, desayuno`,
+    transport: `gasolinera, estación de servicio, gasolina, combustible*, aparcamiento, estacionamiento, parqueadero,
+      peaje, autopista, transporte*, autobús`,
+    travel: 'hostal, alojamiento, hospedaje, vuelo*, aerolínea*',
+    shopping: 'ferretería, librería, zapatería, juguetería, perfumería, ropa, muebles',
+    health: 'farmacia*, clínica, médico, dentista, óptica, gimnasio, botica, droguería',
+    housing: 'alquiler, arriendo, hipoteca',
+    utilities: 'electricidad, telefonía',
+    entertainment: 'cine, cines, teatro, museo, concierto',
+    office: 'papelería, imprenta, correos, copistería',
+    education: 'colegio, universidad, escuela, colegiatura',
+    insurance: 'seguro, seguros',
+    fees: 'comisión, comisiones',
+    taxes: 'irpf, hacienda',
+    other: 'peluquería, lavandería',
+    salary: 'nómina, sueldo, salario',
+    freelance: 'honorarios',
+    interest: 'intereses',
+  },
+  items: {
+    groceries: `mercado, leche, huevos, queso, yogur, plátano*, manzana*, tomate, cebolla*, fruta*, verdura*, aceite,
+      azúcar, galletas, bolsa`,
+    dining: `mesa, camarero, mesero, comensales, propina, comida, cerveza*, caña, copa, refresco, tapas, ración,
+      bocadillo, ensalada, paella, postre, hamburguesa, para llevar`,
+    transport: 'gasóleo, surtidor, bomba, litros, billete, matrícula',
+    travel: 'habitación, huésped',
+    shopping: 'camisa, camiseta, pantalón, zapatos',
+    health: 'comprimidos, receta',
+    office: 'sellos, fotocopia*',
+  },
+};

@@ -1,0 +1,37 @@
+import type { CategoryLexicon } from './category-lexicon';
+
+export const FRENCH: CategoryLexicon = {
+  merchants: {
+    groceries: `supermarché, hypermarché, supérette, épicerie, boucherie, boulangerie, fromagerie, primeur,
+      alimentation`,
+    dining: 'café, brasserie, bistrot, crêperie, pâtisserie, traiteur, salon de thé, déjeuner, dîner, resto',
+    transport: 'station service, carburant*, péage, autoroute*, stationnement, horodateur',
+    travel: "hôtel, auberge, hébergement, chambre d'hôtes, location de voiture",
+    shopping: 'librairie, bricolage, quincaillerie, vêtements, chaussures, parfumerie, fleuriste, bijouterie',
+    health: 'pharmacie, médecin, dentiste, hôpital, clinique, opticien',
+    housing: 'loyer, syndic',
+    utilities: 'électricité, forfait mobile',
+    entertainment: 'cinéma, théâtre, musée, spectacle',
+    office: 'papeterie, fournitures de bureau, imprimerie, affranchissement',
+    education: 'école, université, scolarité',
+    insurance: 'assurances, mutuelle',
+    fees: 'frais bancaires, cotisation carte, agios, tenue de compte',
+    taxes: 'impôt, impôts, taxe foncière',
+    other: 'coiffeur, coiffure, pressing',
+    salary: 'salaire, paie',
+    freelance: 'honoraires',
+    interest: 'intérêts',
+  },
+  items: {
+    groceries: `lait, pain, baguette, oeufs, beurre, fromage, yaourt*, pommes de terre, tomates, bananes, légumes,
+      jambon, crèmerie, surgelés, farine`,
+    dining: `couvert, couverts, serveur, pourboire, plat, formule, repas, bière, pression, verre, carafe, frites,
+      salade, entrecôte, sur place, à emporter`,
+    transport: 'gazole, sans plomb, sp95, sp98, pompe, essence, trajet, 2e classe, gare, gares',
+    travel: 'nuitée*, taxe de séjour, chambre',
+    shopping: 'chemise, pantalon, robe',
+    health: 'comprimés, ordonnance, doliprane',
+    office: 'timbre*, colissimo, ramette',
+    fees: 'frais',
+  },
+};

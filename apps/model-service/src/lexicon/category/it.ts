@@ -1,0 +1,26 @@
+import type { CategoryLexicon } from './category-lexicon';
+
+export const ITALIAN: CategoryLexicon = {
+  merchants: {
+    groceries: 'supermercato, supermercati, ipermercato, alimentari, macelleria, panificio, ortofrutta',
+    dining: 'caffè, ristorante, trattoria, osteria, gelateria, pasticceria, birreria, caffetteria, enoteca, pranzo',
+    transport: 'parcheggio, carburant*, benzina, autostrad*, pedaggio',
+    travel: 'albergo, pernottamento, agriturismo',
+    shopping: 'abbigliamento, calzature, ferramenta, profumeria',
+    health: 'farmacia, ospedale, palestra',
+    housing: 'affitto, mutuo',
+    utilities: 'bolletta',
+    office: 'cartoleria, poste italiane',
+    insurance: 'assicurazion*',
+    fees: 'commissioni',
+    salary: 'stipendio',
+    interest: 'interessi',
+  },
+  items: {
+    groceries: 'pane, uova, formaggio, frutta, pomodori, sacchetto, spesa',
+    dining: `coperto, coperti, tavolo, birra, vino, spritz, antipast*, primi, secondi, dolce, cornetto, panino, gelato,
+      margherita, bevande`,
+    transport: 'gasolio, biglietto, sosta',
+    travel: 'soggiorno',
+  },
+};

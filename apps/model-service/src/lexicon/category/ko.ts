@@ -1,0 +1,23 @@
+import type { CategoryLexicon } from './category-lexicon';
+
+export const KOREAN: CategoryLexicon = {
+  merchants: {
+    groceries: '마트, 슈퍼, 편의점, 식자재',
+    dining: '식당, 카페, 커피, 레스토랑, 치킨, 김밥, 갈비, 분식, 국밥, 횟집, 반점',
+    transport: '주유소, 택시, 주차, 고속도로',
+    travel: '호텔, 모텔, 항공',
+    shopping: '백화점, 서점',
+    health: '약국, 병원, 의원, 치과',
+    housing: '월세, 관리비',
+    entertainment: '영화, 시네마, 노래방',
+    office: '문구, 우체국',
+    insurance: '보험',
+    fees: '수수료',
+    salary: '급여, 월급',
+  },
+  items: {
+    groceries: '우유, 계란, 두부, 과자, 봉투',
+    dining: '테이블, 아메리카노, 라떼, 찌개, 덮밥, 공기밥, 돈까스, 우동, 냉면, 소주, 맥주, 세트, 메뉴, 포장, 주문번호',
+    transport: '휘발유, 경유',
+  },
+};

@@ -1,0 +1,27 @@
+import type { CategoryLexicon } from './category-lexicon';
+
+export const PORTUGUESE: CategoryLexicon = {
+  merchants: {
+    groceries: 'supermercado*, mercearia, padaria, açougue, talho, hortifruti, atacadista',
+    dining: `café, restaurante, lanchonete, churrascaria, pastelaria, cervejaria, pizzaria, confeitaria, lanches,
+      almoço, jantar`,
+    transport: 'posto, auto posto, combustível, combustíveis, estacionamento, pedágio, portagem',
+    travel: 'pousada, hospedagem, passagem aérea',
+    shopping: 'livraria, calçados, roupas, ferragens, magazine',
+    health: 'farmácia, drogaria*',
+    housing: 'aluguel, condomínio',
+    utilities: 'energia, conta de luz',
+    office: 'papelaria, correios, ctt',
+    education: 'escola, faculdade',
+    fees: 'tarifa bancária, anuidade, iof',
+    taxes: 'iptu, ipva, darf',
+    salary: 'salário, ordenado',
+    interest: 'juros, rendimento*',
+  },
+  items: {
+    groceries: 'leite, pão, ovos, queijo, iogurte, manteiga, arroz, feijão, azeite, legumes, laticínios, biscoito',
+    dining: 'garçom, gorjeta, refeição, cerveja, chopp, suco, refrigerante, prato, sobremesa, couvert',
+    transport: 'etanol, bilhete, ônibus',
+    travel: 'diária*, hóspede',
+  },
+};

@@ -1,0 +1,28 @@
+import type { ReceiptLexicon } from './receipt-lexicon';
+
+export const CZECH: ReceiptLexicon = {
+  payable: 'k úhradě, celkem k úhradě, k platbě, k zaplacení, po zaokrouhlení',
+  total: 'celkem, celková částka, součet',
+  subtotal: 'mezisoučet',
+  net: 'základ, bez dph',
+  tax: 'dph, daň',
+  including: 'včetně, vč, s dph',
+  cash: 'hotovost, hotově, přijato',
+  card: 'karta, kartou',
+  paid: 'částka, placeno, zaplaceno, platba',
+  change: 'vráceno, vrátit, zpět',
+  tip: 'spropitné',
+  rounding: 'zaokrouhlení',
+  discount: 'sleva, ušetřili',
+  count: 'počet, množství',
+  balance: 'body, kurz, kurzu',
+  refund: 'dobropis, vratka',
+  date: 'datum',
+  otherDate: 'splatnost*, platnost',
+  taxId: 'dič, ičo, ič',
+  heading: 'účtenka, daňový doklad, doklad, účet',
+  greeting: 'děkujeme, vítejte',
+  address: 'náměstí, nám, třída',
+  metadata: 'pokladna, pokladní, obsluha, stůl, provozovna',
+  legalForm: 's r o, spol',
+};

@@ -1,0 +1,27 @@
+import type { ReceiptLexicon } from './receipt-lexicon';
+
+export const DANISH: ReceiptLexicon = {
+  payable: 'at betale, til betaling',
+  total: 'i alt, total',
+  subtotal: 'subtotal',
+  net: 'netto, ekskl',
+  tax: 'moms, moms udgør',
+  including: 'heraf, inkl',
+  cash: 'kontant',
+  card: 'dankort, betalingskort, kreditkort, mobilepay',
+  paid: 'beløb, køb, betalt',
+  change: 'byttepenge, tilbage, returpenge',
+  tip: 'drikkepenge',
+  rounding: 'afrunding',
+  discount: 'rabat',
+  count: 'antal',
+  refund: 'kreditnota',
+  date: 'dato',
+  otherDate: 'gyldig, forfald*',
+  taxId: 'cvr, se nr',
+  heading: 'kvittering',
+  greeting: 'tak, tak for besøget, på gensyn, velkommen',
+  address: '*gade, *vej, *torv',
+  metadata: 'betjent af, ekspedient, åbningstider, tlf',
+  legalForm: 'aps, a/s',
+};

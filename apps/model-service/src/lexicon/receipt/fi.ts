@@ -1,0 +1,27 @@
+import type { ReceiptLexicon } from './receipt-lexicon';
+
+export const FINNISH: ReceiptLexicon = {
+  payable: 'maksettava, maksettavaa, loppusumma',
+  total: 'yhteensä, summa, yht',
+  subtotal: 'välisumma, verollinen, brutto',
+  net: 'veroton, netto',
+  tax: 'alv, vero, arvonlisävero',
+  including: 'sis, sisältää',
+  cash: 'käteinen',
+  card: 'kortti, pankkikortti, korttimaksu, maksukortti',
+  paid: 'veloitus, maksettu',
+  change: 'takaisin, vaihtoraha',
+  rounding: 'pyöristys',
+  discount: 'alennus',
+  count: 'kpl',
+  balance: 'bonus*, plussa*',
+  refund: 'hyvitys, palautus',
+  date: 'pvm, päivämäärä',
+  otherDate: 'voimassa, eräpäivä',
+  taxId: 'y tunnus',
+  heading: 'kuitti, lasku',
+  greeting: 'kiitos, tervetuloa',
+  address: '*katu',
+  metadata: 'puh, myyjä, avoinna',
+  legalForm: 'oy, oyj',
+};

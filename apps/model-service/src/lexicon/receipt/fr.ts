@@ -1,0 +1,28 @@
+import type { ReceiptLexicon } from './receipt-lexicon';
+
+export const FRENCH: ReceiptLexicon = {
+  payable: 'à payer, net à payer, total à payer, total ttc, montant ttc, reste à payer, montant dû, total dû',
+  total: 'total, montant total, somme',
+  subtotal: 'sous total, s total, ttc',
+  net: 'ht, total ht, hors taxe, hors taxes, htva, hors tva',
+  tax: 'tva, taxe, tps, tvq, tvh',
+  including: 'dont, incluse, inclus, comprise, tvac',
+  cash: 'espèces, comptant, reçu, liquide',
+  card: 'carte, carte bancaire, carte bleue, cb, sans contact, bancontact, chèque, ticket restaurant',
+  paid: 'montant, payé, paiement, règlement',
+  change: 'rendu, monnaie, à rendre',
+  tip: 'pourboire',
+  rounding: 'arrondi',
+  discount: 'remise, remises, réduction, économie, économies, avantage, avantages',
+  count: 'articles, nombre, qté, couverts',
+  balance: 'solde, cagnotte, fidélité, capital',
+  refund: 'remboursement, avoir, note de crédit',
+  date: 'date, date de facture',
+  otherDate: "valable, jusqu'au, échéance",
+  taxId: 'siret, siren, rcs, naf, tva intra*, n tva',
+  heading: 'facture, ticket de caisse, ticket, ticket client, addition, duplicata, justificatif',
+  greeting: 'merci, bienvenue, bienvenue chez, à bientôt, bonjour',
+  address: 'rue, bd, av, chemin, quai, route, cedex, centre commercial',
+  metadata: 'caisse, caissier, serveur, vendeur, ouvert, horaires, lundi, heure',
+  legalForm: 'sarl, sas, eurl, snc, sprl',
+};

@@ -1,0 +1,27 @@
+import type { ReceiptLexicon } from './receipt-lexicon';
+
+export const HEBREW: ReceiptLexicon = {
+  payable: 'לתשלום, סה"כ לתשלום',
+  total: 'סה"כ, סך הכל',
+  subtotal: 'סכום ביניים',
+  net: 'לפני מע"מ, חייב מע"מ, חייב במע"מ, ללא מע"מ, פטור',
+  tax: 'מע"מ',
+  including: 'כולל',
+  cash: 'מזומן',
+  card: 'אשראי, כרטיס, ויזה, ישראכרט',
+  paid: 'שולם, סכום',
+  change: 'עודף',
+  tip: 'טיפ, תשר',
+  rounding: 'עיגול',
+  discount: 'הנחה, חסכת',
+  count: 'כמות, פריטים',
+  refund: 'זיכוי',
+  date: 'תאריך',
+  otherDate: 'תוקף',
+  taxId: 'ח.פ, ע.מ, עוסק מורשה',
+  heading: 'חשבונית, חשבונית מס, קבלה, העתק, מקור',
+  greeting: 'תודה',
+  address: 'רחוב, רח',
+  metadata: 'טלפון, טל, קופה, שולחן, פקס',
+  legalForm: 'בע"מ',
+};

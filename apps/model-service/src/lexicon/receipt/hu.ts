@@ -1,0 +1,26 @@
+import type { ReceiptLexicon } from './receipt-lexicon';
+
+export const HUNGARIAN: ReceiptLexicon = {
+  payable: 'fizetendő, végösszeg',
+  total: 'összesen, mindösszesen',
+  subtotal: 'részösszeg, bruttó',
+  net: 'nettó, adóalap',
+  tax: 'áfa',
+  cash: 'készpénz',
+  card: 'bankkártya, kártya',
+  paid: 'összeg, fizetve',
+  change: 'visszajáró',
+  tip: 'borravaló',
+  service: 'szervizdíj, felszolgálási díj',
+  rounding: 'kerekítés',
+  discount: 'kedvezmény, engedmény',
+  refund: 'visszáru, sztornó',
+  date: 'dátum, kelt',
+  otherDate: 'érvényes, határidő',
+  taxId: 'adószám',
+  heading: 'nyugta, számla',
+  greeting: 'köszönjük',
+  address: 'utca, út, tér, körút, krt',
+  metadata: 'pénztár*, asztal',
+  legalForm: 'kft, zrt, bt, nyrt',
+};

@@ -1,0 +1,26 @@
+import type { ReceiptLexicon } from './receipt-lexicon';
+
+export const INDONESIAN: ReceiptLexicon = {
+  payable: 'total bayar, total belanja, total tagihan, total pembayaran',
+  total: 'total, jumlah, total harga',
+  subtotal: 'subtotal, harga jual',
+  net: 'dpp',
+  tax: 'ppn, pajak, pb1, pbjt',
+  including: 'termasuk',
+  cash: 'tunai, bayar, dibayar',
+  card: 'kartu, non tunai, qris, gopay',
+  paid: 'pembayaran',
+  change: 'kembali, kembalian',
+  service: 'layanan',
+  rounding: 'pembulatan',
+  discount: 'diskon, hemat, potongan',
+  balance: 'poin',
+  date: 'tanggal, tgl',
+  otherDate: 'berlaku',
+  taxId: 'npwp',
+  heading: 'struk, nota, faktur',
+  greeting: 'terima kasih, selamat datang',
+  address: 'jl, jalan, kec, kel, kab, ruko',
+  metadata: 'kasir, meja, telp',
+  legalForm: 'pt, cv, tbk',
+};

@@ -1,0 +1,28 @@
+import type { ReceiptLexicon } from './receipt-lexicon';
+
+export const JAPANESE: ReceiptLexicon = {
+  payable: '総合計, お会計, ご請求額, 請求金額, 領収金額, お支払金額, 税込合計, 合計金額, お買上計, お買上合計',
+  total: '合計, 合计, 総額, 現計, お買上金額',
+  subtotal: '小計, 小计, 商品計, 運賃, 料金',
+  net: '対象, 对象, 対象額, 税抜, 課税, 本体',
+  tax: '消費税, 消费税, 内税, 外税, 税額, 税额, 税等, 内消費税',
+  taxTotal: '税合計, 消費税合計',
+  including: '税込, 含む, うち',
+  cash: 'お預り, お預かり, 預り, 預, 预, 現金, お預り合計',
+  card: 'クレジット, カード, 電子マネー, 交通系, paypay',
+  paid: '支払, 金額',
+  change: 'お釣り, お釣, おつり, 釣銭, 釣, 钓',
+  service: 'サービス料',
+  discount: '値引, 割引',
+  count: '点数, 買上点数, 数量',
+  balance: 'ポイント, 残高, 残額',
+  refund: '返品, 返金',
+  date: '日付, 日時, 発行日',
+  otherDate: '有効期限, 期限, まで',
+  taxId: '登録番号, 事業者番号',
+  heading: '領収書, 領収証, 领収書, 领收书, 领收证, 領收書, 領收証, レシート, 明細, 控え',
+  greeting: 'ありがとう, いらっしゃいませ, 毎度, ご来店',
+  address: '丁目, 番地',
+  metadata: '電話, レジ, 担当, 営業時間, テーブル, 伝票',
+  legalForm: '株式会社, 有限会社, 合同会社',
+};

@@ -1,0 +1,27 @@
+import type { ReceiptLexicon } from './receipt-lexicon';
+
+export const KOREAN: ReceiptLexicon = {
+  payable: '결제금액, 받을금액, 청구금액, 총결제금액, 결제대상금액, 합계금액',
+  total: '합계, 총액, 총합계, 총금액, 판매총액, 총구매액, 총계',
+  subtotal: '소계, 주문합계, 판매금액',
+  net: '과세물품가액, 공급가액, 공급가, 과세금액, 과세, 면세, 물품가액',
+  tax: '부가세, 부가가치세, 세액',
+  including: '포함',
+  cash: '현금, 받은금액, 받은돈',
+  card: '신용카드, 카드, 체크카드, 승인금액',
+  paid: '금액, 결제',
+  change: '거스름돈, 거스름, 잔돈',
+  service: '봉사료',
+  discount: '할인, 에누리',
+  count: '수량',
+  balance: '포인트, 적립, 잔액',
+  refund: '환불, 반품',
+  date: '일시, 일자, 날짜, 판매일, 매출일',
+  otherDate: '유효기간, 까지, 이내',
+  taxId: '사업자, 사업자번호, 사업자등록번호',
+  heading: '영수증, 매출전표, 고객용, 주문서',
+  greeting: '감사합니다',
+  address: '주소',
+  metadata: '전화, 대표, 대표자, 테이블, 주문번호, 대기번호, 계산원, 승인번호, 카드번호, 상품명',
+  legalForm: '주식회사',
+};

@@ -1,0 +1,27 @@
+import type { ReceiptLexicon } from './receipt-lexicon';
+
+export const NORWEGIAN: ReceiptLexicon = {
+  payable: 'å betale, til betaling',
+  total: 'totalt, total, sum',
+  subtotal: 'delsum, brutto',
+  net: 'netto, grunnlag, mva grunnlag, eks, ekskl',
+  tax: 'mva, merverdiavgift',
+  including: 'herav, inkl',
+  cash: 'kontant, kontanter, mottatt',
+  card: 'bank, bankkort, bankaxept, kort, vipps',
+  paid: 'beløp, kjøp, varekjøp, betalt',
+  change: 'tilbake, veksel, vekslepenger',
+  rounding: 'avrunding, øreavrunding',
+  discount: 'rabatt',
+  count: 'antall',
+  balance: 'trumf, bonus',
+  refund: 'tilgodelapp, kreditnota, til gode',
+  date: 'dato',
+  otherDate: 'gyldig, forfall*',
+  taxId: 'org nr, foretaksregisteret',
+  heading: 'kvittering, salgskvittering',
+  greeting: 'takk, takk for besøket, velkommen, velkommen til',
+  address: '*veien, *vegen, *gata',
+  metadata: 'kasserer, selger, åpningstider, tlf',
+  legalForm: 'as, asa',
+};

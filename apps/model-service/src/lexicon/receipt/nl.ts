@@ -1,0 +1,28 @@
+import type { ReceiptLexicon } from './receipt-lexicon';
+
+export const DUTCH: ReceiptLexicon = {
+  payable: 'te betalen, totaal te betalen, eindtotaal, te voldoen, factuurbedrag',
+  total: 'totaal, totaalbedrag',
+  subtotal: 'subtotaal, bruto',
+  net: 'netto, exclusief, ex btw, grondslag',
+  tax: 'btw',
+  including: 'inclusief, waarvan',
+  cash: 'contant, kontant, ontvangen',
+  card: 'pin, pinnen, bankpas, kaart, betaalkaart',
+  paid: 'betaald, bedrag, betaling',
+  change: 'wisselgeld, terug',
+  tip: 'fooi',
+  rounding: 'afronding',
+  discount: 'korting, voordeel, bespaard',
+  count: 'aantal, artikelen',
+  balance: 'punten, zegels',
+  refund: 'terugbetaling, creditnota, retourbon',
+  date: 'datum, factuurdatum',
+  otherDate: 'geldig, vervaldatum',
+  taxId: 'btw nr, btw nummer, kvk',
+  heading: 'kassabon, factuur, rekening, klantenbon, kasticket, kopie',
+  greeting: 'bedankt, welkom, welkom bij, tot ziens',
+  address: '*straat, *laan, *plein, *gracht, *kade',
+  metadata: 'tafel, kassa, medewerker, omschrijving, tijd',
+  legalForm: 'bv, nv, vof, bvba',
+};

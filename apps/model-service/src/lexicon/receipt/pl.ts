@@ -1,0 +1,28 @@
+import type { ReceiptLexicon } from './receipt-lexicon';
+
+export const POLISH: ReceiptLexicon = {
+  payable: 'do zapłaty, razem do zapłaty',
+  total: 'suma, razem, łącznie, ogółem',
+  subtotal: 'podsuma, brutto',
+  net: 'netto, sprzedaż opodatkowana, sprzedaż opod, sprzed opod, sprzedaż, sprzed, sp op, opodatk*',
+  tax: 'ptu, vat, podatek',
+  taxTotal: 'suma ptu, razem ptu, łączna kwota ptu',
+  including: 'w tym',
+  cash: 'gotówka, wpłacono, wpłata',
+  card: 'karta, karta płatnicza, blik',
+  paid: 'płatność, zapłacono, kwota',
+  change: 'reszta',
+  tip: 'napiwek',
+  discount: 'rabat, opust, upust, opusty, zaoszczędzono',
+  count: 'ilość',
+  balance: 'punkty, punktów',
+  refund: 'zwrot',
+  date: 'data, data wystawienia',
+  otherDate: 'ważny, ważna, termin',
+  taxId: 'nip, regon, bdo',
+  heading: 'paragon, paragon fiskalny, niefiskalny, faktura, rachunek',
+  greeting: 'dziękujemy, zapraszamy',
+  address: 'ul, ulica, aleja',
+  metadata: 'kasa, kasjer, nr wydr',
+  legalForm: 'sp z o o, sp j, sp k, spółka',
+};

@@ -1,0 +1,26 @@
+import type { ReceiptLexicon } from './receipt-lexicon';
+
+export const ROMANIAN: ReceiptLexicon = {
+  payable: 'total de plată, de plată',
+  total: 'total',
+  subtotal: 'subtotal',
+  net: 'fără tva, baza',
+  tax: 'tva',
+  including: 'cu tva, din care',
+  cash: 'numerar',
+  card: 'card',
+  paid: 'plătit, achitat',
+  change: 'rest',
+  tip: 'bacșiș',
+  discount: 'reducere',
+  count: 'articole, cantitate',
+  refund: 'retur, storno',
+  date: 'data',
+  otherDate: 'valabil, scadență',
+  taxId: 'cif, cui, cod fiscal, cod identificare fiscală',
+  heading: 'bon fiscal, factură, notă de plată, chitanță',
+  greeting: 'mulțumim, bine ați venit',
+  address: 'strada, calea, șos, jud, bulevardul',
+  metadata: 'casier, masa',
+  legalForm: 'srl',
+};

@@ -1,0 +1,25 @@
+import type { ReceiptLexicon } from './receipt-lexicon';
+
+export const SLOVAK: ReceiptLexicon = {
+  payable: 'na úhradu, k úhrade',
+  total: 'spolu, celkom, suma',
+  subtotal: 'medzisúčet',
+  net: 'základ, bez dph',
+  tax: 'dph, daň',
+  including: 'vrátane, s dph',
+  cash: 'hotovosť',
+  card: 'karta, kartou',
+  paid: 'zaplatené, platba',
+  change: 'vrátené, výdavok, vydať',
+  rounding: 'zaokrúhlenie',
+  discount: 'zľava',
+  count: 'počet',
+  refund: 'dobropis',
+  date: 'dátum',
+  taxId: 'dič, ičo, ič dph',
+  heading: 'pokladničný doklad',
+  greeting: 'ďakujeme',
+  address: 'námestie, cesta',
+  metadata: 'pokladnica, predajňa, predajné miesto',
+  legalForm: 's r o',
+};

@@ -1,0 +1,28 @@
+import type { ReceiptLexicon } from './receipt-lexicon';
+
+export const SWEDISH: ReceiptLexicon = {
+  payable: 'att betala',
+  total: 'totalt, total, summa, totalbelopp',
+  subtotal: 'delsumma, brutto',
+  net: 'netto, exkl',
+  tax: 'moms',
+  including: 'varav, inkl',
+  cash: 'kontant, kontanter, mottaget',
+  card: 'kort, kontokort, bankkort, kortbetalning',
+  paid: 'belopp, köp, betalt',
+  change: 'växel, tillbaka, åter',
+  tip: 'dricks',
+  rounding: 'öresavrundning, avrundning, öresutjämning',
+  discount: 'rabatt',
+  count: 'antal, varor',
+  balance: 'poäng, bonus',
+  refund: 'återköp, returkvitto, kreditfaktura',
+  date: 'datum',
+  otherDate: 'giltig, öppet köp, förfallodatum',
+  taxId: 'org nr, momsreg*',
+  heading: 'kvitto, kassakvitto',
+  greeting: 'tack, välkommen, välkommen till, välkommen åter',
+  address: '*gatan, *vägen, *torget',
+  metadata: 'kassör, säljare, öppettider, butik nr',
+  legalForm: 'ab',
+};

@@ -1,0 +1,28 @@
+import type { ReceiptLexicon } from './receipt-lexicon';
+
+export const TURKISH: ReceiptLexicon = {
+  payable: 'genel toplam, ödenecek, ödenecek tutar',
+  total: 'toplam, toplam tutar, top',
+  subtotal: 'ara toplam, aratop',
+  net: 'matrah, hariç',
+  tax: 'kdv',
+  taxTotal: 'topkdv, toplam kdv',
+  including: 'dahil',
+  cash: 'nakit, alınan',
+  card: 'kredi, kredi kartı, banka kartı, kart',
+  paid: 'tutar, ödenen, ödeme',
+  change: 'para üstü',
+  tip: 'bahşiş',
+  discount: 'indirim, iskonto',
+  count: 'adet',
+  balance: 'puan',
+  refund: 'iade',
+  date: 'tarih',
+  otherDate: 'son ödeme',
+  taxId: 'vergi dairesi, vergi no, vkn, vd, mersis',
+  heading: 'fiş, fiş no, bilgi fişi, e arşiv, fatura, adisyon',
+  greeting: 'teşekkür*, hoş geldiniz',
+  address: 'mah, mahallesi, mh, cad, caddesi, cd, sok, sk, bulvarı',
+  metadata: 'saat, kasiyer',
+  legalForm: 'a ş, ltd şti, tic, san ve tic',
+};

@@ -1,0 +1,23 @@
+import type { ReceiptLexicon } from './receipt-lexicon';
+
+export const UKRAINIAN: ReceiptLexicon = {
+  payable: 'до сплати',
+  total: 'сума, разом, всього',
+  net: 'без пдв',
+  tax: 'пдв',
+  including: 'у т ч, з пдв',
+  cash: 'готівка',
+  card: 'картка, безготівкова',
+  paid: 'сплачено',
+  change: 'решта, здача',
+  rounding: 'заокруглення',
+  discount: 'знижка',
+  refund: 'повернення',
+  date: 'дата',
+  taxId: 'єдрпоу, іпн',
+  heading: 'фіскальний чек',
+  greeting: 'дякуємо',
+  address: 'вул',
+  metadata: 'касир',
+  legalForm: 'тов, фоп',
+};

@@ -1,0 +1,25 @@
+import type { ReceiptLexicon } from './receipt-lexicon';
+
+export const TRADITIONAL_CHINESE: ReceiptLexicon = {
+  payable: '應付, 應收, 實付, 發票金額',
+  total: '合計, 總計, 總額, 總金額, 總數',
+  subtotal: '小計',
+  net: '銷售額, 未稅',
+  tax: '稅額, 營業稅',
+  including: '含稅',
+  cash: '現金, 實收',
+  card: '信用卡, 悠遊卡, 八達通',
+  paid: '金額',
+  change: '找零, 找續, 找贖',
+  service: '服務費, 加一',
+  discount: '折扣, 優惠, 折讓',
+  count: '數量, 件數, 人數',
+  balance: '餘額, 點數, 積分',
+  refund: '退貨',
+  date: '日期',
+  taxId: '統一編號, 統編, 賣方',
+  heading: '電子發票證明聯, 統一發票, 發票, 收據, 交易明細',
+  greeting: '歡迎光臨, 謝謝, 多謝',
+  metadata: '電話, 收銀, 隨機碼, 單號',
+  legalForm: '股份有限公司, 有限公司',
+};

@@ -1,0 +1,24 @@
+import { countLetters, maskSpans } from '../readers/text-span';
+import { hasLabel } from './document-amounts';
+import { type DocumentLine, hasRole } from './document-line';
+import type { ParsedDocument } from './read-document';
+import type { TotalSelection } from './select-total';
+
+const MAX_OTHER_LETTERS = 3;
+
+/** "REFUND" is a heading, while "No refund without receipt" is a policy. */
+function isRefundHeading({ text, keywords }: DocumentLine): boolean {
+  const refundKeywords = keywords.filter(({ roles, isExact }) => isExact && roles.includes('refund'));
+  return refundKeywords.length > 0 && countLetters(maskSpans(text, refundKeywords)) <= MAX_OTHER_LETTERS;
+}
+
+/** A document is a refund when its total is negative or labelled as one, or when a heading above the total says so. */
+export function detectRefund({ lines, amounts }: ParsedDocument, total: TotalSelection): boolean {
+  // Some tills print every payment as negative.
+  if (total.amount.isNegative && hasLabel(total.amount, 'payable', 'total', 'subtotal')) {
+    return true;
+  }
+  const priceLines = new Set(amounts.filter(({ isMoney }) => isMoney).map(({ line }) => line));
+  const headings = lines.slice(0, total.amount.line.index).filter((line) => !priceLines.has(line));
+  return headings.some(isRefundHeading) || total.occurrences.some(({ line }) => hasRole(line, 'refund'));
+}

@@ -1,0 +1,73 @@
+import { normalizeDigits } from '@expense-tracker/domain';
+
+import type { TextLine, TextSegment } from '../layout/text-page';
+import type { KeywordRole } from '../lexicon/receipt/receipt-lexicon';
+import { findReceiptKeywords, type ReceiptKeyword } from '../lexicon/receipt-keywords';
+import { type CurrencyMatch, findCurrencies } from '../readers/currencies';
+import { hasOverlap, type TextSpan } from '../readers/text-span';
+
+/** A printed row with everything that can be read from it without knowing the country. */
+export type DocumentLine = {
+  index: number;
+  text: string;
+  /** The position of each segment in `text`. */
+  cells: (TextSpan & { segment: TextSegment })[];
+  keywords: ReceiptKeyword[];
+  currencies: CurrencyMatch[];
+  percentages: number[];
+};
+
+// "19%", "7,7 %" or the Turkish "%18".
+const PERCENTAGE_PATTERN = /(?<![\d.,])(\d{1,2}(?:[.,]\d{1,3})?) ?%|%(\d{1,2})(?![\d.,])/g;
+
+/** Corrects what OCR commonly does to a price: "2, 90", "1O.5O" and "0·34". */
+function repairNumbers(text: string): string {
+  return normalizeDigits(text.normalize('NFKC'))
+    .replace(/(?<![\p{L}\d])[\dOo]{1,6}[.,][\dOo]{2}(?![\p{L}\d])/gu, (price) =>
+      /\d/.test(price) ? price.replace(/o/gi, '0') : price,
+    )
+    .replace(/(?<=\d)·(?=\d)/g, '.')
+    .replace(/(?<=\d) ?([.,]) ?(?=\d{2,3}(?![\d:/]|[.,]\d{2}(?!\d)))/g, '$1');
+}
+
+function joinSegments(segments: readonly TextSegment[]): Pick<DocumentLine, 'text' | 'cells'> {
+  let text = '';
+  const cells = segments.map((segment) => {
+    const cellText = repairNumbers(segment.text);
+    const continuesPrice = /\d[.,]$/.test(text.slice(-2)) && /^\d{2,3}(?![\d.,])/.test(cellText);
+    text += text === '' || continuesPrice ? cellText : ` ${cellText}`;
+    return { start: text.length - cellText.length, end: text.length, segment };
+  });
+  return { text, cells };
+}
+
+/** A single Latin letter beside a price is a tax code, and a name without a number is usually an ordinary word. */
+function isPrintedCurrency({ kind, start, end, isBesideNumber }: CurrencyMatch, text: string): boolean {
+  return kind === 'name' ? isBesideNumber : !/^[a-z]$/i.test(text.slice(start, end));
+}
+
+export function readLine({ segments }: TextLine, index: number): DocumentLine {
+  const { text, cells } = joinSegments(segments);
+  return {
+    index,
+    text,
+    cells,
+    keywords: findReceiptKeywords(text),
+    currencies: findCurrencies(text).filter((match) => isPrintedCurrency(match, text)),
+    percentages: [...text.matchAll(PERCENTAGE_PATTERN)].map(([, before, after]) =>
+      Number((before ?? after ?? '').replace(',', '.')),
+    ),
+  };
+}
+
+export function hasRole(line: Pick<DocumentLine, 'keywords'> | undefined, ...roles: KeywordRole[]): boolean {
+  return line?.keywords.some((keyword) => keyword.roles.some((role) => roles.includes(role))) ?? false;
+}
+
+export function getSegments({ cells }: DocumentLine, span: TextSpan): TextSegment[] {
+  return cells.filter((cell) => hasOverlap(cell, span)).map(({ segment }) => segment);
+}
+
+export function getTextHeight(segments: readonly TextSegment[]): number {
+  return Math.max(0, ...segments.map(({ box }) => box.bottom - box.top));
+}

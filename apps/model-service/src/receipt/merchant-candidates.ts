@@ -1,0 +1,101 @@
+import { findBusinessWords } from '../category/score-categories';
+import type { TextSegment } from '../layout/text-page';
+import { countLetters, maskSpans, type TextSpan } from '../readers/text-span';
+import { type DocumentLine, getSegments, getTextHeight, hasRole } from './document-line';
+
+/** The part of a line, or of two consecutive lines, that can be a merchant's name. */
+export type MerchantCandidate = {
+  name: string;
+  line: DocumentLine;
+  span: TextSpan;
+  segments: TextSegment[];
+  hasLegalForm: boolean;
+};
+
+const MAX_LINE_LENGTH = 120;
+const MIN_LETTER_COUNT = 2;
+const MIN_LOGO_HEIGHT_RATIO = 1.35;
+const MAX_LOGO_LINE_LENGTH = 12;
+
+function listLegalForms({ keywords }: DocumentLine): TextSpan[] {
+  return keywords.filter(({ roles }) => roles.includes('legalForm'));
+}
+
+/** Drops a leading greeting ("Welcome to"), a trailing one, and whatever follows a legal form. */
+function findNameSpan(line: DocumentLine): TextSpan {
+  const span = { start: 0, end: line.text.length };
+  for (const keyword of line.keywords) {
+    const isLeading = countLetters(line.text.slice(span.start, keyword.start)) < MIN_LETTER_COUNT;
+    const isFiller = keyword.isExact && hasRole({ keywords: [keyword] }, 'greeting', 'heading');
+    if (isFiller && isLeading) {
+      span.start = keyword.end;
+    } else if (isFiller) {
+      return { ...span, end: Math.min(span.end, keyword.start) };
+    } else if (keyword.roles.includes('legalForm') && !isLeading) {
+      span.end = keyword.end;
+    }
+  }
+  return span;
+}
+
+function trimDecoration(text: string): string {
+  return text
+    .replace(/(?:#|\bn[or]\b\.?) ?\d.*$|\(?\d{3,}[^\p{L}]*$/iu, '')
+    .replace(/^[^\p{L}\d("]+|[^\p{L}\p{M}\d)"]+$/gu, '')
+    .replace(/\s+/g, ' ');
+}
+
+function isLogoLine({ text, cells }: DocumentLine, medianTextHeight: number): boolean {
+  const height = getTextHeight(cells.map(({ segment }) => segment));
+  return text.length <= MAX_LOGO_LINE_LENGTH && height >= MIN_LOGO_HEIGHT_RATIO * medianTextHeight;
+}
+
+/** A name continues after "&", in the second line of a logo, and in a line of only a legal form or kind of business. */
+function isContinuation(line: DocumentLine, nextLine: DocumentLine, medianTextHeight: number): boolean {
+  if (
+    /\d/.test(trimDecoration(nextLine.text.slice(0, findNameSpan(nextLine).end))) ||
+    hasRole(nextLine, 'heading', 'greeting', 'metadata')
+  ) {
+    return false;
+  }
+  const genericWords = [...listLegalForms(nextLine), ...findBusinessWords(nextLine.text)];
+  const isGeneric = genericWords.length > 0 && countLetters(maskSpans(nextLine.text, genericWords)) <= MIN_LETTER_COUNT;
+  const followsGenericLine = countLetters(maskSpans(line.text, findBusinessWords(line.text))) === 0;
+  const isLogo = isLogoLine(line, medianTextHeight) && isLogoLine(nextLine, medianTextHeight);
+  return (
+    listLegalForms(line).length === 0 &&
+    (line.text.endsWith('&') || nextLine.text.startsWith('&') || isGeneric || followsGenericLine || isLogo)
+  );
+}
+
+function readCandidate(line: DocumentLine): MerchantCandidate {
+  const span = findNameSpan(line);
+  const name = line.text.slice(span.start, span.end);
+  return { name, line, span, segments: getSegments(line, span), hasLegalForm: listLegalForms(line).length > 0 };
+}
+
+function hasOwnWords({ line, span }: MerchantCandidate): boolean {
+  return countLetters(maskSpans(line.text, listLegalForms(line)).slice(span.start, span.end)) >= MIN_LETTER_COUNT;
+}
+
+export function listMerchantCandidates(lines: DocumentLine[], medianTextHeight: number): MerchantCandidate[] {
+  const candidates = lines.filter(({ text }) => text.length <= MAX_LINE_LENGTH).map(readCandidate);
+  return candidates
+    .map((candidate, index) => {
+      const next = candidates[index + 1];
+      if (
+        next?.line.index !== candidate.line.index + 1 ||
+        !isContinuation(candidate.line, next.line, medianTextHeight)
+      ) {
+        return candidate;
+      }
+      return {
+        ...candidate,
+        name: `${candidate.name} ${next.name}`,
+        segments: [...candidate.segments, ...next.segments],
+        hasLegalForm: next.hasLegalForm,
+      };
+    })
+    .map((candidate) => ({ ...candidate, name: trimDecoration(candidate.name) }))
+    .filter((candidate) => hasOwnWords(candidate) && countLetters(candidate.name) >= MIN_LETTER_COUNT);
+}

@@ -1,0 +1,125 @@
+import type { DecimalString } from '@expense-tracker/domain';
+
+import { type DocumentAmount, hasLabel } from './document-amounts';
+import { hasRole } from './document-line';
+import { isTaxAtRate } from './identities';
+import type { ParsedDocument } from './read-document';
+import { CONFIDENCE, groupItems, rankCandidates, scoreFeatures, type Selection } from './selection';
+import { listTaxComponents, MAX_TAX_SHARE, type TaxComponent } from './tax-components';
+import { formatThousandths, sumThousandths, toThousandths } from './thousandths';
+
+const FEATURE_WEIGHTS = {
+  /** total − tax is printed, before or after rounding and tip. */
+  leavesPrintedNet: 3,
+  /** The amounts that the components tax at their rates add up to the total. */
+  coversTotal: 3,
+  /** A line labelled as the sum of the taxes has this value. */
+  isLabelledSum: 2,
+  /** Several components add up to another one. */
+  isPrintedSum: 3,
+  /** It counts every distinct tax once. */
+  isSumOfAll: 2,
+  isZero: -2.5,
+};
+const CONFIRMED_SCORE = 4;
+const MAX_COMPONENT_COUNT = 24;
+const TOTAL_TOLERANCE = 0.015;
+
+/** Returns the total, and what it was before each rounding, tip or service charge. */
+function listGrossAmounts({ amounts }: ParsedDocument, total: number): number[] {
+  const additions = amounts
+    .filter((amount) => hasLabel(amount, 'rounding', 'tip', 'service'))
+    .slice(0, MAX_COMPONENT_COUNT);
+  return [
+    total,
+    ...additions.flatMap((amount) =>
+      hasLabel(amount, 'rounding')
+        ? [total - amount.thousandths, total + amount.thousandths]
+        : [total - amount.thousandths],
+    ),
+  ];
+}
+
+function coversGross(components: TaxComponent[], gross: number, { taxRates }: ParsedDocument): boolean {
+  const taxed = components.reduce(
+    (sum, { thousandths, rate }) => sum + (rate ? (thousandths * (100 + rate)) / rate : Infinity),
+    0,
+  );
+  const tax = { thousandths: sumThousandths(components), decimalCount: components[0]?.decimalCount ?? 0 };
+  return (
+    Math.abs(taxed - gross) <= TOTAL_TOLERANCE * gross ||
+    taxRates.some((rate) => isTaxAtRate(tax, gross - tax.thousandths, rate))
+  );
+}
+
+/** Returns every run of consecutive components, because a receipt may print its taxes twice. */
+function listRuns(components: TaxComponent[]): TaxComponent[][] {
+  const runs = components.flatMap((_, start) =>
+    components.slice(start).map((__, offset) => components.slice(start, start + offset + 1)),
+  );
+  return runs.sort((first, second) => first.length - second.length);
+}
+
+function createSelection(amounts: DocumentAmount[], confidence: number): Selection<DecimalString> {
+  return {
+    value: formatThousandths(sumThousandths(amounts)),
+    confidence,
+    segments: amounts.flatMap(({ segments }) => segments),
+  };
+}
+
+/** Where the label is unreadable, the tax is an amount that the total includes at one of the document's rates. */
+function findUnlabelledTax(
+  document: ParsedDocument,
+  total: number,
+  printedValues: Set<number>,
+): DocumentAmount | undefined {
+  return document.amounts.findLast((tax) => {
+    const net = total - tax.thousandths;
+    const isSupported =
+      printedValues.has(net) ||
+      tax.line.percentages.length > 0 ||
+      [-1, 0, 1].some((offset) => hasRole(document.lines[tax.line.index + offset], 'tax', 'taxTotal'));
+    return (
+      isSupported &&
+      !hasLabel(tax, 'tip', 'service', 'discount', 'suggestion') &&
+      document.taxRates.some((rate) => isTaxAtRate(tax, net, rate))
+    );
+  });
+}
+
+/** Selects the sum of all taxes in `totalValue`, with three decimals. Returns null when no tax is printed. */
+export function selectTax(document: ParsedDocument, totalValue: DecimalString): Selection<DecimalString> | null {
+  const total = toThousandths(totalValue);
+  const grossAmounts = listGrossAmounts(document, total);
+  const printedValues = new Set(document.amounts.map(({ thousandths }) => thousandths));
+  const allComponents = listTaxComponents(document, total).slice(-MAX_COMPONENT_COUNT);
+  const distinctComponents = groupItems(allComponents, ({ thousandths }) => thousandths).map(([first]) => first);
+
+  const candidates = [...listRuns(allComponents), distinctComponents]
+    .filter((components) => components.length > 0 && sumThousandths(components) <= MAX_TAX_SHARE * total)
+    .map((components) => {
+      const tax = sumThousandths(components);
+      const positiveComponents = components.filter(({ thousandths }) => thousandths > 0);
+      const equalComponents = allComponents.filter(({ thousandths }) => thousandths === tax);
+      const features = {
+        leavesPrintedNet: tax > 0 && grossAmounts.some((gross) => printedValues.has(gross - tax)),
+        coversTotal: grossAmounts.some((gross) => coversGross(positiveComponents, gross, document)),
+        isLabelledSum: equalComponents.some((component) => hasLabel(component, 'taxTotal', 'total')),
+        isPrintedSum: positiveComponents.length > 1 && equalComponents.length > 0,
+        isSumOfAll: tax === sumThousandths(distinctComponents),
+        isZero: tax === 0,
+      };
+      return { components, score: scoreFeatures(features, FEATURE_WEIGHTS) };
+    });
+
+  const [best] = rankCandidates(candidates);
+  if (best && best.score >= CONFIRMED_SCORE) {
+    return createSelection(best.components, CONFIDENCE.confirmed);
+  }
+  const unlabelledTax = findUnlabelledTax(document, total, printedValues);
+  if (unlabelledTax) {
+    return createSelection([unlabelledTax], CONFIDENCE.likely);
+  }
+  return best ? createSelection(best.components, CONFIDENCE.uncertain) : null;
+}

@@ -1,0 +1,63 @@
+import type { DecimalString } from '@expense-tracker/domain';
+
+import type { DocumentAmount } from './document-amounts';
+import { hasRole } from './document-line';
+import type { ParsedDocument } from './read-document';
+import { CONFIDENCE, rankCandidates, type Selection } from './selection';
+import { listTotalCandidates, type TotalCandidate } from './total-features';
+
+export type TotalSelection = Selection<DecimalString> & {
+  /** The occurrence with the strongest label. */
+  amount: DocumentAmount;
+  occurrences: DocumentAmount[];
+};
+
+const MIN_CLEAR_MARGIN = 2;
+const MIN_UNCONFIRMED_MARGIN = 4;
+const MIN_LEGIBLE_CONFIDENCE = 0.95;
+
+/** A card slip has a tip line and a second total below its printed amount, and both are filled in by hand. */
+function hasTipLineBelow({ occurrences }: TotalCandidate, { lines }: ParsedDocument): boolean {
+  const linesBelow = lines.slice((occurrences.at(-1)?.line.index ?? 0) + 1);
+  return linesBelow.some(
+    (line, index) =>
+      hasRole(line, 'tip') &&
+      !hasRole(line, 'suggestion', 'total') &&
+      linesBelow
+        .slice(index + 1, index + 3)
+        .some((next) => hasRole(next, 'total', 'payable') && next.percentages.length === 0),
+  );
+}
+
+/** Confidence follows from the margin over the runner-up and from the number of independent confirmations. */
+function estimateConfidence(candidate: TotalCandidate, margin: number, document: ParsedDocument): number {
+  const { features, amount } = candidate;
+  const confirmationCount = [
+    features.isRepeated,
+    features.isNetPayment,
+    features.isColumnSum || features.isAdjustedTotal,
+    features.includesPrintedTax,
+  ].filter(Boolean).length;
+  const isContradicted =
+    features.isSuperseded || features.isTendered || features.hasUnusualFormat || hasTipLineBelow(candidate, document);
+  if (isContradicted || margin < MIN_CLEAR_MARGIN) {
+    return confirmationCount > 0 ? CONFIDENCE.uncertain : CONFIDENCE.weak;
+  }
+  const hasTotalLabel = Number(features.labelStrength) >= 0.8;
+  if (confirmationCount >= (hasTotalLabel ? 1 : 2)) {
+    return CONFIDENCE.confirmed;
+  }
+  const isLegible = amount.segments.every(({ confidence }) => confidence >= MIN_LEGIBLE_CONFIDENCE);
+  return hasTotalLabel && isLegible && margin >= MIN_UNCONFIRMED_MARGIN ? CONFIDENCE.likely : CONFIDENCE.uncertain;
+}
+
+/** Selects the amount paid, with tax, rounding and tip. Returns null for a document without amounts. */
+export function selectTotal(document: ParsedDocument): TotalSelection | null {
+  const [best, runnerUp] = rankCandidates(listTotalCandidates(document));
+  if (!best) {
+    return null;
+  }
+  const { amount, occurrences } = best;
+  const confidence = estimateConfidence(best, best.score - (runnerUp?.score ?? 0), document);
+  return { value: amount.value, confidence, segments: amount.segments, amount, occurrences };
+}

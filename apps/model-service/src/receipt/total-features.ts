@@ -1,0 +1,109 @@
+import type { AmountRole } from '../lexicon/receipt/receipt-lexicon';
+import { type DocumentAmount, hasLabel } from './document-amounts';
+import { getTextHeight } from './document-line';
+import { findIdentities, isTaxAtRate } from './identities';
+import type { ParsedDocument } from './read-document';
+import { groupItems, scoreFeatures } from './selection';
+
+const FEATURE_WEIGHTS = {
+  /** The strongest label among the value's occurrences; see LABEL_STRENGTHS. */
+  labelStrength: 5,
+  /** Every occurrence is labelled as something else, such as tax or change. */
+  hasOtherLabel: -3,
+  /** It is printed on several lines. */
+  isRepeated: 1,
+  /** One of those lines is a payment. */
+  isRepeatedAsPayment: 1.5,
+  isNetPayment: 4,
+  isTendered: -4,
+  isColumnSum: 2,
+  isAdjustedTotal: 2,
+  isSuperseded: -5,
+  /** Another amount is the tax that this value includes at one of the document's rates. */
+  includesPrintedTax: 1.5,
+  isLargeType: 1,
+  /** Its ratio to the largest price of the document. */
+  relativeSize: 3,
+  /** An integer among prices with decimals, or the reverse. */
+  hasUnusualFormat: -3,
+  /** It is a conversion into a currency other than the country's. */
+  isSecondCurrency: -3,
+};
+
+export type TotalCandidate = {
+  /** The occurrence with the strongest label. */
+  amount: DocumentAmount;
+  occurrences: DocumentAmount[];
+  features: Record<keyof typeof FEATURE_WEIGHTS, boolean | number>;
+  score: number;
+};
+
+const LABEL_STRENGTHS: Partial<Record<AmountRole, number>> = {
+  payable: 1,
+  total: 0.8,
+  paid: 0.45,
+  card: 0.45,
+  cash: 0.3,
+  subtotal: 0.3,
+  net: 0.15,
+};
+const UNCLEAR_LABEL_FACTOR = 0.6;
+const LARGE_TYPE_RATIO = 1.35;
+const MAX_TAX_CANDIDATES = 100;
+
+function getLabelStrength({ label }: DocumentAmount): number {
+  return label ? (LABEL_STRENGTHS[label.role] ?? 0) * (label.isClear ? 1 : UNCLEAR_LABEL_FACTOR) : 0;
+}
+
+function hasOtherLabel(amount: DocumentAmount): boolean {
+  return amount.label !== null && getLabelStrength(amount) === 0;
+}
+
+function hasUsualFormat(amount: DocumentAmount, { hasDecimalPrices }: ParsedDocument): boolean {
+  return hasDecimalPrices ? amount.decimalCount >= 2 : amount.decimalCount === 0 || amount.label !== null;
+}
+
+function isForeign({ currency }: DocumentAmount, { country }: ParsedDocument): boolean {
+  return currency?.currencies.length === 1 && country !== null && !currency.currencies.includes(country.currency);
+}
+
+/** Returns the distinct positive values of a document, each with its features and score. */
+export function listTotalCandidates(document: ParsedDocument): TotalCandidate[] {
+  const amounts = document.amounts.filter(({ thousandths }) => thousandths > 0);
+  const identities = findIdentities(document.amounts);
+  const taxCandidates = amounts
+    .filter((amount) => !amount.label || hasLabel(amount, 'tax', 'taxTotal'))
+    .slice(-MAX_TAX_CANDIDATES);
+  const largestPrice = amounts
+    .filter((amount) => (amount.isMoney || hasLabel(amount, 'total', 'payable')) && hasUsualFormat(amount, document))
+    .filter((amount) => !hasOtherLabel(amount) && !identities.tendered.has(amount.thousandths))
+    .reduce((largest, { thousandths }) => Math.max(largest, thousandths), 1);
+  const hasLocalPrices = amounts.some((amount) => hasLabel(amount, 'total', 'payable') && !isForeign(amount, document));
+
+  return groupItems(amounts, ({ thousandths }) => thousandths).map((occurrences) => {
+    const amount = occurrences.reduce((best, next) => (getLabelStrength(next) > getLabelStrength(best) ? next : best));
+    const value = amount.thousandths;
+    const isRepeated = occurrences.some(({ line }) => line !== amount.line);
+    const features = {
+      labelStrength: getLabelStrength(amount),
+      hasOtherLabel: occurrences.every(hasOtherLabel),
+      isRepeated,
+      isRepeatedAsPayment: isRepeated && occurrences.some((occurrence) => hasLabel(occurrence, 'paid', 'card', 'cash')),
+      isNetPayment: identities.netPayments.has(value),
+      isTendered: identities.tendered.has(value),
+      isColumnSum: identities.columnSums.has(value),
+      isAdjustedTotal: identities.adjustedTotals.has(value),
+      isSuperseded: identities.supersededTotals.has(value),
+      includesPrintedTax: taxCandidates.some((tax) =>
+        document.taxRates.some((rate) => isTaxAtRate(tax, value - tax.thousandths, rate)),
+      ),
+      isLargeType: occurrences.some(
+        ({ segments }) => getTextHeight(segments) >= LARGE_TYPE_RATIO * document.medianTextHeight,
+      ),
+      relativeSize: Math.min(1, value / largestPrice),
+      hasUnusualFormat: !occurrences.some((occurrence) => hasUsualFormat(occurrence, document)),
+      isSecondCurrency: isForeign(amount, document) && hasLocalPrices,
+    };
+    return { amount, occurrences, features, score: scoreFeatures(features, FEATURE_WEIGHTS) };
+  });
+}
