@@ -34,3 +34,4 @@ export * from './transactions/transaction-filter';
 export * from './transactions/transaction-schema';
 export * from './transactions/transaction-search';
 export * from './validation/field-schemas';
+export * from './transactions/reference-resolver';

@@ -5,6 +5,7 @@ import {
   type CategoryUpdate,
   DUPLICATE_NAME_MESSAGE,
   findDuplicateCategory,
+  followReplacements,
   isFallbackCategory,
   resolveCategory,
 } from '@expense-tracker/domain';
@@ -15,7 +16,7 @@ import {
   assertDeleted,
   insertTombstones,
   isDeleted,
-  loadIdResolver,
+  loadReplacementIds,
   resolveMergedId,
 } from '../sync/tombstone-repository';
 import { reassignCategory } from '../transactions/transaction-repository';
@@ -64,9 +65,9 @@ export async function deleteCategory(scope: WriteScope, { id, replacementId }: C
   }
 
   // Another device may have deleted the replacement in the meantime.
-  const resolveId = await loadIdResolver(scope, 'category');
+  const currentReplacementId = replacementId && followReplacements(replacementId, await loadReplacementIds(scope));
   const remainingCategories = categories.filter((category) => category.id !== id);
-  const replacement = resolveCategory(remainingCategories, replacementId && resolveId(replacementId), stored.kind);
+  const replacement = resolveCategory(remainingCategories, currentReplacementId, stored.kind);
 
   await reassignCategory(scope, id, replacement.id);
   await deleteBudget(scope, { categoryId: id });

@@ -1,13 +1,10 @@
-import { ApiError, type Tombstone } from '@expense-tracker/domain';
+import { ApiError, type ReplacementIds, type Tombstone } from '@expense-tracker/domain';
 
 import type { UserScope, WriteScope } from '../../database/scope';
 import { matchAnyId } from '../../database/sql-helpers';
 import { isAfterPosition, isUpToPosition, type SyncPosition } from './sync-position';
 
 type NewTombstone = Tombstone & { replacementId?: string; isMerged?: boolean };
-
-/** Maps an id to the id that replaced it, or to itself. */
-export type IdResolver = (id: string) => string;
 
 export async function insertTombstones(
   { databaseTransaction, userId, version }: WriteScope,
@@ -65,23 +62,14 @@ export async function resolveMergedId(
   return tombstone?.replacementId ?? id;
 }
 
-/** The resolver follows merges and reassignments. A deleted id is never used again, so a chain has no cycle. */
-export async function loadIdResolver(
-  { databaseTransaction, userId }: UserScope,
-  type: 'category' | 'tag',
-): Promise<IdResolver> {
+export async function loadReplacementIds({ databaseTransaction, userId }: UserScope): Promise<ReplacementIds> {
   const tombstones = await databaseTransaction
     .selectFrom('tombstones')
     .select(['id', 'replacementId'])
     .where('userId', '=', userId)
-    .where('type', '=', type)
+    .where('type', 'in', ['category', 'tag'])
     .execute();
-  const replacementIds = new Map(tombstones.map(({ id, replacementId }) => [id, replacementId]));
-
-  return function resolveId(id: string): string {
-    const replacementId = replacementIds.get(id);
-    return replacementId ? resolveId(replacementId) : id;
-  };
+  return new Map(tombstones.map(({ id, replacementId }) => [id, replacementId]));
 }
 
 export function listTombstones(
