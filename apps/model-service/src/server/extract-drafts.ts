@@ -1,0 +1,20 @@
+import { ApiError, type ExtractionContext, type ExtractionInput, type ExtractionResult } from '@expense-tracker/domain';
+
+import type { OcrEngine } from '../ocr/ocr-engine';
+import { extractReceipt } from '../receipt/extract-receipt';
+
+/** Passes `input` to the extractor of its kind. */
+export async function extractDrafts(
+  input: ExtractionInput,
+  context: ExtractionContext,
+  ocrEngine: OcrEngine,
+): Promise<ExtractionResult> {
+  switch (input.kind) {
+    case 'image': {
+      const page = await ocrEngine.recognizePage(input.bytes, context);
+      return { drafts: [extractReceipt(page, context)], documentType: 'receipt' };
+    }
+    default:
+      throw new ApiError('invalid_request', `input.kind "${input.kind}" is not supported`);
+  }
+}

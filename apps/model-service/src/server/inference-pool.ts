@@ -1,0 +1,83 @@
+import { fileURLToPath } from 'node:url';
+
+import { ApiError, ExtractionError } from '@expense-tracker/domain';
+import workerpool from 'workerpool';
+
+import type { InferenceTasks } from './inference-worker';
+
+type TaskName = keyof InferenceTasks;
+type TaskRequest<Name extends TaskName> = Parameters<InferenceTasks[Name]>[0];
+type TaskResult<Name extends TaskName> = Awaited<ReturnType<InferenceTasks[Name]>>;
+
+export type InferencePool = {
+  /** Rejects with the `ApiError` "rate_limited" when the queue is full, or the `ExtractionError` "timeout". */
+  runTask<Name extends TaskName>(name: Name, request: TaskRequest<Name>): Promise<TaskResult<Name>>;
+  close(): Promise<void>;
+};
+
+type InferencePoolOptions = {
+  workerUrl: URL;
+  workerCount: number;
+  maxQueueSize: number;
+  /** Includes the time in the queue, because the caller's own timeout does. */
+  timeoutMs: number;
+};
+
+const WORKER_TERMINATE_TIMEOUT_MS = 250;
+const TIMEOUT_MESSAGE = 'Reading this took too long';
+
+/** Starts the child processes and resolves when each has loaded its models. */
+export async function startInferencePool(options: InferencePoolOptions): Promise<InferencePool> {
+  const { workerUrl, workerCount, maxQueueSize, timeoutMs } = options;
+  const pool = workerpool.pool(fileURLToPath(workerUrl), {
+    workerType: 'process',
+    minWorkers: workerCount,
+    maxWorkers: workerCount,
+    workerTerminateTimeout: WORKER_TERMINATE_TIMEOUT_MS,
+    forkOpts: { execArgv: ['--import', import.meta.resolve('tsx')], serialization: 'advanced' },
+  });
+  // `proxy` asks a worker for its task names, which it can answer only after its start-up.
+  await Promise.all(Array.from({ length: workerCount }, async () => pool.proxy()));
+
+  return {
+    async runTask<Name extends TaskName>(name: Name, request: TaskRequest<Name>): Promise<TaskResult<Name>> {
+      if (pool.stats().pendingTasks >= maxQueueSize) {
+        throw new ApiError('rate_limited', `the inference queue is full (maxQueueSize ${maxQueueSize})`);
+      }
+      const task = pool.exec(name, [request]);
+      // Cancelling removes a queued task; for a running task it kills the process, which the pool then replaces.
+      const timer = setTimeout(() => void task.cancel(), timeoutMs);
+      try {
+        return (await task) as TaskResult<Name>;
+      } catch (error) {
+        if (error instanceof workerpool.TerminateError) {
+          // After a crash, workerpool replaces the process but resumes its queue only when another task is added.
+          void pool.proxy();
+        }
+        throw convertTaskError(error);
+      } finally {
+        clearTimeout(timer);
+      }
+    },
+    async close() {
+      await pool.terminate(true);
+    },
+  };
+}
+
+/** An error that crosses the process boundary keeps its properties and loses its class. */
+function convertTaskError(error: unknown): unknown {
+  if (!(error instanceof Error)) {
+    return error;
+  }
+  switch (error.name) {
+    case 'CancellationError':
+      return new ExtractionError('timeout', TIMEOUT_MESSAGE);
+    case 'ExtractionError':
+      return new ExtractionError((error as ExtractionError).code, error.message);
+    case 'ApiError':
+      return new ApiError((error as ApiError).code, error.message);
+    default:
+      return error;
+  }
+}
