@@ -5,7 +5,7 @@ import type { Extractor } from '../src/features/extraction/extractor';
 /** Returns the same draft for every input. */
 export function createFakeExtractor(): Extractor {
   return {
-    extract(_input, { today, categories }) {
+    extract(input, { today, categories }) {
       const fields: DraftFields = {
         type: 'expense',
         isRefund: false,
@@ -20,7 +20,7 @@ export function createFakeExtractor(): Extractor {
         tagNames: [],
         confidence: { type: 1, amount: 1, currency: 1, date: 1, merchant: 1, taxAmount: 0.6, categoryId: 1 },
       };
-      return Promise.resolve({ drafts: [fields] });
+      return Promise.resolve({ drafts: [fields], documentType: input.kind === 'pdf' ? 'invoice' : undefined });
     },
   };
 }

@@ -7,6 +7,7 @@ import { openDatabase } from '../src/database/open-database';
 import type { Dependencies } from '../src/dependencies';
 import { createDiskAttachmentStorage } from '../src/features/attachments/attachment-storage';
 import { createModelServiceExtractor } from '../src/features/extraction/extractor';
+import { createModelServiceTranscriber } from '../src/features/extraction/transcriber';
 import { syncRates } from '../src/features/rates/rate-jobs';
 import { startWorker } from '../src/jobs/start-worker';
 import { createLogger } from '../src/logger';
@@ -19,10 +20,15 @@ import { DATA_DIRECTORY, loadDevSecret } from './dev-secrets';
 import { createFakeExtractor } from './fake-extractor';
 import { createFakeMailer } from './fake-mailer';
 import { createFakeRateSource } from './fake-rate-source';
+import { createFakeTranscriber } from './fake-transcriber';
+
+const FAKE_TRANSCRIBER_NOTICE =
+  'Voice entry returns a sample transcript. Real speech recognition needs SPEECH_MODEL_DIRECTORY and npm run dev.';
 
 // The dev entry: the API and its worker in one process, with fakes for the services outside this repository.
 await runProcess(async () => {
   const hasFakeModels = parseArgs({ options: { 'fake-models': { type: 'boolean' } } }).values['fake-models'];
+  const hasFakeTranscriber = hasFakeModels ?? !process.env.SPEECH_MODEL_DIRECTORY;
   const config = parseConfig(configSchema.omit(['SMTP_URL', 'MAIL_FROM']), {
     DATABASE_URL: DEFAULT_DATABASE_URL,
     SIGNING_KEY: loadDevSecret('signing-key'),
@@ -47,7 +53,11 @@ await runProcess(async () => {
     mailer,
     rateSource: createFakeRateSource(),
     signingKey: config.SIGNING_KEY,
+    transcriber: hasFakeTranscriber ? createFakeTranscriber() : createModelServiceTranscriber(modelServiceClient),
   };
+  if (hasFakeTranscriber) {
+    console.log(FAKE_TRANSCRIBER_NOTICE);
+  }
   await syncRates(dependencies);
   await seedDemoAccount(dependencies);
 

@@ -4,6 +4,7 @@ import type { Database } from './database/database';
 import type { AttachmentStorage } from './features/attachments/attachment-storage';
 import type { Mailer } from './features/auth/mailer';
 import type { Extractor } from './features/extraction/extractor';
+import type { Transcriber } from './features/extraction/transcriber';
 import type { RateSource } from './features/rates/rate-source';
 
 /** What an entry point constructs and passes to `createApp` and `startWorker`. A service picks the parts it uses. */
@@ -16,4 +17,5 @@ export type Dependencies = {
   rateSource: RateSource;
   /** Signs session tokens and keys the hashes of sign-in codes. */
   signingKey: string;
+  transcriber: Transcriber;
 };

@@ -4,6 +4,7 @@ import type { Dependencies } from './dependencies';
 import { createDiskAttachmentStorage } from './features/attachments/attachment-storage';
 import { createSmtpMailer } from './features/auth/mailer';
 import { createModelServiceExtractor } from './features/extraction/extractor';
+import { createModelServiceTranscriber } from './features/extraction/transcriber';
 import { createFeedRateSource, PUBLIC_RATE_FEEDS } from './features/rates/rate-source';
 import { createLogger } from './logger';
 import { createModelServiceClient } from './model-service-client';
@@ -19,5 +20,6 @@ export async function createProductionDependencies(config: Config): Promise<Depe
     mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
     rateSource: createFeedRateSource(PUBLIC_RATE_FEEDS),
     signingKey: config.SIGNING_KEY,
+    transcriber: createModelServiceTranscriber(modelServiceClient),
   };
 }

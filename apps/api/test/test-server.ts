@@ -9,6 +9,7 @@ import { registerDevRoutes } from '../dev/dev-routes';
 import { createFakeExtractor } from '../dev/fake-extractor';
 import { createFakeMailer } from '../dev/fake-mailer';
 import { createFakeRateSource } from '../dev/fake-rate-source';
+import { createFakeTranscriber } from '../dev/fake-transcriber';
 import { createApp } from '../src/app';
 import { createDatabase, createPool } from '../src/database/database';
 import { runAsSystem } from '../src/database/scope';
@@ -38,6 +39,7 @@ export async function createTestServer(overrides = {}) {
     mailer: createFakeMailer(),
     rateSource: createFakeRateSource(),
     signingKey: 'signing-key-of-the-test-server-only',
+    transcriber: createFakeTranscriber(),
     ...overrides,
   };
   const app = await createApp(dependencies);

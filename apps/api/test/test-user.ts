@@ -85,6 +85,15 @@ export async function createTestUser(testServer, { email = generateEmail(), home
       await uploadFile(`/extract?batchId=${batchId}`, await buildImage());
       return batchId;
     },
+    /** Sends a file (a Buffer) or a JSON body to an intake route, runs its job and returns the batch id. */
+    async submitBatch(route, content, fileName?) {
+      const batchId = randomUUID();
+      const url = `${route}?batchId=${batchId}`;
+      await (Buffer.isBuffer(content) ? uploadFile(url, content, { fileName }) : sendRequest('POST', url, content));
+      await testServer.runQueuedJobs();
+      return batchId;
+    },
+    getBatch: (batchId) => getJson(`/drafts?batchId=${batchId}`),
     async listDrafts(batchId?) {
       const { drafts } = await getJson(batchId ? `/drafts?batchId=${batchId}` : '/drafts');
       return drafts;

@@ -13,6 +13,7 @@ export * from './dates/calendar-date';
 export * from './dates/period';
 export * from './drafts/draft';
 export * from './drafts/extraction';
+export * from './drafts/extraction-schemas';
 export * from './export/csv-cells';
 export * from './export/csv-writer';
 export * from './limits';

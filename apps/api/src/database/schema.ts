@@ -1,4 +1,5 @@
 import type {
+  BalanceCheck,
   Budget,
   Category,
   DocumentType,
@@ -6,10 +7,12 @@ import type {
   DraftFields,
   DraftSource,
   DraftStatus,
+  ExtractionOptions,
   RateSnapshot,
   Tag,
   Tombstone,
   Transaction,
+  Transcription,
 } from '@expense-tracker/domain';
 import type { Generated } from 'kysely';
 
@@ -39,6 +42,7 @@ type AttachmentTable = UserRow & {
   kind: 'image' | 'pdf';
   documentType: DocumentType | null;
   storageKey: string;
+  thumbnailStorageKey: string | null;
   sizeBytes: number;
 };
 
@@ -46,6 +50,11 @@ type BatchTable = UserRow & {
   source: DraftSource;
   timeZone: string;
   locale: string;
+  fileName: string | null;
+  message: Transcription | null;
+  temporaryStorageKey: string | null;
+  formatOptions: Omit<ExtractionOptions, 'password'> | null;
+  balanceCheck: BalanceCheck | null;
   createdAt: Generated<Date>;
 };
 

@@ -11,9 +11,13 @@ export function createFileTooLargeError(maxBytes: number): ApiError {
 }
 
 /** Reads the file of a multipart request. A declared length past `maxBytes` is refused before the body is read. */
-export async function readUploadedFile(request: FastifyRequest, maxBytes: number): Promise<UploadedFile> {
+export async function readUploadedFile(
+  request: FastifyRequest,
+  maxBytes: number,
+  tooLargeError = createFileTooLargeError(maxBytes),
+): Promise<UploadedFile> {
   if (Number(request.headers['content-length']) > maxBytes + MULTIPART_OVERHEAD_BYTES) {
-    throw createFileTooLargeError(maxBytes);
+    throw tooLargeError;
   }
   const part = await request.file({ limits: { fileSize: maxBytes, files: 1 }, throwFileSizeLimit: false });
   if (!part) {
@@ -21,7 +25,7 @@ export async function readUploadedFile(request: FastifyRequest, maxBytes: number
   }
   const bytes = await part.toBuffer();
   if (part.file.truncated) {
-    throw createFileTooLargeError(maxBytes);
+    throw tooLargeError;
   }
   if (bytes.length === 0) {
     throw new ApiError('unsupported_file', 'This file is empty');

@@ -79,7 +79,17 @@ export type BalanceCheck = {
 /** The optional fields describe a batch, so they are present only in a response for one `batchId`. */
 export type DraftsResponse = { drafts: Draft[]; transcript?: string; fileName?: string; balanceCheck?: BalanceCheck };
 
+/** A batch with drafts that are neither saved nor discarded. `firstDraft` is the first of those. */
+export type OpenBatch = Pick<Draft, 'source' | 'status' | 'createdAt'> & {
+  id: string;
+  openDraftCount: number;
+  firstDraft: Draft;
+};
+
+export type BatchesResponse = { batches: OpenBatch[] };
+
 export const UNREADABLE_DOCUMENT_MESSAGE = "Couldn't read this document";
+export const TRANSCRIPTION_FAILED_MESSAGE = "Couldn't transcribe";
 
 const LOW_CONFIDENCE_THRESHOLD = 0.8;
 

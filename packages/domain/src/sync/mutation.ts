@@ -9,6 +9,8 @@ export type NewTransaction = TransactionFields & { id: string; draftId?: string 
 /** The changed fields. `attachmentId: null` removes the attachment. */
 export type TransactionUpdate = Partial<TransactionFields> & { id: string; attachmentId?: null };
 
+export type DraftAttachment = { transactionId: string; draftId: string };
+
 export type CategoryUpdate = Partial<Pick<Category, 'name' | 'color' | 'icon'>> & { id: string };
 
 /** `replacementId: null` reassigns the category's transactions to the fallback category. */
@@ -28,6 +30,8 @@ export type MutationRequest =
   // A budget is addressed by its category, so two devices that each create one edit the same row.
   | { type: 'setBudget'; payload: Budget }
   | { type: 'deleteBudget'; payload: Pick<Budget, 'categoryId'> }
+  // Makes the draft's document the attachment of an existing transaction, and the draft becomes `saved`.
+  | { type: 'attachDraft'; payload: DraftAttachment }
   | { type: 'discardDrafts'; payload: { draftIds: string[] } };
 
 export type MutationType = MutationRequest['type'];

@@ -56,6 +56,7 @@ create table attachments (
   kind text not null check (kind in ('image', 'pdf')),
   document_type text check (document_type in ('receipt', 'invoice', 'statement')),
   storage_key text not null,
+  thumbnail_storage_key text,
   size_bytes integer not null,
   primary key (user_id, id)
 );

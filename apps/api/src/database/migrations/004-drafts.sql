@@ -6,6 +6,15 @@ create table batches (
   time_zone text not null,
   locale text not null,
   created_at timestamptz not null default now(),
+  -- The remaining columns are erased when the batch's last open draft is saved or discarded.
+  file_name text,
+  -- A transcript or a typed message, with an upper bound for the confidence of its amounts.
+  message jsonb,
+  -- A recording or a CSV file, until it has been read.
+  temporary_storage_key text,
+  -- The user's answers about date order and decimal separator. A password is never stored.
+  format_options jsonb,
+  balance_check jsonb,
   primary key (user_id, id)
 );
 call protect_user_table('batches');

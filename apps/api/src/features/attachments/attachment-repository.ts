@@ -6,6 +6,12 @@ import { matchAnyId } from '../../database/sql-helpers';
 
 export type Attachment = Omit<Selectable<Schema['attachments']>, 'userId'>;
 
+type StorageKeys = Pick<Attachment, 'storageKey' | 'thumbnailStorageKey'>;
+
+function flattenStorageKeys(attachments: StorageKeys[]): string[] {
+  return attachments.flatMap((keys) => [keys.storageKey, keys.thumbnailStorageKey]).filter((key) => key !== null);
+}
+
 export async function insertAttachment(
   { databaseTransaction, userId }: WriteScope,
   attachment: Attachment,
@@ -13,6 +19,19 @@ export async function insertAttachment(
   await databaseTransaction
     .insertInto('attachments')
     .values({ ...attachment, userId })
+    .execute();
+}
+
+export async function updateAttachment(
+  { databaseTransaction, userId }: WriteScope,
+  id: string,
+  changes: Partial<Attachment>,
+): Promise<void> {
+  await databaseTransaction
+    .updateTable('attachments')
+    .set(changes)
+    .where('userId', '=', userId)
+    .where('id', '=', id)
     .execute();
 }
 
@@ -31,10 +50,10 @@ export function findAttachment(
 export async function listStorageKeys({ databaseTransaction, userId }: UserScope): Promise<string[]> {
   const attachments = await databaseTransaction
     .selectFrom('attachments')
-    .select('storageKey')
+    .select(['storageKey', 'thumbnailStorageKey'])
     .where('userId', '=', userId)
     .execute();
-  return attachments.map(({ storageKey }) => storageKey);
+  return flattenStorageKeys(attachments);
 }
 
 export async function sumAttachmentBytes({ databaseTransaction, userId }: UserScope): Promise<number> {
@@ -65,6 +84,6 @@ export async function deleteUnreferencedAttachments(
       return expression.not(expression.exists(references));
     });
   }
-  const deletedAttachments = await query.returning('storageKey').execute();
-  return deletedAttachments.map(({ storageKey }) => storageKey);
+  const deletedAttachments = await query.returning(['storageKey', 'thumbnailStorageKey']).execute();
+  return flattenStorageKeys(deletedAttachments);
 }

@@ -1,4 +1,9 @@
-import { ApiError, BYTES_PER_MEGABYTE, MAX_ATTACHMENT_BYTES_PER_USER } from '@expense-tracker/domain';
+import {
+  ApiError,
+  BYTES_PER_MEGABYTE,
+  type ExtractionResult,
+  MAX_ATTACHMENT_BYTES_PER_USER,
+} from '@expense-tracker/domain';
 
 import type { WriteScope } from '../../database/scope';
 import { enqueueJob } from '../../jobs/enqueue-job';
@@ -10,6 +15,7 @@ import {
   findAttachment,
   insertAttachment,
   sumAttachmentBytes,
+  updateAttachment,
 } from './attachment-repository';
 import type { AttachmentStorage } from './attachment-storage';
 
@@ -28,8 +34,25 @@ export async function saveAttachment(
     throw new ApiError('too_large', `Your attachments have reached the limit of ${QUOTA_GIGABYTES} GB`);
   }
   const storageKey = `${scope.userId}/${attachment.id}`;
-  await insertAttachment(scope, { ...attachment, storageKey, sizeBytes: bytes.length });
+  await insertAttachment(scope, { ...attachment, storageKey, thumbnailStorageKey: null, sizeBytes: bytes.length });
   await attachmentStorage.writeFile(storageKey, bytes);
+}
+
+/** Stores what extraction has found out about an attachment: its document type and, for a PDF, its thumbnail. */
+export async function saveDocumentDetails(
+  scope: WriteScope,
+  attachmentStorage: AttachmentStorage,
+  { id, storageKey }: Attachment,
+  { documentType, thumbnailBase64 }: ExtractionResult,
+): Promise<void> {
+  if (documentType) {
+    await updateAttachment(scope, id, { documentType });
+  }
+  if (thumbnailBase64) {
+    const thumbnailStorageKey = `${storageKey}.thumbnail`;
+    await updateAttachment(scope, id, { thumbnailStorageKey });
+    await attachmentStorage.writeFile(thumbnailStorageKey, Buffer.from(thumbnailBase64, 'base64'));
+  }
 }
 
 /** Deletes the attachments of `formerOwners` that have no reference left. A job deletes the files after the commit. */

@@ -6,7 +6,10 @@ import { idSchema } from '@expense-tracker/domain';
 
 type StoredFile = { storageKey: string; modifiedAt: Date };
 
-/** A storage key is `userId/attachmentId`. The server builds it from validated UUIDs, never from a file name. */
+/**
+ * A storage key is `userId/attachmentId`, `userId/attachmentId.thumbnail` or `userId/batchId.upload`. The server builds
+ * it from validated UUIDs, never from a file name.
+ */
 export type AttachmentStorage = {
   writeFile: (storageKey: string, bytes: Uint8Array) => Promise<void>;
   readFile: (storageKey: string) => Promise<Buffer>;

@@ -9,10 +9,14 @@ function throwDamagedImageError(cause: unknown): never {
   throw new ApiError('unsupported_file', "This image is damaged and can't be opened", { cause });
 }
 
+export async function isSupportedImage(bytes: Buffer): Promise<boolean> {
+  const fileType = await fileTypeFromBuffer(bytes);
+  return fileType !== undefined && SUPPORTED_MIME_TYPES.includes(fileType.mime);
+}
+
 /** Re-encodes an upload as an upright JPEG without metadata. A phone's EXIF data includes the location. */
 export async function normalizeImage(bytes: Buffer): Promise<Buffer> {
-  const fileType = await fileTypeFromBuffer(bytes);
-  if (!fileType || !SUPPORTED_MIME_TYPES.includes(fileType.mime)) {
+  if (!(await isSupportedImage(bytes))) {
     throw new ApiError('unsupported_file', 'Use a JPEG, PNG or WebP image');
   }
 

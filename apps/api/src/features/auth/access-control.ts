@@ -12,8 +12,9 @@ import { type SessionClaims, verifySessionToken } from './session-token';
  * - `signIn`: public, with a rate limit for each IP address.
  * - `user`: needs a session. This is the default, so a route is never public by omission.
  * - `model`: calls the model service, so it also needs Pro or the trial and has its own rate limits.
+ * - `import`: reads a CSV file, which is free on any plan but as costly as a model call.
  */
-type RouteAccess = 'public' | 'signIn' | 'user' | 'model';
+type RouteAccess = 'public' | 'signIn' | 'user' | 'model' | 'import';
 
 /* eslint-disable @typescript-eslint/consistent-type-definitions -- Only an interface can be merged. */
 declare module 'fastify' {
@@ -21,7 +22,7 @@ declare module 'fastify' {
     access?: RouteAccess;
   }
   interface FastifyRequest {
-    /** Set on routes whose access is `user` or `model`. */
+    /** Set on every route that needs a session. */
     session: SessionClaims;
   }
 }
@@ -33,6 +34,10 @@ const RATE_LIMITS: Record<Exclude<RouteAccess, 'public'>, RateLimit[]> = {
   model: [
     { resource: 'AI requests', maxCount: 120, window: 'minute' },
     { resource: 'AI requests', maxCount: 1000, window: 'day' },
+  ],
+  import: [
+    { resource: 'imports', maxCount: 120, window: 'minute' },
+    { resource: 'imports', maxCount: 1000, window: 'day' },
   ],
 };
 

@@ -11,6 +11,10 @@ export const OPEN_DRAFT_STATUSES: DraftStatus[] = ['processing', 'ready', 'faile
 
 export const TIMEOUT_FAILURE = { status: 'failed', errorCode: 'timeout', error: 'This took too long to read' } as const;
 
+export function hasTimedOut({ status, deadline }: Pick<DraftRow, 'status' | 'deadline'>): boolean {
+  return status === 'processing' && deadline <= new Date();
+}
+
 async function listDrafts(
   { databaseTransaction, userId }: UserScope,
   condition: Expression<boolean>,
@@ -29,10 +33,9 @@ async function listDrafts(
     .orderBy('rowIndex')
     .execute();
 
-  const now = new Date();
   return rows.map(({ deadline, ...row }) => {
     const draft = { ...row, createdAt: row.createdAt.toISOString() };
-    return row.status === 'processing' && deadline <= now ? { ...draft, ...TIMEOUT_FAILURE } : draft;
+    return hasTimedOut({ status: row.status, deadline }) ? { ...draft, ...TIMEOUT_FAILURE } : draft;
   });
 }
 
@@ -46,6 +49,20 @@ export function listBatchDrafts(scope: UserScope, batchId: string): Promise<Draf
 
 export function listOpenDrafts(scope: UserScope): Promise<Draft[]> {
   return listDrafts(scope, sql`status = any(${OPEN_DRAFT_STATUSES})`);
+}
+
+export function countOpenDraftsByBatch({
+  databaseTransaction,
+  userId,
+}: UserScope): Promise<{ firstDraftId: string; openDraftCount: number }[]> {
+  return databaseTransaction
+    .selectFrom('drafts')
+    .select(sql<string>`(array_agg(id order by row_index))[1]`.as('firstDraftId'))
+    .select(({ fn }) => fn.countAll<number>().as('openDraftCount'))
+    .where('userId', '=', userId)
+    .where('status', 'in', OPEN_DRAFT_STATUSES)
+    .groupBy('batchId')
+    .execute();
 }
 
 /** Until extraction succeeds a batch has only its first draft, which holds the state of the extraction. */

@@ -1,11 +1,11 @@
-import { type DraftsResponse, idSchema } from '@expense-tracker/domain';
+import { type BatchesResponse, type DraftsResponse, idSchema } from '@expense-tracker/domain';
 import type { FastifyInstance } from 'fastify';
 import { object } from 'yup';
 
 import { runAsUser } from '../../database/scope';
 import type { Dependencies } from '../../dependencies';
+import { getBatchDrafts, listOpenBatches } from './batch-service';
 import { listOpenDrafts } from './draft-queries';
-import { getBatchDrafts } from './draft-service';
 
 const draftsQuerySchema = object({ batchId: idSchema });
 
@@ -17,4 +17,8 @@ export function registerDraftRoutes(app: FastifyInstance, { database }: Dependen
     }
     return runAsUser(database, session.userId, (scope) => getBatchDrafts(scope, batchId));
   });
+
+  app.get('/batches', async ({ session }): Promise<BatchesResponse> => ({
+    batches: await runAsUser(database, session.userId, listOpenBatches),
+  }));
 }

@@ -2,7 +2,7 @@ import { buildDraftFields } from '@expense-tracker/domain/test';
 import { describe, expect, it, vi } from 'vitest';
 
 import { advanceClock } from '../../../test/test-clock';
-import { hasStoredFile } from '../../../test/test-files';
+import { hasStoredFile, PDF_BYTES } from '../../../test/test-files';
 import { createTestServer } from '../../../test/test-server';
 import { buildTransactionPayload, createTestUser } from '../../../test/test-user';
 
@@ -56,6 +56,71 @@ describe('saving a draft', () => {
     const { error } = await otherUser.pushMutation('createTransaction', buildTransactionPayload({ draftId: draft.id }));
 
     expect(error).toBe("This draft doesn't exist");
+  });
+});
+
+describe('attachDraft', () => {
+  async function attachToNewTransaction(user, draft, overrides = {}) {
+    const { id: transactionId } = await user.createTransaction(overrides);
+    const result = await user.pushMutation('attachDraft', { transactionId, draftId: draft.id });
+    return { transactionId, result };
+  }
+
+  it("gives an existing transaction the draft's document", async () => {
+    const { user, draft } = await createDraft();
+
+    const { transactionId } = await attachToNewTransaction(user, draft);
+
+    expect(await user.findTransaction(transactionId)).toMatchObject({
+      source: 'manual',
+      attachmentId: draft.attachmentId,
+      documentType: 'receipt',
+    });
+  });
+
+  it('marks the draft saved', async () => {
+    const { user, draft } = await createDraft();
+
+    await attachToNewTransaction(user, draft);
+
+    expect(await user.listDrafts(draft.batchId)).toMatchObject([{ status: 'saved' }]);
+  });
+
+  it('deletes the attachment that it replaces', async () => {
+    const { user, draft: firstDraft } = await createDraft();
+    const [secondDraft] = await user.listDrafts(await user.submitBatch('/extract', PDF_BYTES));
+
+    await attachToNewTransaction(user, secondDraft, { draftId: firstDraft.id });
+    await testServer.runQueuedJobs();
+
+    expect(hasStoredFile(testServer, user.id, firstDraft.attachmentId)).toBe(false);
+  });
+
+  it('keeps the attachment when the draft has none', async () => {
+    const { user, draft: receiptDraft } = await createDraft();
+    const [chatDraft] = await user.listDrafts(await user.submitBatch('/extract', { text: 'coffee 4.50' }));
+
+    const { transactionId } = await attachToNewTransaction(user, chatDraft, { draftId: receiptDraft.id });
+
+    expect(await user.findTransaction(transactionId)).toMatchObject({ attachmentId: receiptDraft.attachmentId });
+  });
+
+  it('leaves the draft open when the transaction was deleted', async () => {
+    const { user, draft } = await createDraft();
+    const { id: transactionId } = await user.createTransaction();
+    await user.pushMutation('deleteTransaction', { id: transactionId });
+
+    await user.pushMutation('attachDraft', { transactionId, draftId: draft.id });
+
+    expect(await user.listDrafts()).toEqual([draft]);
+  });
+
+  it("is rejected for another user's draft", async () => {
+    const { draft } = await createDraft();
+
+    const { result } = await attachToNewTransaction(await createTestUser(testServer), draft);
+
+    expect(result.error).toBe("This draft doesn't exist");
   });
 });
 

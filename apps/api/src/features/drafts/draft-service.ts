@@ -1,10 +1,14 @@
-import { ApiError, type Draft, type DraftsResponse } from '@expense-tracker/domain';
+import { ApiError, type Draft, type DraftAttachment } from '@expense-tracker/domain';
 import { DateTime } from 'luxon';
 
 import type { Database } from '../../database/database';
 import { runAsSystem, type UserScope, writeAsUser, type WriteScope } from '../../database/scope';
 import { releaseAttachments } from '../attachments/attachment-service';
-import { findDrafts, listBatchDrafts, listDraftsFailedBefore, OPEN_DRAFT_STATUSES } from './draft-queries';
+import { assertDeleted } from '../sync/tombstone-repository';
+import { findTransactions } from '../transactions/transaction-queries';
+import { setTransactionAttachment } from '../transactions/transaction-repository';
+import { clearClosedBatches } from './batch-service';
+import { findDrafts, listDraftsFailedBefore, OPEN_DRAFT_STATUSES } from './draft-queries';
 import { updateDrafts } from './draft-repository';
 
 const FAILED_DRAFT_RETENTION_HOURS = 24;
@@ -12,12 +16,10 @@ const FAILED_DRAFT_RETENTION_HOURS = 24;
 // A closed draft keeps only its id and status, which make a repeated upload or save harmless.
 const CLEARED_COLUMNS = { fields: null, error: null, errorCode: null, attachmentId: null };
 
-export async function getBatchDrafts(scope: UserScope, batchId: string): Promise<DraftsResponse> {
-  const drafts = await listBatchDrafts(scope, batchId);
-  if (drafts.length === 0) {
-    throw new ApiError('not_found', "This upload doesn't exist");
-  }
-  return { drafts };
+async function closeDrafts(scope: WriteScope, drafts: Draft[], status: 'saved' | 'discarded'): Promise<void> {
+  const draftIds = drafts.map(({ id }) => id);
+  await updateDrafts(scope, draftIds, { ...CLEARED_COLUMNS, status });
+  await clearClosedBatches(scope, drafts);
 }
 
 /**
@@ -36,15 +38,28 @@ export async function markDraftsSaved(scope: WriteScope, draftIds: string[]): Pr
   if (distinctIdCount < draftIds.length || drafts.some(({ status }) => status === 'saved')) {
     throw new ApiError('conflict', 'This draft has already been saved');
   }
-  await updateDrafts(scope, draftIds, { ...CLEARED_COLUMNS, status: 'saved' });
+  await closeDrafts(scope, drafts, 'saved');
   return new Map(drafts.map((draft) => [draft.id, draft]));
+}
+
+/** The draft's document replaces any other attachment. The draft stays open if the transaction was deleted elsewhere. */
+export async function attachDraft(scope: WriteScope, { transactionId, draftId }: DraftAttachment): Promise<void> {
+  const [transaction] = await findTransactions(scope, [transactionId]);
+  if (!transaction) {
+    return assertDeleted(scope, { type: 'transaction', id: transactionId });
+  }
+  const draftsById = await markDraftsSaved(scope, [draftId]);
+  const attachmentId = draftsById.get(draftId)?.attachmentId;
+  if (attachmentId) {
+    await setTransactionAttachment(scope, transactionId, attachmentId);
+    await releaseAttachments(scope, [transaction]);
+  }
 }
 
 export async function discardDrafts(scope: WriteScope, { draftIds }: { draftIds: string[] }): Promise<void> {
   const drafts = await findDrafts(scope, draftIds);
   const openDrafts = drafts.filter(({ status }) => OPEN_DRAFT_STATUSES.includes(status));
-  const openDraftIds = openDrafts.map(({ id }) => id);
-  await updateDrafts(scope, openDraftIds, { ...CLEARED_COLUMNS, status: 'discarded' });
+  await closeDrafts(scope, openDrafts, 'discarded');
   await releaseAttachments(scope, openDrafts);
 }
 

@@ -1,15 +1,19 @@
-import { type Draft, type ExtractionContext, ExtractionError } from '@expense-tracker/domain';
+import { type Draft, type DraftFields, ExtractionError } from '@expense-tracker/domain';
 
-import { runAsUser, type UserScope, writeAsUser, type WriteScope } from '../../database/scope';
+import { runAsUser } from '../../database/scope';
 import type { Dependencies } from '../../dependencies';
-import { type Attachment, findAttachment } from '../attachments/attachment-repository';
-import { findBatch } from '../drafts/batch-repository';
-import { type DraftRow, findFirstDraft, TIMEOUT_FAILURE } from '../drafts/draft-queries';
+import { saveDocumentDetails } from '../attachments/attachment-service';
+import { updateBatch } from '../drafts/batch-repository';
+import { deleteTemporaryFile } from '../drafts/batch-service';
+import { TIMEOUT_FAILURE } from '../drafts/draft-queries';
 import { saveExtractedDrafts, updateDrafts } from '../drafts/draft-repository';
-import { loadExtractionContext } from './extraction-context';
+import { type Attempt, loadAttempt, readInputFile, writeIfCurrent } from './extraction-attempt';
+import { transcribeRecording } from './transcribe-recording';
 
-type ExtractionDependencies = Pick<Dependencies, 'attachmentStorage' | 'database' | 'extractor' | 'logger'>;
-type Attempt = { draft: DraftRow; attachment: Attachment; context: ExtractionContext };
+export type ExtractionDependencies = Pick<
+  Dependencies,
+  'attachmentStorage' | 'database' | 'extractor' | 'logger' | 'transcriber'
+>;
 type Failure = Pick<Draft, 'status' | 'errorCode' | 'error'>;
 
 const UNAVAILABLE_FAILURE: Failure = {
@@ -18,21 +22,35 @@ const UNAVAILABLE_FAILURE: Failure = {
   error: "We can't read this right now",
 };
 
-/** Returns null when the draft has timed out or was discarded or deleted while its job was waiting. */
-async function loadAttempt(scope: UserScope, batchId: string): Promise<Attempt | null> {
-  const batch = await findBatch(scope, batchId);
-  const draft = await findFirstDraft(scope, batchId);
-  const attachment = draft?.attachmentId && (await findAttachment(scope, draft.attachmentId));
-  if (!batch || !attachment || draft.status !== 'processing' || draft.deadline <= new Date()) {
-    return null;
-  }
-  return { draft, attachment, context: await loadExtractionContext(scope, batch, batch.createdAt) };
+function capAmountConfidence(fields: DraftFields, maxConfidence: number): DraftFields {
+  return { ...fields, confidence: { ...fields.confidence, amount: Math.min(fields.confidence.amount, maxConfidence) } };
 }
 
-/** False once the user has discarded the draft or started a retry, which sets a new deadline. */
-async function isAttemptCurrent(scope: WriteScope, { draft }: Attempt): Promise<boolean> {
-  const currentDraft = await findFirstDraft(scope, draft.batchId);
-  return currentDraft?.status === 'processing' && currentDraft.deadline.getTime() === draft.deadline.getTime();
+async function extractMessage(dependencies: ExtractionDependencies, attempt: Attempt): Promise<void> {
+  const { batch, draft, context, signal } = attempt;
+  const { text, amountConfidence } = batch.message ?? (await transcribeRecording(dependencies, attempt));
+  const result = await dependencies.extractor.extract({ kind: 'text', text }, context, signal);
+  const drafts = result.drafts.map((fields) => capAmountConfidence(fields, amountConfidence));
+  await writeIfCurrent(dependencies.database, attempt, (scope) => saveExtractedDrafts(scope, draft, drafts));
+}
+
+async function extractFile(
+  { attachmentStorage, database, extractor }: ExtractionDependencies,
+  attempt: Attempt,
+  password: string | undefined,
+): Promise<void> {
+  const { batch, draft, attachment, context, signal } = attempt;
+  const bytes = await readInputFile(attachmentStorage, attempt);
+  const options = { ...batch.formatOptions, password };
+  const result = await extractor.extract({ kind: attachment?.kind ?? 'csv', bytes, options }, context, signal);
+  await writeIfCurrent(database, attempt, async (scope) => {
+    await saveExtractedDrafts(scope, draft, result.drafts);
+    await updateBatch(scope, batch.id, { balanceCheck: result.balanceCheck ?? null });
+    await deleteTemporaryFile(scope, batch);
+    if (attachment) {
+      await saveDocumentDetails(scope, attachmentStorage, attachment, result);
+    }
+  });
 }
 
 function toFailure(error: unknown, signal: AbortSignal): Failure {
@@ -44,29 +62,25 @@ function toFailure(error: unknown, signal: AbortSignal): Failure {
 
 /** Runs one attempt. A failure is stored on the draft, where the user can retry it, rather than left to the queue. */
 export async function runExtraction(
-  { attachmentStorage, database, extractor, logger }: ExtractionDependencies,
+  dependencies: ExtractionDependencies,
   userId: string,
   batchId: string,
+  password?: string,
 ): Promise<void> {
+  const { database, logger } = dependencies;
   const attempt = await runAsUser(database, userId, (scope) => loadAttempt(scope, batchId));
   if (!attempt) {
     return;
   }
-  const { draft, attachment, context } = attempt;
-  const saveOutcome = (writeOutcome: (scope: WriteScope) => Promise<void>): Promise<void> =>
-    writeAsUser(database, userId, async (scope) => {
-      if (await isAttemptCurrent(scope, attempt)) {
-        await writeOutcome(scope);
-      }
-    });
-
-  const signal = AbortSignal.timeout(Math.max(draft.deadline.getTime() - Date.now(), 0));
+  const { batch, draft, signal } = attempt;
   try {
-    const bytes = await attachmentStorage.readFile(attachment.storageKey);
-    const result = await extractor.extract({ kind: attachment.kind, bytes }, context, signal);
-    await saveOutcome((scope) => saveExtractedDrafts(scope, draft, result.drafts));
+    if (batch.source === 'chat' || batch.source === 'voice') {
+      await extractMessage(dependencies, attempt);
+    } else {
+      await extractFile(dependencies, attempt, password);
+    }
   } catch (error) {
     logger.warn(error, 'Extraction failed');
-    await saveOutcome((scope) => updateDrafts(scope, [draft.id], toFailure(error, signal)));
+    await writeIfCurrent(database, attempt, (scope) => updateDrafts(scope, [draft.id], toFailure(error, signal)));
   }
 }

@@ -1,15 +1,21 @@
 import { randomUUID } from 'node:crypto';
 
-import { EXTRACTION_TIMEOUT_MS } from '@expense-tracker/domain';
+import { ApiError, type DraftSource, EXTRACTION_TIMEOUT_MS, type ExtractionOptions } from '@expense-tracker/domain';
 
-import type { WriteScope } from '../../database/scope';
+import { writeAsUser, type WriteScope } from '../../database/scope';
+import type { DeviceSettings } from '../../http/device-settings';
 import { enqueueJob } from '../../jobs/enqueue-job';
-import { type NewAttachment, saveAttachment } from '../attachments/attachment-service';
+import { saveAttachment } from '../attachments/attachment-service';
 import type { AttachmentStorage } from '../attachments/attachment-storage';
-import { findBatch, insertBatch, type NewBatch } from '../drafts/batch-repository';
-import { countProcessingDrafts } from '../drafts/draft-queries';
+import { findBatch, insertBatch, updateBatch } from '../drafts/batch-repository';
+import { getBatch, saveTemporaryFile } from '../drafts/batch-service';
+import { countProcessingDrafts, findFirstDraft, hasTimedOut } from '../drafts/draft-queries';
 import { insertDraft, updateDrafts } from '../drafts/draft-repository';
-import { getBatchDrafts } from '../drafts/draft-service';
+import type { BatchInput } from './batch-input';
+import { type ExtractionDependencies, runExtraction } from './extraction-job';
+
+type Upload = BatchInput & DeviceSettings & { id: string };
+type Retry = { userId: string; batchId: string; allowedSources: DraftSource[]; options: ExtractionOptions };
 
 function calculateDeadline(): Date {
   return new Date(Date.now() + EXTRACTION_TIMEOUT_MS);
@@ -21,41 +27,65 @@ async function enqueueExtraction(scope: WriteScope, batchId: string): Promise<vo
   await enqueueJob(scope, 'extract', { userId: scope.userId, batchId }, { priority });
 }
 
-/** Stores the file, a processing draft and its job. A repeated upload of the same batch id creates nothing. */
+/** Stores the input, a processing draft and its job. A repeated upload of the same batch id creates nothing. */
 export async function startExtraction(
   scope: WriteScope,
   attachmentStorage: AttachmentStorage,
-  batch: NewBatch,
-  attachment: NewAttachment,
+  { attachment, temporaryFile, ...batch }: Upload,
 ): Promise<void> {
   if (await findBatch(scope, batch.id)) {
     return;
   }
   await insertBatch(scope, batch);
-  await saveAttachment(scope, attachmentStorage, attachment);
+  if (attachment) {
+    await saveAttachment(scope, attachmentStorage, attachment);
+  }
+  if (temporaryFile) {
+    await saveTemporaryFile(scope, attachmentStorage, batch.id, temporaryFile);
+  }
   await insertDraft(scope, {
     id: randomUUID(),
     batchId: batch.id,
     rowIndex: 0,
     status: 'processing',
-    attachmentId: attachment.id,
+    attachmentId: attachment?.id,
     deadline: calculateDeadline(),
   });
   await enqueueExtraction(scope, batch.id);
 }
 
-/** Extracts a failed batch again. It has no effect on a batch in any other state. */
-export async function retryExtraction(scope: WriteScope, batchId: string): Promise<void> {
-  const { drafts } = await getBatchDrafts(scope, batchId);
-  const failedDraft = drafts.find(({ status }) => status === 'failed');
-  if (!failedDraft) {
-    return;
+/** Sets a failed batch to `processing`. Returns false, and changes nothing, for a batch in any other state. */
+async function reopenFailedBatch(scope: WriteScope, { batchId, allowedSources, options }: Retry): Promise<boolean> {
+  const batch = await getBatch(scope, batchId);
+  if (!allowedSources.includes(batch.source)) {
+    throw new ApiError('invalid_request', `This route cannot retry a batch whose source is "${batch.source}"`);
   }
-  await updateDrafts(scope, [failedDraft.id], {
+  const draft = await findFirstDraft(scope, batchId);
+  if (!draft || !(draft.status === 'failed' || hasTimedOut(draft))) {
+    return false;
+  }
+  const { password, ...formatOptions } = options;
+  await updateBatch(scope, batchId, { formatOptions: { ...batch.formatOptions, ...formatOptions } });
+  await updateDrafts(scope, [draft.id], {
     status: 'processing',
     error: null,
     errorCode: null,
     deadline: calculateDeadline(),
   });
-  await enqueueExtraction(scope, batchId);
+  return true;
+}
+
+/** Extracts a failed batch again: in a job, or in this call when there is a password, which is never stored. */
+export async function retryExtraction(dependencies: ExtractionDependencies, retry: Retry): Promise<void> {
+  const { userId, batchId, options } = retry;
+  const isReopened = await writeAsUser(dependencies.database, userId, async (scope) => {
+    const hasFailed = await reopenFailedBatch(scope, retry);
+    if (hasFailed && !options.password) {
+      await enqueueExtraction(scope, batchId);
+    }
+    return hasFailed;
+  });
+  if (isReopened && options.password) {
+    await runExtraction(dependencies, userId, batchId, options.password);
+  }
 }

@@ -4,7 +4,7 @@ import { array, object, type Schema } from 'yup';
 import type { WriteScope } from '../../database/scope';
 import { deleteBudget, setBudget } from '../budgets/budget-service';
 import { createCategory, deleteCategory, updateCategory } from '../categories/category-service';
-import { discardDrafts } from '../drafts/draft-service';
+import { attachDraft, discardDrafts } from '../drafts/draft-service';
 import { createTag, deleteTag, updateTag } from '../tags/tag-service';
 import { createTransactions, deleteTransactions, updateTransaction } from '../transactions/transaction-service';
 import { parseNewTransactions } from '../transactions/transaction-validation';
@@ -42,5 +42,6 @@ export const MUTATION_HANDLERS: Record<MutationType, MutationHandler> = {
   setBudget: createHandler(budgetSchema.shape({ id }), setBudget),
   deleteBudget: createHandler(object({ categoryId: idSchema.nullable().defined() }), deleteBudget),
 
+  attachDraft: createHandler(object({ transactionId: id, draftId: id }), attachDraft),
   discardDrafts: createHandler(object({ draftIds: array(id).required() }), discardDrafts),
 };
