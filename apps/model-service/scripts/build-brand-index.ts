@@ -1,6 +1,8 @@
 // Derives src/lexicon/brands/shop-brands.tsv from dist/json/nsi.json of the npm package name-suggestion-index.
 import { readFileSync, writeFileSync } from 'node:fs';
 
+import { MAX_MERCHANT_LENGTH } from '@expense-tracker/domain';
+
 import { getShopTypeCategory } from '../src/lexicon/brands/shop-types';
 
 type SourceItem = { locationSet: { include?: unknown[] }; tags: Record<string, string> };
@@ -49,7 +51,7 @@ function listRows(path: string, items: SourceItem[]): string[] {
   return items.flatMap((item) => {
     const names = (NAME_TAGS_BY_TREE[tree] ?? []).flatMap((tag) => item.tags[tag]?.split(';') ?? []);
     return names
-      .filter((name) => /\p{L}/u.test(name))
+      .filter((name) => /\p{L}/u.test(name) && name.length <= MAX_MERCHANT_LENGTH)
       .map((name) => [name.trim(), shopType, ...listCountries(item)].join('\t'));
   });
 }

@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 
-import type { CategoryKey } from '@expense-tracker/domain';
+import { type CategoryKey, getMerchantKey } from '@expense-tracker/domain';
+import { distance } from 'fastest-levenshtein';
 
 import { SERVICE_BRANDS } from '../lexicon/brands/service-brands';
 import { getShopTypeCategory } from '../lexicon/brands/shop-types';
@@ -26,6 +27,7 @@ export type BrandMatch = TextSpan & {
 type BrandEntry = { name: string; categoryKey: CategoryKey; shopType: string | null; countries: string[] };
 
 const MIN_WHOLE_NAME_SHARE = 0.7;
+const MIN_SIMILAR_KEY_LENGTH = 7;
 
 /** Each row holds a name, a shop type and the countries. The rows of one name start with its main business. */
 function readShopBrands(): BrandEntry[] {
@@ -46,6 +48,7 @@ const ENTRIES: BrandEntry[] = [
   })),
   ...readShopBrands(),
 ];
+const KEYED_ENTRIES = ENTRIES.map((entry) => ({ ...entry, key: getMerchantKey(entry.name) }));
 const findEntries = createKeywordMatcher(ENTRIES.map((entry) => [entry.name, entry] as const));
 
 /** Finds brand names in a short text. With `country`, skips brands that trade only elsewhere. */
@@ -69,4 +72,18 @@ export function findBrands(text: string, country?: string): BrandMatch[] {
       isWholeName: countLetters(mainEntry.name) >= MIN_WHOLE_NAME_SHARE * countLetters(text),
     };
   });
+}
+
+/** Returns the name of a brand of `country` that differs from a long `name` in one character, as a misread logo does. */
+export function findSimilarBrand(name: string, country: string | undefined): string | undefined {
+  const nameKey = getMerchantKey(name);
+  if (nameKey.length < MIN_SIMILAR_KEY_LENGTH) {
+    return undefined;
+  }
+  return KEYED_ENTRIES.find(
+    ({ key, countries }) =>
+      Math.abs(key.length - nameKey.length) <= 1 &&
+      (countries.length === 0 || countries.includes(country ?? '')) &&
+      distance(key, nameKey) <= 1,
+  )?.name;
 }

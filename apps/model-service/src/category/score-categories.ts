@@ -1,10 +1,8 @@
 import type { CategoryKey } from '@expense-tracker/domain';
 
-import { CATEGORY_LEXICONS } from '../lexicon/category';
-import { listKeywordEntries } from '../lexicon/keyword-list';
-import { createKeywordMatcher, type KeywordMatcher } from '../lexicon/keyword-matcher';
 import { maskSpans } from '../readers/text-span';
 import type { BrandMatch } from './brands';
+import { type CategoryWord, findBusinessWords, findItemWords } from './category-words';
 
 type Vote = { key: CategoryKey; weight: number };
 
@@ -19,18 +17,10 @@ const WEIGHTS = {
   itemInDetails: 1,
 };
 /** The share of a brand's weight that its side businesses get, so that the items can select one. */
-const SIDE_BUSINESS_FACTOR = 0.7;
+const SIDE_BUSINESS_FACTOR = 0.75;
 /** The details alone approach this score, which is below that of a brand or a kind of business. */
 const MAX_DETAILS_SCORE = 7.5;
 const MIN_PARTIAL_BRAND_LENGTH = 4;
-
-const LEXICONS = Object.values(CATEGORY_LEXICONS);
-const findItemWords = createKeywordMatcher(LEXICONS.flatMap(({ items }) => listKeywordEntries(items)));
-
-/** Finds kinds of business, such as "pharmacy", in any language. */
-export const findBusinessWords = createKeywordMatcher(
-  LEXICONS.flatMap(({ merchants }) => listKeywordEntries(merchants)),
-);
 
 function getBrandWeight({ isWellKnown, isWholeName, name, start }: BrandMatch): number {
   if (isWellKnown || isWholeName) {
@@ -51,10 +41,8 @@ function listBrandVotes(brand: BrandMatch): Vote[] {
 }
 
 /** A word votes once however often it is repeated, and divides `weight` among its meanings. */
-function listWordVotes(findWords: KeywordMatcher<CategoryKey>, text: string, weight: number): Vote[] {
-  const keysByWord = new Map(
-    findWords(text).map(({ start, end, labels }) => [text.slice(start, end).toLowerCase(), labels]),
-  );
+function listWordVotes(words: CategoryWord[], weight: number): Vote[] {
+  const keysByWord = new Map(words.map(({ word, categoryKeys }) => [word, categoryKeys]));
   return [...keysByWord.values()].flatMap((keys) => keys.map((key) => ({ key, weight: weight / keys.length })));
 }
 
@@ -65,19 +53,24 @@ function sumVotes(votes: Vote[]): Map<CategoryKey, number> {
 }
 
 /** Scores the default categories by the `brands` found in `merchant`, its other words and the words of `details`. */
-export function scoreCategories(merchant: string, brands: BrandMatch[], details: string): Map<CategoryKey, number> {
+export function scoreCategories(
+  merchant: string,
+  brands: BrandMatch[],
+  details: string,
+  country?: string,
+): Map<CategoryKey, number> {
   const otherWords = maskSpans(
     merchant,
     brands.filter((brand) => getBrandWeight(brand) === WEIGHTS.brand),
   );
   const detailScores = sumVotes([
-    ...listWordVotes(findBusinessWords, details, WEIGHTS.businessInDetails),
-    ...listWordVotes(findItemWords, details, WEIGHTS.itemInDetails),
+    ...listWordVotes(findBusinessWords(details, country), WEIGHTS.businessInDetails),
+    ...listWordVotes(findItemWords(details, country), WEIGHTS.itemInDetails),
   ]);
   return sumVotes([
     ...brands.flatMap(listBrandVotes),
-    ...listWordVotes(findBusinessWords, otherWords, WEIGHTS.businessInMerchant),
-    ...listWordVotes(findItemWords, otherWords, WEIGHTS.itemInMerchant),
+    ...listWordVotes(findBusinessWords(otherWords, country), WEIGHTS.businessInMerchant),
+    ...listWordVotes(findItemWords(otherWords, country), WEIGHTS.itemInMerchant),
     ...[...detailScores].map(([key, score]) => ({
       key,
       weight: MAX_DETAILS_SCORE * Math.tanh(score / MAX_DETAILS_SCORE),

@@ -54,7 +54,7 @@ function suggestFromText(query: CategoryQuery, context: CategoryContext): Catego
   if (customCategory) {
     return { categoryId: customCategory.id, confidence: CLEAR_CONFIDENCE };
   }
-  const scores = scoreCategories(merchant, brands, query.details ?? '');
+  const scores = scoreCategories(merchant, brands, query.details ?? '', query.country);
   const [best, runnerUp] = context.categories
     .filter(({ kind }) => kind === query.type)
     .map((category) => {

@@ -20,6 +20,7 @@ export type CountryEvidence = { source: string; countries: string[]; weight: num
 
 const WEIGHTS = {
   callingCode: 4,
+  script: 3,
   domain: 3,
   format: 3,
   place: 3,
@@ -33,6 +34,18 @@ const WEIGHTS = {
 const SHORT_WORD_PATTERN = /^[^\p{Lo}\p{Sc}]{1,3}$/u;
 const SHORT_WORD_FACTOR = 0.4;
 const BRAND_LINE_COUNT = 5;
+// The words of each script that few countries use, by ISO 15924 code.
+const SCRIPT_PATTERNS = {
+  Arab: /\p{sc=Arabic}{3,}/gu,
+  Cyrl: /\p{sc=Cyrillic}{3,}/gu,
+  Deva: /\p{sc=Devanagari}{3,}/gu,
+  Grek: /\p{sc=Greek}{3,}/gu,
+  Hebr: /\p{sc=Hebrew}{3,}/gu,
+  Jpan: /[\p{sc=Hiragana}\p{sc=Katakana}]{2,}/gu,
+  Kore: /\p{sc=Hangul}{2,}/gu,
+  Thai: /\p{sc=Thai}{3,}/gu,
+};
+const MIN_SCRIPT_WORD_COUNT = 3;
 
 const PROFILES = Object.entries(COUNTRY_PROFILES);
 
@@ -86,6 +99,20 @@ function matchLanguages({ text, keywords }: EvidenceLine): CountryEvidence[] {
           )
         : createWordEvidence('language', text.slice(start, end), countries);
     });
+}
+
+function matchScripts(text: string): CountryEvidence[] {
+  return Object.entries(SCRIPT_PATTERNS)
+    .filter(([, pattern]) => (text.match(pattern)?.length ?? 0) >= MIN_SCRIPT_WORD_COUNT)
+    .map(([script]) =>
+      createEvidence(
+        'script',
+        script,
+        filterCountries(({ languages }) =>
+          languages.some((language) => new Intl.Locale(language).maximize().script === script),
+        ),
+      ),
+    );
 }
 
 function matchCurrencies({ text, currencies: matches }: EvidenceLine): CountryEvidence[] {
@@ -147,6 +174,7 @@ export function collectCountryEvidence(lines: readonly EvidenceLine[]): CountryE
   const evidence = [
     ...matchContacts(text),
     ...matchFormats(text),
+    ...matchScripts(text),
     ...matchWords('term', findTerms, text),
     ...matchWords('place', findPlaces, text),
     ...lines.flatMap(matchLanguages),

@@ -11,13 +11,20 @@ export type InferredCountry = {
 };
 
 const TIME_ZONE_WEIGHT = 1.5;
+// Of the countries that share a language or a currency symbol, these win a tie.
+const DEFAULT_COUNTRIES = ['US', 'DE', 'FR', 'ES', 'IT', 'NL', 'BR', 'RU', 'CN', 'EG'];
+const DEFAULT_COUNTRY_WEIGHT = 0.3;
 const MIN_SCORE = 2;
 const CERTAIN_MARGIN = 2.5;
 
 /** Returns the country that issued a document, or null when the evidence is weak or fits several currencies equally. */
 export function inferCountry(lines: readonly EvidenceLine[], timeZone: string): InferredCountry | null {
-  const scores = new Map([[getTimeZoneCountry(timeZone) ?? '', TIME_ZONE_WEIGHT]]);
-  for (const { countries, weight } of collectCountryEvidence(lines)) {
+  const priors = [
+    { countries: [getTimeZoneCountry(timeZone) ?? ''], weight: TIME_ZONE_WEIGHT },
+    { countries: DEFAULT_COUNTRIES, weight: DEFAULT_COUNTRY_WEIGHT },
+  ];
+  const scores = new Map<string, number>();
+  for (const { countries, weight } of [...priors, ...collectCountryEvidence(lines)]) {
     countries.forEach((country) => scores.set(country, (scores.get(country) ?? 0) + weight));
   }
   const [best, ...others] = [...scores]

@@ -11,14 +11,15 @@ export type DateFormat = { pattern: RegExp; getReadings: (groups: Groups) => Dat
 // The year before the first year of the Japanese Reiwa and Heisei eras and of the Taiwanese calendar.
 const ERA_OFFSETS: Record<string, number> = { 令和: 2018, R: 2018, 平成: 1988, H: 1988, 民國: 1911, 民国: 1911 };
 
-const START = String.raw`(?<!\d|\d[.,/-])`;
-// OCR often drops the space before a time: "02.10.202612:41".
+// OCR often drops the space between a date and a time: "12:41:0502.10.2026" and "02.10.202612:41".
+const START = String.raw`(?:(?<!\d|\d[.,/-])|(?<=\d:\d{2}))`;
 const END = String.raw`(?:(?![.,/:]?\d)|(?=,?\d{2}:\d{2}))`;
 const DAY = String.raw`(?<day>\d{1,2})(?:st|nd|rd|th|er|º|°)?`;
 // A word, or a Thai abbreviation such as "ม.ค.".
 const MONTH_NAME = String.raw`(?<![\p{L}\p{M}])(?<name>\p{sc=Thai}{1,3}\. ?\p{sc=Thai}|[\p{L}\p{M}]{2,14}(?![\p{L}\p{M}]))`;
 const GAP = String.raw`[ .,/'’-]{0,3}(?:(?:del?|of) )?`;
-const FULL_YEAR = String.raw`(?:19|20|25)\d{2}`;
+const FULL_YEAR = String.raw`(?:19[7-9]|20\d|25[3-9])\d(?!:\d)`;
+const FULL_YEAR_END = String.raw`(?:(?!\d)|(?=\d{1,2}[:.]\d{2}))`;
 const YEAR = String.raw`(?<year>${FULL_YEAR}|\d{2})`;
 const NEXT_WORD = String.raw`(?= ?(?<nextWord>\p{L}{0,14}))`;
 const SEPARATOR = ' ?[./-] ?';
@@ -76,7 +77,7 @@ export const FORMATS_WITH_YEAR: readonly DateFormat[] = [
   ),
   // 02.10.2026
   defineFormat(
-    `${START}${FIRST}${SEPARATOR}${SECOND}${SEPARATOR}(?<year>${FULL_YEAR})(?:(?!\\d)|${END})`,
+    String.raw`(?:${START}|(?=\d{2}[./]))${FIRST}${SEPARATOR}${SECOND}${SEPARATOR}(?<year>${FULL_YEAR})${FULL_YEAR_END}`,
     readAnyOrder,
   ),
   // 10/2/26, 10/2'26
@@ -84,10 +85,12 @@ export const FORMATS_WITH_YEAR: readonly DateFormat[] = [
     String.raw`${START}${FIRST} ?(?<mark>[./-]) ?${SECOND} ?(?:\k<mark>|') ?(?<year>\d{2})${END}(?!-\d{2}-)`,
     readAnyOrder,
   ),
+  // 02 tháng 10 năm 2026
+  defineFormat(`${START}${DAY} ?th[aá]ng ?${MONTH},? ?(?:n[aă]m ?)?(?<year>${FULL_YEAR})`, readFixedOrder),
   // 2026. okt. 2.
   defineFormat(`${START}(?<year>${FULL_YEAR})${GAP}${MONTH_NAME}${GAP}${DAY}${END}(?!,? ${FULL_YEAR})`, readMonthName),
   // October 2nd, 2026
-  defineFormat(`${MONTH_NAME}${GAP}${DAY}[ .,/-]{1,3}(?<year>${FULL_YEAR})${END}`, readMonthName),
+  defineFormat(`${MONTH_NAME}${GAP}${DAY}[ .,/-]{1,3}(?<year>${FULL_YEAR})${FULL_YEAR_END}`, readMonthName),
   // 2 de octubre de 2026, 02OCT26
   defineFormat(`${START}${DAY}${GAP}${MONTH_NAME}${GAP}${YEAR}${END}${NEXT_WORD}`, readMonthName),
   // Oct02'26, Oct 2, 26

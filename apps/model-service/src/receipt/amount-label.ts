@@ -39,7 +39,12 @@ function resolveRole(keywords: ReceiptKeyword[], isMoney: boolean): AmountRole |
   if (roles.has('taxId')) {
     return undefined;
   }
-  if (roles.has('including') && totalIndex === 0) {
+  const includingIndex = keywords.findIndex((keyword) => keyword.roles.includes('including'));
+  if (
+    totalIndex >= 0 &&
+    includingIndex > totalIndex &&
+    !hasRole({ keywords: keywords.slice(0, includingIndex) }, 'tax')
+  ) {
     // "Total incl. tax" is a total, while "Tax included in total" is a tax.
     roles.delete('tax');
     roles.delete('service');
@@ -65,7 +70,12 @@ export function readLabel(line: DocumentLine, span: TextSpan, isMoney: boolean):
     return null;
   }
   const keywordLetterCount = countLetters(keywords.map(({ start, end }) => line.text.slice(start, end)).join(''));
-  return { role, keywords, isClear: keywordLetterCount >= MIN_CLEAR_SHARE * countOtherLetters(line, span) };
+  const mayBeQuantity = role === 'total' && hasRole({ keywords }, 'count');
+  return {
+    role,
+    keywords,
+    isClear: !mayBeQuantity && keywordLetterCount >= MIN_CLEAR_SHARE * countOtherLetters(line, span),
+  };
 }
 
 /** Reads the label of an amount on a line without words from the line above: its column heading, or the whole line. */
@@ -80,5 +90,7 @@ export function readLabelAbove(line: DocumentLine, amount: TextSpan, lineAbove: 
   const heading = lineAbove.cells.find(
     ({ segment: { box } }) => box.left < segment.box.right && segment.box.left < box.right,
   );
-  return heading ? readLabel(lineAbove, heading, true) : null;
+  const label = heading ? readLabel(lineAbove, heading, true) : null;
+  // The column "Total" of a table holds the totals of its rows, not that of the document.
+  return label && { ...label, isClear: false };
 }

@@ -9,6 +9,7 @@ import { countLetters, maskSpans } from '../readers/text-span';
 import { type AmountLabel, readLabel, readLabelAbove } from './amount-label';
 import { type DocumentLine, getSegments, hasRole } from './document-line';
 import { toThousandths } from './thousandths';
+import { findTipSuggestionLines } from './tip-suggestions';
 
 /** A printed number that can be money. */
 export type DocumentAmount = {
@@ -102,7 +103,7 @@ function labelNumbers(
   });
 }
 
-/** Returns the amounts of a document in reading order. `currency` is that of its country, if known. */
+/** Returns the amounts of a document in reading order, without suggested tips. `currency` is that of its country. */
 export function readAmounts(lines: readonly DocumentLine[], currency: string | undefined): DocumentAmount[] {
   const minorDigits = currency ? getCurrency(currency).minorDigits : 2;
   const decimalSeparator = selectDecimalSeparator(
@@ -110,9 +111,10 @@ export function readAmounts(lines: readonly DocumentLine[], currency: string | u
     minorDigits,
   );
   const numbersByLine = lines.map((line) => findLineNumbers(line, decimalSeparator, minorDigits));
+  const suggestionLines = findTipSuggestionLines(lines);
   return lines.flatMap((line, index) => {
     const headingLine = numbersByLine[index - 1]?.length === 0 ? lines[index - 1] : undefined;
-    return labelNumbers(line, numbersByLine[index] ?? [], headingLine);
+    return suggestionLines.has(line) ? [] : labelNumbers(line, numbersByLine[index] ?? [], headingLine);
   });
 }
 

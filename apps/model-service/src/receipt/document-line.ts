@@ -17,16 +17,18 @@ export type DocumentLine = {
   percentages: number[];
 };
 
+// No printed row is longer. The limit bounds the work that compares the matches of one line with each other.
+const MAX_LINE_LENGTH = 400;
 // "19%", "7,7 %" or the Turkish "%18".
 const PERCENTAGE_PATTERN = /(?<![\d.,])(\d{1,2}(?:[.,]\d{1,3})?) ?%|%(\d{1,2})(?![\d.,])/g;
 
-/** Corrects what OCR commonly does to a price: "2, 90", "1O.5O" and "0·34". */
+/** Corrects what OCR commonly does to a price: "2, 90", "6 00", "1O.5O" and "0·34". */
 function repairNumbers(text: string): string {
   return normalizeDigits(text.normalize('NFKC'))
     .replace(/(?<![\p{L}\d])[\dOo]{1,6}[.,][\dOo]{2}(?![\p{L}\d])/gu, (price) =>
       /\d/.test(price) ? price.replace(/o/gi, '0') : price,
     )
-    .replace(/(?<=\d)·(?=\d)/g, '.')
+    .replace(/(?<=\d)·(?=\d)|(?<=^\d{1,4}) (?=\d{2}$)/g, '.')
     .replace(/(?<=\d) ?([.,]) ?(?=\d{2,3}(?![\d:/]|[.,]\d{2}(?!\d)))/g, '$1');
 }
 
@@ -38,7 +40,7 @@ function joinSegments(segments: readonly TextSegment[]): Pick<DocumentLine, 'tex
     text += text === '' || continuesPrice ? cellText : ` ${cellText}`;
     return { start: text.length - cellText.length, end: text.length, segment };
   });
-  return { text, cells };
+  return { text: text.slice(0, MAX_LINE_LENGTH), cells };
 }
 
 /** A single Latin letter beside a price is a tax code, and a name without a number is usually an ordinary word. */
@@ -48,12 +50,18 @@ function isPrintedCurrency({ kind, start, end, isBesideNumber }: CurrencyMatch, 
 
 export function readLine({ segments }: TextLine, index: number): DocumentLine {
   const { text, cells } = joinSegments(segments);
+  const currencies = findCurrencies(text).filter((match) => isPrintedCurrency(match, text));
+  const keywords = findReceiptKeywords(text);
+  // "Sdn Bhd" is a legal form and not the Bahraini dinar, while "PLN" is a currency and not a misread "PIN".
+  const legalForms = keywords.filter(({ roles }) => roles.includes('legalForm'));
+  const isCode = (keyword: TextSpan): boolean =>
+    currencies.some(({ kind, start, end }) => kind === 'code' && start === keyword.start && end === keyword.end);
   return {
     index,
     text,
     cells,
-    keywords: findReceiptKeywords(text),
-    currencies: findCurrencies(text).filter((match) => isPrintedCurrency(match, text)),
+    keywords: keywords.filter((keyword) => legalForms.includes(keyword) || !isCode(keyword)),
+    currencies: currencies.filter((currency) => !legalForms.some((legalForm) => hasOverlap(legalForm, currency))),
     percentages: [...text.matchAll(PERCENTAGE_PATTERN)].map(([, before, after]) =>
       Number((before ?? after ?? '').replace(',', '.')),
     ),

@@ -20,15 +20,14 @@ import { selectTax } from './select-tax';
 import { selectTotal } from './select-total';
 import { CONFIDENCE, type Selection } from './selection';
 
-/** Signs, menus and book pages have numbers too. A receipt has a labelled sum, sums that add up, or prices and a date. */
+/** Signs, menus and book pages have numbers too. A receipt has a labelled sum, or prices with a sum or a date. */
 function isReceipt({ amounts }: ParsedDocument, total: Selection<string> | null, hasDate: boolean): boolean {
   const hasLabelledSum = amounts.some(
     (amount) =>
       amount.label?.isClear && hasLabel(amount, 'payable', 'total', 'subtotal', 'paid', 'card', 'cash', 'tax'),
   );
-  return (
-    hasLabelledSum || total?.confidence === CONFIDENCE.confirmed || (hasDate && amounts.some(({ isMoney }) => isMoney))
-  );
+  const hasPrices = amounts.some(({ isMoney }) => isMoney);
+  return hasLabelledSum || (hasPrices && (hasDate || (total !== null && total.confidence > CONFIDENCE.weak)));
 }
 
 /** Gives the selected amount the minor digits of `currency`, or drops it when it is no amount in that currency. */

@@ -10,35 +10,54 @@ export type Identities = {
   columnSums: Set<number>;
   /** An earlier total plus tax, service, tip or rounding, or minus a discount. */
   adjustedTotals: Set<number>;
-  /** The earlier total of such an adjustment. */
+  /** The earlier total of such an adjustment, or a total that is part of a later one. */
   supersededTotals: Set<number>;
 };
 
 const MAX_ITEM_COUNT = 150;
+const MAX_PAYMENT_DISTANCE = 3;
 const MAX_ADJUSTMENT_DISTANCE = 6;
 const BANKNOTE_MULTIPLE = 5 * THOUSANDTHS_PER_UNIT;
 const MAX_ADDITION_SHARE = 0.6;
 
+function isPayment(total: DocumentAmount | undefined, tendered: DocumentAmount, change: DocumentAmount): boolean {
+  const hasPaymentLabel = hasLabel(tendered, 'cash', 'paid', 'change');
+  if (hasLabel(change, 'change') && hasPaymentLabel) {
+    return true;
+  }
+  // Where a label is unreadable, the total must be printed just above, and the payment be a round amount.
+  const isRound = tendered.thousandths % BANKNOTE_MULTIPLE === 0;
+  const canBeChange = !change.label || hasLabel(change, 'change', 'subtotal');
+  return (
+    total !== undefined &&
+    canBeChange &&
+    (hasPaymentLabel || !tendered.label) &&
+    (isRound || hasLabel(change, 'change'))
+  );
+}
+
 function addPayments(amounts: DocumentAmount[], identities: Identities): void {
-  const earlierValues = new Set<number>();
   amounts.forEach((tendered, index) => {
-    const following = amounts.slice(index + 1, index + 4);
+    const preceding = amounts.slice(Math.max(0, index - MAX_PAYMENT_DISTANCE), index);
+    const following = amounts.slice(index + 1, index + 1 + MAX_PAYMENT_DISTANCE);
     const change = following.find((amount) => hasLabel(amount, 'change')) ?? following[0];
-    const netPayment = tendered.thousandths - (change?.thousandths ?? 0);
-    const isLabelled = hasLabel(tendered, 'cash', 'paid', 'change') || (!tendered.label && hasLabel(change, 'change'));
-    // Where the labels are unreadable, a round amount identifies the payment.
-    const isBanknote =
-      !tendered.label &&
-      !change?.label &&
-      tendered.thousandths % BANKNOTE_MULTIPLE === 0 &&
-      amounts[index - 1]?.thousandths === netPayment;
-    if (netPayment > 0 && netPayment < tendered.thousandths && (isLabelled || isBanknote)) {
-      if (earlierValues.has(netPayment) || hasLabel(change, 'change')) {
-        identities.netPayments.add(netPayment);
-        identities.tendered.add(tendered.thousandths);
-      }
+    if (!change || change.thousandths === 0 || change.thousandths >= tendered.thousandths) {
+      return;
     }
-    earlierValues.add(tendered.thousandths);
+    const netPayment = tendered.thousandths - change.thousandths;
+    const isExactPayment =
+      !hasLabel(change, 'change') && preceding.some(({ thousandths }) => thousandths === tendered.thousandths);
+    if (
+      !isExactPayment &&
+      isPayment(
+        preceding.find(({ thousandths }) => thousandths === netPayment),
+        tendered,
+        change,
+      )
+    ) {
+      identities.netPayments.add(netPayment);
+      identities.tendered.add(tendered.thousandths);
+    }
   });
 }
 
@@ -46,21 +65,31 @@ function getSignedValue(amount: DocumentAmount): number {
   return amount.isNegative || hasLabel(amount, 'discount') ? -amount.thousandths : amount.thousandths;
 }
 
-/** Returns whether the last two or more of `terms` add up to `sum`. */
-function hasSuffixSum(terms: DocumentAmount[], sum: DocumentAmount): boolean {
+/** Returns the last two or more of `terms` if they add up to `sum`, else none. */
+function findSummands(terms: DocumentAmount[], sum: DocumentAmount): DocumentAmount[] {
   let runningSum = 0;
-  return terms.toReversed().some((term, index) => {
+  const firstIndex = terms.findLastIndex((term, index) => {
     runningSum += getSignedValue(term);
-    return index > 0 && runningSum === getSignedValue(sum);
+    return index < terms.length - 1 && runningSum === getSignedValue(sum);
   });
+  return firstIndex < 0 ? [] : terms.slice(firstIndex);
 }
 
-function isColumnSum(sum: DocumentAmount, amountsAbove: DocumentAmount[]): boolean {
+function addColumnSum(sum: DocumentAmount, amountsAbove: DocumentAmount[], identities: Identities): void {
   const terms = amountsAbove.filter(({ thousandths }) => thousandths > 0);
   const items = terms.filter((term) => !term.label?.isClear || hasLabel(term, 'discount', 'rounding', 'service'));
   // A discount may already be part of the price above it.
   const undiscountedItems = items.filter((item) => getSignedValue(item) > 0);
-  return [terms, items, undiscountedItems].some((candidates) => hasSuffixSum(candidates, sum));
+  const summands = [terms, items, undiscountedItems].flatMap((candidates) => findSummands(candidates, sum));
+  if (summands.length > 0) {
+    identities.columnSums.add(sum.thousandths);
+  }
+  if (hasLabel(sum, 'payable', 'total')) {
+    const partialTotals = summands.filter(
+      (summand) => hasLabel(summand, 'total') && summand.thousandths < sum.thousandths,
+    );
+    partialTotals.forEach(({ thousandths }) => identities.supersededTotals.add(thousandths));
+  }
 }
 
 /** Returns the sums of all subsets of the adjustments, because a printed tax or discount may be already included. */
@@ -108,9 +137,7 @@ export function findIdentities(amounts: DocumentAmount[]): Identities {
   const column = prices.filter((amount, index) => prices[index + 1]?.line !== amount.line);
   column.forEach((amount, index) => {
     const amountsAbove = column.slice(Math.max(0, index - MAX_ITEM_COUNT), index);
-    if (isColumnSum(amount, amountsAbove)) {
-      identities.columnSums.add(amount.thousandths);
-    }
+    addColumnSum(amount, amountsAbove, identities);
     addAdjustments(amount, amountsAbove.slice(-MAX_ADJUSTMENT_DISTANCE), identities);
   });
   return identities;

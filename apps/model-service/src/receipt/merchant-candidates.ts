@@ -1,4 +1,4 @@
-import { findBusinessWords } from '../category/score-categories';
+import { findBusinessWords } from '../category/category-words';
 import type { TextSegment } from '../layout/text-page';
 import { countLetters, maskSpans, type TextSpan } from '../readers/text-span';
 import { type DocumentLine, getSegments, getTextHeight, hasRole } from './document-line';
@@ -21,17 +21,21 @@ function listLegalForms({ keywords }: DocumentLine): TextSpan[] {
   return keywords.filter(({ roles }) => roles.includes('legalForm'));
 }
 
-/** Drops a leading greeting ("Welcome to"), a trailing one, and whatever follows a legal form. */
+/** Drops a leading greeting ("Welcome to"), a trailing one, and whatever follows a legal form or starts a contact. */
 function findNameSpan(line: DocumentLine): TextSpan {
+  const ownText = maskSpans(line.text, listLegalForms(line));
   const span = { start: 0, end: line.text.length };
   for (const keyword of line.keywords) {
-    const isLeading = countLetters(line.text.slice(span.start, keyword.start)) < MIN_LETTER_COUNT;
-    const isFiller = keyword.isExact && hasRole({ keywords: [keyword] }, 'greeting', 'heading');
+    const isLeading = countLetters(ownText.slice(span.start, keyword.start)) < MIN_LETTER_COUNT;
+    const isFiller =
+      keyword.roles.includes('merchantLabel') ||
+      (keyword.isExact && hasRole({ keywords: [keyword] }, 'greeting', 'heading'));
+    const startsContact = keyword.isExact && hasRole({ keywords: [keyword] }, 'taxId');
     if (isFiller && isLeading) {
       span.start = keyword.end;
-    } else if (isFiller) {
+    } else if (!isLeading && (isFiller || startsContact)) {
       return { ...span, end: Math.min(span.end, keyword.start) };
-    } else if (keyword.roles.includes('legalForm') && !isLeading) {
+    } else if (!isLeading && keyword.roles.includes('legalForm')) {
       span.end = keyword.end;
     }
   }
@@ -60,7 +64,7 @@ function isContinuation(line: DocumentLine, nextLine: DocumentLine, medianTextHe
   }
   const genericWords = [...listLegalForms(nextLine), ...findBusinessWords(nextLine.text)];
   const isGeneric = genericWords.length > 0 && countLetters(maskSpans(nextLine.text, genericWords)) <= MIN_LETTER_COUNT;
-  const followsGenericLine = countLetters(maskSpans(line.text, findBusinessWords(line.text))) === 0;
+  const followsGenericLine = line.index === 0 && countLetters(maskSpans(line.text, findBusinessWords(line.text))) === 0;
   const isLogo = isLogoLine(line, medianTextHeight) && isLogoLine(nextLine, medianTextHeight);
   return (
     listLegalForms(line).length === 0 &&

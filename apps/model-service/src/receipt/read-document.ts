@@ -18,15 +18,52 @@ export type ParsedDocument = {
   medianTextHeight: number;
 };
 
+const SHORT_WORD_PATTERN = /^[^\p{Lo}\p{Sc}]{1,5}$/u;
 const MAX_TAX_RATE = 28;
 const MAX_TAX_RATE_COUNT = 12;
+
+/** A short keyword or symbol of another country is a coincidence: "bar" means cash only in German. */
+function dropForeignMatches(line: DocumentLine, country: InferredCountry | null): DocumentLine {
+  if (!country) {
+    return line;
+  }
+  const languages = ['en', ...(COUNTRY_PROFILES[country.code]?.languages ?? [])];
+  const keywords = line.keywords.filter((keyword) => {
+    const isDistinctive = !SHORT_WORD_PATTERN.test(line.text.slice(keyword.start, keyword.end));
+    return (
+      keyword.languages.some((language) => languages.includes(language)) ||
+      (keyword.isExact && (isDistinctive || !country.isCertain))
+    );
+  });
+  const currencies = line.currencies.filter(
+    ({ kind, start, end, currencies: codes }) =>
+      kind !== 'symbol' || codes.includes(country.currency) || !SHORT_WORD_PATTERN.test(line.text.slice(start, end)),
+  );
+  return { ...line, keywords, currencies };
+}
+
+/** OCR drops faint decimal points, so "Total 742" is 7.42 when the document also prints 7.42. */
+function restoreDecimalPoints(amounts: DocumentAmount[]): DocumentAmount[] {
+  const pricesByDigits = new Map(
+    amounts.filter(({ decimalCount }) => decimalCount === 2).map((price) => [price.value.replace('.', ''), price]),
+  );
+  const printedValues = new Set([...pricesByDigits.values()].map(({ thousandths }) => thousandths));
+  return amounts.map((amount) => {
+    const price =
+      amount.isMoney || printedValues.has(amount.thousandths) ? undefined : pricesByDigits.get(amount.value);
+    return price
+      ? { ...amount, value: price.value, thousandths: price.thousandths, decimalCount: 2, isMoney: true }
+      : amount;
+  });
+}
 
 export function readDocument(
   textLines: readonly TextLine[],
   context: Pick<ExtractionContext, 'timeZone'>,
 ): ParsedDocument {
-  const lines = textLines.map(readLine);
-  const country = inferCountry(lines, context.timeZone);
+  const multilingualLines = textLines.map(readLine);
+  const country = inferCountry(multilingualLines, context.timeZone);
+  const lines = multilingualLines.map((line) => dropForeignMatches(line, country));
   const amounts = readAmounts(lines, country?.currency);
 
   const decimalPriceCount = amounts.filter(({ decimalCount }) => decimalCount > 0).length;
@@ -42,7 +79,9 @@ export function readDocument(
   const heights = textLines.map(({ segments }) => getTextHeight(segments)).sort((first, second) => first - second);
   return {
     lines,
-    amounts: hasDecimalPrices ? amounts.filter(({ isMoney, label }) => isMoney || label) : amounts,
+    amounts: hasDecimalPrices
+      ? restoreDecimalPoints(amounts.filter(({ isMoney, label }) => isMoney || label))
+      : amounts,
     country,
     hasDecimalPrices,
     taxRates: [...new Set(rates)].filter((rate) => rate > 0 && rate <= MAX_TAX_RATE).slice(0, MAX_TAX_RATE_COUNT),

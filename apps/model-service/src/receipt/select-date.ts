@@ -1,14 +1,13 @@
 import { addDays, type CalendarDate, type ExtractionContext } from '@expense-tracker/domain';
 
 import { getCountryDateOrder } from '../country/date-order';
-import { getTimeZoneCountry } from '../country/time-zone-country';
-import { type DateMatch, findDates, inferDateOrder } from '../readers/dates';
-import { countLetters } from '../readers/text-span';
+import type { DateOrder } from '../readers/date-formats';
+import { type DateMatch, type DateOptions, findDates, inferDateOrder, parseDate } from '../readers/dates';
+import { countLetters, hasOverlap, type TextSpan } from '../readers/text-span';
 import { type DocumentLine, getSegments, hasRole } from './document-line';
 import type { ParsedDocument } from './read-document';
 import { CONFIDENCE, groupItems, rankCandidates, scoreFeatures, type Selection } from './selection';
 
-type DateContext = Pick<ExtractionContext, 'today' | 'timeZone' | 'locale'>;
 type DateOccurrence = {
   date: CalendarDate;
   match: DateMatch;
@@ -26,35 +25,50 @@ const FEATURE_WEIGHTS = {
   isRepeated: 1.5,
   hasFullYear: 1,
   /** From 0 for today to 1 for the oldest accepted date. Codes and misread dates tend to give distant years. */
-  age: -4,
+  age: -5,
+  /** Without a certain country, a reading of the last few weeks is more likely than the preferred one. */
+  isRecentInUnknownOrder: 3.5,
 };
 const MAX_AGE_YEARS = 25;
 const MIN_CLEAR_MARGIN = 1.5;
+const RECENT_DAY_COUNT = 25;
+const IRREGULAR_DATE_PATTERN =
+  /(?<!\d)(?:\d{2}[ .,/-]{1,2}\d{2}[ .,/-]{0,2}20\d{2}(?!\d)|20\d{2}[ ./-]?[01]\d[ ./-]?[0-3]\d)/g;
 const TIME_PATTERN = /\d[:時时h] ?[0-5]\d/;
 
-function listOccurrences({ lines, country }: ParsedDocument, context: DateContext): DateOccurrence[] {
-  const orderCountry =
-    country?.code ?? getTimeZoneCountry(context.timeZone) ?? /-([A-Z]{2})\b/.exec(context.locale)?.[1];
-  const countryOrder = orderCountry ? getCountryDateOrder(orderCountry) : null;
+function selectDateOrder({ lines, country }: ParsedDocument): DateOrder | null {
+  const countryOrder = country && getCountryDateOrder(country.code);
   // "26.10.02" is always valid day first too, so validity cannot overrule a country that writes the year first.
-  const order =
-    countryOrder === 'yearFirst'
-      ? countryOrder
-      : (inferDateOrder(lines.flatMap(({ text }) => findDates(text).map(({ start, end }) => text.slice(start, end)))) ??
-        countryOrder);
-  return lines.flatMap((line) =>
-    findDates(line.text, { order, usesBuddhistYears: country?.code === 'TH' }).flatMap((match, index, matches) => {
-      const labelStart = matches[index - 1]?.end ?? 0;
-      const lineAbove = lines[line.index - 1];
-      const isLabelAbove =
-        lineAbove && !/\d/.test(lineAbove.text) && countLetters(line.text.slice(0, match.start)) === 0;
-      const label = isLabelAbove
-        ? lineAbove
-        : {
-            keywords: line.keywords.filter(
-              ({ start }) => start >= labelStart && (start < match.start || matches.length === 1),
-            ),
-          };
+  if (countryOrder === 'yearFirst') {
+    return countryOrder;
+  }
+  const writtenDates = lines.flatMap(({ text }) => findDates(text).map(({ start, end }) => text.slice(start, end)));
+  return inferDateOrder(writtenDates) ?? countryOrder;
+}
+
+/** Finds "02 10 2026", "02/10 2026" and the date that starts a transaction number, as in "202610020153". */
+function findIrregularDates(text: string, options: DateOptions): DateMatch[] {
+  return [...text.matchAll(IRREGULAR_DATE_PATTERN)].flatMap(({ 0: source, index }) => {
+    const match = parseDate(source.replace(/\D/g, ''), options);
+    return match ? [{ ...match, start: index, end: index + source.length }] : [];
+  });
+}
+
+/** A date's label precedes it on its line, or stands above it when nothing does. */
+function findLabel(line: DocumentLine, span: TextSpan, lineAbove: DocumentLine | undefined): DateOccurrence['label'] {
+  const isLabelAbove = lineAbove && !/\d/.test(lineAbove.text) && countLetters(line.text.slice(0, span.end)) === 0;
+  return isLabelAbove ? lineAbove : { keywords: line.keywords.filter((keyword) => hasOverlap(keyword, span)) };
+}
+
+function listOccurrences(document: ParsedDocument, findMatches: typeof findIrregularDates): DateOccurrence[] {
+  const options = { order: selectDateOrder(document), usesBuddhistYears: document.country?.code === 'TH' };
+  return document.lines.flatMap((line) =>
+    findMatches(line.text, options).flatMap((match, index, matches) => {
+      const label = findLabel(
+        line,
+        { start: matches[index - 1]?.end ?? 0, end: match.start },
+        document.lines[line.index - 1],
+      );
       return [match.date, ...match.alternatives].map((date) => ({ date, match, line, label }));
     }),
   );
@@ -65,11 +79,14 @@ function getAge(date: CalendarDate, today: CalendarDate): number {
 }
 
 /** Selects the date of the purchase or invoice. A date after tomorrow is never selected. */
-export function selectDate(document: ParsedDocument, context: DateContext): Selection<CalendarDate> | null {
+export function selectDate(
+  document: ParsedDocument,
+  context: Pick<ExtractionContext, 'today'>,
+): Selection<CalendarDate> | null {
   const latestDate = addDays(context.today, 1);
-  const plausible = listOccurrences(document, context).filter(
-    ({ date }) => date <= latestDate && getAge(date, context.today) <= 1,
-  );
+  const isPlausible = ({ date }: DateOccurrence): boolean => date <= latestDate && getAge(date, context.today) <= 1;
+  const regular = listOccurrences(document, findDates).filter(isPlausible);
+  const plausible = regular.length > 0 ? regular : listOccurrences(document, findIrregularDates).filter(isPlausible);
   const candidates = groupItems(plausible, ({ date }) => date).map((occurrences) => {
     const [first] = occurrences;
     const features = {
@@ -80,6 +97,7 @@ export function selectDate(document: ParsedDocument, context: DateContext): Sele
       isRepeated: occurrences.length > 1,
       hasFullYear: occurrences.some(({ line, match }) => /\d{4}/.test(line.text.slice(match.start, match.end))),
       age: getAge(first.date, context.today),
+      isRecentInUnknownOrder: !document.country?.isCertain && first.date >= addDays(context.today, -RECENT_DAY_COUNT),
     };
     return { ...first, features, score: scoreFeatures(features, FEATURE_WEIGHTS) };
   });
@@ -91,7 +109,11 @@ export function selectDate(document: ParsedDocument, context: DateContext): Sele
   const isOrderUnknown = runnerUp?.match === best.match && !document.country?.isCertain;
   const hasClearMargin = !runnerUp || best.score - runnerUp.score >= MIN_CLEAR_MARGIN;
   const isLikely =
-    hasClearMargin && !isOrderUnknown && best.features.isPreferredReading && !best.features.hasOtherLabel;
+    regular.length > 0 &&
+    hasClearMargin &&
+    !isOrderUnknown &&
+    best.features.isPreferredReading &&
+    !best.features.hasOtherLabel;
   return {
     value: best.date,
     confidence: isLikely ? CONFIDENCE.likely : CONFIDENCE.uncertain,

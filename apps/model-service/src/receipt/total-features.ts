@@ -1,7 +1,7 @@
 import type { AmountRole } from '../lexicon/receipt/receipt-lexicon';
 import { type DocumentAmount, hasLabel } from './document-amounts';
 import { getTextHeight } from './document-line';
-import { findIdentities, isTaxAtRate } from './identities';
+import { findIdentities, type Identities, isTaxAtRate } from './identities';
 import type { ParsedDocument } from './read-document';
 import { groupItems, scoreFeatures } from './selection';
 
@@ -21,6 +21,8 @@ const FEATURE_WEIGHTS = {
   isSuperseded: -5,
   /** Another amount is the tax that this value includes at one of the document's rates. */
   includesPrintedTax: 1.5,
+  /** In much of Asia "net amount" is the final total, which shows in that no price exceeds it. */
+  isFinalNet: 2.5,
   isLargeType: 1,
   /** Its ratio to the largest price of the document. */
   relativeSize: 3,
@@ -67,6 +69,24 @@ function isForeign({ currency }: DocumentAmount, { country }: ParsedDocument): b
   return currency?.currencies.length === 1 && country !== null && !currency.currencies.includes(country.currency);
 }
 
+/** A misread code can be any size, so a price counts here when a label, a repetition or a sum supports it. */
+function findLargestPrice(groups: DocumentAmount[][], identities: Identities, document: ParsedDocument): number {
+  const isPrice = (amount: DocumentAmount): boolean =>
+    (amount.isMoney || hasLabel(amount, 'total', 'payable')) &&
+    hasUsualFormat(amount, document) &&
+    !hasOtherLabel(amount) &&
+    !identities.tendered.has(amount.thousandths);
+  const supportedPrices = groups
+    .flatMap((group) =>
+      group.filter(
+        ({ label, thousandths }) => group.length > 1 || label !== null || identities.columnSums.has(thousandths),
+      ),
+    )
+    .filter(isPrice);
+  const prices = supportedPrices.some(({ label }) => label) ? supportedPrices : groups.flat().filter(isPrice);
+  return prices.reduce((largest, { thousandths }) => Math.max(largest, thousandths), 1);
+}
+
 /** Returns the distinct positive values of a document, each with its features and score. */
 export function listTotalCandidates(document: ParsedDocument): TotalCandidate[] {
   const amounts = document.amounts.filter(({ thousandths }) => thousandths > 0);
@@ -74,13 +94,11 @@ export function listTotalCandidates(document: ParsedDocument): TotalCandidate[] 
   const taxCandidates = amounts
     .filter((amount) => !amount.label || hasLabel(amount, 'tax', 'taxTotal'))
     .slice(-MAX_TAX_CANDIDATES);
-  const largestPrice = amounts
-    .filter((amount) => (amount.isMoney || hasLabel(amount, 'total', 'payable')) && hasUsualFormat(amount, document))
-    .filter((amount) => !hasOtherLabel(amount) && !identities.tendered.has(amount.thousandths))
-    .reduce((largest, { thousandths }) => Math.max(largest, thousandths), 1);
+  const groups = groupItems(amounts, ({ thousandths }) => thousandths);
+  const largestPrice = findLargestPrice(groups, identities, document);
   const hasLocalPrices = amounts.some((amount) => hasLabel(amount, 'total', 'payable') && !isForeign(amount, document));
 
-  return groupItems(amounts, ({ thousandths }) => thousandths).map((occurrences) => {
+  return groups.map((occurrences) => {
     const amount = occurrences.reduce((best, next) => (getLabelStrength(next) > getLabelStrength(best) ? next : best));
     const value = amount.thousandths;
     const isRepeated = occurrences.some(({ line }) => line !== amount.line);
@@ -100,6 +118,7 @@ export function listTotalCandidates(document: ParsedDocument): TotalCandidate[] 
       isLargeType: occurrences.some(
         ({ segments }) => getTextHeight(segments) >= LARGE_TYPE_RATIO * document.medianTextHeight,
       ),
+      isFinalNet: hasLabel(amount, 'net') && value >= largestPrice,
       relativeSize: Math.min(1, value / largestPrice),
       hasUnusualFormat: !occurrences.some((occurrence) => hasUsualFormat(occurrence, document)),
       isSecondCurrency: isForeign(amount, document) && hasLocalPrices,

@@ -4,9 +4,7 @@ const US_STATE =
   `AL AK AZ AR CA CO CT DE DC FL GA HI ID IL IN IA KS KY LA ME MD MA MI MN MS MO MT NE NV NH NJ NM NY NC ND
   OH OK OR PA RI SC SD TN TX UT VT VA WA WV WI WY`.replace(/\s+/g, '|');
 // Austin, TX 78701. "ID 12345" is usually an identifier, so Idaho needs its own first digits.
-const US_STATE_AND_ZIP_CODE = new RegExp(
-  String.raw`[A-Za-z][ ,.]{1,2}(?!ID ?(?! ?83))(?:${US_STATE})[ ,.]{0,2}\d{5}\b`,
-);
+const US_STATE_AND_ZIP_CODE = new RegExp(String.raw`[ ,.](?!ID(?! ?83))(?:${US_STATE})[\s,.]{0,2}\d{5}\b`);
 const US_CITY_AND_STATE = new RegExp(`[A-Za-z], ?(?:${US_STATE})$`, 'm'); // Austin, TX
 const NORTH_AMERICAN_PHONE = /(?:\([2-9]\d{2}\)[ -]?|\b[2-9]\d{2}[ ./-])\d{3}[.-]\d{4}\b/; // (512) 555-0100
 const MONTH_FIRST_DATE = /\b(?:0?[1-9]|1[0-2])\/(?:1[3-9]|[23]\d)\/\d{2}/; // 10/25/26

@@ -22,6 +22,7 @@ export const JAPANESE: ReceiptLexicon = {
   taxId: '登録番号, 事業者番号',
   heading: '領収書, 領収証, 领収書, 领收书, 领收证, 領收書, 領收証, レシート, 明細, 控え',
   greeting: 'ありがとう, いらっしゃいませ, 毎度, ご来店',
+  merchantLabel: '加盟店名, 店舗名, 事業者名',
   address: '丁目, 番地',
   metadata: '電話, レジ, 担当, 営業時間, テーブル, 伝票',
   legalForm: '株式会社, 有限会社, 合同会社',

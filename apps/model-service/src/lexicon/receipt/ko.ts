@@ -21,6 +21,7 @@ export const KOREAN: ReceiptLexicon = {
   taxId: '사업자, 사업자번호, 사업자등록번호',
   heading: '영수증, 매출전표, 고객용, 주문서',
   greeting: '감사합니다',
+  merchantLabel: '상호, 상호명, 가맹점명, 매장명, 가맹점',
   address: '주소',
   metadata: '전화, 대표, 대표자, 테이블, 주문번호, 대기번호, 계산원, 승인번호, 카드번호, 상품명',
   legalForm: '주식회사',

@@ -23,6 +23,7 @@ export const PORTUGUESE: ReceiptLexicon = {
   taxId: 'cnpj, cpf, nif, nipc, contribuinte',
   heading: 'fatura, fatura simplificada, cupom fiscal, nota fiscal, documento auxiliar, danfe, extrato, talão',
   greeting: 'obrigado, obrigada, volte sempre, bem vindo',
+  merchantLabel: 'bem vindo ao, razão social, nome fantasia',
   address: 'rua, avenida, praça, rodovia, estrada, bairro',
   metadata: 'fone, telefone, caixa, operador, consumidor, mesa',
   legalForm: 'ltda, lda, eireli, unipessoal, sa',

@@ -29,6 +29,7 @@ export type KeywordRole =
   | 'taxId'
   | 'heading' // The title of a document.
   | 'greeting'
+  | 'merchantLabel' // Precedes the merchant's name: "welcome to".
   | 'address'
   | 'metadata' // Phone, cashier, table and other lines that never name the merchant.
   | 'legalForm';

@@ -20,6 +20,7 @@ export const TRADITIONAL_CHINESE: ReceiptLexicon = {
   taxId: '統一編號, 統編, 賣方',
   heading: '電子發票證明聯, 統一發票, 發票, 收據, 交易明細',
   greeting: '歡迎光臨, 謝謝, 多謝',
+  merchantLabel: '商店名稱, 商戶名稱',
   metadata: '電話, 收銀, 隨機碼, 單號',
   legalForm: '股份有限公司, 有限公司',
 };

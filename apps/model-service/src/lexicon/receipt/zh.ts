@@ -23,6 +23,7 @@ export const SIMPLIFIED_CHINESE: ReceiptLexicon = {
   taxId: '税号, 纳税人识别号',
   heading: '发票, 小票, 收据, 结账单, 结帐单, 销售单, 预结单, 凭证, 顾客联, 签购单',
   greeting: '欢迎光临, 欢迎, 谢谢, 感谢',
+  merchantLabel: '商户名称, 商户名, 店名, 门店名称, 商家名称, 销售方名称',
   address: '地址',
   metadata: '电话, 收银, 单号, 桌号, 台号, 机号, 流水, 品名, 单价, 订单, 会员, 店号, 工号',
   legalForm: '有限公司, 有限责任公司',

@@ -1,0 +1,126 @@
+import { getMerchantKey } from '@expense-tracker/domain';
+
+import { findBrands, findSimilarBrand } from '../category/brands';
+import { findBusinessWords } from '../category/category-words';
+import { findPlaces } from '../country/country-evidence';
+import { findDates } from '../readers/dates';
+import { findDomains } from '../readers/domains';
+import { countLetters, hasOverlap, maskSpans, type TextSpan } from '../readers/text-span';
+import { getTextHeight, hasRole } from './document-line';
+import { listMerchantCandidates, type MerchantCandidate } from './merchant-candidates';
+import { listOwnDomains, type MerchantMention } from './merchant-mentions';
+import type { ParsedDocument } from './read-document';
+import { scoreFeatures } from './selection';
+
+const FEATURE_WEIGHTS = {
+  /** 1 for the first line that can be a name, and falling with each further one. */
+  closenessToTop: 5,
+  /** From 0 for body text to 1 for twice its height. */
+  typeSize: 2,
+  isKnownMerchant: 4,
+  isBrand: 3.5,
+  startsWithBrand: 1.5,
+  hasLegalForm: 3,
+  /** It follows "welcome to" or "merchant name". */
+  isIntroduced: 3,
+  namesBusiness: 2,
+  /** A web or email domain of the document has the same name. */
+  matchesDomain: 3,
+  /** Another line repeats the name, which also confirms its spelling. */
+  isRepeated: 1.5,
+  /** It is at or below the first price. */
+  isBelowHeader: -2.5,
+  isAddress: -4,
+  /** It is a phone number, a date, a price, a heading or another labelled value. */
+  isMetadata: -5,
+  isVeryShort: -2.5,
+  /** From 0 for a confident OCR result to 1 for a poor one. */
+  illegibility: -5,
+};
+const POSITION_DECAY = 0.8;
+const MIN_KEY_LENGTH = 4;
+const MAX_LINE_COUNT = 150;
+
+function getShare(text: string, spans: TextSpan[]): number {
+  return 1 - countLetters(maskSpans(text, spans)) / countLetters(text);
+}
+
+function isAddress({ name, line, hasLegalForm }: MerchantCandidate): boolean {
+  const hasNumber = /\d/.test(line.text);
+  const placeShare = getShare(name, findPlaces(name));
+  const hasHouseNumber = /^\d{2,}[ ,-]|\d{4}|\p{L}[ ,.]{0,2}\d{1,3}[a-z]?$/iu.test(name);
+  return (
+    !hasLegalForm && (hasHouseNumber || placeShare > 0.7 || (hasNumber && (hasRole(line, 'address') || placeShare > 0)))
+  );
+}
+
+function isMetadata({ name, line, span }: MerchantCandidate): boolean {
+  const keywords = line.keywords.filter(
+    (keyword) => hasOverlap(keyword, span) && !hasRole({ keywords: [keyword] }, 'legalForm', 'address'),
+  );
+  const hasLabelledValue =
+    (hasRole({ keywords }, 'metadata', 'taxId', 'date') && /\d/.test(line.text)) || /\p{L} ?:/u.test(name);
+  return (
+    hasLabelledValue ||
+    getShare(line.text, keywords) > 0.6 ||
+    /\d[.,:]\d{2}/.test(name) ||
+    findDates(name).length > 0 ||
+    findDomains(name).length > 0
+  );
+}
+
+function sharesName(key: string, otherKey: string): boolean {
+  return (
+    key === otherKey ||
+    (Math.min(key.length, otherKey.length) >= MIN_KEY_LENGTH && (key.includes(otherKey) || otherKey.includes(key)))
+  );
+}
+
+/** Scores each line as the merchant's name. `knownKeys` are the merchant keys of the user's history. */
+export function scoreMerchantLines(document: ParsedDocument, knownKeys: ReadonlySet<string>): MerchantMention[] {
+  const lines = document.lines.slice(0, MAX_LINE_COUNT);
+  const country = document.country?.code;
+  const domainKeys = lines.flatMap(listOwnDomains).map(getMerchantKey);
+  const lineKeys = lines.map(({ text }) => getMerchantKey(text));
+  const firstPriceIndex =
+    document.amounts.find(({ isMoney, line }) => isMoney && line.index > 2)?.line.index ?? lines.length;
+  let precedingNameCount = 0;
+
+  return listMerchantCandidates(lines, document.medianTextHeight).map((candidate) => {
+    const { name, line, segments, hasLegalForm } = candidate;
+    const key = getMerchantKey(name);
+    const brands = findBrands(name, country);
+    const exactBrand = brands.find(
+      ({ isWellKnown, isWholeName, start }) => isWholeName || (isWellKnown && start === 0),
+    );
+    const brandName = exactBrand?.name ?? (line.index < firstPriceIndex ? findSimilarBrand(name, country) : undefined);
+    const features = {
+      closenessToTop: POSITION_DECAY ** (precedingNameCount + line.index / 4),
+      typeSize: Math.min(1, Math.max(0, getTextHeight(segments) / document.medianTextHeight - 1)),
+      isKnownMerchant: knownKeys.has(key),
+      isBrand: brandName !== undefined,
+      startsWithBrand: brandName === undefined && brands[0]?.start === 0,
+      hasLegalForm,
+      isIntroduced: hasRole(line, 'merchantLabel'),
+      namesBusiness: findBusinessWords(name, country).length > 0,
+      matchesDomain: domainKeys.some((domainKey) => sharesName(key, domainKey)),
+      isRepeated:
+        key.length >= MIN_KEY_LENGTH &&
+        lineKeys.some((lineKey, lineIndex) => lineIndex !== line.index && lineKey.includes(key)),
+      isBelowHeader: line.index >= firstPriceIndex,
+      isAddress: brandName === undefined && isAddress(candidate),
+      isMetadata: isMetadata(candidate),
+      isVeryShort: brandName === undefined && /^\P{Lo}{1,3}$/u.test(key),
+      illegibility: Math.min(1, 2.5 * (1 - Math.min(...segments.map(({ confidence }) => confidence)))),
+    };
+    if (!features.isMetadata && !features.isVeryShort) {
+      precedingNameCount += 1;
+    }
+    return {
+      name: brandName ?? name,
+      isBrand: features.isBrand,
+      segments,
+      score: scoreFeatures(features, FEATURE_WEIGHTS),
+    };
+  });
+}
