@@ -5,11 +5,11 @@ export function hasOverlap(first: TextSpan, second: TextSpan): boolean {
   return first.start < second.end && second.start < first.end;
 }
 
-/** Replaces each span with spaces, so that another reader skips it and reports the same positions. */
-export function maskSpans(text: string, spans: readonly TextSpan[]): string {
+/** Fills each span with `filler`, so that another reader skips it and reports the same positions. */
+export function maskSpans(text: string, spans: readonly TextSpan[], filler = ' '): string {
   const codeUnits = text.split('');
   for (const { start, end } of spans) {
-    codeUnits.fill(' ', start, end);
+    codeUnits.fill(filler, start, end);
   }
   return codeUnits.join('');
 }
