@@ -13,6 +13,7 @@ const ASCENT = 0.8;
 const DESCENT = 0.2;
 
 const RIGHT_TO_LEFT_LETTER = /[\p{Script=Arabic}\p{Script=Hebrew}]/u;
+const UNMAPPED_CHARACTER = /[\p{Control}\p{Private_Use}\p{Surrogate}\p{Unassigned}]/gu;
 
 /** Joins the runs of each label or table cell, which a PDF may draw letter by letter and in any order. */
 export function mergeTextRuns(runs: TextRun[]): TextSegment[] {
@@ -73,7 +74,7 @@ function joinRuns(leftRun: TextRun, rightRun: TextRun): TextRun {
 
 function createSegment({ text, left, right, baseline, fontSize }: TextRun): TextSegment {
   return {
-    text: text.normalize('NFC').replaceAll(/\s+/g, ' ').trim(),
+    text: text.normalize('NFC').replace(/\s+/g, ' ').replace(UNMAPPED_CHARACTER, '\ufffd').trim(),
     box: { left, top: baseline - ASCENT * fontSize, right, bottom: baseline + DESCENT * fontSize },
     confidence: 1,
   };

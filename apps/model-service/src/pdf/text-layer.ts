@@ -1,8 +1,8 @@
 import { type PageViewport, type PDFPageProxy, Util } from 'pdfjs-dist/legacy/build/pdf.mjs';
-import type { TextItem } from 'pdfjs-dist/types/src/display/api';
 
 import { groupSegmentsIntoLines } from '../layout/group-segments';
 import type { TextPage } from '../layout/text-page';
+import { type PositionedText, readFormFields } from './form-fields';
 import { mergeTextRuns, type TextRun } from './merge-text-runs';
 
 type Matrix = [scaleX: number, skewY: number, skewX: number, scaleY: number, x: number, y: number];
@@ -14,7 +14,8 @@ const MAX_BASELINE_SLOPE = 0.1;
 /** Reads a page in the rotation that makes most of its text upright. The page has no lines without a text layer. */
 export async function readTextLayer(page: PDFPageProxy): Promise<TextPage> {
   const content = await page.getTextContent();
-  const items = content.items.filter((item): item is TextItem => 'str' in item && item.str.trim() !== '');
+  const drawnItems = content.items.filter((item) => 'str' in item);
+  const items = [...drawnItems, ...(await readFormFields(page))].filter(({ str }) => str.trim() !== '');
   const { viewport, runs } = PAGE_ROTATIONS_DEGREES.map((rotation) => {
     const viewport = page.getViewport({ scale: 1, rotation });
     return { viewport, runs: items.flatMap((item) => createUprightRun(item, viewport) ?? []) };
@@ -23,7 +24,7 @@ export async function readTextLayer(page: PDFPageProxy): Promise<TextPage> {
 }
 
 /** Returns null when `item` does not run from left to right in `viewport`. */
-function createUprightRun(item: TextItem, viewport: PageViewport): TextRun | null {
+function createUprightRun(item: PositionedText, viewport: PageViewport): TextRun | null {
   const [scaleX, skewY, , scaleY, left, baseline] = Util.transform(viewport.transform, item.transform) as Matrix;
   if (Math.abs(skewY) >= MAX_BASELINE_SLOPE * scaleX) {
     return null;

@@ -1,0 +1,26 @@
+import type { InvoiceLexicon } from './invoice-lexicon';
+
+export const SPANISH: InvoiceLexicon = {
+  title: 'factura, factura comercial, factura electrónica',
+  creditNote: 'nota de crédito, factura de abono, nota de abono',
+  seller: 'emisor, proveedor, vendido por, de',
+  buyer: `cliente, receptor, comprador, adquiriente, destinatario, facturar a, facturado a, dirección de facturación,
+    señores, para`,
+  shipTo: 'dirección de envío, dirección de entrega, enviar a',
+  salutation: 'sr, sra, sres',
+  nameLabel: 'nombre, razón social, empresa',
+  partyDetail: 'datos, del, dirección',
+  thirdParty: 'banco, transportista, certificado por',
+  issueDate: `fecha de emisión, fecha emisión, fecha de factura, fecha factura, fecha de la factura,
+    fecha de expedición, fecha y hora de emisión`,
+  orderDate: 'fecha de pedido, fecha del pedido, fecha de operación, fecha de pago',
+  dueDate: 'vencimiento, vto, fecha límite, entrega, período, fecha de cargo, certificación',
+  grandTotal: 'total factura, total de la factura, total con iva, total iva incluido',
+  amountDue: 'a pagar, pendiente, saldo',
+  settlement: 'anticipo, a cuenta, pagado, saldo anterior, retención',
+  netTotal: 'base imponible, total sin iva',
+  taxAmount: 'cuota iva, impuestos trasladados',
+  currency: 'moneda, divisa, importes en',
+  fieldLabel: `número, núm, folio, serie, código, concepto, descripción, precio, página, forma de, condiciones,
+    referencia`,
+};
