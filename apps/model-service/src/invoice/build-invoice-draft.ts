@@ -1,0 +1,57 @@
+import { type DraftFields, type ExtractionContext, getMerchantKey } from '@expense-tracker/domain';
+
+import { suggestCategory } from '../category/suggest-category';
+import { toCurrencyAmount } from '../readers/currency-amount';
+import { formatMerchantName, indexKnownNames } from '../receipt/merchant-name';
+import type { ParsedDocument } from '../receipt/read-document';
+import { CONFIDENCE } from '../receipt/selection';
+import { isSameParty } from './parties/party-name';
+import type { Field, Invoice } from './read-invoice';
+
+/** The rest of an invoice is about banks, taxes and deliveries, whatever was bought. */
+function describeItems({ amounts }: ParsedDocument): string {
+  const itemLines = new Set(amounts.filter(({ label }) => !label?.isClear).map(({ line }) => line));
+  return [...itemLines].map(({ text }) => `${text}\n`).join('');
+}
+
+/** An invoice whose seller is the user's business is income from the buyer. Any other is an expense. */
+export function buildInvoiceDraft(invoice: Invoice, context: ExtractionContext): DraftFields {
+  const { document, total, tax, date, seller, buyer } = invoice;
+  const { currency } = invoice.currency;
+  const country = document.country?.code;
+  const knownNames = indexKnownNames(context.merchants);
+  const formatName = (party: Field<string> | null): string | null =>
+    party && (knownNames.get(getMerchantKey(party.value)) ?? formatMerchantName(party.value, country));
+
+  const isIssued = seller !== null && isSameParty(seller.value, context.businessName);
+  const type = isIssued ? 'income' : 'expense';
+  const counterparty = isIssued ? buyer : seller;
+  const merchant = formatName(counterparty);
+  const amount = toCurrencyAmount(total.value, currency);
+  const taxAmount = amount && tax && toCurrencyAmount(tax.value, currency);
+  const category = suggestCategory({ type, merchant, details: describeItems(document), country }, context);
+
+  return {
+    type,
+    isRefund: invoice.isCreditNote,
+    amount,
+    currency,
+    isCurrencyDefaulted: invoice.currency.isDefaulted,
+    date: date?.value ?? null,
+    merchant,
+    taxAmount,
+    categoryId: category?.categoryId ?? null,
+    note: null,
+    tagNames: [],
+    confidence: {
+      type: isIssued ? seller.confidence : CONFIDENCE.likely,
+      amount: amount ? total.confidence : 0,
+      currency: invoice.currency.confidence,
+      date: date?.confidence ?? 0,
+      merchant: counterparty?.confidence ?? 0,
+      taxAmount: taxAmount ? tax.confidence : 0,
+      categoryId: category?.confidence ?? 0,
+    },
+    parties: { seller: formatName(seller), buyer: formatName(buyer) },
+  };
+}

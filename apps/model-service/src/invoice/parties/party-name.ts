@@ -1,0 +1,72 @@
+import { getMerchantKey } from '@expense-tracker/domain';
+
+import { findPlaces } from '../../country/country-evidence';
+import { findDates } from '../../readers/dates';
+import { countLetters, maskSpans } from '../../readers/text-span';
+import { countLettersOutside, filterKeywords, findKeywords, hasKeyword, type Keyword } from '../invoice-keywords';
+
+const MAX_NAME_WORDS = 9;
+const MAX_LOWERCASE_WORDS = 2;
+const MIN_OWN_LETTERS = 2;
+const MIN_CONTAINED_KEY_LENGTH = 8;
+// Lower-case "as", "limited" and "company" are ordinary words, unlike "s.r.o." and "ltd".
+const ORDINARY_WORD_PATTERN = /^(?:\p{Ll}{2}|\p{Ll}{5,})$/u;
+const CONTACT_PATTERN = /@|https?:|www\.|\d{4}|\d[ ./-]\d{3}/;
+// "12 Main", "Bahnstr. 42" and "Via Roma, 7/B".
+const HOUSE_NUMBER_PATTERN = /^\d+[a-z]?[ ,-]|[ .,]\d+(?:[/-]?\p{L}|[/-]\d+)?$/iu;
+
+/** Returns the legal forms that start or end `name`, such as "GmbH" and "KG" in "Nord GmbH & Co. KG". */
+export function findLegalForms(name: string): Keyword[] {
+  return filterKeywords(findKeywords(name), 'legalForm').filter(
+    ({ start, end }) => !ORDINARY_WORD_PATTERN.test(name.slice(start, end)),
+  );
+}
+
+export function hasLegalForm(name: string): boolean {
+  return findLegalForms(name).some(({ start, end }) => start === 0 || countLetters(name.slice(end)) <= 2);
+}
+
+/** Returns the key that a party's name has with and without its legal form. */
+export function getPartyKey(name: string): string {
+  return getMerchantKey(maskSpans(name, findLegalForms(name)).replace(/&\s*co\b/i, '')) || getMerchantKey(name);
+}
+
+/** "Anna Weber" is "Anna Weber Design GmbH", while "Star" is not "Starbucks". */
+export function isSameParty(name: string, otherName: string): boolean {
+  const [shorter = '', longer = ''] = [name, otherName].map(getPartyKey).sort((first, second) => first.length - second.length);
+  return shorter === longer || (shorter.length >= MIN_CONTAINED_KEY_LENGTH && longer.includes(shorter));
+}
+
+export function isAddress(text: string): boolean {
+  const places = findPlaces(text);
+  if (!/\d/.test(text)) {
+    return places.length > 0 && countLettersOutside(text, places) <= MIN_OWN_LETTERS;
+  }
+  const keywords = findKeywords(text);
+  const hasPostcode = /(?:^|[ ,〒-])\d{3,6}(?:$|[ ,-])/.test(text) || HOUSE_NUMBER_PATTERN.test(text);
+  const isLabelledValue = /[:#]/.test(text) || keywords[0]?.start === 0 || findDates(text).length > 0;
+  return (
+    places.length > 0 ||
+    hasKeyword(keywords, 'address') ||
+    (hasPostcode && !isLabelledValue && countLetters(text) > MIN_OWN_LETTERS)
+  );
+}
+
+function isSentence(text: string): boolean {
+  const words = text.split(' ');
+  const lowercaseWords = words.filter((word) => /^\p{Ll}{2,}[,.!?]?$/u.test(word));
+  return words.length > MAX_NAME_WORDS || lowercaseWords.length > MAX_LOWERCASE_WORDS || /[!?]$/.test(text);
+}
+
+/** Excludes labels, values, addresses and sentences. */
+export function canBeName(text: string): boolean {
+  const legalForms = findLegalForms(text);
+  if (countLettersOutside(text, legalForms) < MIN_OWN_LETTERS || isSentence(text) || /[:%\p{Sc}]/u.test(text)) {
+    return false;
+  }
+  if (hasLegalForm(text)) {
+    return !text.includes('@');
+  }
+  const isLabel = countLettersOutside(text, findKeywords(text)) < Math.max(MIN_OWN_LETTERS, countLetters(text) / 3);
+  return !isLabel && !CONTACT_PATTERN.test(text) && !isAddress(text) && findDates(text).length === 0;
+}
