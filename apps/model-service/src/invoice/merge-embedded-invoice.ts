@@ -1,10 +1,10 @@
-import { getMerchantKey, isLowConfidence } from '@expense-tracker/domain';
+import { isLowConfidence } from '@expense-tracker/domain';
 
 import { findDates } from '../readers/dates';
 import { CONFIDENCE } from '../receipt/selection';
 import { toThousandths } from '../receipt/thousandths';
 import { type EmbeddedInvoice, parseEmbeddedInvoice } from './embedded-invoice';
-import { getPartyKey } from './parties/party-name';
+import { isPrintedName } from './parties/party-name';
 import type { Field, Invoice } from './read-invoice';
 
 /** Tools attach the wrong file, or an outdated one, and the user sees only the page. */
@@ -35,18 +35,16 @@ export function mergeEmbeddedInvoice(invoice: Invoice, xmlFiles: string[]): Invo
   if (!embedded) {
     return invoice;
   }
-  const texts = invoice.document.lines.map(({ text }) => text);
-  const printedDates = texts.flatMap((text) => findDates(text)).flatMap(({ date, alternatives }) => [date, ...alternatives]);
-  const pageKey = texts.map(getMerchantKey).join('');
-  const isPrintedName = (name: string): boolean => pageKey.includes(getPartyKey(name));
+  const { lines } = invoice.document;
+  const printedDates = lines.flatMap(({ text }) => findDates(text)).flatMap(({ date, alternatives }) => [date, ...alternatives]);
   return {
     ...invoice,
     total: { value: embedded.total, confidence: CONFIDENCE.confirmed },
     tax: embedded.tax === null ? invoice.tax : { value: embedded.tax, confidence: CONFIDENCE.confirmed },
     currency: { currency: embedded.currency, confidence: CONFIDENCE.confirmed, isDefaulted: false },
     date: mergeField(embedded.date, invoice.date, (date) => printedDates.includes(date)),
-    seller: mergeField(embedded.seller, invoice.seller, isPrintedName),
-    buyer: mergeField(embedded.buyer, invoice.buyer, isPrintedName),
+    seller: mergeField(embedded.seller, invoice.seller, (name) => isPrintedName(name, lines)),
+    buyer: mergeField(embedded.buyer, invoice.buyer, (name) => isPrintedName(name, lines)),
     isCreditNote: embedded.isCreditNote,
   };
 }

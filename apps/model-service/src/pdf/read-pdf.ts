@@ -1,4 +1,4 @@
-import { ExtractionError, MAX_PDF_OCR_PAGES } from '@expense-tracker/domain';
+import { BYTES_PER_MEGABYTE, ExtractionError, MAX_PDF_OCR_PAGES } from '@expense-tracker/domain';
 import type { PDFDocumentProxy, PDFPageProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
 
 import type { TextPage } from '../layout/text-page';
@@ -14,6 +14,8 @@ export type PdfContent = {
   thumbnail: Buffer;
   /** The text of each attached XML file, which may be an e-invoice. */
   xmlFiles: string[];
+  /** Reads the first page by OCR, which also sees the text in its pictures. Null when `pages` has that reading. */
+  recognizeFirstPage: (() => Promise<TextPage>) | null;
 };
 
 /** A usable text layer, or else the page as a JPEG for OCR. */
@@ -26,6 +28,7 @@ const OCR_JPEG_QUALITY = 95;
 /** An A4 page that is 600 pixels wide. */
 const THUMBNAIL_PIXEL_COUNT = 508_000;
 const THUMBNAIL_JPEG_QUALITY = 75;
+const MAX_XML_BYTES = 5 * BYTES_PER_MEGABYTE;
 
 const EMPTY_MESSAGE = 'This PDF is empty';
 const TOO_MANY_SCANS_MESSAGE = `This PDF has more than ${MAX_PDF_OCR_PAGES} scanned pages. Import it in parts.`;
@@ -54,15 +57,15 @@ async function readPageSources(document: PDFDocumentProxy): Promise<PageSource[]
   return sources;
 }
 
-async function renderThumbnail(document: PDFDocumentProxy): Promise<Buffer> {
-  const rendering = await renderPage(await document.getPage(1), THUMBNAIL_PIXEL_COUNT);
-  return rendering.encode('jpeg', THUMBNAIL_JPEG_QUALITY);
+async function renderFirstPage(document: PDFDocumentProxy, pixelCount: number, jpegQuality: number): Promise<Buffer> {
+  const rendering = await renderPage(await document.getPage(1), pixelCount);
+  return rendering.encode('jpeg', jpegQuality);
 }
 
 async function readXmlFiles(document: PDFDocumentProxy): Promise<string[]> {
   const files = (await document.getAttachments()) as EmbeddedFiles | null;
   return Object.values(files ?? {}).flatMap(({ filename, content }) =>
-    content && /\.xml$/i.test(filename) ? new TextDecoder().decode(content) : [],
+    content && content.length <= MAX_XML_BYTES && /\.xml$/i.test(filename) ? new TextDecoder().decode(content) : [],
   );
 }
 
@@ -70,12 +73,16 @@ async function readXmlFiles(document: PDFDocumentProxy): Promise<string[]> {
 export async function readPdf(file: PdfFile, ocrEngine: OcrEngine, hints: OcrHints): Promise<PdfContent> {
   const { sources, thumbnail, xmlFiles } = await withPdfDocument(file, async (document) => ({
     sources: await readPageSources(document),
-    thumbnail: await renderThumbnail(document),
+    thumbnail: await renderFirstPage(document, THUMBNAIL_PIXEL_COUNT, THUMBNAIL_JPEG_QUALITY),
     xmlFiles: await readXmlFiles(document),
   }));
   const pages: TextPage[] = [];
   for (const source of sources) {
     pages.push(Buffer.isBuffer(source) ? await ocrEngine.recognizePage(source, hints) : source);
   }
-  return { pages, thumbnail, xmlFiles };
+  const recognizeFirstPage = async (): Promise<TextPage> => {
+    const image = await withPdfDocument(file, (document) => renderFirstPage(document, OCR_PIXEL_COUNT, OCR_JPEG_QUALITY));
+    return ocrEngine.recognizePage(image, hints);
+  };
+  return { pages, thumbnail, xmlFiles, recognizeFirstPage: Buffer.isBuffer(sources[0]) ? null : recognizeFirstPage };
 }

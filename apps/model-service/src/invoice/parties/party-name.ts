@@ -2,6 +2,7 @@ import { getMerchantKey } from '@expense-tracker/domain';
 
 import { findPlaces } from '../../country/country-evidence';
 import { findDates } from '../../readers/dates';
+import { findDomains } from '../../readers/domains';
 import { countLetters, maskSpans } from '../../readers/text-span';
 import { countLettersOutside, filterKeywords, findKeywords, hasKeyword, type Keyword } from '../invoice-keywords';
 
@@ -35,6 +36,11 @@ export function getPartyKey(name: string): string {
 export function isSameParty(name: string, otherName: string): boolean {
   const [shorter = '', longer = ''] = [name, otherName].map(getPartyKey).sort((first, second) => first.length - second.length);
   return shorter === longer || (shorter.length >= MIN_CONTAINED_KEY_LENGTH && longer.includes(shorter));
+}
+
+export function isPrintedName(name: string, lines: readonly { text: string }[]): boolean {
+  const words = lines.flatMap(({ text }) => text.split(' ')).filter((word) => findDomains(word).length === 0);
+  return getMerchantKey(words.join('')).includes(getPartyKey(name));
 }
 
 export function isAddress(text: string): boolean {

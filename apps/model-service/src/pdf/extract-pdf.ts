@@ -1,0 +1,15 @@
+import type { ExtractionContext, ExtractionResult, FileInput } from '@expense-tracker/domain';
+
+import { extractInvoice } from '../invoice/extract-invoice';
+import type { OcrEngine } from '../ocr/ocr-engine';
+import { readPdf } from './read-pdf';
+
+export async function extractPdf(
+  { bytes, options = {} }: Omit<FileInput, 'kind'>,
+  context: ExtractionContext,
+  ocrEngine: OcrEngine,
+): Promise<ExtractionResult> {
+  const content = await readPdf({ bytes, password: options.password }, ocrEngine, context);
+  const thumbnailBase64 = content.thumbnail.toString('base64');
+  return { drafts: [await extractInvoice(content, context)], documentType: 'invoice', thumbnailBase64 };
+}
