@@ -3,9 +3,10 @@ import { readdir, readFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import type { Evaluator, Label } from './data-set';
+import { invoiceEvaluator } from './evaluators/invoices';
 import { receiptEvaluator } from './evaluators/receipts';
 
-const EVALUATORS: Evaluator[] = [receiptEvaluator];
+const EVALUATORS: Evaluator[] = [invoiceEvaluator, receiptEvaluator];
 
 async function evaluateLabelsFile(directory: string, fileName: string): Promise<void> {
   const filePath = path.join(directory, fileName);

@@ -23,7 +23,10 @@ function isSettlement({ keywords }: InvoiceAmount): boolean {
 export function excludeBalances(allAmounts: InvoiceAmount[]): InvoiceAmount[] {
   const amounts = allAmounts.filter(({ thousandths }) => thousandths > 0);
   const settlements = collectValues(amounts, isSettlement);
-  const possiblePayments = collectValues(amounts, (amount) => !amount.label || hasLabel(amount, 'paid', 'card', 'cash'));
+  const possiblePayments = collectValues(
+    amounts,
+    (amount) => !amount.label || hasLabel(amount, 'paid', 'card', 'cash'),
+  );
   const grandTotals = collectValues(amounts, (amount) => hasKeyword(amount.keywords, 'grandTotal') && !isDue(amount));
   const totals = collectValues(
     amounts,

@@ -79,7 +79,9 @@ function linkNeighbours(row: Cell[], cellsAbove: Cell[]): void {
 
 /** Returns the rows of a page from top to bottom. */
 export function readCellRows(page: TextPage, pageIndex: number): Cell[][] {
-  const rows = page.lines.map((line) => listInReadingOrder(line).map((segment) => createCell(segment, page, pageIndex)));
+  const rows = page.lines.map((line) =>
+    listInReadingOrder(line).map((segment) => createCell(segment, page, pageIndex)),
+  );
   rows.forEach((row, index) => linkNeighbours(row, rows.slice(Math.max(0, index - MAX_ROWS_SEARCHED), index).flat()));
   return rows;
 }

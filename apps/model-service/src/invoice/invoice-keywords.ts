@@ -15,7 +15,9 @@ const findReceiptKeywords = createKeywordMatcher(Object.values(RECEIPT_LEXICONS)
 
 /** Finds the keywords of the invoice and receipt lexicons, from left to right. One of each lexicon may overlap. */
 export function findKeywords(text: string): Keyword[] {
-  return [...findInvoiceKeywords(text), ...findReceiptKeywords(text)].sort((first, second) => first.start - second.start);
+  return [...findInvoiceKeywords(text), ...findReceiptKeywords(text)].sort(
+    (first, second) => first.start - second.start,
+  );
 }
 
 export function filterKeywords(keywords: readonly Keyword[], ...roles: Role[]): Keyword[] {

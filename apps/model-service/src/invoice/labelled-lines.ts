@@ -37,9 +37,11 @@ function findHeading(cell: Cell, group: Cell[], row: Cell[]): Cell | undefined {
 }
 
 function startsLabel({ box, height, keywords, previous, text }: Cell): boolean {
-  const isApart = previous && Math.max(box.left - previous.box.right, previous.box.left - box.right) > MIN_COLUMN_GAP * height;
+  const isApart =
+    previous && Math.max(box.left - previous.box.right, previous.box.left - box.right) > MIN_COLUMN_GAP * height;
   // "Total | (incl. VAT)" is one label.
-  const isQualifier = filterKeywords(keywords, 'including', 'net').some(({ start }) => start <= 1) && /^[(\p{Ll}]/u.test(text);
+  const isQualifier =
+    filterKeywords(keywords, 'including', 'net').some(({ start }) => start <= 1) && /^[(\p{Ll}]/u.test(text);
   return Boolean(isApart) && !isQualifier && hasKeyword(keywords, ...DATE_ROLES, ...AMOUNT_ROLES);
 }
 

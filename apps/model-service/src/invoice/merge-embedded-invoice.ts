@@ -26,7 +26,9 @@ function mergeField(
   if (isPrinted(embeddedValue)) {
     return { value: embeddedValue, confidence: CONFIDENCE.confirmed };
   }
-  return isLowConfidence(pageField?.confidence ?? 0) ? { value: embeddedValue, confidence: CONFIDENCE.likely } : pageField;
+  return isLowConfidence(pageField?.confidence ?? 0)
+    ? { value: embeddedValue, confidence: CONFIDENCE.likely }
+    : pageField;
 }
 
 /** Takes the fields of the first e-invoice among `xmlFiles` whose total the page prints. */
@@ -36,7 +38,9 @@ export function mergeEmbeddedInvoice(invoice: Invoice, xmlFiles: string[]): Invo
     return invoice;
   }
   const { lines } = invoice.document;
-  const printedDates = lines.flatMap(({ text }) => findDates(text)).flatMap(({ date, alternatives }) => [date, ...alternatives]);
+  const printedDates = lines
+    .flatMap(({ text }) => findDates(text))
+    .flatMap(({ date, alternatives }) => [date, ...alternatives]);
   return {
     ...invoice,
     total: { value: embedded.total, confidence: CONFIDENCE.confirmed },

@@ -1,8 +1,4 @@
-import {
-  type CalendarDate,
-  type DecimalString,
-  type ExtractionContext,
-} from '@expense-tracker/domain';
+import { type CalendarDate, type DecimalString, type ExtractionContext } from '@expense-tracker/domain';
 
 import type { TextPage } from '../layout/text-page';
 import { hasLabel } from '../receipt/document-amounts';
@@ -36,7 +32,9 @@ export type Invoice = Parties & {
 function isInvoice({ amounts }: ParsedDocument, cells: Cell[]): boolean {
   const prices = amounts.filter(({ isMoney }) => isMoney);
   const sums = amounts.filter((amount) => amount.label?.isClear && hasLabel(amount, 'payable', 'total', 'paid'));
-  const hasTitle = cells.some(({ keywords, pageIndex }) => pageIndex === 0 && hasKeyword(keywords, 'title', 'creditNote', 'heading'));
+  const hasTitle = cells.some(
+    ({ keywords, pageIndex }) => pageIndex === 0 && hasKeyword(keywords, 'title', 'creditNote', 'heading'),
+  );
   return hasTitle ? prices.length + sums.length > 0 : sums.some(({ isMoney }) => isMoney);
 }
 

@@ -81,7 +81,9 @@ export async function readPdf(file: PdfFile, ocrEngine: OcrEngine, hints: OcrHin
     pages.push(Buffer.isBuffer(source) ? await ocrEngine.recognizePage(source, hints) : source);
   }
   const recognizeFirstPage = async (): Promise<TextPage> => {
-    const image = await withPdfDocument(file, (document) => renderFirstPage(document, OCR_PIXEL_COUNT, OCR_JPEG_QUALITY));
+    const image = await withPdfDocument(file, (document) =>
+      renderFirstPage(document, OCR_PIXEL_COUNT, OCR_JPEG_QUALITY),
+    );
     return ocrEngine.recognizePage(image, hints);
   };
   return { pages, thumbnail, xmlFiles, recognizeFirstPage: Buffer.isBuffer(sources[0]) ? null : recognizeFirstPage };

@@ -1,6 +1,7 @@
 import { ApiError, type ExtractionContext, type ExtractionInput, type ExtractionResult } from '@expense-tracker/domain';
 
 import type { OcrEngine } from '../ocr/ocr-engine';
+import { extractPdf } from '../pdf/extract-pdf';
 import { extractReceipt } from '../receipt/extract-receipt';
 
 /** Passes `input` to the extractor of its kind. */
@@ -14,6 +15,8 @@ export async function extractDrafts(
       const page = await ocrEngine.recognizePage(input.bytes, context);
       return { drafts: [extractReceipt(page, context)], documentType: 'receipt' };
     }
+    case 'pdf':
+      return extractPdf(input, context, ocrEngine);
     default:
       throw new ApiError('invalid_request', `input.kind "${input.kind}" is not supported`);
   }

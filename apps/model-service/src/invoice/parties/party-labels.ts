@@ -23,7 +23,9 @@ export function readLabel({ text, keywords }: Cell): Label | null {
   const untranslatedLabel = text.slice(0, end).replace(/\(.*\)/, (translation) => ' '.repeat(translation.length));
   const isWholeLabel = countLettersOutside(untranslatedLabel, labelWords) === 0;
   const isLeadingPhrase = firstWord?.start === 0 && text.slice(0, firstWord.end).includes(' ');
-  const role = LABEL_ROLES.find((candidate) => hasKeyword(isWholeLabel ? labelWords : labelWords.slice(0, 1), candidate));
+  const role = LABEL_ROLES.find((candidate) =>
+    hasKeyword(isWholeLabel ? labelWords : labelWords.slice(0, 1), candidate),
+  );
   if (role && isWholeLabel) {
     return { role, end };
   }

@@ -50,10 +50,7 @@ function findLegalName(text: string): string | undefined {
 }
 
 function readName(cell: Cell): string | undefined {
-  const text = cell.text
-    .slice(readLabel(cell)?.end)
-    .trim()
-    .replace(COPYRIGHT_PATTERN, '');
+  const text = cell.text.slice(readLabel(cell)?.end).trim().replace(COPYRIGHT_PATTERN, '');
   const [firstField = '', secondField = ''] = text.split(FIELD_SEPARATOR);
   const followsTitle = filterKeywords(findKeywords(firstField), 'title').some(({ start }) => start === 0);
   const name = trimName(followsTitle ? secondField : firstField);
@@ -87,7 +84,10 @@ export function listMentions(cells: Cell[]): Mention[] {
     const mentionAbove = above && mentions.get(above);
     const parent = mentionAbove && !mentionAbove.isSenderLine && isInSameBlock(cell) ? mentionAbove : undefined;
     const isBelowSenderLine = above && mentionAbove?.isSenderLine && above.height < cell.height;
-    const hasSalutation = hasKeyword([...cell.keywords, ...(mentionAbove ? [] : (above?.keywords ?? []))], 'salutation');
+    const hasSalutation = hasKeyword(
+      [...cell.keywords, ...(mentionAbove ? [] : (above?.keywords ?? []))],
+      'salutation',
+    );
     const role = labelledRoles.get(cell) ?? (isBelowSenderLine || hasSalutation ? 'buyer' : parent?.role);
     mentions.set(cell, { name, key: getPartyKey(name), cell, role, isSenderLine: isSenderLine(cell, name), parent });
     if (parent && hasSalutation) {

@@ -34,7 +34,9 @@ export function getPartyKey(name: string): string {
 
 /** "Anna Weber" is "Anna Weber Design GmbH", while "Star" is not "Starbucks". */
 export function isSameParty(name: string, otherName: string): boolean {
-  const [shorter = '', longer = ''] = [name, otherName].map(getPartyKey).sort((first, second) => first.length - second.length);
+  const [shorter = '', longer = ''] = [name, otherName]
+    .map(getPartyKey)
+    .sort((first, second) => first.length - second.length);
   return shorter === longer || (shorter.length >= MIN_CONTAINED_KEY_LENGTH && longer.includes(shorter));
 }
 

@@ -28,13 +28,16 @@ function selectBuyer(candidates: Party[]): Field<string> | null {
   if (labelled) {
     return { value: labelled.name, confidence: CONFIDENCE.likely };
   }
-  const addressee = candidates.find(({ features }) => features.hasAddressBelow && !features.isSubordinate && !features.precedesValue);
+  const addressee = candidates.find(
+    ({ features }) => features.hasAddressBelow && !features.isSubordinate && !features.precedesValue,
+  );
   return addressee ? { value: addressee.name, confidence: CONFIDENCE.uncertain } : null;
 }
 
 /** With a web address that no name matches, a lone address is the buyer's: the seller's name is only in its logo. */
 function isLoneAddressee({ features, score }: Party, others: Party[]): boolean {
-  const hasSellerEvidence = score >= LIKELY_SCORE || features.hasContactBelow || features.isSenderLine || features.isImprint;
+  const hasSellerEvidence =
+    score >= LIKELY_SCORE || features.hasContactBelow || features.isSenderLine || features.isImprint;
   return !hasSellerEvidence && !features.matchesDomain && (!features.hasAddressBelow || selectBuyer(others) === null);
 }
 
@@ -52,7 +55,8 @@ export function selectParties(allCells: Cell[]): Parties {
   }
   const margin = best.score - (rankCandidates(others)[0]?.score ?? 0);
   const buyer = selectBuyer(others);
-  const isIdentified = best.score >= LIKELY_SCORE || (buyer?.confidence === CONFIDENCE.likely && best.features.hasAddressBelow);
+  const isIdentified =
+    best.score >= LIKELY_SCORE || (buyer?.confidence === CONFIDENCE.likely && best.features.hasAddressBelow);
   const confidence = isIdentified && margin >= MIN_CLEAR_MARGIN ? CONFIDENCE.likely : CONFIDENCE.uncertain;
   return { seller: { value: best.name, confidence }, buyer };
 }

@@ -84,7 +84,9 @@ function hasAddressBelow({ cell }: Mention): boolean {
 
 function isImprint(mention: Mention): boolean {
   const { cell, name, isSenderLine } = mention;
-  return cell.box.top >= FOOTER_TOP * cell.page.height && (hasLegalForm(name) || isSenderLine || hasAddressBelow(mention));
+  return (
+    cell.box.top >= FOOTER_TOP * cell.page.height && (hasLegalForm(name) || isSenderLine || hasAddressBelow(mention))
+  );
 }
 
 function isThirdParty({ cell: { keywords, previous, text }, name }: Mention): boolean {
