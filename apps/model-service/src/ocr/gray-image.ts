@@ -1,5 +1,7 @@
 import { ExtractionError, MAX_IMAGE_PIXELS } from '@expense-tracker/domain';
-import sharp, { type Sharp } from 'sharp';
+import sharp from 'sharp';
+
+import type { Box } from '../layout/text-page';
 
 /** One byte for each pixel, row by row. */
 export type GrayImage = { pixels: Uint8Array; width: number; height: number };
@@ -20,22 +22,28 @@ export async function decodeGrayImage(bytes: Uint8Array): Promise<GrayImage> {
     throw new ExtractionError('limit_exceeded', OVERSIZED_IMAGE_MESSAGE);
   }
   const scale = Math.min(1, Math.sqrt(MAX_DECODED_PIXELS / (width * height)));
-  return rejectInvalidImage(() =>
-    renderGrayImage(
-      sharp(bytes, { autoOrient: true, failOn: 'error' }).flatten({ background: 'white' }),
-      Math.ceil(width * scale),
-      Math.ceil(height * scale),
-    ),
-  );
+  return rejectInvalidImage(() => decodePixels(bytes, Math.ceil(width * scale), Math.ceil(height * scale)));
 }
 
-export function resizeGrayImage(image: GrayImage, width: number, height: number): Promise<GrayImage> {
-  const raw = { width: image.width, height: image.height, channels: 1 } as const;
-  return renderGrayImage(sharp(image.pixels, { raw }), width, height);
+/** Adds margins of the gray level `value`. */
+export function padImage(image: GrayImage, margins: Partial<Box>, value: number): GrayImage {
+  const { left = 0, top = 0, right = 0, bottom = 0 } = margins;
+  const width = left + image.width + right;
+  const height = top + image.height + bottom;
+  const pixels = new Uint8Array(width * height).fill(value);
+  for (let row = 0; row < image.height; row++) {
+    pixels.set(image.pixels.subarray(row * image.width, (row + 1) * image.width), (top + row) * width + left);
+  }
+  return { pixels, width, height };
 }
 
-async function renderGrayImage(pipeline: Sharp, width: number, height: number): Promise<GrayImage> {
-  const pixels = await pipeline.resize(width, height, { fit: 'fill' }).grayscale().raw().toBuffer();
+async function decodePixels(bytes: Uint8Array, width: number, height: number): Promise<GrayImage> {
+  const pixels = await sharp(bytes, { autoOrient: true, failOn: 'error' })
+    .flatten({ background: 'white' })
+    .resize(width, height, { fit: 'fill' })
+    .grayscale()
+    .raw()
+    .toBuffer();
   return { pixels, width, height };
 }
 

@@ -1,10 +1,11 @@
 import { fileURLToPath } from 'node:url';
 
-import { ApiError, ExtractionError } from '@expense-tracker/domain';
+import { ApiError, type ApiErrorCode, type DraftErrorCode, ExtractionError } from '@expense-tracker/domain';
 import workerpool from 'workerpool';
 
 import type { InferenceTasks } from './inference-worker';
 
+type CodedError<Code> = Error & { code: Code };
 type TaskName = keyof InferenceTasks;
 type TaskRequest<Name extends TaskName> = Parameters<InferenceTasks[Name]>[0];
 type TaskResult<Name extends TaskName> = Awaited<ReturnType<InferenceTasks[Name]>>;
@@ -74,9 +75,9 @@ function convertTaskError(error: unknown): unknown {
     case 'CancellationError':
       return new ExtractionError('timeout', TIMEOUT_MESSAGE);
     case 'ExtractionError':
-      return new ExtractionError((error as ExtractionError).code, error.message);
+      return new ExtractionError((error as CodedError<DraftErrorCode>).code, error.message);
     case 'ApiError':
-      return new ApiError((error as ApiError).code, error.message);
+      return new ApiError((error as CodedError<ApiErrorCode>).code, error.message);
     default:
       return error;
   }

@@ -1,0 +1,14 @@
+// One thread of the recognizer. It is JavaScript, because a thread cannot load TypeScript on Node 20.
+import { workerData as modelBytes } from 'node:worker_threads';
+
+import { InferenceSession, Tensor } from 'onnxruntime-node';
+import workerpool from 'workerpool';
+
+const session = await InferenceSession.create(modelBytes, { intraOpNumThreads: 1, enableMemPattern: false });
+
+workerpool.worker({
+  async runInference({ values, dimensions }) {
+    const { probabilities, indexes } = await session.run({ x: new Tensor(values, dimensions) });
+    return { probabilities: probabilities.data, indexes: indexes.data };
+  },
+});

@@ -1,0 +1,110 @@
+import { calculateMedian, calculateSum, clampValue } from '../statistics';
+import { getPageAngle, rotatePoint, type TextRegion } from '../text-region';
+import { calculatePitch } from './decode-glyphs';
+import { getMeanConfidence, getText, type Glyph, isReliable, type Recognition, removeSpaces } from './recognition';
+import type { RegionReader, Resolution } from './recognize-region';
+
+/** The height of a crop and the width that it gives each character, in pixels. Time is proportional to both. */
+type Quality = { height: number; characterWidth: number };
+
+const FAST_QUALITY: Quality = { height: 32, characterWidth: 17 };
+const ACCURATE_QUALITY: Quality = { height: 48, characterWidth: 20 };
+const SAMPLE_RESOLUTION: Resolution = { height: 32, stretch: 1.5 };
+const [MIN_STRETCH, MAX_STRETCH] = [0.9, 2.2];
+
+const SAMPLE_SIZE = 8;
+const MIN_SAMPLE_ELONGATION = 2.5;
+const MIN_GLYPH_COUNT_FOR_PITCH = 4;
+/** Upside-down text never reaches this, so a sample that does is not tried the other way up. */
+const MIN_UPRIGHT_CONFIDENCE = 0.88;
+
+const HEADER_REGION_COUNT = 4;
+const MIN_ACCEPTED_CONFIDENCE = 0.8;
+/** Below this width in pixels, the recognizer drops narrow and repeated characters without losing confidence. */
+const MIN_CHARACTER_WIDTH = 13;
+
+/** Reads `regions` whichever way up the page is, and returns them from top to bottom. */
+export async function recognizeText(readRegion: RegionReader, regions: TextRegion[]): Promise<Recognition[]> {
+  const sampleRegions = selectSample(regions);
+  const { sample, isUpsideDown } = await readSampleUpright(readRegion, sampleRegions);
+  const resolution = fitResolution(sample, FAST_QUALITY);
+  const otherRegions = regions
+    .filter((region) => !sampleRegions.includes(region))
+    .map((region) => (isUpsideDown ? flipRegion(region) : region));
+
+  return Promise.all(
+    sortFromTop([...sample.map(({ region }) => region), ...otherRegions]).map(async (region, index) => {
+      const sampled = sample.find((recognition) => recognition.region === region);
+      const recognition = sampled ?? (await readRegion(region, resolution));
+      const fieldGlyphs = index < HEADER_REGION_COUNT ? recognition.glyphs : selectNumberGlyphs(recognition.glyphs);
+      const isDoubtful =
+        fieldGlyphs.some(({ confidence }) => confidence < MIN_ACCEPTED_CONFIDENCE) ||
+        (fieldGlyphs.length > 0 && isTooCondensed(recognition, sampled ? SAMPLE_RESOLUTION : resolution));
+      return isDoubtful ? readAccurately(readRegion, recognition) : recognition;
+    }),
+  );
+}
+
+function selectSample(regions: TextRegion[]): TextRegion[] {
+  const lines = regions.filter(({ width, height }) => width >= MIN_SAMPLE_ELONGATION * height);
+  const stride = Math.max(1, lines.length / SAMPLE_SIZE);
+  return lines.filter((_, index) => index % stride < 1);
+}
+
+async function readSampleUpright(
+  readRegion: RegionReader,
+  regions: TextRegion[],
+): Promise<{ sample: Recognition[]; isUpsideDown: boolean }> {
+  const sample = await Promise.all(regions.map((region) => readRegion(region, SAMPLE_RESOLUTION)));
+  if (getMeanConfidence(sample.flatMap(({ glyphs }) => glyphs)) >= MIN_UPRIGHT_CONFIDENCE) {
+    return { sample, isUpsideDown: false };
+  }
+  const flippedSample = await Promise.all(regions.map((region) => readRegion(flipRegion(region), SAMPLE_RESOLUTION)));
+  const isUpsideDown = countReliableGlyphs(flippedSample) > countReliableGlyphs(sample);
+  return { sample: isUpsideDown ? flippedSample : sample, isUpsideDown };
+}
+
+function countReliableGlyphs(recognitions: Recognition[]): number {
+  return recognitions.flatMap(({ glyphs }) => removeSpaces(glyphs)).filter(isReliable).length;
+}
+
+/** Returns the resolution at which the characters of `recognitions` are `characterWidth` pixels wide. */
+function fitResolution(recognitions: Recognition[], { height, characterWidth }: Quality): Resolution {
+  const measurable = recognitions.filter(({ glyphs }) => glyphs.length >= MIN_GLYPH_COUNT_FOR_PITCH);
+  if (measurable.length === 0) {
+    return { height, stretch: 1 };
+  }
+  const stretch = characterWidth / (height * calculateMedian(measurable.map(getCharacterAspectRatio)));
+  return { height, stretch: clampValue(stretch, MIN_STRETCH, MAX_STRETCH) };
+}
+
+/** Returns the digits and the characters next to them. */
+function selectNumberGlyphs(glyphs: Glyph[]): Glyph[] {
+  return glyphs.filter((_, index) => /\d/.test(getText(glyphs.slice(Math.max(0, index - 1), index + 2))));
+}
+
+function isTooCondensed(recognition: Recognition, { height, stretch }: Resolution): boolean {
+  return recognition.glyphs.length > 1 && getCharacterAspectRatio(recognition) * height * stretch < MIN_CHARACTER_WIDTH;
+}
+
+/** Reads a region again at a higher resolution, and keeps the first result only when it explains more characters. */
+async function readAccurately(readRegion: RegionReader, first: Recognition): Promise<Recognition> {
+  const second = await readRegion(first.region, fitResolution([first], ACCURATE_QUALITY));
+  const sumEvidence = ({ glyphs }: Recognition): number =>
+    calculateSum(removeSpaces(glyphs).map(({ confidence }) => confidence - 0.5));
+  return sumEvidence(first) > sumEvidence(second) ? first : second;
+}
+
+function getCharacterAspectRatio({ region, glyphs }: Recognition): number {
+  return (calculatePitch(glyphs) * region.width) / region.height;
+}
+
+function flipRegion(region: TextRegion): TextRegion {
+  return { ...region, angle: region.angle + Math.PI, curvature: -region.curvature };
+}
+
+function sortFromTop(regions: TextRegion[]): TextRegion[] {
+  const pageAngle = getPageAngle(regions);
+  const getPageY = ({ center }: TextRegion): number => rotatePoint(center, -pageAngle).y;
+  return regions.toSorted((first, second) => getPageY(first) - getPageY(second));
+}
