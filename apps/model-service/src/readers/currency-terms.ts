@@ -46,17 +46,25 @@ const INFORMAL_SYMBOLS = {
 };
 const INFORMAL_NAMES = {
   BRL: 'reais',
-  CHF: 'franken, franchi, francos',
-  CNY: 'renminbi, 块, 块钱',
+  CHF: 'franken, franchi, francos, 法郎, フラン',
+  CNY: 'renminbi, yuanes, kuai, 块, 块钱, 塊',
+  EUR: 'euors, eruos, balles, pavos',
+  HKD: '港币, 港幣',
+  JPY: 'yens, yenes, ienes, 日币',
+  KRW: 'ウォン',
+  MXN: '比索, ペソ',
+  THB: 'バーツ',
+  TWD: '台币, 台幣',
+  USD: 'american dollars, 美金',
   EGP: 'جنيه',
-  GBP: 'quid, sterling, libras, pfund',
-  INR: 'rupias, रुपये',
+  GBP: 'quid, sterling, pounds sterling, sterline, libras, pfund, ポンド',
+  INR: 'rupias, roupies, rupien, रुपये, 卢比, ルピー',
   RUB: 'rouble, roubles, рубль, рубля, рублей',
   SAR: 'ريال',
   AED: 'درهم',
   UAH: 'гривень',
 };
-const DOLLAR_NAMES = ['buck', 'bucks', 'dólar', 'dólares', 'dollaro', 'dollari', 'долларов', 'ドル', '달러'];
+const DOLLAR_NAMES = 'buck bucks dolars dollers dólar dólares dollaro dollari долларов ドル 달러'.split(' ');
 
 function formatTerms(locale: string, currency: string, display: 'symbol' | 'narrowSymbol' | 'name'): CurrencyTerm[] {
   const options = { style: 'currency', currency, currencyDisplay: display, maximumFractionDigits: 0 } as const;
