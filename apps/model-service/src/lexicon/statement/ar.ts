@@ -1,0 +1,35 @@
+import type { StatementLexicon } from './statement-lexicon';
+
+export const ARABIC: StatementLexicon = {
+  titles: {
+    date: 'التاريخ, تاريخ',
+    transactionDate: 'تاريخ العملية, تاريخ المعاملة',
+    valueDate: 'تاريخ القيمة, تاريخ الاستحقاق',
+    merchant: 'المستفيد, التاجر',
+    description: 'الوصف, البيان, التفاصيل, تفاصيل',
+    note: 'ملاحظات',
+    amount: 'المبلغ, مبلغ, القيمة',
+    debit: 'مدين, المدين, سحب, السحوبات, خصم, مصروف',
+    credit: 'دائن, الدائن, إيداع, ايداع, الإيداعات, دخل',
+    balance: 'الرصيد, رصيد',
+    currency: 'العملة',
+    type: 'النوع, نوع',
+    category: 'الفئة, التصنيف',
+    account: 'الحساب, حساب',
+    identifier: 'رقم, المرجع',
+  },
+  phrases: {
+    statement: 'كشف حساب, كشف الحساب',
+    invoice: 'فاتورة, الكمية',
+    opening: 'الرصيد الافتتاحي, رصيد افتتاحي, الرصيد السابق, رصيد سابق',
+    closing: 'الرصيد الختامي, رصيد ختامي, الرصيد النهائي, رصيد الإغلاق',
+    total: 'المجموع, الإجمالي, إجمالي',
+    income: 'راتب, الراتب',
+    purchase: 'شراء',
+    refund: 'استرداد, استرجاع',
+    fee: 'رسوم, عمولة',
+    cardRepayment: 'سداد بطاقة',
+    cashWithdrawal: 'سحب نقدي, صراف آلي',
+  },
+  prefixes: 'شراء, نقاط البيع, تحويل إلى, تحويل من',
+};

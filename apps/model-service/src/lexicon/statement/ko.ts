@@ -1,0 +1,38 @@
+import type { StatementLexicon } from './statement-lexicon';
+
+export const KOREAN: StatementLexicon = {
+  titles: {
+    date: '날짜, 일자, 일시',
+    transactionDate: '거래일, 거래일자, 거래일시, 이용일, 이용일자, 승인일자',
+    merchant: '가맹점, 가맹점명, 이용가맹점, 거래처, 받는분, 사용처',
+    description: '내용, 거래내용, 기재내용, 내역, 적요',
+    note: '메모, 비고',
+    amount: '금액, 거래금액, 이용금액, 승인금액',
+    debit: '출금, 출금액, 찾으신금액, 지출',
+    credit: '입금, 입금액, 맡기신금액, 수입',
+    balance: '잔액, 거래후잔액',
+    fee: '수수료',
+    currency: '통화, 화폐',
+    type: '구분, 타입, 적요',
+    status: '상태',
+    category: '분류, 대분류, 카테고리',
+    account: '계좌, 거래점, 취급점',
+    identifier: '번호',
+  },
+  phrases: {
+    statement: '거래내역, 이용대금명세서',
+    cardStatement: '이용한도, 이용대금명세서',
+    invoice: '세금계산서, 영수증, 단가',
+    opening: '이월잔액, 전월잔액, 기초잔액',
+    closing: '기말잔액, 최종잔액',
+    total: '합계, 소계, 총계',
+    income: '급여, 월급, 예금이자',
+    refund: '환불',
+    fee: '수수료',
+    cardRepayment: '카드대금',
+    currencyExchange: '환전',
+    cashWithdrawal: '현금인출',
+    declined: '승인거절',
+  },
+  prefixes: '체크카드, 자동이체',
+};

@@ -1,0 +1,37 @@
+import type { StatementLexicon } from './statement-lexicon';
+
+export const DUTCH: StatementLexicon = {
+  titles: {
+    date: 'datum, boekdatum, boekingsdatum, uitvoeringsdatum',
+    transactionDate: 'transactiedatum',
+    valueDate: 'rentedatum, valutadatum',
+    merchant: 'naam, naam omschrijving, naam tegenpartij, tegenpartij, begunstigde',
+    description: 'omschrijving, beschrijving',
+    note: 'mededeling, mededelingen, opmerking, notitie',
+    amount: 'bedrag, transactiebedrag',
+    debit: 'af, debet, uitgave, uitgaven, afschrijving*',
+    credit: 'bij, inkomsten, bijschrijving*',
+    balance: 'saldo na mutatie, saldo na trn, eindsaldo',
+    currency: 'munt, muntsoort, valuta',
+    type: 'af bij, mutatiesoort, soort',
+    category: 'categorie',
+    account: '*rekening',
+    identifier: 'volgnr, kenmerk, koers, beginsaldo',
+    secondary: 'oorspr',
+  },
+  phrases: {
+    statement: 'rekeningafschrift, afschrift, rekeninguittreksel',
+    invoice: 'factuur, factuurnummer, factuurdatum, aantal',
+    opening: 'beginsaldo, vorig saldo, oud saldo',
+    closing: 'eindsaldo, nieuw saldo',
+    total: 'totaal',
+    income: 'salaris, loon, toeslag',
+    purchase: 'betaalautomaat, incasso, huur',
+    refund: 'terugbetaling, terugboeking, restitutie',
+    ownAccount: 'spaarrekening, eigen rekening',
+    cashWithdrawal: 'geldautomaat, geldopname, geldmaat',
+    pending: 'in behandeling',
+    declined: 'geweigerd, geannuleerd, mislukt',
+  },
+  prefixes: 'bea, betaalpas, betaalautomaat, ideal, incasso, overboeking, overschrijving, betaling',
+};

@@ -1,0 +1,38 @@
+import type { StatementLexicon } from './statement-lexicon';
+
+export const TURKISH: StatementLexicon = {
+  titles: {
+    date: 'tarih, tarihi',
+    transactionDate: 'işlem tarihi',
+    merchant: 'alıcı, işyeri',
+    description: 'açıklama, açıklaması, işlem',
+    amount: 'tutar, tutarı, işlem tutarı, miktar',
+    debit: 'borç, gider, çıkan, harcama',
+    credit: 'alacak, gelir, giren',
+    balance: 'bakiye',
+    currency: 'para birimi, döviz',
+    type: 'işlem tipi, işlem türü',
+    tags: 'etiket',
+    account: 'hesap',
+    identifier: 'dekont, fiş, referans, puan, taksit',
+  },
+  phrases: {
+    statement: 'hesap özeti, hesap hareketleri, ekstre*',
+    cardStatement: 'asgari ödeme, kart limiti',
+    opening: 'devreden bakiye, önceki bakiye, açılış bakiyesi, devir',
+    closing: 'kapanış bakiyesi, son bakiye, dönem borcu',
+    total: 'toplam',
+    income: 'maaş',
+    purchase: 'alışveriş',
+    refund: 'iade',
+    fee: 'ücreti, komisyon',
+    repaymentReceived: 'ödemeniz için teşekkür*',
+    cardRepayment: 'kredi kartı ödeme*',
+    ownAccount: 'virman',
+    currencyExchange: 'döviz alış, döviz satış',
+    cashWithdrawal: 'para çekme',
+    pending: 'beklemede',
+    declined: 'reddedildi, iptal',
+  },
+  prefixes: 'alışveriş, havale, eft, iade',
+};

@@ -1,0 +1,7 @@
+/** Shortens `text` to `maxLength` code units without leaving half of a surrogate pair. */
+export function truncateText(text: string, maxLength: number): string {
+  return text
+    .slice(0, maxLength)
+    .replace(/\p{Cs}$/u, '')
+    .trim();
+}

@@ -1,0 +1,176 @@
+import type { TitleLabel } from '../../lexicon/statement/statement-lexicon';
+import { findLabelCurrencies } from '../formats/document-locale';
+import { countMatches } from '../majority';
+import { findTitleWords, hasLabel, isDateTitle, isMoneyTitle, readTitle } from '../vocabulary';
+import { type Cell, type CellLine, joinCells, measureLineGap, measureOverlap, sliceCell } from './cell-line';
+
+/** A line of a block. `followsHeader` marks the first one under each printing of the header. */
+export type BlockLine = CellLine & { followsHeader?: boolean };
+
+/** A header and the lines up to the next different one. The lines before the first header have no `titles`. */
+export type Block = { titles: Cell[]; lines: BlockLine[] };
+
+const MAX_TITLE_LENGTH = 50;
+const MAX_HEADER_LINE_COUNT = 4;
+const MAX_HEADER_LINE_GAP = 0.9;
+
+// Titles that are neighbours, and never the words of one title.
+const ADJACENT_TITLES: [TitleLabel, TitleLabel][] = [
+  ['date', 'description'],
+  ['valueDate', 'description'],
+  ['description', 'debit'],
+  ['debit', 'credit'],
+  ['credit', 'debit'],
+  ['debit', 'balance'],
+  ['credit', 'balance'],
+  ['amount', 'balance'],
+];
+
+function splitAdjacentTitles(cell: Cell): Cell[] {
+  const words = findTitleWords(cell.text);
+  const second = words.find((word, index) => {
+    const first = words[index - 1];
+    return (
+      first &&
+      cell.text.slice(first.end, word.start) === ' ' &&
+      ADJACENT_TITLES.some(([left, right]) => first.labels.includes(left) && word.labels.includes(right))
+    );
+  });
+  return second
+    ? [
+        sliceCell(cell, 0, second.start - 1, 'text'),
+        ...splitAdjacentTitles(sliceCell(cell, second.start, cell.text.length, 'text')),
+      ]
+    : [cell];
+}
+
+function isTitleLine({ cells }: CellLine): boolean {
+  if (cells.length === 0 || cells.some(({ kind, text }) => kind !== 'text' || text.length > MAX_TITLE_LENGTH)) {
+    return false;
+  }
+  const titles = cells.flatMap(splitAdjacentTitles).map(({ text }) => ({ ...readTitle(text), text }));
+  const isCurrency = (text: string): boolean => text.length <= '(EUR)'.length && findLabelCurrencies(text).length > 0;
+  if (titles.length === 1) {
+    // Any other single title is a heading: "Deposits".
+    return titles.some(
+      (title) =>
+        isCurrency(title.text) ||
+        (title.text.split(' ').length <= 2 && isDateTitle(title)) ||
+        (title.isExact && hasLabel(title, 'amount', 'balance')),
+    );
+  }
+  return countMatches(titles, ({ labels, text }) => labels.size > 0 || isCurrency(text)) * 2 >= titles.length;
+}
+
+/** Joins the words that are stacked in one column of a header. */
+function stackTitles(lines: CellLine[]): Cell[] {
+  const titles: Cell[] = [];
+  for (const { cells } of lines) {
+    const upperCount = titles.length;
+    for (const cell of cells.flatMap(splitAdjacentTitles)) {
+      const upper = titles.slice(0, upperCount).find((title) => measureOverlap(title, cell) > 0);
+      if (upper) {
+        titles[titles.indexOf(upper)] = joinCells(upper, cell, 'text');
+      } else {
+        titles.push(cell);
+      }
+    }
+  }
+  return titles.sort((first, second) => first.left - second.left);
+}
+
+function isTransactionHeader(cells: Cell[]): boolean {
+  const titles = cells.map(({ text }) => readTitle(text));
+  const isDescribed = titles.some((title) => hasLabel(title, 'description', 'merchant'));
+  const hasDate = titles.some(isDateTitle);
+  const hasMoney = titles.some((title) => isMoneyTitle(title) && !isDateTitle(title));
+  const isSummary = titles.some((title) => hasLabel(title, 'summary')) && !(isDescribed && hasDate);
+  return (
+    titles.length > 1 &&
+    !isSummary &&
+    (hasDate ? hasMoney || (isDescribed && titles.length > 2) : hasMoney && isDescribed)
+  );
+}
+
+function readHeader(lines: CellLine[], start: number): { titles: Cell[]; lineCount: number } | null {
+  const headerLines: CellLine[] = [];
+  for (const line of lines.slice(start, start + MAX_HEADER_LINE_COUNT)) {
+    const previous = headerLines.at(-1);
+    if (!isTitleLine(line) || (previous && measureLineGap(previous, line) > MAX_HEADER_LINE_GAP)) {
+      break;
+    }
+    headerLines.push(line);
+  }
+  const titles = stackTitles(headerLines);
+  return isTransactionHeader(titles) ? { titles, lineCount: headerLines.length } : null;
+}
+
+/** Returns how far `titles` lie right of an earlier printing of the same header, or null for another header. */
+function measureHeaderShift(titles: Cell[], earlierTitles: Cell[], tolerance: number): number | null {
+  const shift = (titles[0]?.left ?? 0) - (earlierTitles[0]?.left ?? 0);
+  const isSame =
+    titles.length === earlierTitles.length &&
+    earlierTitles.every(
+      ({ text, left }, index) =>
+        text === titles[index]?.text && Math.abs(titles[index].left - left - shift) <= tolerance,
+    );
+  return isSame ? shift : null;
+}
+
+/** Divides the lines of a document at its table headers. A header that is repeated continues its block. */
+export function findBlocks(lines: CellLine[]): Block[] {
+  let block: Block = { titles: [], lines: [] };
+  const blocks = [block];
+  let shift = 0;
+  let headerEnd = -1;
+  for (const [index, line] of lines.entries()) {
+    if (index < headerEnd) {
+      continue;
+    }
+    const header = readHeader(lines, index);
+    if (!header) {
+      const cells = line.cells.map((cell) => ({ ...cell, left: cell.left - shift, right: cell.right - shift }));
+      block.lines.push({ ...line, cells, followsHeader: index === headerEnd });
+      continue;
+    }
+    const repeatShift = measureHeaderShift(header.titles, block.titles, line.textHeight);
+    if (repeatShift === null) {
+      block = { titles: header.titles, lines: [] };
+      blocks.push(block);
+    }
+    shift = repeatShift ?? 0;
+    headerEnd = index + header.lineCount;
+  }
+  return blocks;
+}
+
+/** Converts a table that is printed as several side by side, such as a list of cheques, to a single one. */
+export function unfoldBlock(block: Block): Block {
+  const { titles, lines } = block;
+  const period = titles.findIndex(({ text }, index) => index > 1 && text === titles[0]?.text);
+  if (
+    period < 0 ||
+    titles.length % period !== 0 ||
+    titles.some(({ text }, index) => text !== titles[index % period]?.text)
+  ) {
+    return block;
+  }
+  const lefts = titles.filter((_, index) => index % period === 0).map(({ left }) => left);
+  const findPartIndex = ({ right }: Cell): number =>
+    Math.max(
+      0,
+      lefts.findLastIndex((left) => left < right),
+    );
+  const unfoldLine = (line: BlockLine): BlockLine[] =>
+    lefts.flatMap((left, partIndex) => {
+      const shift = left - (lefts[0] ?? 0);
+      const cells = line.cells
+        .filter((cell) => findPartIndex(cell) === partIndex)
+        .map((cell) => ({ ...cell, left: cell.left - shift, right: cell.right - shift }));
+      return cells.length > 0 ? [{ ...line, cells }] : [];
+    });
+  return {
+    titles: titles.slice(0, period),
+    lines: lines.flatMap((line) => (line.cells.some(({ kind }) => kind === 'date') ? unfoldLine(line) : [line])),
+  };
+}

@@ -1,0 +1,120 @@
+import { maxBy, median, sortBy } from 'es-toolkit';
+
+import { countMatches, isMajority } from '../majority';
+import { findSummaryLabel } from '../table/summary-label';
+import { hasLabel, isDateTitle, isMoneyTitle, readTitle } from '../vocabulary';
+import { type Cell, type CellLine, listTexts, measureOverlap, type Span } from './cell-line';
+import { alignWithTitles, type Cluster, clusterCells } from './cluster-cells';
+import type { Block } from './find-blocks';
+
+/** A `rowDate` starts a row; a `date` is a second one, such as the value date. */
+export type PageColumn = Span & { title: string; kind: 'rowDate' | 'date' | 'amount' | 'balance' | 'text' };
+
+/** Numbers are part of the descriptions when text runs across their position in more than this share of the rows. */
+const MAX_CROSSING_SHARE = 0.3;
+
+function listCells(lines: CellLine[], kind: Cell['kind']): Cell[] {
+  return lines.flatMap(({ cells }) => cells.filter((cell) => cell.kind === kind));
+}
+
+function hasCell({ cells }: CellLine, kind: Cell['kind'], span?: Span): boolean {
+  return cells.some((cell) => cell.kind === kind && (!span || measureOverlap(cell, span) > 0));
+}
+
+function findDateColumns({ titles, lines }: Block, textHeight: number): PageColumn[] {
+  const dateTitles = titles.filter(({ text }) => isDateTitle(readTitle(text)));
+  const clusters = clusterCells(listCells(lines, 'date'));
+  const alignment = alignWithTitles(clusters, dateTitles, textHeight);
+  const candidates = alignment.size > 0 ? [...alignment.keys()] : clusters;
+  const amountLines = lines.filter((line) => hasCell(line, 'amount'));
+  const main = maxBy(
+    candidates,
+    (cluster) => cluster.cells.length + 2 * countMatches(amountLines, (line) => hasCell(line, 'date', cluster)),
+  );
+  return candidates
+    .filter(({ cells }) => alignment.size > 0 || cells.length * 2 > (main?.cells.length ?? 0))
+    .map((cluster) => ({
+      left: cluster.left,
+      right: cluster.right,
+      title: alignment.get(cluster)?.text ?? '',
+      kind: cluster === main ? 'rowDate' : 'date',
+    }));
+}
+
+/** Returns the lines that can be transactions: the dated ones, and the undated ones that follow them without a total. */
+function listRowLines(lines: CellLine[], dateColumn: Span): CellLine[] {
+  let rowPageIndex = -1;
+  return lines.filter((line) => {
+    if (hasCell(line, 'date', dateColumn)) {
+      rowPageIndex = line.pageIndex;
+    } else if (hasCell(line, 'amount') && findSummaryLabel(listTexts(line).join(' '), false)) {
+      rowPageIndex = -1;
+    }
+    return line.pageIndex === rowPageIndex && hasCell(line, 'amount');
+  });
+}
+
+function holdsMoney({ cells }: Cluster): boolean {
+  return isMajority(cells, ({ text }) => /\D/.test(text)) || cells.some(({ text }) => /\d[.,]\d{3}/.test(text));
+}
+
+function findAmountColumns(titles: Cell[], rowLines: CellLine[], textHeight: number): PageColumn[] {
+  const clusters = clusterCells(listCells(rowLines, 'amount')).filter(
+    (cluster) =>
+      cluster.cells.length * 2 > rowLines.length ||
+      countMatches(rowLines, (line) => hasCell(line, 'text', cluster)) <= MAX_CROSSING_SHARE * rowLines.length,
+  );
+  const alignment = alignWithTitles(clusters, titles, textHeight);
+  const hasMoneyTitles = [...alignment.values()]
+    .map(({ text }) => readTitle(text))
+    .some((title) => isMoneyTitle(title) && !hasLabel(title, 'balance'));
+  return clusters.flatMap((cluster) => {
+    const text = alignment.get(cluster)?.text ?? '';
+    const title = readTitle(text);
+    const isTitled = isMoneyTitle(title) || hasLabel(title, 'fee', 'tax');
+    if (!isTitled && (hasMoneyTitles || !holdsMoney(cluster))) {
+      return [];
+    }
+    return {
+      left: cluster.left,
+      right: cluster.right,
+      title: isTitled || title.labels.size === 0 ? text : '',
+      kind: hasLabel(title, 'balance') ? 'balance' : 'amount',
+    };
+  });
+}
+
+/** Locates the columns of a block from its aligned dates and amounts and from its titles. Empty when it is no table. */
+export function findColumns(block: Block): PageColumn[] {
+  const textHeight = median(block.lines.map((line) => line.textHeight));
+  const dateColumns = findDateColumns(block, textHeight);
+  const rowDateColumn = dateColumns.find(({ kind }) => kind === 'rowDate');
+  if (!rowDateColumn) {
+    return [];
+  }
+  const listUnusedTitles = (columns: PageColumn[]): Cell[] =>
+    block.titles.filter(({ text }) => !columns.some(({ title }) => title === text));
+  const amountColumns = findAmountColumns(
+    listUnusedTitles(dateColumns),
+    listRowLines(block.lines, rowDateColumn),
+    textHeight,
+  );
+  if (!amountColumns.some(({ kind }) => kind === 'amount')) {
+    return [];
+  }
+  const otherColumns = listUnusedTitles([...dateColumns, ...amountColumns]).map(({ text, left, right }): PageColumn => {
+    const title = readTitle(text);
+    // A money column without a transaction can still hold a balance brought forward.
+    return {
+      left,
+      right,
+      title: text,
+      kind: title.isExact && isMoneyTitle(title) && !hasLabel(title, 'type') ? 'amount' : 'text',
+    };
+  });
+  const isDescribed = otherColumns.some(({ kind, title }) => kind === 'text' && !isDateTitle(readTitle(title)));
+  const descriptionColumns: PageColumn[] = isDescribed
+    ? []
+    : [{ left: rowDateColumn.right, right: rowDateColumn.right, title: '', kind: 'text' }];
+  return sortBy([...dateColumns, ...amountColumns, ...otherColumns, ...descriptionColumns], ['left']);
+}

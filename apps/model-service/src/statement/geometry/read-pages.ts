@@ -1,0 +1,79 @@
+import type { TextPage } from '../../layout/text-page';
+import { isMajority } from '../majority';
+import type { StatementDocument, StatementTable, TableRow, TextCells } from '../statement-document';
+import { listPhraseLabels } from '../vocabulary';
+import { assembleRows } from './assemble-rows';
+import { type CellLine, listTexts, measureLineGap, measureOverlap } from './cell-line';
+import { findBlocks, unfoldBlock } from './find-blocks';
+import { findColumns, type PageColumn } from './find-columns';
+import { placeCells, type PlacedLine } from './place-cells';
+import { splitCells } from './split-cells';
+
+/** A value lies within this many text heights under its label. */
+const MAX_LABEL_GAP = 2.5;
+
+/** Rewrites each balance that is printed under its label, as in a summary box, as a line of label and value. */
+function listStackedBalances(lines: CellLine[]): TextCells[] {
+  return lines.flatMap((line, index) => {
+    const below = lines[index + 1];
+    if (!below || line.cells.some(({ kind }) => kind === 'amount') || measureLineGap(line, below) > MAX_LABEL_GAP) {
+      return [];
+    }
+    return line.cells.flatMap((label) => {
+      const value = below.cells.find((cell) => cell.kind === 'amount' && measureOverlap(cell, label) > 0);
+      const isBalance =
+        value && ['opening' as const, 'closing' as const].some((kind) => listPhraseLabels(label.text).has(kind));
+      return isBalance ? [[label.text, value.text]] : [];
+    });
+  });
+}
+
+function mergeLines(lines: PlacedLine[], columns: PageColumn[]): string[] {
+  return columns.map(({ kind }, index) => {
+    const texts = lines.map((line) => line.texts[index] ?? '').filter((text) => text !== '');
+    return kind === 'text' ? texts.join('\n') : (texts[0] ?? '');
+  });
+}
+
+/** Finds the tables of dated amounts on `pages` from the positions of their text. */
+export function readPages(pages: TextPage[]): StatementDocument {
+  const lines = pages.flatMap((page, pageIndex) => page.lines.map((line) => splitCells(line, pageIndex)));
+  const isScanned = isMostlyScanned(pages);
+  const blocks = findBlocks(lines)
+    .map(unfoldBlock)
+    .map((block) => ({ ...block, columns: findColumns(block) }));
+  const hasTitledTable = blocks.some(({ titles, columns }) => titles.length > 0 && columns.length > 0);
+
+  const tables: StatementTable[] = [];
+  const textLines: TextCells[] = [];
+  let captionStart = 0;
+  for (const { titles, columns, lines: blockLines } of blocks) {
+    // Above a table with a header, dated amounts belong to the summary.
+    if (columns.length === 0 || (titles.length === 0 && hasTitledTable)) {
+      blockLines.forEach((line) => textLines.push(listTexts(line)));
+      continue;
+    }
+    const rows: TableRow[] = [];
+    for (const group of assembleRows(
+      blockLines.map((line) => placeCells(line, columns)),
+      isScanned,
+    )) {
+      if (group.isRow && (isScanned || group.lines.some(({ amount, hasBalance }) => amount !== '' || hasBalance))) {
+        const location = `page ${(group.lines[0]?.pageIndex ?? 0) + 1}`;
+        rows.push({ cells: mergeLines(group.lines, columns), location, captions: textLines.slice(captionStart) });
+        captionStart = textLines.length;
+      } else {
+        textLines.push(...group.lines.map(listTexts));
+      }
+    }
+    tables.push({ titles: columns.map(({ title }) => title), rows });
+  }
+  return { source: isScanned ? 'scan' : 'textLayer', tables, textLines: [...textLines, ...listStackedBalances(lines)] };
+}
+
+function isMostlyScanned(pages: TextPage[]): boolean {
+  return isMajority(
+    pages.flatMap(({ lines }) => lines),
+    ({ segments }) => segments.some(({ confidence }) => confidence < 1),
+  );
+}

@@ -1,0 +1,160 @@
+import { maxBy, minBy, sortBy, sumBy, uniq } from 'es-toolkit';
+
+import type { TitleLabel } from '../../lexicon/statement/statement-lexicon';
+import { countLetters } from '../../readers/text-span';
+import { readMarker } from '../formats/amount-cell';
+import { countMatches } from '../majority';
+import type { Direction, StatementTable } from '../statement-document';
+import { getTitleDirection, hasLabel, readTitle } from '../vocabulary';
+import { type Column, profileColumns, sortByRank } from './column-profile';
+import { type MoneyColumns, selectMoneyColumns } from './money-columns';
+
+type TextRole = 'merchant' | 'payer' | 'description' | 'note' | 'type' | 'status' | 'category' | 'tags';
+export type ColumnRole =
+  keyof MoneyColumns | TextRole | 'date' | 'currency' | 'direction' | 'isIncome' | 'isRefund' | 'isTransfer';
+
+/** The columns of each role, the preferred one first. */
+export type ColumnRoles = Record<ColumnRole, Column[]>;
+
+const SIGN_DIRECTIONS: Partial<Record<string, Direction>> = { '+': 'in', '-': 'out' };
+const BOOLEAN_PATTERN = /^(?:true|false|yes|no|y|n|0|1)$/i;
+const DIRECTION_SAMPLE_SIZE = 200;
+
+/** Reads a cell that is nothing but a direction: "Debit", "Income", "CR" or "+". */
+export function readDirectionCell(cell: string): Direction | null {
+  const title = readTitle(cell);
+  return (
+    (cell.length === 1 ? SIGN_DIRECTIONS[cell] : null) ??
+    readMarker(cell) ??
+    (title.isExact ? getTitleDirection(title) : null)
+  );
+}
+
+function selectDateColumns(columns: Column[]): Column[] {
+  const rankDate = ({ title }: Column): number => {
+    if (hasLabel(title, 'valueDate', 'summary')) {
+      return title.isExact ? 3 : 2;
+    }
+    return hasLabel(title, 'transactionDate') ? 0 : 1;
+  };
+  return sortBy(
+    columns.filter(({ content }) => content === 'date'),
+    [rankDate],
+  );
+}
+
+function selectDirectionColumn(columns: Column[]): Column | undefined {
+  const measureShare = ({ cells }: Column): number => {
+    const values = cells.filter((cell) => cell !== '').slice(0, DIRECTION_SAMPLE_SIZE);
+    // A column of nothing but dashes is empty.
+    return values.every((cell) => cell === '-')
+      ? 0
+      : countMatches(values, (cell) => readDirectionCell(cell) !== null) / values.length;
+  };
+  const candidates = columns.filter(({ title, content }) => {
+    const allowsDirections =
+      title.labels.size === 0 ||
+      hasLabel(title, 'type', 'description') ||
+      (hasLabel(title, 'debit') && hasLabel(title, 'credit'));
+    return content !== 'number' && allowsDirections && !hasLabel(title, 'account', 'payment');
+  });
+  const column = maxBy(candidates, measureShare);
+  return column && measureShare(column) >= 0.5 ? column : undefined;
+}
+
+/** Of two currency columns with equal titles, the one that follows the amount describes it. */
+function selectCurrencyColumn(columns: Column[], amount: Column | undefined): Column | undefined {
+  const candidates = sortByRank(
+    columns.filter(({ content, title }) => content === 'currency' && !hasLabel(title, 'secondary')),
+  );
+  const titled = candidates.filter(
+    ({ title }) => hasLabel(title, 'currency') && title.isExact === candidates[0]?.title.isExact,
+  );
+  const rivals = titled.length > 0 ? titled : candidates.filter(({ title }) => !hasLabel(title, 'merchant', 'payer'));
+  const column = minBy(rivals, ({ index }) => Math.abs(index - (amount?.index ?? 0) - 0.5));
+  const previous = column && columns[column.index - 1];
+  const describesForeignAmount =
+    previous && previous !== amount && hasLabel(previous.title, 'secondary') && previous.content === 'number';
+  return describesForeignAmount ? undefined : column;
+}
+
+function selectTextColumns(columns: Column[]): Record<TextRole, Column[]> {
+  const findByLabel = (label: TitleLabel, ...excludedLabels: TitleLabel[]): Column[] =>
+    sortByRank(columns).filter(
+      ({ title }) => hasLabel(title, label) && (title.isExact || !hasLabel(title, ...excludedLabels)),
+    );
+  const merchant = findByLabel('merchant', 'identifier', 'account', 'category', 'type', 'description', 'currency');
+  const described = findByLabel('description', 'type', 'status', 'category', 'date').filter(
+    (column) => !hasLabel(column.title, 'identifier') || column.sample.some((cell) => cell.includes(' ')),
+  );
+  // A title such as the German "Buchungstext" names the description in one bank and the kind of payment in another.
+  const specific = described.filter(({ title }) => !hasLabel(title, 'type'));
+  const description = sortBy(specific.length > 0 ? specific : described, [
+    ({ title }) => Number(hasLabel(title, 'secondary')),
+    'index',
+  ]);
+  const note = findByLabel('note', 'description');
+
+  const untitled = columns.filter(({ title }) =>
+    [...title.labels].every((label) => ['identifier', 'debit', 'payment'].includes(label)),
+  );
+  const wordiest = maxBy(untitled, ({ sample }) =>
+    sumBy(uniq(sample), (cell) => countLetters(cell.replace(/\S*\d\S*/g, ''))),
+  );
+  const isDescribed = [...merchant, ...description].some(({ content }) => content === 'text');
+  return {
+    merchant,
+    payer: findByLabel('payer', 'identifier', 'account', 'merchant'),
+    description: isDescribed || !wordiest ? description : [wordiest],
+    note,
+    type: findByLabel('type', 'account'),
+    status: findByLabel('status', 'account'),
+    category: findByLabel('category', 'identifier').slice(0, 1),
+    tags: findByLabel('tags', 'note').slice(0, 1),
+  };
+}
+
+function toList(column: Column | undefined): Column[] {
+  return column ? [column] : [];
+}
+
+/** Decides what each column holds from its title and its cells. Returns null for a table without dates or amounts. */
+export function assignColumnRoles(table: StatementTable): ColumnRoles | null {
+  const allColumns = profileColumns(table);
+  const findFlag = (label: TitleLabel): Column[] =>
+    allColumns.filter(
+      ({ title, sample }) =>
+        title.isExact &&
+        hasLabel(title, label) &&
+        sample.length > 0 &&
+        sample.every((cell) => BOOLEAN_PATTERN.test(cell)),
+    );
+  const isIncome = findFlag('credit').filter(({ content }) => content === 'text');
+  const columns = allColumns.filter((column) => !isIncome.includes(column));
+
+  const date = selectDateColumns(columns);
+  const money = selectMoneyColumns(columns);
+  const mainAmount = money.amount ?? money.debit ?? money.credit;
+  if (date.length === 0 || !mainAmount) {
+    return null;
+  }
+  const direction = money.amount && selectDirectionColumn(columns);
+  return {
+    ...selectTextColumns(
+      columns.filter((column) => ['text', 'empty'].includes(column.content) && column !== direction),
+    ),
+    date,
+    amount: toList(money.amount),
+    debit: toList(money.debit),
+    credit: toList(money.credit),
+    balance: toList(money.balance),
+    fee: toList(money.fee),
+    net: toList(money.net),
+    tax: toList(money.tax),
+    currency: toList(selectCurrencyColumn(allColumns, mainAmount)),
+    direction: toList(direction),
+    isIncome,
+    isRefund: findFlag('refund'),
+    isTransfer: findFlag('transfer'),
+  };
+}

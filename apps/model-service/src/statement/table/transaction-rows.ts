@@ -1,0 +1,145 @@
+import { memoize } from 'es-toolkit';
+
+import type { PhraseLabel } from '../../lexicon/statement/statement-lexicon';
+import { isBlankCell, isZeroCell, readAmountCell } from '../formats/amount-cell';
+import { isDateCell } from '../formats/date-cell';
+import { findDeclaredCurrencies, findLabelCurrencies } from '../formats/document-locale';
+import { countMatches } from '../majority';
+import type { StatementDocument, StatementTable, TableRow, TextCells } from '../statement-document';
+import { getTitleDirection, listPhraseLabels, readTitle } from '../vocabulary';
+import { assignColumnRoles, type ColumnRoles } from './column-roles';
+import { findPrintedBalances, type PrintedBalance } from './printed-balances';
+import { getRowText, readRowFields, type RowFields } from './row-fields';
+import { readSectionHeading, type Section } from './sections';
+import { findSummaryLabel, type SummaryLabel } from './summary-label';
+
+/** What the lines above a row say about it. */
+type RowScope = {
+  section: Section;
+  /** Increases at each opening balance and at each change of currency. */
+  accountIndex: number;
+  /** The currencies that the amount's title or the account's heading can mean; empty when they name none. */
+  accountCurrencies: string[];
+};
+
+export type TransactionRow = RowScope &
+  Pick<TableRow, 'cells' | 'location' | 'isMisaligned'> & {
+    fields: RowFields;
+    roles: ColumnRoles;
+    /** The labels of the phrases in the row's text and category. */
+    phrases: Set<PhraseLabel>;
+    /** False when the date is missing, or is that of the row above. */
+    hasOwnDate: boolean;
+  };
+
+export type TableContent = { rows: TransactionRow[]; balances: PrintedBalance[] };
+
+type ReaderState = TableContent & { scope: RowScope; previousDate: string };
+
+/** A CSV file with this share of empty date cells writes each date only once. */
+const MIN_OMITTED_DATE_SHARE = 0.25;
+
+function applyCaption(scope: RowScope, caption: TextCells): RowScope {
+  const currencies = findDeclaredCurrencies(caption);
+  const changesCurrency = currencies.length > 0 && currencies.join() !== scope.accountCurrencies.join();
+  const startsAccount = changesCurrency || findPrintedBalances(caption).some(({ kind }) => kind === 'opening');
+  // A line with an amount belongs to a summary: "Deposits  1,200.00".
+  const hasAmount = caption.some((cell) => (readAmountCell(cell)?.decimalCount ?? 0) > 0);
+  return {
+    section: (hasAmount ? null : readSectionHeading(caption)) ?? (startsAccount ? { kind: 'mixed' } : scope.section),
+    accountIndex: scope.accountIndex + (startsAccount ? 1 : 0),
+    accountCurrencies: changesCurrency ? currencies : scope.accountCurrencies,
+  };
+}
+
+function applySummaryRow(state: ReaderState, label: SummaryLabel, text: string, row: TransactionRow): void {
+  const { balance, amount, credit, debit } = row.fields;
+  const cell = [balance, amount, credit, debit && `-${debit}`].find((candidate) => !isBlankCell(candidate));
+  state.balances.push(...findPrintedBalances(cell === undefined ? row.cells : [text.replace(/\d/g, ''), cell]));
+  if (label === 'opening') {
+    state.scope = { ...state.scope, accountIndex: state.scope.accountIndex + 1 };
+  } else if (label === 'total') {
+    // A total ends its section, but a dated one heads the rows that it sums: "3 May  Total money in".
+    const direction = row.hasOwnDate ? getTitleDirection(readTitle(text)) : null;
+    state.scope = { ...state.scope, section: { kind: direction ?? 'mixed' } };
+  }
+}
+
+function findRowSummaryLabel(
+  { fields, roles, phrases, hasOwnDate }: TransactionRow,
+  text: string,
+): SummaryLabel | null {
+  const isComplete = hasOwnDate && ![fields.amount, fields.debit, fields.credit].every(isZeroCell);
+  // A tracker, which has categories but no balances, records a starting balance as a transaction.
+  const isTrackerRow = roles.category.length > 0 && roles.balance.length === 0;
+  const hasLabel = phrases.has('opening') || phrases.has('closing') || phrases.has('total');
+  if (isComplete && (isTrackerRow || !hasLabel)) {
+    return null;
+  }
+  return findSummaryLabel(text, isComplete);
+}
+
+function omitsRepeatedDates({ date }: ColumnRoles, source: StatementDocument['source']): boolean {
+  const cells = date[0]?.cells ?? [];
+  const omittedCount = countMatches(cells.slice(0, -1), (cell) => cell === '');
+  return source !== 'csv' || (omittedCount > 1 && omittedCount >= MIN_OMITTED_DATE_SHARE * cells.length);
+}
+
+function readTable(
+  state: ReaderState,
+  table: StatementTable,
+  source: StatementDocument['source'],
+  timeZone: string,
+): void {
+  const roles = assignColumnRoles(table);
+  if (!roles) {
+    state.balances.push(...table.rows.flatMap(({ cells }) => findPrintedBalances(cells)));
+    return;
+  }
+  const titleCurrencies = [...roles.amount, ...roles.debit, ...roles.credit, ...roles.balance]
+    .map(({ index }) => findLabelCurrencies(table.titles[index] ?? ''))
+    .find((currencies) => currencies.length > 0);
+  const inheritsDates = omitsRepeatedDates(roles, source);
+  const isDate = memoize(isDateCell);
+
+  for (const { captions, ...tableRow } of table.rows) {
+    state.scope = captions.reduce(applyCaption, state.scope);
+    const fields = readRowFields(tableRow.cells, roles, timeZone);
+    const hasOwnDate = isDate(fields.date);
+    const phrases = listPhraseLabels(`${getRowText(fields)}\n${fields.category}`);
+    const row = { ...tableRow, ...state.scope, fields, roles, phrases, hasOwnDate };
+    // A heading can narrow a title's "$" to one dollar.
+    if (titleCurrencies && !row.accountCurrencies.some((currency) => titleCurrencies.includes(currency))) {
+      row.accountCurrencies = titleCurrencies;
+    }
+    if (hasOwnDate) {
+      state.previousDate = fields.date;
+    } else if (fields.date === '' && inheritsDates) {
+      fields.date = state.previousDate;
+    }
+
+    const text = hasOwnDate ? getRowText(fields) : tableRow.cells.join(' ').trim();
+    const summaryLabel = findRowSummaryLabel(row, text);
+    const hasAmount = /\p{Nd}/u.test(fields.amount + fields.debit + fields.credit);
+    if (summaryLabel) {
+      applySummaryRow(state, summaryLabel, text, row);
+    } else if (row.section.kind !== 'ignored' && (hasAmount || (hasOwnDate && text !== ''))) {
+      state.rows.push(row);
+    }
+  }
+}
+
+/** Separates the transactions of all tables from the balances and totals among and around them. */
+export function readTables({ tables, textLines, source }: StatementDocument, timeZone: string): TableContent {
+  const state: ReaderState = {
+    rows: [],
+    balances: textLines.flatMap(findPrintedBalances),
+    scope: { section: { kind: 'mixed' }, accountIndex: 0, accountCurrencies: [] },
+    previousDate: '',
+  };
+  for (const table of tables) {
+    state.scope = { ...state.scope, section: { kind: 'mixed' } };
+    readTable(state, table, source, timeZone);
+  }
+  return { rows: state.rows, balances: state.balances };
+}
