@@ -1,5 +1,6 @@
 import { ApiError, type ExtractionContext, type ExtractionInput, type ExtractionResult } from '@expense-tracker/domain';
 
+import { extractCsv } from '../csv/extract-csv';
 import type { OcrEngine } from '../ocr/ocr-engine';
 import { extractPdf } from '../pdf/extract-pdf';
 import { extractReceipt } from '../receipt/extract-receipt';
@@ -11,6 +12,8 @@ export async function extractDrafts(
   ocrEngine: OcrEngine,
 ): Promise<ExtractionResult> {
   switch (input.kind) {
+    case 'csv':
+      return extractCsv(input.bytes, context, input.options);
     case 'image': {
       const page = await ocrEngine.recognizePage(input.bytes, context);
       return { drafts: [extractReceipt(page, context)], documentType: 'receipt' };
