@@ -1,13 +1,13 @@
 import { readFileSync } from 'node:fs';
 
-import { type CategoryKey, getMerchantKey } from '@expense-tracker/domain';
+import { type CategoryKey, getMerchantKey, MAX_NOTE_LENGTH } from '@expense-tracker/domain';
 import { distance } from 'fastest-levenshtein';
 
-import { SERVICE_BRANDS } from '../lexicon/brands/service-brands';
 import { getShopTypeCategory } from '../lexicon/brands/shop-types';
+import { WELL_KNOWN_BRANDS } from '../lexicon/brands/well-known-brands';
 import { listKeywordEntries } from '../lexicon/keyword-list';
 import { createKeywordMatcher } from '../lexicon/keyword-matcher';
-import { countLetters, type TextSpan } from '../readers/text-span';
+import { countLetters, hasOverlap, type TextSpan } from '../readers/text-span';
 
 export type BrandMatch = TextSpan & {
   /** As the brand spells it. */
@@ -40,7 +40,7 @@ function readShopBrands(): BrandEntry[] {
 }
 
 const ENTRIES: BrandEntry[] = [
-  ...listKeywordEntries(SERVICE_BRANDS).map(([name, categoryKey]) => ({
+  ...listKeywordEntries(WELL_KNOWN_BRANDS).map(([name, categoryKey]) => ({
     name,
     categoryKey,
     shopType: null,
@@ -48,13 +48,28 @@ const ENTRIES: BrandEntry[] = [
   })),
   ...readShopBrands(),
 ];
-const KEYED_ENTRIES = ENTRIES.map((entry) => ({ ...entry, key: getMerchantKey(entry.name) }));
+const KEYED_ENTRIES = ENTRIES.map((entry) => ({ key: getMerchantKey(entry.name), entry }));
 const findEntries = createKeywordMatcher(ENTRIES.map((entry) => [entry.name, entry] as const));
+const WELL_KNOWN_KEYS = new Set(KEYED_ENTRIES.filter(({ entry }) => entry.shopType === null).map(({ key }) => key));
+const findWellKnownEntries = createKeywordMatcher(
+  KEYED_ENTRIES.filter(({ key }) => WELL_KNOWN_KEYS.has(key)).map(({ entry }) => [entry.name, entry] as const),
+);
+
+function tradesIn({ countries }: Pick<BrandEntry, 'countries'>, country: string): boolean {
+  return countries.length === 0 || countries.includes(country);
+}
 
 /** Finds brand names in a short text. With `country`, skips brands that trade only elsewhere. */
-export function findBrands(text: string, country?: string): BrandMatch[] {
-  return findEntries(text).flatMap(({ start, end, labels }) => {
-    const entries = labels.filter(({ countries }) => !country || countries.length === 0 || countries.includes(country));
+export function findBrands(fullText: string, country?: string): BrandMatch[] {
+  const text = fullText.slice(0, MAX_NOTE_LENGTH);
+  const matches = findEntries(text)
+    .map((match) => ({ ...match, labels: match.labels.filter((entry) => !country || tradesIn(entry, country)) }))
+    .filter(({ labels }) => labels.length > 0);
+  // The longer name of a brand elsewhere, such as "BP Express", must not hide a well-known one.
+  const hiddenMatches = country
+    ? findWellKnownEntries(text).filter((match) => !matches.some((other) => hasOverlap(match, other)))
+    : [];
+  return [...matches, ...hiddenMatches].flatMap(({ start, end, labels: entries }) => {
     const [mainEntry] = entries;
     if (!mainEntry) {
       return [];
@@ -81,9 +96,7 @@ export function findSimilarBrand(name: string, country: string | undefined): str
     return undefined;
   }
   return KEYED_ENTRIES.find(
-    ({ key, countries }) =>
-      Math.abs(key.length - nameKey.length) <= 1 &&
-      (countries.length === 0 || countries.includes(country ?? '')) &&
-      distance(key, nameKey) <= 1,
-  )?.name;
+    ({ key, entry }) =>
+      Math.abs(key.length - nameKey.length) <= 1 && tradesIn(entry, country ?? '') && distance(key, nameKey) <= 1,
+  )?.entry.name;
 }

@@ -1,4 +1,4 @@
-import { getMerchantKey, type TransactionType } from '@expense-tracker/domain';
+import { type CategoryKey, getMerchantKey, type TransactionType } from '@expense-tracker/domain';
 
 import { type BrandMatch, findBrands } from './brands';
 import { scoreCategories } from './score-categories';
@@ -13,6 +13,8 @@ export type CategoryQuery = {
   details?: string;
   /** The ISO 3166 code of the merchant's country, which excludes the brands of other countries. */
   country?: string;
+  /** The default category that the form of a document suggests. It only breaks ties and fills in for missing words. */
+  likelyKey?: CategoryKey;
 };
 
 export type CategorySuggestion = { categoryId: string; confidence: number };
@@ -23,6 +25,7 @@ const UNCLEAR_CONFIDENCE = 0.6;
 const CLEAR_SCORE_RATIO = 1.4;
 /** The score that a default category gains when the text names it, which matters after it was renamed. */
 const NAMED_CATEGORY_SCORE = 4;
+const LIKELY_CATEGORY_SCORE = 0.9;
 
 function suggestFromHistory({ type, merchant }: CategoryQuery, context: CategoryContext): CategorySuggestion | null {
   const savedIds = merchant ? getUserIndex(context).categoryIdsByMerchantKey.get(getMerchantKey(merchant)) : [];
@@ -59,13 +62,15 @@ function suggestFromText(query: CategoryQuery, context: CategoryContext): Catego
     .filter(({ kind }) => kind === query.type)
     .map((category) => {
       const textScore = (category.key && scores.get(category.key)) ?? 0;
-      return { id: category.id, score: textScore + (namedCategories.includes(category) ? NAMED_CATEGORY_SCORE : 0) };
+      const nameScore = namedCategories.includes(category) ? NAMED_CATEGORY_SCORE : 0;
+      const formScore = category.key === query.likelyKey ? LIKELY_CATEGORY_SCORE : 0;
+      return { id: category.id, score: textScore + nameScore + formScore };
     })
     .sort((first, second) => second.score - first.score);
   if (!best || best.score === 0) {
     return null;
   }
-  const isClear = best.score >= CLEAR_SCORE_RATIO * (runnerUp?.score ?? 0);
+  const isClear = best.score > LIKELY_CATEGORY_SCORE && best.score >= CLEAR_SCORE_RATIO * (runnerUp?.score ?? 0);
   return { categoryId: best.id, confidence: isClear ? CLEAR_CONFIDENCE : UNCLEAR_CONFIDENCE };
 }
 

@@ -1,4 +1,4 @@
-import { CURRENCIES } from '@expense-tracker/domain';
+import { type CalendarDate, CURRENCIES } from '@expense-tracker/domain';
 
 // Every other ISO 4217 code starts with the ISO 3166 code of its only country.
 const SHARED_CURRENCY_COUNTRIES = {
@@ -27,3 +27,14 @@ export const CURRENCIES_BY_COUNTRY: ReadonlyMap<string, string> = new Map([
     countries.split(' ').map((country) => [country, currency] as const),
   ),
 ]);
+
+const FORMER_CURRENCIES: Partial<Record<string, { currency: string; replacedOn: CalendarDate }>> = {
+  BG: { currency: 'BGN', replacedOn: '2026-01-01' },
+  HR: { currency: 'HRK', replacedOn: '2023-01-01' },
+};
+
+/** Returns the currency that `country` used on `date`, if it has been replaced since. */
+export function getFormerCurrency(country: string, date: CalendarDate): string | undefined {
+  const former = FORMER_CURRENCIES[country];
+  return former && date < former.replacedOn ? former.currency : undefined;
+}

@@ -35,7 +35,7 @@ const MAX_UNLABELLED_LETTERS = 1;
 
 function resolveRole(keywords: ReceiptKeyword[], isMoney: boolean): AmountRole | undefined {
   const roles = new Set(keywords.flatMap((keyword) => keyword.roles));
-  const totalIndex = keywords.findIndex((keyword) => hasRole({ keywords: [keyword] }, 'total', 'subtotal', 'paid'));
+  const totalIndex = keywords.findIndex((keyword) => hasRole(keyword, 'total', 'subtotal', 'paid'));
   if (roles.has('taxId')) {
     return undefined;
   }

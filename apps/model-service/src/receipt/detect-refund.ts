@@ -1,5 +1,5 @@
 import { countLetters, maskSpans } from '../readers/text-span';
-import { hasLabel } from './document-amounts';
+import { type DocumentAmount, hasLabel } from './document-amounts';
 import { type DocumentLine, hasRole } from './document-line';
 import type { ParsedDocument } from './read-document';
 import type { TotalSelection } from './select-total';
@@ -12,10 +12,18 @@ function isRefundHeading({ text, keywords }: DocumentLine): boolean {
   return refundKeywords.length > 0 && countLetters(maskSpans(text, refundKeywords)) <= MAX_OTHER_LETTERS;
 }
 
+function hasNegativeTotal(amounts: DocumentAmount[], { amount, occurrences }: TotalSelection): boolean {
+  // The only minus of a receipt that also prints the amount as paid is a dash or a speck.
+  const isStrayMinus =
+    amounts.filter(({ isNegative }) => isNegative).length === 1 &&
+    occurrences.some((other) => hasLabel(other, 'cash', 'card', 'paid'));
+  // Some tills print every payment as negative, so the minus must be on a total.
+  return amount.isNegative && hasLabel(amount, 'payable', 'total', 'subtotal') && !isStrayMinus;
+}
+
 /** A document is a refund when its total is negative or labelled as one, or when a heading above the total says so. */
 export function detectRefund({ lines, amounts }: ParsedDocument, total: TotalSelection): boolean {
-  // Some tills print every payment as negative.
-  if (total.amount.isNegative && hasLabel(total.amount, 'payable', 'total', 'subtotal')) {
+  if (hasNegativeTotal(amounts, total)) {
     return true;
   }
   const priceLines = new Set(amounts.filter(({ isMoney }) => isMoney).map(({ line }) => line));

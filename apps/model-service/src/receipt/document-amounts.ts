@@ -31,6 +31,8 @@ type LineNumber = AmountMatch & Pick<DocumentAmount, 'currency' | 'isMoney'>;
 const MAX_CURRENCY_GAP = 3;
 const MAX_BARE_INTEGER_DIGITS = 6;
 const MAX_AMOUNTS_PER_LINE = 12;
+// What follows the first digits of a code such as 29ABCDE1234.
+const CODE_SUFFIX_PATTERN = /^[A-Z]{2,5}\d{3,}[A-Z]/;
 const RIGHT_TO_LEFT_PATTERN = /[\p{sc=Arabic}\p{sc=Hebrew}]/u;
 
 /** Decides whether "1.804" has decimals. OCR confuses "." and ",", so without prices in cents both are grouping. */
@@ -69,6 +71,7 @@ function findLineNumbers(
   return findAmounts(separatedText, { decimalSeparator })
     .slice(-MAX_AMOUNTS_PER_LINE)
     .filter(({ decimalCount }) => decimalCount <= Math.max(minorDigits, 2))
+    .filter(({ end }) => !CODE_SUFFIX_PATTERN.test(text.slice(end)))
     .map((match) => {
       const currency =
         line.currencies.find(({ start, end }) => Math.max(match.start - end, start - match.end) <= MAX_CURRENCY_GAP) ??
@@ -103,6 +106,17 @@ function labelNumbers(
   });
 }
 
+/** One label before several different prices starts a table row, such as the sums of a tax table. */
+function markTableLabels(row: DocumentAmount[]): DocumentAmount[] {
+  return row.map((amount) => {
+    const isShared = row.some(
+      ({ label, isMoney, thousandths }) =>
+        label === amount.label && isMoney && thousandths > 0 && thousandths !== amount.thousandths,
+    );
+    return amount.label && isShared ? { ...amount, label: { ...amount.label, isClear: false } } : amount;
+  });
+}
+
 /** Returns the amounts of a document in reading order, without suggested tips. `currency` is that of its country. */
 export function readAmounts(lines: readonly DocumentLine[], currency: string | undefined): DocumentAmount[] {
   const minorDigits = currency ? getCurrency(currency).minorDigits : 2;
@@ -114,7 +128,9 @@ export function readAmounts(lines: readonly DocumentLine[], currency: string | u
   const suggestionLines = findTipSuggestionLines(lines);
   return lines.flatMap((line, index) => {
     const headingLine = numbersByLine[index - 1]?.length === 0 ? lines[index - 1] : undefined;
-    return suggestionLines.has(line) ? [] : labelNumbers(line, numbersByLine[index] ?? [], headingLine);
+    return suggestionLines.has(line)
+      ? []
+      : markTableLabels(labelNumbers(line, numbersByLine[index] ?? [], headingLine));
   });
 }
 

@@ -19,12 +19,14 @@ export type DocumentLine = {
 
 // No printed row is longer. The limit bounds the work that compares the matches of one line with each other.
 const MAX_LINE_LENGTH = 400;
+// Full-width Latin, half-width kana, ligatures and Arabic presentation forms.
+const WIDTH_VARIANT_PATTERN = /[\u3000\ufb00-\uffef]+/g;
 // "19%", "7,7 %" or the Turkish "%18".
 const PERCENTAGE_PATTERN = /(?<![\d.,])(\d{1,2}(?:[.,]\d{1,3})?) ?%|%(\d{1,2})(?![\d.,])/g;
 
 /** Corrects what OCR commonly does to a price: "2, 90", "6 00", "1O.5O" and "0·34". */
 function repairNumbers(text: string): string {
-  return normalizeDigits(text.normalize('NFKC'))
+  return normalizeDigits(text.replace(WIDTH_VARIANT_PATTERN, (characters) => characters.normalize('NFKC')))
     .replace(/(?<![\p{L}\d])[\dOo]{1,6}[.,][\dOo]{2}(?![\p{L}\d])/gu, (price) =>
       /\d/.test(price) ? price.replace(/o/gi, '0') : price,
     )
@@ -68,8 +70,13 @@ export function readLine({ segments }: TextLine, index: number): DocumentLine {
   };
 }
 
-export function hasRole(line: Pick<DocumentLine, 'keywords'> | undefined, ...roles: KeywordRole[]): boolean {
-  return line?.keywords.some((keyword) => keyword.roles.some((role) => roles.includes(role))) ?? false;
+/** Returns whether a keyword, or any keyword of a line or label, has one of `roles`. */
+export function hasRole(
+  source: ReceiptKeyword | Pick<DocumentLine, 'keywords'> | undefined,
+  ...roles: KeywordRole[]
+): boolean {
+  const keywords = source && 'roles' in source ? [source] : (source?.keywords ?? []);
+  return keywords.some((keyword) => keyword.roles.some((role) => roles.includes(role)));
 }
 
 export function getSegments({ cells }: DocumentLine, span: TextSpan): TextSegment[] {

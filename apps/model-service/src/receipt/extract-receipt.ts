@@ -6,13 +6,13 @@ import {
   UNREADABLE_DOCUMENT_MESSAGE,
 } from '@expense-tracker/domain';
 
-import { suggestCategory } from '../category/suggest-category';
 import type { TextPage } from '../layout/text-page';
 import { toCurrencyAmount } from '../readers/currency-amount';
 import { detectRefund } from './detect-refund';
 import { hasLabel } from './document-amounts';
 import { type ParsedDocument, readDocument } from './read-document';
 import { buildRegions } from './regions';
+import { selectCategory } from './select-category';
 import { selectCurrency } from './select-currency';
 import { selectDate } from './select-date';
 import { selectMerchant } from './select-merchant';
@@ -49,11 +49,7 @@ export function extractReceipt(page: TextPage, context: ExtractionContext): Draf
   const amount = applyCurrency(total, currency);
   const taxAmount = amount && applyCurrency(selectTax(document, amount.value), currency);
   const merchant = selectMerchant(document, context);
-  const details = document.lines.map(({ text }) => text).join('\n');
-  const category = suggestCategory(
-    { type: 'expense', merchant: merchant?.value ?? null, details, country: document.country?.code },
-    context,
-  );
+  const category = selectCategory(document, merchant?.value ?? null, context);
 
   return {
     type: 'expense',

@@ -28,9 +28,8 @@ function findNameSpan(line: DocumentLine): TextSpan {
   for (const keyword of line.keywords) {
     const isLeading = countLetters(ownText.slice(span.start, keyword.start)) < MIN_LETTER_COUNT;
     const isFiller =
-      keyword.roles.includes('merchantLabel') ||
-      (keyword.isExact && hasRole({ keywords: [keyword] }, 'greeting', 'heading'));
-    const startsContact = keyword.isExact && hasRole({ keywords: [keyword] }, 'taxId');
+      keyword.roles.includes('merchantLabel') || (keyword.isExact && hasRole(keyword, 'greeting', 'heading'));
+    const startsContact = keyword.isExact && hasRole(keyword, 'taxId');
     if (isFiller && isLeading) {
       span.start = keyword.end;
     } else if (!isLeading && (isFiller || startsContact)) {

@@ -2,7 +2,7 @@ import { getMerchantKey } from '@expense-tracker/domain';
 
 import { findBrands, findSimilarBrand } from '../category/brands';
 import { findBusinessWords } from '../category/category-words';
-import { findPlaces } from '../country/country-evidence';
+import { findPlaces } from '../country/country-words';
 import { findDates } from '../readers/dates';
 import { findDomains } from '../readers/domains';
 import { countLetters, hasOverlap, maskSpans, type TextSpan } from '../readers/text-span';
@@ -16,7 +16,7 @@ const FEATURE_WEIGHTS = {
   /** 1 for the first line that can be a name, and falling with each further one. */
   closenessToTop: 5,
   /** From 0 for body text to 1 for twice its height. */
-  typeSize: 2,
+  typeSize: 2.5,
   isKnownMerchant: 4,
   isBrand: 3.5,
   startsWithBrand: 1.5,
@@ -30,15 +30,16 @@ const FEATURE_WEIGHTS = {
   isRepeated: 1.5,
   /** It is at or below the first price. */
   isBelowHeader: -2.5,
-  isAddress: -4,
+  isAddress: -5,
   /** It is a phone number, a date, a price, a heading or another labelled value. */
-  isMetadata: -5,
+  isMetadata: -6,
   isVeryShort: -2.5,
   /** From 0 for a confident OCR result to 1 for a poor one. */
   illegibility: -5,
 };
 const POSITION_DECAY = 0.8;
 const MIN_KEY_LENGTH = 4;
+const LOGO_LINE_COUNT = 8;
 const MAX_LINE_COUNT = 150;
 
 function getShare(text: string, spans: TextSpan[]): number {
@@ -56,7 +57,7 @@ function isAddress({ name, line, hasLegalForm }: MerchantCandidate): boolean {
 
 function isMetadata({ name, line, span }: MerchantCandidate): boolean {
   const keywords = line.keywords.filter(
-    (keyword) => hasOverlap(keyword, span) && !hasRole({ keywords: [keyword] }, 'legalForm', 'address'),
+    (keyword) => hasOverlap(keyword, span) && !hasRole(keyword, 'legalForm', 'address'),
   );
   const hasLabelledValue =
     (hasRole({ keywords }, 'metadata', 'taxId', 'date') && /\d/.test(line.text)) || /\p{L} ?:/u.test(name);
@@ -90,16 +91,20 @@ export function scoreMerchantLines(document: ParsedDocument, knownKeys: Readonly
     const { name, line, segments, hasLegalForm } = candidate;
     const key = getMerchantKey(name);
     const brands = findBrands(name, country);
+    const isLabel = isMetadata(candidate);
     const exactBrand = brands.find(
-      ({ isWellKnown, isWholeName, start }) => isWholeName || (isWellKnown && start === 0),
+      ({ isWellKnown, isWholeName, start }) => (isWholeName && !isLabel) || (isWellKnown && start === 0),
     );
-    const brandName = exactBrand?.name ?? (line.index < firstPriceIndex ? findSimilarBrand(name, country) : undefined);
+    const brandName = exactBrand?.name ?? (line.index < LOGO_LINE_COUNT ? findSimilarBrand(name, country) : undefined);
     const features = {
       closenessToTop: POSITION_DECAY ** (precedingNameCount + line.index / 4),
       typeSize: Math.min(1, Math.max(0, getTextHeight(segments) / document.medianTextHeight - 1)),
       isKnownMerchant: knownKeys.has(key),
       isBrand: brandName !== undefined,
-      startsWithBrand: brandName === undefined && brands[0]?.start === 0,
+      startsWithBrand:
+        brandName === undefined &&
+        !isLabel &&
+        brands.some(({ start, countries }) => start === 0 && (country !== undefined || countries.length === 0)),
       hasLegalForm,
       isIntroduced: hasRole(line, 'merchantLabel'),
       namesBusiness: findBusinessWords(name, country).length > 0,
@@ -109,7 +114,7 @@ export function scoreMerchantLines(document: ParsedDocument, knownKeys: Readonly
         lineKeys.some((lineKey, lineIndex) => lineIndex !== line.index && lineKey.includes(key)),
       isBelowHeader: line.index >= firstPriceIndex,
       isAddress: brandName === undefined && isAddress(candidate),
-      isMetadata: isMetadata(candidate),
+      isMetadata: isLabel,
       isVeryShort: brandName === undefined && /^\P{Lo}{1,3}$/u.test(key),
       illegibility: Math.min(1, 2.5 * (1 - Math.min(...segments.map(({ confidence }) => confidence)))),
     };

@@ -1,10 +1,12 @@
 import type { ExtractionContext } from '@expense-tracker/domain';
 
+import { getFormerCurrency } from '../country/country-currencies';
 import { inferCountry, type InferredCountry } from '../country/infer-country';
 import type { TextLine } from '../layout/text-page';
 import { COUNTRY_PROFILES } from '../lexicon/countries';
 import { type DocumentAmount, readAmounts } from './document-amounts';
-import { type DocumentLine, getTextHeight, readLine } from './document-line';
+import { type DocumentLine, getTextHeight, hasRole, readLine } from './document-line';
+import { selectDate } from './select-date';
 
 /** The candidates of a receipt or an invoice, from which each field's selector chooses. */
 export type ParsedDocument = {
@@ -18,9 +20,18 @@ export type ParsedDocument = {
   medianTextHeight: number;
 };
 
+type DocumentContext = Pick<ExtractionContext, 'timeZone' | 'today'>;
+
 const SHORT_WORD_PATTERN = /^[^\p{Lo}\p{Sc}]{1,5}$/u;
 const MAX_TAX_RATE = 28;
 const MAX_TAX_RATE_COUNT = 12;
+
+/** Infers the country, with the currency that it had on the document's date. */
+function inferDatedCountry(lines: DocumentLine[], context: DocumentContext): InferredCountry | null {
+  const country = inferCountry(lines, context.timeZone);
+  const date = country && selectDate({ lines, country }, context);
+  return date ? { ...country, currency: getFormerCurrency(country.code, date.value) ?? country.currency } : country;
+}
 
 /** A short keyword or symbol of another country is a coincidence: "bar" means cash only in German. */
 function dropForeignMatches(line: DocumentLine, country: InferredCountry | null): DocumentLine {
@@ -29,7 +40,8 @@ function dropForeignMatches(line: DocumentLine, country: InferredCountry | null)
   }
   const languages = ['en', ...(COUNTRY_PROFILES[country.code]?.languages ?? [])];
   const keywords = line.keywords.filter((keyword) => {
-    const isDistinctive = !SHORT_WORD_PATTERN.test(line.text.slice(keyword.start, keyword.end));
+    const word = line.text.slice(keyword.start, keyword.end);
+    const isDistinctive = !SHORT_WORD_PATTERN.test(word) || (word.length > 3 && hasRole(keyword, 'total', 'tax'));
     return (
       keyword.languages.some((language) => languages.includes(language)) ||
       (keyword.isExact && (isDistinctive || !country.isCertain))
@@ -57,12 +69,9 @@ function restoreDecimalPoints(amounts: DocumentAmount[]): DocumentAmount[] {
   });
 }
 
-export function readDocument(
-  textLines: readonly TextLine[],
-  context: Pick<ExtractionContext, 'timeZone'>,
-): ParsedDocument {
+export function readDocument(textLines: readonly TextLine[], context: DocumentContext): ParsedDocument {
   const multilingualLines = textLines.map(readLine);
-  const country = inferCountry(multilingualLines, context.timeZone);
+  const country = inferDatedCountry(multilingualLines, context);
   const lines = multilingualLines.map((line) => dropForeignMatches(line, country));
   const amounts = readAmounts(lines, country?.currency);
 

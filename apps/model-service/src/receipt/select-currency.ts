@@ -1,5 +1,6 @@
 import type { ExtractionContext } from '@expense-tracker/domain';
 
+import type { InferredCountry } from '../country/infer-country';
 import { type CurrencyMatch, resolveCurrency } from '../readers/currencies';
 import type { ParsedDocument } from './read-document';
 import type { TotalSelection } from './select-total';
@@ -12,10 +13,32 @@ function getMostFrequent(matches: CurrencyMatch[]): CurrencyMatch | undefined {
   return groups.sort((first, second) => second.length - first.length)[0]?.[0];
 }
 
-/**
- * Selects, in order of precedence: a code beside the total, the country's currency unless the prices name another, the
- * symbol of the prices, and last the home currency.
- */
+/** Returns a code beside the total, or a code elsewhere that explains its symbol: "All amounts in CAD". */
+function findTotalCode(totalMatches: CurrencyMatch[], codes: CurrencyMatch[]): CurrencyMatch | undefined {
+  const totalCurrencies = new Set(totalMatches.flatMap(({ currencies }) => currencies));
+  const explainingCodes = codes.filter(({ currencies }) => currencies.some((code) => totalCurrencies.has(code)));
+  return totalMatches.find(({ kind }) => kind === 'code') ?? getMostFrequent(explainingCodes);
+}
+
+/** Returns the confidence in the country's currency, or null when the printed `symbol` outweighs the country. */
+function weighCountry(
+  country: InferredCountry,
+  symbol: CurrencyMatch | undefined,
+  isExactText: boolean,
+): number | null {
+  const confidence = country.isCertain ? CONFIDENCE.likely : CONFIDENCE.uncertain;
+  if (!symbol) {
+    return confidence;
+  }
+  if (symbol.currencies.includes(country.currency)) {
+    // "$" alone suggests the United States, which must not overrule the user's own dollar.
+    return country.isCertain || symbol.currencies[0] !== country.currency ? confidence : null;
+  }
+  // OCR invents and confuses symbols, so only a PDF's text layer can contradict a certain country.
+  return country.isCertain && !isExactText ? CONFIDENCE.uncertain : null;
+}
+
+/** Selects the first of: a code beside the total, the country's currency, the prices' symbol, the home currency. */
 export function selectCurrency(
   { amounts, lines, country }: ParsedDocument,
   total: Pick<TotalSelection, 'occurrences'> | null,
@@ -24,35 +47,19 @@ export function selectCurrency(
   const occurrences = total?.occurrences ?? [];
   const totalMatches = occurrences.flatMap(({ currency }) => currency ?? []);
   const codes = lines.flatMap(({ currencies }) => currencies).filter(({ kind }) => kind === 'code');
-  const priceMatch =
-    getMostFrequent(totalMatches) ?? getMostFrequent(amounts.flatMap(({ currency }) => currency ?? []));
-  // A code elsewhere explains a shared symbol: "All amounts in CAD".
-  const explainingCodes = codes.filter(({ currencies: [code = ''] }) =>
-    totalMatches.some(({ currencies }) => currencies.includes(code)),
-  );
-  const code = totalMatches.find(({ kind }) => kind === 'code') ?? getMostFrequent(explainingCodes);
-  if (code) {
-    return { ...resolveCurrency(code.currencies, context), isDefaulted: false };
-  }
+  const totalCode = findTotalCode(totalMatches, codes);
+  const symbol = getMostFrequent(totalMatches) ?? getMostFrequent(amounts.flatMap(({ currency }) => currency ?? []));
 
-  if (country) {
-    const isConfirmed = priceMatch?.currencies[0] === country.currency;
-    // OCR invents and confuses symbols, so only a PDF's text layer can contradict a certain country.
-    const isExactText =
-      totalMatches.length > 0 &&
-      occurrences.every(({ segments }) => segments.every(({ confidence }) => confidence === 1));
-    const namesOtherCurrency = priceMatch !== undefined && !priceMatch.currencies.includes(country.currency);
-    if (!namesOtherCurrency || (country.isCertain && !isExactText)) {
-      const isLikely = isConfirmed || (country.isCertain && !(namesOtherCurrency && totalMatches.length > 0));
-      return {
-        currency: country.currency,
-        confidence: isLikely ? CONFIDENCE.likely : CONFIDENCE.uncertain,
-        isDefaulted: false,
-      };
+  if (country && !totalCode) {
+    const isExactText = occurrences.some(
+      ({ currency, segments }) => currency !== null && segments.every(({ confidence }) => confidence === 1),
+    );
+    const confidence = weighCountry(country, symbol, isExactText);
+    if (confidence !== null) {
+      return { currency: country.currency, confidence, isDefaulted: false };
     }
   }
-
-  const match = priceMatch ?? getMostFrequent(codes);
+  const match = totalCode ?? symbol ?? getMostFrequent(codes);
   return match
     ? { ...resolveCurrency(match.currencies, context), isDefaulted: false }
     : { currency: context.homeCurrency, confidence: CONFIDENCE.weak, isDefaulted: true };

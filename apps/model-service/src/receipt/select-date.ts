@@ -1,13 +1,14 @@
 import { addDays, type CalendarDate, type ExtractionContext } from '@expense-tracker/domain';
 
 import { getCountryDateOrder } from '../country/date-order';
+import type { InferredCountry } from '../country/infer-country';
 import type { DateOrder } from '../readers/date-formats';
-import { type DateMatch, type DateOptions, findDates, inferDateOrder, parseDate } from '../readers/dates';
+import { type DateMatch, type DateOptions, findDates, inferDateOrder } from '../readers/dates';
 import { countLetters, hasOverlap, type TextSpan } from '../readers/text-span';
 import { type DocumentLine, getSegments, hasRole } from './document-line';
-import type { ParsedDocument } from './read-document';
 import { CONFIDENCE, groupItems, rankCandidates, scoreFeatures, type Selection } from './selection';
 
+type DatedDocument = { lines: DocumentLine[]; country: InferredCountry | null };
 type DateOccurrence = {
   date: CalendarDate;
   match: DateMatch;
@@ -32,11 +33,14 @@ const FEATURE_WEIGHTS = {
 const MAX_AGE_YEARS = 25;
 const MIN_CLEAR_MARGIN = 1.5;
 const RECENT_DAY_COUNT = 25;
-const IRREGULAR_DATE_PATTERN =
-  /(?<!\d)(?:\d{2}[ .,/-]{1,2}\d{2}[ .,/-]{0,2}20\d{2}(?!\d)|20\d{2}[ ./-]?[01]\d[ ./-]?[0-3]\d)/g;
+const IRREGULAR_DATE_PATTERNS = [
+  /(?<!\d)(\d{2})[ .,/-]{1,2}(\d{2})[ .,/17-]{0,2}(20\d{2})(?:(?!\d)|(?=\d{2}:))/g, // 02 10 2026, 02/1072026
+  /(?<!\d)(\d{2})[ .,/-](\d{2})[ .,/-](\d{2})(?= ?\d{2}:\d{2})/g, // 02 10 26 12:41
+  /(?<!\d)(20\d{2})[ ./-]?([01]\d)[ ./-]?([0-3]\d)/g, // The transaction number 202610020153
+];
 const TIME_PATTERN = /\d[:時时h] ?[0-5]\d/;
 
-function selectDateOrder({ lines, country }: ParsedDocument): DateOrder | null {
+function selectDateOrder({ lines, country }: DatedDocument): DateOrder | null {
   const countryOrder = country && getCountryDateOrder(country.code);
   // "26.10.02" is always valid day first too, so validity cannot overrule a country that writes the year first.
   if (countryOrder === 'yearFirst') {
@@ -46,11 +50,11 @@ function selectDateOrder({ lines, country }: ParsedDocument): DateOrder | null {
   return inferDateOrder(writtenDates) ?? countryOrder;
 }
 
-/** Finds "02 10 2026", "02/10 2026" and the date that starts a transaction number, as in "202610020153". */
+/** Finds dates whose separators are missing or misread. */
 function findIrregularDates(text: string, options: DateOptions): DateMatch[] {
-  return [...text.matchAll(IRREGULAR_DATE_PATTERN)].flatMap(({ 0: source, index }) => {
-    const match = parseDate(source.replace(/\D/g, ''), options);
-    return match ? [{ ...match, start: index, end: index + source.length }] : [];
+  return IRREGULAR_DATE_PATTERNS.flatMap((pattern) => [...text.matchAll(pattern)]).flatMap((match) => {
+    const span = { start: match.index, end: match.index + match[0].length };
+    return findDates(match.slice(1).join('/'), options).map((date) => ({ ...date, ...span }));
   });
 }
 
@@ -60,8 +64,9 @@ function findLabel(line: DocumentLine, span: TextSpan, lineAbove: DocumentLine |
   return isLabelAbove ? lineAbove : { keywords: line.keywords.filter((keyword) => hasOverlap(keyword, span)) };
 }
 
-function listOccurrences(document: ParsedDocument, findMatches: typeof findIrregularDates): DateOccurrence[] {
-  const options = { order: selectDateOrder(document), usesBuddhistYears: document.country?.code === 'TH' };
+function listOccurrences(document: DatedDocument, findMatches: typeof findIrregularDates): DateOccurrence[] {
+  // Without a country, a year such as 69 is plausible only in the Buddhist calendar.
+  const options = { order: selectDateOrder(document), usesBuddhistYears: (document.country?.code ?? 'TH') === 'TH' };
   return document.lines.flatMap((line) =>
     findMatches(line.text, options).flatMap((match, index, matches) => {
       const label = findLabel(
@@ -80,7 +85,7 @@ function getAge(date: CalendarDate, today: CalendarDate): number {
 
 /** Selects the date of the purchase or invoice. A date after tomorrow is never selected. */
 export function selectDate(
-  document: ParsedDocument,
+  document: DatedDocument,
   context: Pick<ExtractionContext, 'today'>,
 ): Selection<CalendarDate> | null {
   const latestDate = addDays(context.today, 1);

@@ -1,10 +1,10 @@
 import type { DecimalString } from '@expense-tracker/domain';
 
 import { type DocumentAmount, hasLabel } from './document-amounts';
-import { hasRole } from './document-line';
-import { isTaxAtRate } from './identities';
+import { isTaxAtRate } from './tax-rate';
 import type { ParsedDocument } from './read-document';
 import { CONFIDENCE, groupItems, rankCandidates, scoreFeatures, type Selection } from './selection';
+import { findTaxBreakdown } from './tax-breakdown';
 import { listTaxComponents, MAX_TAX_SHARE, type TaxComponent } from './tax-components';
 import { formatThousandths, sumThousandths, toThousandths } from './thousandths';
 
@@ -21,7 +21,8 @@ const FEATURE_WEIGHTS = {
   isSumOfAll: 2,
   isZero: -2.5,
 };
-const CONFIRMED_SCORE = 4;
+/** Reached only with at least one arithmetic feature. */
+const CONFIRMED_SCORE = 5;
 const MAX_COMPONENT_COUNT = 24;
 const TOTAL_TOLERANCE = 0.015;
 
@@ -68,23 +69,19 @@ function createSelection(amounts: DocumentAmount[], confidence: number): Selecti
   };
 }
 
-/** Where the label is unreadable, the tax is an amount that the total includes at one of the document's rates. */
-function findUnlabelledTax(
-  document: ParsedDocument,
-  total: number,
-  printedValues: Set<number>,
-): DocumentAmount | undefined {
-  return document.amounts.findLast((tax) => {
-    const net = total - tax.thousandths;
-    const isSupported =
-      printedValues.has(net) ||
-      tax.line.percentages.length > 0 ||
-      [-1, 0, 1].some((offset) => hasRole(document.lines[tax.line.index + offset], 'tax', 'taxTotal'));
-    return (
-      isSupported &&
-      !hasLabel(tax, 'tip', 'service', 'discount', 'suggestion') &&
-      document.taxRates.some((rate) => isTaxAtRate(tax, net, rate))
-    );
+function getTaxName({ label, line }: TaxComponent): string | undefined {
+  const keyword = label?.role === 'tax' ? label.keywords.find(({ roles }) => roles.includes('tax')) : undefined;
+  return keyword && line.text.slice(keyword.start, keyword.end).toLowerCase();
+}
+
+/** Equal values are one tax printed twice, unless they are neighbours with different names, such as CGST and SGST. */
+function listDistinctComponents(components: TaxComponent[]): TaxComponent[] {
+  return groupItems(components, ({ thousandths }) => thousandths).flatMap(([first, second]) => {
+    if (!second || second.line.index - first.line.index > 1) {
+      return [first];
+    }
+    const names = new Set([getTaxName(first), getTaxName(second)]);
+    return second.line === first.line || (names.size === 2 && !names.has(undefined)) ? [first, second] : [first];
   });
 }
 
@@ -94,7 +91,7 @@ export function selectTax(document: ParsedDocument, totalValue: DecimalString): 
   const grossAmounts = listGrossAmounts(document, total);
   const printedValues = new Set(document.amounts.map(({ thousandths }) => thousandths));
   const allComponents = listTaxComponents(document, total).slice(-MAX_COMPONENT_COUNT);
-  const distinctComponents = groupItems(allComponents, ({ thousandths }) => thousandths).map(([first]) => first);
+  const distinctComponents = listDistinctComponents(allComponents);
 
   const candidates = [...listRuns(allComponents), distinctComponents]
     .filter((components) => components.length > 0 && sumThousandths(components) <= MAX_TAX_SHARE * total)
@@ -117,9 +114,9 @@ export function selectTax(document: ParsedDocument, totalValue: DecimalString): 
   if (best && best.score >= CONFIRMED_SCORE) {
     return createSelection(best.components, CONFIDENCE.confirmed);
   }
-  const unlabelledTax = findUnlabelledTax(document, total, printedValues);
-  if (unlabelledTax) {
-    return createSelection([unlabelledTax], CONFIDENCE.likely);
+  const breakdown = findTaxBreakdown(document, total);
+  if (breakdown.length > 0) {
+    return createSelection(breakdown, CONFIDENCE.likely);
   }
   return best ? createSelection(best.components, CONFIDENCE.uncertain) : null;
 }

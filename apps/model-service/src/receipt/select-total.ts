@@ -1,6 +1,6 @@
 import type { DecimalString } from '@expense-tracker/domain';
 
-import type { DocumentAmount } from './document-amounts';
+import { type DocumentAmount, hasLabel } from './document-amounts';
 import { hasRole } from './document-line';
 import type { ParsedDocument } from './read-document';
 import { CONFIDENCE, rankCandidates, type Selection } from './selection';
@@ -39,7 +39,11 @@ function estimateConfidence(candidate: TotalCandidate, margin: number, document:
     features.includesPrintedTax,
   ].filter(Boolean).length;
   const isContradicted =
-    features.isSuperseded || features.isTendered || features.hasUnusualFormat || hasTipLineBelow(candidate, document);
+    features.isSuperseded ||
+    features.precedesPayable ||
+    features.isTendered ||
+    features.hasUnusualFormat ||
+    hasTipLineBelow(candidate, document);
   if (isContradicted || margin < MIN_CLEAR_MARGIN) {
     return confirmationCount > 0 ? CONFIDENCE.uncertain : CONFIDENCE.weak;
   }
@@ -48,7 +52,11 @@ function estimateConfidence(candidate: TotalCandidate, margin: number, document:
     return CONFIDENCE.confirmed;
   }
   const isLegible = amount.segments.every(({ confidence }) => confidence >= MIN_LEGIBLE_CONFIDENCE);
-  return hasTotalLabel && isLegible && margin >= MIN_UNCONFIRMED_MARGIN ? CONFIDENCE.likely : CONFIDENCE.uncertain;
+  // A subtotal or a card payment should have confirmed the total, so one of them was misread.
+  const shouldBeConfirmed = document.amounts.some((other) => other.isMoney && hasLabel(other, 'subtotal', 'card'));
+  return hasTotalLabel && isLegible && !shouldBeConfirmed && margin >= MIN_UNCONFIRMED_MARGIN
+    ? CONFIDENCE.likely
+    : CONFIDENCE.uncertain;
 }
 
 /** Selects the amount paid, with tax, rounding and tip. Returns null for a document without amounts. */

@@ -1,6 +1,7 @@
+import { countLetters } from '../readers/text-span';
 import { type DocumentAmount, hasLabel } from './document-amounts';
 import { hasRole } from './document-line';
-import { isTaxAtRate } from './identities';
+import { isTaxAtRate } from './tax-rate';
 import type { ParsedDocument } from './read-document';
 import { groupItems } from './selection';
 import { THOUSANDTHS_PER_UNIT } from './thousandths';
@@ -14,6 +15,9 @@ export type TaxComponent = DocumentAmount & {
 /** The highest rate, 28%, is 22% of a total. The remainder allows for discounts after tax and for combined taxes. */
 export const MAX_TAX_SHARE = 0.4;
 const MAX_TABLE_ROWS = 5;
+const MAX_ROW_LETTER_COUNT = 14;
+/** Rates are multiples of 0.1%. */
+const RATE_STEP = THOUSANDTHS_PER_UNIT / 10;
 
 function isBelowTaxHeading({ line }: DocumentAmount, { lines }: ParsedDocument): boolean {
   return lines
@@ -28,20 +32,26 @@ function findRowTax(
   document: ParsedDocument,
 ): TaxComponent | undefined {
   const values = row.map(({ thousandths }) => thousandths);
-  const components = taxes.flatMap((tax) => {
-    const largerValues = values.filter((value) => value > tax.thousandths);
-    const exactNet = largerValues.find((net) => values.includes(net + tax.thousandths));
-    const nets = exactNet ? [exactNet] : largerValues.flatMap((value) => [value, value - tax.thousandths]);
-    // A rate column often has no percent sign.
-    const rates = [
-      ...tax.line.percentages,
-      ...document.taxRates,
-      ...row.filter((other) => other !== tax).map(({ thousandths }) => thousandths / THOUSANDTHS_PER_UNIT),
-    ];
-    const rate = rates.find((candidate) => nets.some((net) => isTaxAtRate(tax, net, candidate)));
-    const evidenceCount = [rate, exactNet, isBelowTaxHeading(tax, document)].filter(Boolean).length;
-    return evidenceCount >= 2 ? [{ ...tax, rate }] : [];
-  });
+  const isTableCell = (tax: DocumentAmount): boolean =>
+    tax.label !== null || countLetters(tax.line.text) <= MAX_ROW_LETTER_COUNT || hasRole(tax.line, 'tax');
+  const components = taxes
+    .filter((tax) => tax.thousandths > 0 && isTableCell(tax))
+    .flatMap((tax) => {
+      const largerValues = values.filter((value) => value > tax.thousandths);
+      const exactNet = largerValues.find((net) => values.includes(net + tax.thousandths));
+      const nets = exactNet ? [exactNet] : largerValues.flatMap((value) => [value, value - tax.thousandths]);
+      // A rate column often has no percent sign.
+      const rates = [
+        ...tax.line.percentages,
+        ...document.taxRates,
+        ...row
+          .filter((other) => other !== tax && other.thousandths % RATE_STEP === 0)
+          .map(({ thousandths }) => thousandths / THOUSANDTHS_PER_UNIT),
+      ];
+      const rate = rates.find((candidate) => nets.some((net) => isTaxAtRate(tax, net, candidate)));
+      const evidenceCount = [rate, exactNet, isBelowTaxHeading(tax, document)].filter(Boolean).length;
+      return evidenceCount >= 2 ? [{ ...tax, rate }] : [];
+    });
   return components.find(({ rate }) => rate) ?? components[0];
 }
 

@@ -1,7 +1,8 @@
 import type { AmountRole } from '../lexicon/receipt/receipt-lexicon';
 import { type DocumentAmount, hasLabel } from './document-amounts';
-import { getTextHeight } from './document-line';
-import { findIdentities, type Identities, isTaxAtRate } from './identities';
+import { getTextHeight, hasRole } from './document-line';
+import { findIdentities, type Identities } from './identities';
+import { isTaxAtRate } from './tax-rate';
 import type { ParsedDocument } from './read-document';
 import { groupItems, scoreFeatures } from './selection';
 
@@ -16,9 +17,11 @@ const FEATURE_WEIGHTS = {
   isRepeatedAsPayment: 1.5,
   isNetPayment: 4,
   isTendered: -4,
-  isColumnSum: 2,
+  isColumnSum: 2.75,
   isAdjustedTotal: 2,
   isSuperseded: -5,
+  /** All its occurrences are above another value that is labelled as the final total. */
+  precedesPayable: -3,
   /** Another amount is the tax that this value includes at one of the document's rates. */
   includesPrintedTax: 1.5,
   /** In much of Asia "net amount" is the final total, which shows in that no price exceeds it. */
@@ -45,7 +48,7 @@ const LABEL_STRENGTHS: Partial<Record<AmountRole, number>> = {
   total: 0.8,
   paid: 0.45,
   card: 0.45,
-  cash: 0.3,
+  cash: 0.35,
   subtotal: 0.3,
   net: 0.15,
 };
@@ -58,7 +61,8 @@ function getLabelStrength({ label }: DocumentAmount): number {
 }
 
 function hasOtherLabel(amount: DocumentAmount): boolean {
-  return amount.label !== null && getLabelStrength(amount) === 0;
+  // "Including VAT" labels either the tax or the total.
+  return amount.label !== null && getLabelStrength(amount) === 0 && !hasRole(amount.label, 'including');
 }
 
 function hasUsualFormat(amount: DocumentAmount, { hasDecimalPrices }: ParsedDocument): boolean {
@@ -83,7 +87,10 @@ function findLargestPrice(groups: DocumentAmount[][], identities: Identities, do
       ),
     )
     .filter(isPrice);
-  const prices = supportedPrices.some(({ label }) => label) ? supportedPrices : groups.flat().filter(isPrice);
+  const hasSum = supportedPrices.some(
+    ({ label, thousandths }) => label !== null || identities.columnSums.has(thousandths),
+  );
+  const prices = hasSum ? supportedPrices : groups.flat().filter(isPrice);
   return prices.reduce((largest, { thousandths }) => Math.max(largest, thousandths), 1);
 }
 
@@ -96,6 +103,13 @@ export function listTotalCandidates(document: ParsedDocument): TotalCandidate[] 
     .slice(-MAX_TAX_CANDIDATES);
   const groups = groupItems(amounts, ({ thousandths }) => thousandths);
   const largestPrice = findLargestPrice(groups, identities, document);
+  const hasClearTotal = amounts.some(
+    (amount) =>
+      hasLabel(amount, 'total', 'payable') &&
+      amount.label?.isClear &&
+      !identities.supersededTotals.has(amount.thousandths),
+  );
+  const payableIndex = amounts.find((amount) => hasLabel(amount, 'payable') && amount.label?.isClear)?.line.index ?? 0;
   const hasLocalPrices = amounts.some((amount) => hasLabel(amount, 'total', 'payable') && !isForeign(amount, document));
 
   return groups.map((occurrences) => {
@@ -112,15 +126,18 @@ export function listTotalCandidates(document: ParsedDocument): TotalCandidate[] 
       isColumnSum: identities.columnSums.has(value),
       isAdjustedTotal: identities.adjustedTotals.has(value),
       isSuperseded: identities.supersededTotals.has(value),
+      precedesPayable: occurrences.every(({ line }) => line.index < payableIndex),
       includesPrintedTax: taxCandidates.some((tax) =>
         document.taxRates.some((rate) => isTaxAtRate(tax, value - tax.thousandths, rate)),
       ),
       isLargeType: occurrences.some(
         ({ segments }) => getTextHeight(segments) >= LARGE_TYPE_RATIO * document.medianTextHeight,
       ),
-      isFinalNet: hasLabel(amount, 'net') && value >= largestPrice,
+      isFinalNet: hasLabel(amount, 'net') && value >= largestPrice && !hasClearTotal,
       relativeSize: Math.min(1, value / largestPrice),
-      hasUnusualFormat: !occurrences.some((occurrence) => hasUsualFormat(occurrence, document)),
+      hasUnusualFormat:
+        !identities.adjustedTotals.has(value) &&
+        !occurrences.some((occurrence) => hasUsualFormat(occurrence, document)),
       isSecondCurrency: isForeign(amount, document) && hasLocalPrices,
     };
     return { amount, occurrences, features, score: scoreFeatures(features, FEATURE_WEIGHTS) };

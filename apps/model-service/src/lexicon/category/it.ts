@@ -17,9 +17,10 @@ export const ITALIAN: CategoryLexicon = {
     interest: 'interessi',
   },
   items: {
-    groceries: 'pane, uova, formaggio, frutta, pomodori, sacchetto, spesa',
+    groceries: `pane, uova, formaggio, frutta, pomodori, sacchetto, spesa, latte intero, burro, prosciutto, mele,
+      patate, cipolle, farina, zucchero, olio, biscotti, shopper`,
     dining: `coperto, coperti, tavolo, birra, vino, spritz, antipast*, primi, secondi, dolce, cornetto, panino, gelato,
-      margherita, bevande`,
+      margherita, bevande, acqua, calice, amaro, bibita, tagliatelle, gnocchi, bruschetta, contorno, brioche, asporto`,
     transport: 'gasolio, biglietto, sosta',
     travel: 'soggiorno',
   },

@@ -17,8 +17,9 @@ export const POLISH: CategoryLexicon = {
   },
   items: {
     groceries: `mleko, chleb, bułka, jaja, masło, ser, serek, jogurt, twaróg, pomidor*, jabłka, ziemniaki, szynka,
-      reklamówka`,
-    dining: 'kawa, herbata, piwo, zupa, frytki, pierogi, zestaw, stolik, obiad',
+      reklamówka, kiełbasa, śmietana, cebula, marchew, banany, ogórek, cukier, mąka, makaron, czekolada, torba, luz`,
+    dining: `kawa, herbata, piwo, zupa, frytki, pierogi, zestaw, stolik, obiad, sałatka, surówka, kotlet, danie,
+      napiwek, na wynos, na miejscu, kanapka, kelner`,
     transport: 'benzyna, pb95, olej napędowy, bilet',
   },
 };

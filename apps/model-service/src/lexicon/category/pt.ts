@@ -19,9 +19,12 @@ export const PORTUGUESE: CategoryLexicon = {
     interest: 'juros, rendimento*',
   },
   items: {
-    groceries: 'leite, pão, ovos, queijo, iogurte, manteiga, arroz, feijão, azeite, legumes, laticínios, biscoito',
-    dining: 'garçom, gorjeta, refeição, cerveja, chopp, suco, refrigerante, prato, sobremesa, couvert',
-    transport: 'etanol, bilhete, ônibus',
+    groceries: `leite, pão, ovos, queijo, iogurte, manteiga, arroz, feijão, azeite, legumes, laticínios, biscoito,
+      frango, carne, presunto, banana, maçã, tomate, cebola, batata, açúcar, óleo, farinha, macarrão, detergente,
+      sabão, sacola, saco`,
+    dining: `garçom, gorjeta, refeição, cerveja, chopp, suco, refrigerante, prato, sobremesa, couvert, mesa, comanda,
+      bebida*, lanche, pastel, coxinha, porção, picanha, bifana, imperial, self service`,
+    transport: 'etanol, bilhete, ônibus, gasolina, gasóleo, bico, placa',
     travel: 'diária*, hóspede',
   },
 };

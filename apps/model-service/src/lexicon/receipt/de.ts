@@ -3,10 +3,10 @@ import type { ReceiptLexicon } from './receipt-lexicon';
 export const GERMAN: ReceiptLexicon = {
   payable: `zu zahlen, zahlbetrag, endsumme, endbetrag, gesamtbetrag, gesamtsumme, rechnungsbetrag, rechnungssumme,
     zu bezahlen`,
-  total: 'summe, gesamt, total, bonsumme, gesamtpreis, totalbetrag, bruttoumsatz, bruttobetrag',
+  total: 'summe~, gesamt, total, bonsumme, gesamtpreis, totalbetrag, bruttoumsatz, bruttobetrag',
   subtotal: 'zwischensumme, zw summe, zwischentotal, brutto, warenwert, parkentgelt, parkgebühr, fahrpreis',
   net: 'netto, nettobetrag, nettoumsatz, nettosumme, exkl, ohne mwst',
-  tax: 'mwst, ust, mehrwertsteuer, umsatzsteuer, steuer',
+  tax: 'mwst~, ust, mehrwertsteuer, umsatzsteuer, steuer',
   including: 'inkl, inklusive, enthalten*, enth, enthält, davon, darin',
   cash: 'bar, bargeld, barzahlung, gegeben, geg, erhalten',
   card: 'karte, kartenzahlung, ec karte, ec cash, girocard, kreditkarte, bankomat, twint, unbar',

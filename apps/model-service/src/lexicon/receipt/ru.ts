@@ -2,7 +2,7 @@ import type { ReceiptLexicon } from './receipt-lexicon';
 
 export const RUSSIAN: ReceiptLexicon = {
   payable: 'к оплате, итого к оплате, всего к оплате',
-  total: 'итого, итог, всего',
+  total: 'итого~, итог, всего',
   subtotal: 'подытог, промежуточный итог',
   net: 'без ндс',
   tax: 'ндс, налог',

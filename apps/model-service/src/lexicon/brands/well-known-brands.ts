@@ -1,22 +1,30 @@
 import type { CategoryKeywords } from '../category/category-lexicon';
 
-/** Online services, carriers and other brands that have no shops, and brands whose shop type is misleading. */
-export const SERVICE_BRANDS: CategoryKeywords = {
+/** Names that identify their brand wherever they appear: online services, carriers and the largest chains. */
+export const WELL_KNOWN_BRANDS: CategoryKeywords = {
   groceries: `Instacart, Ocado, Amazon Fresh, HelloFresh, Getir, Flink, BigBasket, Blinkit, Zepto, FreshDirect, Gopuff,
-    Walmart, Costco, Whole Foods, WholeFds, Tesco, Carrefour, Aldi, Lidl, 7-Eleven, Sainsbury's, Trader Joe's`,
+    Walmart, Costco, Whole Foods, WholeFds, Tesco, Carrefour, Aldi, Lidl, 7-Eleven, Sainsbury's, Trader Joe's, Kroger,
+    Safeway, Publix, Albertsons, Wegmans, Asda, Morrisons, Waitrose, Rewe, Edeka, Kaufland, Migros, Billa, Auchan,
+    Leclerc, Intermarché, Monoprix, Franprix, Mercadona, Eroski, Esselunga, Conad, Pingo Doce, Albert Heijn, Delhaize,
+    Colruyt, Biedronka, Żabka, Rema 1000, Loblaws, Sobeys, Oxxo, Soriana, Indomaret, Alfamart, FamilyMart, FairPrice,
+    Shoprite, Pick n Pay, Пятёрочка, Перекрёсток`,
   dining: `Uber Eats, DoorDash, Grubhub, Deliveroo, Just Eat, Lieferando, Wolt, Glovo, Foodpanda, GrabFood, Swiggy,
     Zomato, iFood, Rappi, Postmates, Talabat, Menulog, Thuisbezorgd, Bolt Food, Starbucks, McDonald's, Chipotle, Pret,
-    Dunkin`,
+    Dunkin, Burger King, KFC, Taco Bell, Wendy's, Domino's, Pizza Hut, Chick-fil-A, Panera, Tim Hortons, Nando's,
+    Greggs, Costa Coffee, Caffè Nero, IKEA Food, IKEA Restaurant`,
   transport: `Uber, Lyft, Bolt, Grab, Gojek, Ola Cabs, DiDi, Cabify, Careem, Free Now, BlaBlaCar, TfL, MTA, BVG, MVG,
     RATP, SNCF, Deutsche Bahn, DB Vertrieb, SBB, ÖBB, Renfe, Trenitalia, Trainline, Amtrak, FlixBus, Zipcar, E-ZPass,
-    FasTrak, EasyPark, PayByPhone, ParkMobile, RingGo, ChargePoint, Shell, BP, Esso, Exxon, Chevron, Aral`,
+    FasTrak, EasyPark, PayByPhone, ParkMobile, RingGo, ChargePoint, Shell, BP, Esso, Exxon, Chevron, Aral, Texaco,
+    Sunoco, Citgo, Valero, Petro-Canada, Pemex, Repsol, Cepsa, Galp, TotalEnergies, Orlen, OMV, Lukoil, Petronas,
+    Caltex, Pertamina, Indian Oil, Bharat Petroleum, HPCL, IRCTC, SNCB, NMBS, Tesco Petrol, Costco Gas`,
   travel: `Airbnb, Booking.com, Expedia, Hotels.com, Agoda, Vrbo, Trip.com, Hostelworld, MakeMyTrip, Ryanair, easyJet,
     Wizz Air, Lufthansa, Eurowings, KLM, Air France, Iberia, Vueling, Delta Air, JetBlue, Air Canada, WestJet, Qantas,
     Jetstar, Emirates, Etihad, AirAsia, Air India, LATAM, Finnair, Aer Lingus, Eurostar, Hilton, Marriott, Hyatt,
     Hertz, Sixt`,
   shopping: `Amazon, AMZN, eBay, Etsy, AliExpress, Temu, Shein, Zalando, ASOS, Wayfair, Shopee, Lazada, Flipkart,
     Myntra, Rakuten, Mercado Libre, Mercado Livre, Taobao, Coupang, Allegro, bol.com, Vinted, Takealot, Target, IKEA,
-    Apple Store`,
+    Apple Store, Home Depot, Best Buy, Lowe's, Macy's, Primark, Uniqlo, H&M, Decathlon, MediaMarkt, Leroy Merlin,
+    Bunnings, Sephora, Rossmann`,
   health: 'Peloton, ClassPass, BetterHelp, Doctolib, Headspace, Strava, CVS, Walgreens',
   utilities: `Comcast, Xfinity, Verizon, AT&T, T-Mobile, Vodafone, Telekom, Movistar, Telstra, Optus, Airtel, Jio,
     Virgin Media, British Gas, Octopus Energy, Thames Water, EDF, Engie, Enel, E.ON, Vattenfall, Iberdrola, Endesa,

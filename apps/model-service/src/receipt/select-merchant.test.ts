@@ -1,0 +1,43 @@
+import { describe, expect, it } from 'vitest';
+
+import { extractReceiptText } from '../../test/receipt-page';
+
+const BODY = '02.10.2026 12:41\nItem one  4.00\nItem two  5.50\nTotal  9.50';
+
+describe('the merchant', () => {
+  it.each([
+    ['is given in title case', "MARLOW'S YARD", "Marlow's Yard"],
+    ['keeps mixed case', 'deVries & Zoon', 'deVries & Zoon'],
+    ['is not the heading', 'TAX INVOICE\nMarlow Yard', 'Marlow Yard'],
+    ['is not the address', '12 Mill Road\nMarlow Yard', 'Marlow Yard'],
+    ['is preferably in large type', 'Fresh every day\n# Marlow Yard', 'Marlow Yard'],
+    ['follows a greeting', 'Welcome to Marlow Yard', 'Marlow Yard'],
+    ['has no branch number', 'Marlow Yard #204', 'Marlow Yard'],
+    ['ends with its legal form', 'MARLOW YARD LTD (04512-X)', 'Marlow Yard Ltd'],
+    ['continues on a line with its kind of business', 'MARLOW\nPHARMACY', 'Marlow Pharmacy'],
+    ["has its brand's spelling", 'MCDONALDS HIGH STREET', "McDonald's"],
+    ['is a brand with one misread letter', 'STARBUGKS', 'Starbucks'],
+    ['has no digit misread inside a word', 'MARL0W YARD', 'Marlow Yard'],
+    ['regains spaces around its kind of business', 'MARLOWHARDWARE', 'Marlow Hardware'],
+  ])('%s', (_, header, expected) => {
+    expect(extractReceiptText(`${header}\n${BODY}`).merchant).toBe(expected);
+  });
+
+  it('comes from the domain when the logo is unreadable', () => {
+    expect(extractReceiptText(`12 Mill Road\n${BODY}\nwww.decathlon.co.uk`).merchant).toBe('Decathlon');
+  });
+
+  it('is not the domain of a mail provider', () => {
+    expect(extractReceiptText(`12 Mill Road\n${BODY}\nshop@gmail.com`).merchant).toBeNull();
+  });
+
+  it('has the spelling that the user saved', () => {
+    const merchants = [{ name: 'Måns Bröd', categoryId: 'groceries' }];
+
+    expect(extractReceiptText(`MANSBROD\n${BODY}`, { merchants }).merchant).toBe('Måns Bröd');
+  });
+
+  it('has at most 80 characters', () => {
+    expect(extractReceiptText(`${'Marlow '.repeat(15)}\n${BODY}`).merchant).toHaveLength(80);
+  });
+});
