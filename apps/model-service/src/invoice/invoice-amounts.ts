@@ -1,8 +1,8 @@
 import type { AmountRole } from '../lexicon/receipt/receipt-lexicon';
 import { type DocumentAmount, hasLabel } from '../receipt/document-amounts';
-import { isTaxAtRate } from '../receipt/identities';
 import type { ParsedDocument } from '../receipt/read-document';
 import { groupItems } from '../receipt/selection';
+import { isTaxAtRate } from '../receipt/tax-rate';
 import { countLettersOutside, findKeywords, hasKeyword, type Keyword, type Role } from './invoice-keywords';
 
 /** `keywords` are those of its label, and empty for an item or a sentence. */

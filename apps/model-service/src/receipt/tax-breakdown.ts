@@ -1,8 +1,8 @@
 import { type DocumentAmount, hasLabel } from './document-amounts';
 import { hasRole } from './document-line';
-import { isTaxAtRate } from './tax-rate';
 import type { ParsedDocument } from './read-document';
 import { groupItems } from './selection';
+import { isTaxAtRate } from './tax-rate';
 import { THOUSANDTHS_PER_CENT } from './thousandths';
 
 /** The tax at one rate, with the part of the total that includes it. */

@@ -1,9 +1,9 @@
 import { countLetters } from '../readers/text-span';
 import { type DocumentAmount, hasLabel } from './document-amounts';
 import { hasRole } from './document-line';
-import { isTaxAtRate } from './tax-rate';
 import type { ParsedDocument } from './read-document';
 import { groupItems } from './selection';
+import { isTaxAtRate } from './tax-rate';
 import { THOUSANDTHS_PER_UNIT } from './thousandths';
 
 /** A printed tax: that of one rate, or a sum of others. */

@@ -2,9 +2,9 @@ import type { AmountRole } from '../lexicon/receipt/receipt-lexicon';
 import { type DocumentAmount, hasLabel } from './document-amounts';
 import { getTextHeight, hasRole } from './document-line';
 import { findIdentities, type Identities } from './identities';
-import { isTaxAtRate } from './tax-rate';
 import type { ParsedDocument } from './read-document';
 import { groupItems, scoreFeatures } from './selection';
+import { isTaxAtRate } from './tax-rate';
 
 const FEATURE_WEIGHTS = {
   /** The strongest label among the value's occurrences; see LABEL_STRENGTHS. */

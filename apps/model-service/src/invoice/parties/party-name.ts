@@ -1,6 +1,6 @@
 import { getMerchantKey } from '@expense-tracker/domain';
 
-import { findPlaces } from '../../country/country-evidence';
+import { findPlaces } from '../../country/country-words';
 import { findDates } from '../../readers/dates';
 import { findDomains } from '../../readers/domains';
 import { countLetters, maskSpans } from '../../readers/text-span';

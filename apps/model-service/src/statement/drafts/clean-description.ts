@@ -1,5 +1,5 @@
 import { findBrands } from '../../category/brands';
-import { findPlaces } from '../../country/country-evidence';
+import { findPlaces } from '../../country/country-words';
 import { findDates } from '../../readers/dates';
 import { countLetters, maskSpans } from '../../readers/text-span';
 import { formatMerchantName } from '../../receipt/merchant-name';
