@@ -17,6 +17,7 @@ describe('findDates', () => {
     "Oct02'26",
     '2 de octubre de 2026',
     '2. Okt. 2026',
+    'Nr. 17 vom 02. Oktober 2026',
     '2026. okt. 2.',
     '2 октября 2026',
     '2026年10月2日',

@@ -60,20 +60,33 @@ function toCalendarDate({ yearText, month, day }: DateReading, options: DateOpti
   return dates.find((date) => date !== null && date <= latestYearlessDate) ?? null;
 }
 
+function matchFormat(text: string, { pattern, getReadings }: DateFormat, options: DateOptions): WrittenDate[] {
+  const writtenDates: WrittenDate[] = [];
+  pattern.lastIndex = 0;
+  for (let match = pattern.exec(text); match; match = pattern.exec(text)) {
+    const readings = getReadings(match.groups ?? {}).flatMap((reading) => {
+      const date = toCalendarDate(reading, options);
+      return date ? [{ ...reading, date }] : [];
+    });
+    if (readings.length > 0) {
+      writtenDates.push({ start: match.index, end: pattern.lastIndex, readings });
+    } else {
+      // An invalid match can overlap a date: "17 vom 12" in "Nr. 17 vom 12. Mai 2026".
+      const [firstCharacter = ' '] = match[0];
+      pattern.lastIndex = match.index + firstCharacter.length;
+    }
+  }
+  return writtenDates;
+}
+
 function findWrittenDates(text: string, formats: readonly DateFormat[], options: DateOptions): WrittenDate[] {
   let writtenDates: WrittenDate[] = [];
   let remainingText = normalizeDigits(text);
-  for (const { pattern, getReadings } of formats) {
+  for (const format of formats) {
     if (!/\d/.test(remainingText)) {
       break;
     }
-    const matches = [...remainingText.matchAll(pattern)].flatMap((match) => {
-      const readings = getReadings(match.groups ?? {}).flatMap((reading) => {
-        const date = toCalendarDate(reading, options);
-        return date ? [{ ...reading, date }] : [];
-      });
-      return readings.length > 0 ? [{ start: match.index, end: match.index + match[0].length, readings }] : [];
-    });
+    const matches = matchFormat(remainingText, format, options);
     if (matches.length > 0) {
       writtenDates = writtenDates.concat(matches);
       remainingText = maskSpans(remainingText, matches);
