@@ -3,10 +3,19 @@ import { readdir, readFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import type { Evaluator, Label } from './data-set';
+import { amountEvaluator } from './evaluators/amounts';
 import { invoiceEvaluator } from './evaluators/invoices';
 import { receiptEvaluator } from './evaluators/receipts';
+import { sentenceEvaluator } from './evaluators/sentences';
+import { speechEvaluator } from './evaluators/speech';
 
-const EVALUATORS: Evaluator[] = [invoiceEvaluator, receiptEvaluator];
+const EVALUATORS: Evaluator[] = [
+  amountEvaluator,
+  invoiceEvaluator,
+  receiptEvaluator,
+  sentenceEvaluator,
+  speechEvaluator,
+];
 
 async function evaluateLabelsFile(directory: string, fileName: string): Promise<void> {
   const filePath = path.join(directory, fileName);
@@ -14,7 +23,9 @@ async function evaluateLabelsFile(directory: string, fileName: string): Promise<
   const labels = lines.map((line) => JSON.parse(line) as Label);
   const evaluator = EVALUATORS.find(({ acceptsLabel }) => acceptsLabel(labels[0] ?? {}));
   if (!evaluator) {
-    throw new Error(`No evaluator accepts the first label of ${filePath}`);
+    console.error(`No evaluator accepts the first label of ${filePath}`);
+    process.exitCode = 1;
+    return;
   }
   console.log(`${filePath}: ${labels.length} labels`);
   await evaluator.evaluateDataSet({ directory, fileName, labels });

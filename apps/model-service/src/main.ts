@@ -28,8 +28,17 @@ const pool = await startInferencePool({
   maxQueueSize: config.workerCount * MAX_QUEUE_SIZE_PER_WORKER,
   timeoutMs: TASK_TIMEOUT_MS,
 });
-const app = await createApp({ token: config.token, logLevel: config.logLevel, pool });
-app.addHook('onClose', () => pool.close());
+// One process, whatever the number of OCR workers, so that the speech model is in memory once.
+const speechPool = config.speechModelDirectory
+  ? await startInferencePool({
+      workerUrl: new URL('server/speech-worker.ts', import.meta.url),
+      workerCount: 1,
+      maxQueueSize: MAX_QUEUE_SIZE_PER_WORKER,
+      timeoutMs: TASK_TIMEOUT_MS,
+    })
+  : null;
+const app = await createApp({ token: config.token, logLevel: config.logLevel, pool, speechPool });
+app.addHook('onClose', () => Promise.all([pool.close(), speechPool?.close()]));
 
 for (const signal of ['SIGINT', 'SIGTERM']) {
   process.once(signal, () => void app.close());

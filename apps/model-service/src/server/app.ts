@@ -1,25 +1,54 @@
-import { BYTES_PER_MEGABYTE, type ExtractionRequest, MAX_IMAGE_BYTES } from '@expense-tracker/domain';
+import {
+  BYTES_PER_MEGABYTE,
+  ExtractionError,
+  type ExtractionRequest,
+  MAX_IMAGE_BYTES,
+  TRANSCRIPTION_FAILED_MESSAGE,
+  type TranscriptionRequest,
+} from '@expense-tracker/domain';
 import bearerAuth from '@fastify/bearer-auth';
 import Fastify, { type FastifyInstance } from 'fastify';
 
+import { parseMessage } from '../sentence/parse-message';
 import { handleError } from './handle-error';
 import type { InferencePool } from './inference-pool';
-import { extractionRequestSchema } from './request-schemas';
+import { extractionRequestSchema, transcriptionRequestSchema } from './request-schemas';
 
-type AppDependencies = { token: string; logLevel: string; pool: InferencePool };
+type AppDependencies = {
+  token: string;
+  logLevel: string;
+  pool: InferencePool;
+  /** Null when no speech model is configured. */
+  speechPool: InferencePool | null;
+};
 
 /** The largest file in base64, plus an allowance for the context. */
 const MAX_BODY_BYTES = Math.ceil(MAX_IMAGE_BYTES / 3) * 4 + 2 * BYTES_PER_MEGABYTE;
 
-export async function createApp({ token, logLevel, pool }: AppDependencies): Promise<FastifyInstance> {
+export async function createApp({ token, logLevel, pool, speechPool }: AppDependencies): Promise<FastifyInstance> {
   const app = Fastify({ logger: { level: logLevel }, bodyLimit: MAX_BODY_BYTES });
   app.setErrorHandler(handleError);
   app.get('/health', { logLevel: 'silent' }, () => ({ status: 'ok' }));
 
   await app.register(async (routes) => {
     await routes.register(bearerAuth, { keys: [token] });
-    routes.post<{ Body: ExtractionRequest }>('/extract', { schema: { body: extractionRequestSchema } }, ({ body }) =>
-      pool.runTask('extractDrafts', body),
+    routes.post<{ Body: ExtractionRequest }>('/extract', { schema: { body: extractionRequestSchema } }, ({ body }) => {
+      const { input, context } = body;
+      // A message takes milliseconds, so it is parsed here and does not wait behind OCR tasks.
+      return input.kind === 'text'
+        ? { drafts: parseMessage(input.text, context) }
+        : pool.runTask('extractDrafts', { input, context });
+    });
+    routes.post<{ Body: TranscriptionRequest }>(
+      '/transcribe',
+      { schema: { body: transcriptionRequestSchema } },
+      ({ body, log }) => {
+        if (!speechPool) {
+          log.warn('transcription requires SPEECH_MODEL_DIRECTORY, which is not set');
+          throw new ExtractionError('transcription_failed', TRANSCRIPTION_FAILED_MESSAGE);
+        }
+        return speechPool.runTask('transcribeAudio', body);
+      },
     );
   });
   return app;

@@ -27,6 +27,7 @@ describe('parseConfig', () => {
     [{ MODEL_SERVICE_HOST: '' }, 'MODEL_SERVICE_HOST must not be empty'],
     [{ MODEL_SERVICE_PORT: 'http' }, 'MODEL_SERVICE_PORT must be a number'],
     [{ MODEL_SERVICE_WORKER_COUNT: '0' }, 'MODEL_SERVICE_WORKER_COUNT must be greater than or equal to 1'],
+    [{ SPEECH_MODEL_DIRECTORY: import.meta.dirname }, 'SPEECH_MODEL_DIRECTORY must be an unpacked Vosk model'],
     [{ LOG_LEVEL: 'verbose' }, 'LOG_LEVEL must be one of'],
   ])('rejects %o', (variables, expectedMessage) => {
     expect(() => parseConfig({ MODEL_SERVICE_TOKEN: TOKEN, ...variables })).toThrow(expectedMessage);

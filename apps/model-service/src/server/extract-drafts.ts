@@ -1,4 +1,4 @@
-import { ApiError, type ExtractionContext, type ExtractionInput, type ExtractionResult } from '@expense-tracker/domain';
+import type { ExtractionContext, ExtractionResult, FileInput } from '@expense-tracker/domain';
 
 import { extractCsv } from '../csv/extract-csv';
 import type { OcrEngine } from '../ocr/ocr-engine';
@@ -7,7 +7,7 @@ import { extractReceipt } from '../receipt/extract-receipt';
 
 /** Passes `input` to the extractor of its kind. */
 export async function extractDrafts(
-  input: ExtractionInput,
+  input: FileInput,
   context: ExtractionContext,
   ocrEngine: OcrEngine,
 ): Promise<ExtractionResult> {
@@ -20,7 +20,5 @@ export async function extractDrafts(
     }
     case 'pdf':
       return extractPdf(input, context, ocrEngine);
-    default:
-      throw new ApiError('invalid_request', `input.kind "${input.kind}" is not supported`);
   }
 }

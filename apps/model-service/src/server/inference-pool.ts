@@ -4,11 +4,13 @@ import { ApiError, type ApiErrorCode, type DraftErrorCode, ExtractionError } fro
 import workerpool from 'workerpool';
 
 import type { InferenceTasks } from './inference-worker';
+import type { SpeechTasks } from './speech-worker';
 
 type CodedError<Code> = Error & { code: Code };
-type TaskName = keyof InferenceTasks;
-type TaskRequest<Name extends TaskName> = Parameters<InferenceTasks[Name]>[0];
-type TaskResult<Name extends TaskName> = Awaited<ReturnType<InferenceTasks[Name]>>;
+type Tasks = InferenceTasks & SpeechTasks;
+type TaskName = keyof Tasks;
+type TaskRequest<Name extends TaskName> = Parameters<Tasks[Name]>[0];
+type TaskResult<Name extends TaskName> = Awaited<ReturnType<Tasks[Name]>>;
 
 export type InferencePool = {
   /** Rejects with the `ApiError` "rate_limited" when the queue is full, or the `ExtractionError` "timeout". */

@@ -38,3 +38,5 @@ export const extractionRequestSchema = createObjectSchema({
   input: { oneOf: [fileInputSchema, textInputSchema] },
   context: contextSchema,
 });
+
+export const transcriptionRequestSchema = createObjectSchema({ audioBase64: stringSchema, context: contextSchema });

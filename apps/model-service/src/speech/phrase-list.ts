@@ -1,0 +1,78 @@
+import { range } from 'es-toolkit';
+
+import { splitKeywords } from '../lexicon/keyword-list';
+import { UNKNOWN_WORD } from './merge-decodings';
+
+// Vosk estimates a bigram model from the phrases, so a word that is repeated in a list becomes more likely.
+
+const UNITS = splitKeywords('one, two, three, four, five, six, seven, eight, nine');
+const TEENS = splitKeywords('ten, eleven, twelve, thirteen, fourteen, fifteen, sixteen, seventeen, eighteen, nineteen');
+const TENS = splitKeywords('twenty, thirty, forty, fifty, sixty, seventy, eighty, ninety');
+// Small and round numbers are more frequent than the others.
+const FREQUENT_NUMBERS = [...UNITS, ...TEENS, ...TENS, ...TENS];
+const NUMBERS = [
+  ...FREQUENT_NUMBERS,
+  ...TENS.flatMap((tens) => UNITS.map((unit) => `${tens} ${unit}`)),
+  ...FREQUENT_NUMBERS,
+];
+const OTHER_CURRENCIES = splitKeywords(
+  `euros, euros, euros, euro, pounds, pounds, bucks, bucks, quid, yen, rupees, pesos, francs, rand, baht, dollar,
+  canadian dollars, australian dollars, swiss francs`,
+);
+const OPENINGS = splitKeywords(
+  `paid, paid, paid, i paid, i paid, spent, spent, i spent, just spent, got paid, received, earned, refund of, it was,
+  it's, it cost, that was, the total is, the amount is, about, for, add, charged`,
+);
+const PURCHASES = splitKeywords(
+  `groceries, groceries, lunch, dinner, breakfast, coffee, drinks, food, snacks, gas, fuel, petrol, parking, taxi, train,
+  bus, tickets, flight, hotel, clothes, shoes, gifts, medicine, rent, electricity, internet, phone bill, insurance,
+  software, subscription, books, movie, office supplies, tax, salary, interest, dividends`,
+);
+const VENUES = splitKeywords(
+  'supermarket, restaurant, cafe, bar, pharmacy, gas station, grocery store, airport, gym, dentist, market',
+);
+const DATES = splitKeywords(
+  `today, yesterday, yesterday, last night, this morning, two days ago, last week, on monday, on tuesday, on wednesday,
+  on thursday, on friday, on saturday, on sunday`,
+);
+const PHRASE_COUNT = 5 * NUMBERS.length;
+const UNKNOWN_WORD_COUNT = 100;
+
+function getCyclic(list: readonly string[], index: number): string {
+  return list[index % list.length] ?? '';
+}
+
+function buildAmount(index: number): string {
+  const number = getCyclic(NUMBERS, index);
+  const unit = getCyclic(['a', 'one', 'one', 'a', ...UNITS], index);
+  const currency = index % 3 === 0 ? getCyclic(OTHER_CURRENCIES, index) : 'dollars';
+  const rareForms = [
+    `${unit} hundred ${currency}`,
+    `${number} ${currency} and ${getCyclic(NUMBERS, 2 * index)} cents`,
+    `${unit} thousand ${currency}`,
+    `${unit} thousand ${getCyclic(UNITS, index)} hundred ${currency}`,
+    `${number} ${getCyclic(['fifty', 'ninety nine', 'point five'], index)}`,
+  ];
+  const plainForm = `${number} ${currency}`;
+  const hundreds = [`${unit} hundred and ${plainForm}`, `${unit} hundred ${plainForm}`];
+  return getCyclic([plainForm, plainForm, plainForm, plainForm, ...hundreds, getCyclic(rareForms, index)], index);
+}
+
+function buildPhrase(index: number): string {
+  const [opening, amount, purchase] = [getCyclic(OPENINGS, index), buildAmount(index), getCyclic(PURCHASES, index)];
+  const venue = `at ${getCyclic(['a', 'the'], index)} ${getCyclic(VENUES, index)}`;
+  const forms = [
+    `${opening} ${amount} for ${purchase} ${venue}`,
+    `${opening} ${amount} ${getCyclic([`on ${purchase}`, `for ${purchase}`, venue], index)}`,
+    `${opening} ${amount}`,
+    `${purchase} ${amount} ${index % 3 === 1 ? getCyclic(DATES, index) : ''}`.trim(),
+    amount,
+  ];
+  return getCyclic(forms, index);
+}
+
+/** Typical spoken entries, such as "spent twelve dollars for lunch at the cafe". */
+export const ENTRY_PHRASES = [
+  ...range(PHRASE_COUNT).map(buildPhrase),
+  ...Array<string>(UNKNOWN_WORD_COUNT).fill(UNKNOWN_WORD),
+];
