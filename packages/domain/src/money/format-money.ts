@@ -68,3 +68,9 @@ export function formatMoney(minorUnits: bigint, currency: string, options: Money
   const { integerPart, fractionPart, suffix } = formatMoneyParts(minorUnits, currency, options);
   return integerPart + fractionPart + suffix;
 }
+
+/** Returns "€" for EUR, or the ISO code when `locale` has no symbol for `currency`. */
+export function getCurrencySymbol(currency: string, locale: string): string {
+  const literals = getTemplate(1, currency, { locale }).split(DIGIT_PLACEHOLDER);
+  return [literals.at(0), literals.at(-1)].join('').trim();
+}

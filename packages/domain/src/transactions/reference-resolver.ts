@@ -5,7 +5,9 @@ import type { Transaction, TransactionFields } from './transaction';
 /** Maps the id of each deleted or merged category or tag to the id that replaced it, or to null. */
 export type ReplacementIds = ReadonlyMap<string, string | null>;
 
-export type ReferenceResolver = (fields: Pick<TransactionFields, 'type' | 'categoryId' | 'tagIds'>) => Pick<Transaction, 'categoryId' | 'tagIds'>;
+export type ReferenceResolver = (
+  fields: Pick<TransactionFields, 'type' | 'categoryId' | 'tagIds'>,
+) => Pick<Transaction, 'categoryId' | 'tagIds'>;
 
 /** Returns the end of the chain of replacements. A deleted id is never a new replacement, so there is no cycle. */
 export function followReplacements(id: string, replacementIds: ReplacementIds): string {
@@ -17,7 +19,10 @@ export function followReplacements(id: string, replacementIds: ReplacementIds): 
  * A transaction can name a category or tag that has since been merged or deleted. The resolver follows the recorded
  * replacement; failing that, it uses the fallback category and drops the tag. The transaction is always kept.
  */
-export function createReferenceResolver({ categories, tags }: { categories: readonly Category[]; tags: readonly Tag[] }, replacementIds: ReplacementIds): ReferenceResolver {
+export function createReferenceResolver(
+  { categories, tags }: { categories: readonly Category[]; tags: readonly Tag[] },
+  replacementIds: ReplacementIds,
+): ReferenceResolver {
   const existingTagIds = new Set(tags.map(({ id }) => id));
   const resolveId = (id: string): string => followReplacements(id, replacementIds);
   return ({ type, categoryId, tagIds }) => ({

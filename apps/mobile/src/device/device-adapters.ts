@@ -1,0 +1,23 @@
+import { invariant } from 'es-toolkit';
+import { type ComponentType, createContext, use } from 'react';
+
+import type { FileStorage } from './file-storage';
+import type { StorageProvider } from './key-value-storage';
+import type { DatePickerProps } from './native-date-picker';
+import type { PhotoCompressor } from './photo-compressor';
+
+/** The native capabilities that an entry point passes in. Every other Expo module is used directly. */
+export type DeviceAdapters = {
+  compressPhoto: PhotoCompressor;
+  DatePicker: ComponentType<DatePickerProps>;
+  fileStorage: FileStorage;
+  storageProvider: StorageProvider;
+};
+
+export const DeviceAdaptersContext = createContext<DeviceAdapters | null>(null);
+
+export function useDeviceAdapters(): DeviceAdapters {
+  const adapters = use(DeviceAdaptersContext);
+  invariant(adapters, 'useDeviceAdapters must be called inside DeviceAdaptersContext');
+  return adapters;
+}

@@ -1,0 +1,25 @@
+export type FileRequest = { url: string; headers: Record<string, string>; signal: AbortSignal };
+
+/** Receives the completed share of a transfer, from 0 to 1. */
+export type ProgressListener = (fraction: number) => void;
+
+/**
+ * The app's private files, addressed by a relative path. Absolute URIs are never stored, because the app's directory
+ * moves with each iOS update.
+ */
+export type FileStorage = {
+  /** Copies a camera or picker file, which the system may purge, to `filePath`. */
+  importFile: (sourceUri: string, filePath: string) => Promise<void>;
+  /** Returns a URI for display, or null when there is no such file. */
+  findFileUri: (filePath: string) => Promise<string | null>;
+  /** POSTs the file as the multipart part `file`. Rejects only when no response arrives. */
+  uploadFile: (
+    filePath: string,
+    request: FileRequest,
+    onProgress: ProgressListener,
+  ) => Promise<{ status: number; body: string }>;
+  /** Returns the file's URI. Rejects on an error status, and leaves no partial file. */
+  downloadFile: (filePath: string, request: FileRequest) => Promise<string>;
+  /** Deletes a directory with its contents. A missing directory is not an error. */
+  deleteDirectory: (directoryPath: string) => Promise<void>;
+};

@@ -1,0 +1,49 @@
+import type { Profile } from '@expense-tracker/domain';
+
+import { type ApiClient, type ApiConnection, type ApiCredentials, createApiClient } from '../api/api-client';
+import type { KeyValueStorage, StorageProvider } from '../device/key-value-storage';
+import { openMutationQueue } from './mutation-queue';
+import { openReplica } from './replica';
+import { createSyncClient, type SyncClient } from './sync-client';
+import { openUploadQueue, type UploadQueue } from './upload-queue';
+
+export type AccountDependencies = ApiConnection & { generateId: () => string; storageProvider: StorageProvider };
+
+/** One profile's data and connection on this device. */
+export type Account = { profileId: string; api: ApiClient; syncClient: SyncClient; uploadQueue: UploadQueue };
+
+// Separate instances, so that a corrupt replica cannot take the queues with it.
+const STORAGE_KINDS = ['replica', 'mutations', 'uploads'] as const;
+
+type StorageKind = (typeof STORAGE_KINDS)[number];
+
+/** Storage is named by profile id, so queued writes can never reach another account. */
+function getStorageName(profileId: string, kind: StorageKind): string {
+  return `${profileId}.${kind}`;
+}
+
+export function openAccount(dependencies: AccountDependencies, profile: Profile, credentials: ApiCredentials): Account {
+  const { fileStorage, generateId, storageProvider } = dependencies;
+  const profileId = profile.id;
+  const openStorage = (kind: StorageKind): KeyValueStorage =>
+    storageProvider.openStorage(getStorageName(profileId, kind));
+
+  const api = createApiClient(dependencies, credentials);
+  const replica = openReplica(openStorage('replica'), profile);
+  const syncClient = createSyncClient(api, replica, openMutationQueue(openStorage('mutations'), generateId));
+  const uploadQueue = openUploadQueue({ api, fileStorage, profileId, storage: openStorage('uploads'), syncClient });
+  return { profileId, api, syncClient, uploadQueue };
+}
+
+export function closeAccount({ syncClient, uploadQueue }: Account): void {
+  syncClient.stopSync();
+  uploadQueue.stopUploads();
+}
+
+export async function deleteAccountData(
+  { fileStorage, storageProvider }: AccountDependencies,
+  profileId: string,
+): Promise<void> {
+  STORAGE_KINDS.forEach((kind) => storageProvider.deleteStorage(getStorageName(profileId, kind)));
+  await fileStorage.deleteDirectory(profileId);
+}

@@ -1,0 +1,144 @@
+import {
+  BUNDLED_RATE_SNAPSHOT,
+  type CalendarMonth,
+  type IndexedTransaction,
+  indexTransaction,
+  type Profile,
+  type PullResponse,
+  type RateSnapshot,
+} from '@expense-tracker/domain';
+
+import { type KeyValueStorage, readJson } from '../device/key-value-storage';
+import { type Catalog, EMPTY_CATALOG, listDeletedIds, mergeCatalog, mergeRows } from './replica-rows';
+import { openTransactionStorage } from './transaction-storage';
+
+/** Stored under one key and written last, so that the cursor never runs ahead of the rows. */
+type ReplicaHead = {
+  formatVersion: number;
+  /** Prefixes the transaction keys. A full download fills the next generation before the head switches to it. */
+  generation: number;
+  /** Null when the next sync must be a full download. */
+  cursor: string | null;
+  profile: Profile;
+  catalog: Catalog;
+  rateSnapshot: RateSnapshot;
+};
+
+/** The device's copy of the server's state. */
+export type Replica = {
+  getHead: () => ReplicaHead;
+  listMonths: () => CalendarMonth[];
+  /** Parses the month on first use. */
+  getMonthTransactions: (month: CalendarMonth) => IndexedTransaction[];
+  findTransaction: (id: string) => IndexedTransaction | undefined;
+  applyPage: (page: PullResponse) => void;
+  /** Replaces the contents with a full download. `pages` includes `lastPage`. */
+  replaceContents: (pages: PullResponse[], lastPage: PullResponse) => void;
+  saveRateSnapshot: (rateSnapshot: RateSnapshot) => void;
+};
+
+const HEAD_KEY = 'head';
+const FORMAT_VERSION = 1;
+
+/** The server can supply the replica again, so unparsable JSON is recovered from instead of thrown. */
+function recoverFromCorruption<Result>(read: () => Result, recover: () => Result): Result {
+  try {
+    return read();
+  } catch (error) {
+    if (error instanceof SyntaxError) {
+      return recover();
+    }
+    throw error;
+  }
+}
+
+function getKeyPrefix(generation: number): string {
+  return `${generation}/`;
+}
+
+/** `initialProfile` applies until the first download has completed. */
+export function openReplica(storage: KeyValueStorage, initialProfile: Profile): Replica {
+  const storedHead = recoverFromCorruption(
+    () => readJson(storage, HEAD_KEY) as ReplicaHead | undefined,
+    () => undefined,
+  );
+  let head: ReplicaHead = storedHead ?? {
+    formatVersion: FORMAT_VERSION,
+    generation: 0,
+    cursor: null,
+    profile: initialProfile,
+    catalog: EMPTY_CATALOG,
+    rateSnapshot: BUNDLED_RATE_SNAPSHOT,
+  };
+  let transactionStorage = openTransactionStorage(storage, getKeyPrefix(head.generation));
+  const monthCache = new Map<CalendarMonth, IndexedTransaction[]>();
+
+  function updateHead(changes: Partial<ReplicaHead>): void {
+    const updatedHead = { ...head, ...changes };
+    storage.set(HEAD_KEY, JSON.stringify(updatedHead));
+    head = updatedHead;
+  }
+
+  function requestFullDownload(): never[] {
+    updateHead({ cursor: null });
+    return [];
+  }
+
+  function removeOtherGenerations(): void {
+    const keyPrefix = getKeyPrefix(head.generation);
+    const obsoleteKeys = storage.getAllKeys().filter((key) => key !== HEAD_KEY && !key.startsWith(keyPrefix));
+    obsoleteKeys.forEach((key) => storage.remove(key));
+  }
+
+  function getMonthTransactions(month: CalendarMonth): IndexedTransaction[] {
+    let transactions = monthCache.get(month);
+    if (!transactions) {
+      const rows = recoverFromCorruption(() => transactionStorage.readMonth(month), requestFullDownload);
+      transactions = rows.map((row) => indexTransaction(row, head.profile.homeCurrency));
+      monthCache.set(month, transactions);
+    }
+    return transactions;
+  }
+
+  function findTransaction(id: string): IndexedTransaction | undefined {
+    const months = recoverFromCorruption(() => transactionStorage.findCandidateMonths(id), requestFullDownload);
+    return months.map((month) => getMonthTransactions(month).find((row) => row.id === id)).find(Boolean);
+  }
+
+  function applyPage(page: PullResponse): void {
+    // Corruption was found while the page was in flight. Its cursor must not cancel the full download.
+    if (head.cursor === null) {
+      return;
+    }
+    const changedMonths = transactionStorage.writeChanges(page.transactions, listDeletedIds(page, 'transaction'));
+    changedMonths.forEach((month) => monthCache.delete(month));
+    updateHead({ cursor: page.cursor, profile: page.profile, catalog: mergeCatalog(head.catalog, page) });
+  }
+
+  function replaceContents(pages: PullResponse[], { cursor, profile }: PullResponse): void {
+    const transactions = mergeRows(
+      pages.flatMap((page) => page.transactions),
+      pages.flatMap((page) => listDeletedIds(page, 'transaction')),
+    );
+    const generation = head.generation + 1;
+    // An interrupted download may have left keys in that generation.
+    removeOtherGenerations();
+    const nextStorage = openTransactionStorage(storage, getKeyPrefix(generation));
+    nextStorage.writeChanges(transactions, []);
+
+    updateHead({ generation, cursor, profile, catalog: pages.reduce(mergeCatalog, EMPTY_CATALOG) });
+    transactionStorage = nextStorage;
+    monthCache.clear();
+    removeOtherGenerations();
+  }
+
+  return {
+    getHead: () => head,
+    listMonths: () => transactionStorage.listMonths(),
+    getMonthTransactions,
+    findTransaction,
+    applyPage: (page) => recoverFromCorruption<unknown>(() => applyPage(page), requestFullDownload),
+    replaceContents,
+    saveRateSnapshot: (rateSnapshot) => updateHead({ rateSnapshot }),
+  };
+}

@@ -1,0 +1,119 @@
+import type { MutationRequest, PullResponse, PushResponse, RateSnapshot } from '@expense-tracker/domain';
+import { isEqual } from 'es-toolkit';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { ApiClient } from '../api/api-client';
+import type { MutationQueue, QueueEntry } from './mutation-queue';
+import type { Replica } from './replica';
+import { createReplicaView, type ReplicaView } from './replica-view';
+import { createRetryingTask } from './retrying-task';
+
+type SyncState = {
+  view: ReplicaView;
+  /** Why the latest sync failed, or null when it succeeded. */
+  error: unknown;
+};
+
+export type SyncClient = {
+  state: StoreApi<SyncState>;
+  /** Stores `requests`, shows their effect and starts a sync. Throws when they cannot be stored. */
+  enqueueMutations: (...requests: MutationRequest[]) => void;
+  discardRejections: (entries: QueueEntry[]) => void;
+  /** Pushes the queue, then pulls. Resolves to false after a failure, which is retried with backoff. */
+  runSync: () => Promise<boolean>;
+  /** After this call nothing is written to storage, not even the response to a request in flight. */
+  stopSync: () => void;
+};
+
+export function createSyncClient(api: ApiClient, replica: Replica, queue: MutationQueue): SyncClient {
+  const state = createStore<SyncState>(() => ({ view: createReplicaView(replica, queue.listEntries()), error: null }));
+  const syncTask = createRetryingTask(exchangeChanges, (error) => state.setState({ error }));
+  let isStopped = false;
+
+  function publishView(): void {
+    state.setState({ view: createReplicaView(replica, queue.listEntries()) });
+  }
+
+  async function requestJson<Result>(method: 'GET' | 'POST', path: string, body?: object): Promise<Result> {
+    const result = await api.requestJson<Result>(method, path, body);
+    if (isStopped) {
+      throw new Error(`Sync was stopped during the request to ${path}`);
+    }
+    return result;
+  }
+
+  function pullPage(cursor: string | null): Promise<PullResponse> {
+    return requestJson('GET', `/sync/pull?cursor=${cursor ?? ''}`);
+  }
+
+  async function pushMutations(): Promise<void> {
+    for (let mutations = queue.getNextBatch(); mutations.length > 0; mutations = queue.getNextBatch()) {
+      const { results } = await requestJson<PushResponse>('POST', '/sync/push', { mutations });
+      results.forEach(queue.recordResult);
+    }
+  }
+
+  /** Collects all pages before it replaces the replica, so that screens never mix two home currencies. */
+  async function completeFullDownload(firstPage: PullResponse): Promise<PullResponse> {
+    let page = firstPage;
+    let pages = [page];
+    while (page.hasMore) {
+      page = await pullPage(page.cursor);
+      pages = page.resetReason === null ? [...pages, page] : [page];
+    }
+    replica.replaceContents(pages, page);
+    return page;
+  }
+
+  async function pullChanges(): Promise<PullResponse> {
+    let page: PullResponse;
+    do {
+      page = await pullPage(replica.getHead().cursor);
+      if (page.resetReason === null) {
+        replica.applyPage(page);
+      } else {
+        page = await completeFullDownload(page);
+      }
+    } while (page.hasMore || replica.getHead().cursor === null);
+    return page;
+  }
+
+  async function exchangeChanges(): Promise<void> {
+    const previousHead = replica.getHead();
+    const hadQueuedEntries = queue.listEntries().length > 0;
+    try {
+      await pushMutations();
+      const { latestRateDate } = await pullChanges();
+      // The pull began after these were applied, so the replica includes them.
+      const appliedEntries = queue.listEntries().filter(({ status }) => status === 'applied');
+      appliedEntries.forEach(queue.removeEntry);
+      if (latestRateDate > replica.getHead().rateSnapshot.date) {
+        replica.saveRateSnapshot(await requestJson<RateSnapshot>('GET', '/rates/latest'));
+      }
+      state.setState({ error: null });
+    } finally {
+      // A sync without changes keeps the view, so that screens do not recompute.
+      if (!isStopped && (hadQueuedEntries || !isEqual(replica.getHead(), previousHead))) {
+        publishView();
+      }
+    }
+  }
+
+  return {
+    state,
+    enqueueMutations(...requests) {
+      requests.forEach(queue.addMutation);
+      publishView();
+      void syncTask.runNow();
+    },
+    discardRejections(entries) {
+      entries.forEach(queue.removeEntry);
+      publishView();
+    },
+    runSync: syncTask.runNow,
+    stopSync() {
+      isStopped = true;
+      syncTask.stopRetries();
+    },
+  };
+}
