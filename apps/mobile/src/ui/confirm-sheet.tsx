@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Button } from './button';
+import { playWarningHaptic } from './haptics';
+import { Sheet } from './sheet';
+import type { SheetControl } from './sheet-modal';
+import { Text } from './text';
+import { SPACING } from './theme';
+
+type ConfirmSheetProps = SheetControl & {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  onConfirm: () => void;
+};
+
+/** Asks before a destructive action. */
+export function ConfirmSheet({
+  title,
+  message,
+  confirmLabel,
+  cancelLabel = 'Cancel',
+  onConfirm,
+  ...control
+}: ConfirmSheetProps): ReactNode {
+  function confirmAction(): void {
+    // The button can be tapped again while the sheet slides away.
+    if (control.isOpen) {
+      playWarningHaptic();
+      control.onClose();
+      onConfirm();
+    }
+  }
+
+  return (
+    <Sheet title={title} {...control}>
+      <Text color="textSecondary" style={styles.message}>
+        {message}
+      </Text>
+      <Button variant="danger" label={confirmLabel} onPress={confirmAction} />
+      <Button variant="secondary" label={cancelLabel} onPress={control.onClose} />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({ message: { paddingHorizontal: SPACING.tight, paddingBottom: SPACING.small } });

@@ -1,0 +1,85 @@
+import { BottomSheetBackdrop, type BottomSheetBackdropProps, BottomSheetModal } from '@gorhom/bottom-sheet';
+import { type ReactNode, useEffect, useRef } from 'react';
+import { BackHandler, Keyboard, Platform, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { applyOpacity, PaletteContext, SPACING, useColors, usePaletteName } from './theme';
+
+export type SheetControl = { isOpen: boolean; onClose: () => void };
+
+type SheetModalProps = SheetControl & { isFullHeight?: boolean; children: ReactNode };
+
+const FULL_HEIGHT_SNAP_POINTS = ['100%'];
+const SHEET_ANIMATION = { duration: 250 };
+
+function Backdrop(props: BottomSheetBackdropProps): ReactNode {
+  return <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} accessibilityLabel="Close sheet" />;
+}
+
+function useAndroidBack({ isOpen, onClose }: SheetControl): void {
+  useEffect(() => {
+    if (!isOpen || Platform.OS !== 'android') {
+      return;
+    }
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      onClose();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [isOpen, onClose]);
+}
+
+/** A declarative bottom sheet. Its contents render in a portal, outside the contexts of the screen that opens it. */
+export function SheetModal({ isOpen, onClose, isFullHeight = false, children }: SheetModalProps): ReactNode {
+  const colors = useColors();
+  const paletteName = usePaletteName();
+  const { top } = useSafeAreaInsets();
+  const modalRef = useRef<BottomSheetModal>(null);
+  // The library never presents a modal again once it has been dismissed while closed.
+  const isPresentedRef = useRef(false);
+  useAndroidBack({ isOpen, onClose });
+
+  useEffect(() => {
+    if (isOpen) {
+      Keyboard.dismiss();
+      modalRef.current?.present();
+    } else if (isPresentedRef.current) {
+      Keyboard.dismiss();
+      modalRef.current?.dismiss();
+    }
+    isPresentedRef.current = isOpen;
+  }, [isOpen]);
+
+  function handleDismiss(): void {
+    if (isPresentedRef.current) {
+      isPresentedRef.current = false;
+      onClose();
+    }
+  }
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      // An accessible container would hide its children from VoiceOver.
+      accessible={false}
+      accessibilityRole="none"
+      accessibilityLabel={null}
+      animationConfigs={SHEET_ANIMATION}
+      backdropComponent={Backdrop}
+      backgroundStyle={[styles.background, { backgroundColor: colors.background, borderColor: colors.border }]}
+      enableDynamicSizing={!isFullHeight}
+      handleIndicatorStyle={[styles.handle, { backgroundColor: applyOpacity(colors.textSecondary, 0.3) }]}
+      onDismiss={handleDismiss}
+      snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
+      stackBehavior="push"
+      topInset={top + SPACING.gap}
+    >
+      <PaletteContext value={paletteName}>{children}</PaletteContext>
+    </BottomSheetModal>
+  );
+}
+
+const styles = StyleSheet.create({
+  background: { borderRadius: 0, borderTopLeftRadius: 32, borderTopRightRadius: 32, borderTopWidth: 1 },
+  handle: { width: 40, height: 5 },
+});

@@ -1,0 +1,73 @@
+import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+
+import { Column, Row } from './layout';
+import { useBottomPadding } from './screen';
+import { type SheetControl, SheetModal } from './sheet-modal';
+import { Text } from './text';
+import { SPACING } from './theme';
+
+type SheetProps = SheetControl & { title: string; action?: ReactNode; children: ReactNode };
+
+/** Holds whether a sheet is open. Spread `control` into the sheet. */
+export function useSheet(): { openSheet: () => void; control: SheetControl } {
+  const [isOpen, setIsOpen] = useState(false);
+  return { openSheet: () => setIsOpen(true), control: { isOpen, onClose: () => setIsOpen(false) } };
+}
+
+function SheetContent({
+  title,
+  action,
+  onClose,
+  isFlexible,
+  children,
+}: SheetProps & { isFlexible?: boolean }): ReactNode {
+  const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
+  const paddingBottom = Math.max(useBottomPadding(), keyboardHeight + SPACING.gap);
+  return (
+    <Column
+      role="dialog"
+      aria-modal
+      aria-label={title}
+      onAccessibilityEscape={onClose}
+      gap="gap"
+      isFlexible={isFlexible}
+      style={[styles.content, { paddingBottom }]}
+    >
+      <Row gap="small" justify="space-between" style={styles.title}>
+        <Text role="heading" variant="subtitle">
+          {title}
+        </Text>
+        {action}
+      </Row>
+      {children}
+    </Column>
+  );
+}
+
+/** A sheet as tall as its contents. It rises with the keyboard, and scrolls when it reaches the top of the screen. */
+export function Sheet(props: SheetProps): ReactNode {
+  return (
+    <SheetModal isOpen={props.isOpen} onClose={props.onClose}>
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled" showsVerticalScrollIndicator={false}>
+        <SheetContent {...props} />
+      </BottomSheetScrollView>
+    </SheetModal>
+  );
+}
+
+/** A full-height sheet whose children bring their own virtualised list. */
+export function ListSheet(props: SheetProps): ReactNode {
+  return (
+    <SheetModal isFullHeight isOpen={props.isOpen} onClose={props.onClose}>
+      <SheetContent isFlexible {...props} />
+    </SheetModal>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: SPACING.margin },
+  title: { paddingLeft: SPACING.tight, paddingTop: SPACING.tight },
+});

@@ -1,0 +1,57 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Icon } from './icon';
+import { Column, Row } from './layout';
+import { Text } from './text';
+import { TextInput, type TextInputProps } from './text-input';
+import { RADII, SIZES, SPACING, useColors } from './theme';
+
+type TextFieldProps = Omit<TextInputProps, 'onFocus' | 'onBlur'> & { error?: string };
+
+export function FieldError({ message }: { message: string | undefined }): ReactNode {
+  if (message === undefined) {
+    return null;
+  }
+  return (
+    <Row gap="tight" accessible role="alert" aria-live="polite">
+      <Icon icon={CircleAlert} color="danger" size={15} />
+      <Text variant="label" color="danger">
+        {message}
+      </Text>
+    </Row>
+  );
+}
+
+/** A framed input with its label above and its error below. */
+export function TextField({ error, style, ...props }: TextFieldProps): ReactNode {
+  const colors = useColors();
+  const [isFocused, setIsFocused] = useState(false);
+  const validBorderColor = isFocused ? colors.primary : colors.border;
+  const borderColor = error === undefined ? validBorderColor : colors.danger;
+  return (
+    <Column gap="small">
+      <Text aria-hidden variant="label" color="textSecondary">
+        {props.label}
+      </Text>
+      <TextInput
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
+        style={[styles.input, { backgroundColor: colors.surface, borderColor }, style]}
+        {...props}
+      />
+      <FieldError message={error} />
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  input: {
+    minHeight: SIZES.button,
+    paddingHorizontal: SPACING.margin,
+    borderWidth: 1.5,
+    borderRadius: RADII.control,
+    fontSize: 17,
+  },
+});
