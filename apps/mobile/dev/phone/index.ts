@@ -1,0 +1,11 @@
+import { registerRootComponent } from 'expo';
+import Constants from 'expo-constants';
+
+import { createNativeAdapters } from '../../src/device/native-adapters';
+import { createRootComponent } from '../../src/root-component';
+import { getDevApiUrl } from '../api-url';
+
+// The dev entry for a phone. The dev API runs on the machine that serves this bundle.
+const { hostname } = new URL(`http://${Constants.expoConfig?.hostUri ?? 'localhost'}`);
+
+registerRootComponent(createRootComponent(getDevApiUrl(hostname), createNativeAdapters()));

@@ -1,0 +1,82 @@
+import type { ImagePoint } from '@expense-tracker/domain';
+import ImageOff from 'lucide-react-native/icons/image-off';
+import Maximize2 from 'lucide-react-native/icons/maximize-2';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Banner, Column, Icon, PaletteContext, RADII, Skeleton, SPACING, Touchable, useColors } from '../../ui';
+import { OutlinedPhoto } from './outlined-photo';
+import { calculatePhotoLayout } from './photo-framing';
+import { PhotoViewer } from './photo-viewer';
+import { type PhotoReference, usePhotoUri } from './use-photo-uri';
+
+/** `regions` are outlined, most important first. */
+type PhotoCardProps = { uri: string; regions?: ImagePoint[][] };
+type StoredPhotoCardProps = Omit<PhotoCardProps, 'uri'> & { reference: PhotoReference };
+
+const CARD_HEIGHT = 186;
+
+/** A cropped photo that opens the viewer. */
+export function PhotoCard({ uri, regions = [] }: PhotoCardProps): ReactNode {
+  const colors = useColors();
+  const [cardWidth, setCardWidth] = useState(0);
+  const [aspectRatio, setAspectRatio] = useState(1);
+  const [isViewerOpen, setIsViewerOpen] = useState(false);
+  const { left, top, ...size } = calculatePhotoLayout(aspectRatio, { width: cardWidth, height: CARD_HEIGHT }, regions);
+  return (
+    <>
+      <Touchable
+        aria-label="View photo"
+        onPress={() => setIsViewerOpen(true)}
+        onLayout={(event) => setCardWidth(event.nativeEvent.layout.width)}
+        style={[styles.card, { backgroundColor: colors.surfaceMuted }]}
+      >
+        <View style={[styles.photo, { left, top }]}>
+          <OutlinedPhoto
+            uri={uri}
+            size={size}
+            regions={regions}
+            onLoad={({ width, height }) => setAspectRatio(width / height)}
+          />
+        </View>
+        <Column align="center" justify="center" style={styles.expandIcon}>
+          <PaletteContext value="dark">
+            <Icon icon={Maximize2} size={18} />
+          </PaletteContext>
+        </Column>
+      </Touchable>
+      {isViewerOpen && (
+        <PhotoViewer uri={uri} aspectRatio={aspectRatio} regions={regions} onClose={() => setIsViewerOpen(false)} />
+      )}
+    </>
+  );
+}
+
+export function StoredPhotoCard({ reference, regions }: StoredPhotoCardProps): ReactNode {
+  const { data: uri, isError, refetch } = usePhotoUri(reference);
+  if (isError) {
+    return (
+      <Banner
+        tone="neutral"
+        icon={ImageOff}
+        message="Couldn't load the photo. Tap to try again."
+        onPress={() => void refetch()}
+      />
+    );
+  }
+  return uri === undefined ? <Skeleton height={CARD_HEIGHT} /> : <PhotoCard uri={uri} regions={regions} />;
+}
+
+const styles = StyleSheet.create({
+  card: { height: CARD_HEIGHT, borderRadius: RADII.card, overflow: 'hidden' },
+  photo: { position: 'absolute' },
+  expandIcon: {
+    position: 'absolute',
+    right: SPACING.gap,
+    bottom: SPACING.gap,
+    width: 40,
+    height: 40,
+    borderRadius: RADII.pill,
+    backgroundColor: 'rgba(0, 0, 0, 0.65)',
+  },
+});

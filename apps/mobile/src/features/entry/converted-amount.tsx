@@ -1,0 +1,48 @@
+import {
+  BUNDLED_RATE_SNAPSHOT,
+  convertAmount,
+  getExchangeRate,
+  needsNewRate,
+  parseAmountInput,
+  toMinorUnits,
+  type Transaction,
+} from '@expense-tracker/domain';
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+
+import { Text, useFormatters } from '../../ui';
+import { useReplicaView } from '../account/use-account';
+import type { TransactionForm } from './transaction-form';
+
+type ConvertedAmountProps = {
+  form: TransactionForm;
+  /** The transaction being edited, whose rate applies while its date and currency are unchanged. */
+  stored?: Transaction;
+};
+
+/** Shows a foreign amount in the home currency as it is typed. */
+export function ConvertedAmount({ form, stored }: ConvertedAmountProps): ReactNode {
+  const { decimalSeparator, formatDate, formatMoney, today } = useFormatters();
+  const { profile, rateSnapshot } = useReplicaView();
+  const [amountText, currency, date] = useWatch({ control: form.control, name: ['amount', 'currency', 'date'] });
+  const { homeCurrency } = profile;
+  if (currency === homeCurrency) {
+    return null;
+  }
+
+  const request = { currency, homeCurrency, date: date || today };
+  const rate =
+    stored && !needsNewRate(stored, request) ? stored : getExchangeRate([rateSnapshot, BUNDLED_RATE_SNAPSHOT], request);
+  const amountHome = convertAmount(
+    parseAmountInput(amountText, decimalSeparator) ?? '0',
+    rate.rateToHome,
+    homeCurrency,
+  );
+  const formattedAmount = formatMoney(toMinorUnits(amountHome, homeCurrency), homeCurrency);
+  const rateName = rate.rateDate === today ? "today's rate" : `the rate of ${formatDate(rate.rateDate, 'short')}`;
+  return (
+    <Text variant="label" weight="regular" color="textSecondary">
+      {rate.isRateEstimated ? `About ${formattedAmount}` : `${formattedAmount} at ${rateName}`}
+    </Text>
+  );
+}

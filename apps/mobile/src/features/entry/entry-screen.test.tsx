@@ -1,0 +1,127 @@
+import { buildTransaction } from '@expense-tracker/domain/test';
+import { screen } from '@testing-library/react-native';
+
+import { TODAY } from '../../../test/build-pull-response';
+import { fillInput, renderApp, tapControl } from '../../../test/render-app';
+
+async function typeAmount(amount) {
+  for (const character of amount) {
+    await tapControl(/\d/.test(character) ? character : 'Decimal separator');
+  }
+}
+
+async function selectCurrency(code) {
+  await tapControl(/^Currency/);
+  await fillInput('Search currencies', code);
+  await tapControl(new RegExp(code), 'radio');
+}
+
+describe('manual entry', () => {
+  it('saves a usual expense from its digits alone', async () => {
+    const { listMutations } = await renderApp({ url: '/entry' });
+
+    await typeAmount('4.5');
+    await tapControl('Save expense');
+
+    expect(listMutations()).toMatchObject([
+      { type: 'createTransaction', payload: { type: 'expense', amount: '4.5', currency: 'USD', date: TODAY } },
+    ]);
+  });
+
+  it('reads "12,50" typed in a German locale', async () => {
+    const { listMutations } = await renderApp({ url: '/entry', locale: 'de-DE' });
+
+    await typeAmount('12,50');
+    await tapControl('Save expense');
+
+    expect(listMutations()).toMatchObject([{ payload: { amount: '12.50' } }]);
+  });
+
+  it('shows the converted amount while typing', async () => {
+    await renderApp({ url: '/entry' });
+
+    await selectCurrency('EUR');
+    await typeAmount('92');
+
+    expect(screen.getByText("$100.00 at today's rate")).toBeOnTheScreen();
+  });
+
+  it('asks for an amount', async () => {
+    await renderApp({ url: '/entry' });
+
+    await tapControl('Save expense');
+
+    expect(screen.getByRole('alert')).toHaveTextContent('Enter an amount');
+  });
+
+  it('refuses a tax above the amount', async () => {
+    await renderApp({ url: '/entry' });
+    await typeAmount('5');
+    await tapControl(/^Tax, tags and note/);
+    await fillInput('Tax', '6');
+    await tapControl('Done');
+
+    await tapControl('Save expense');
+
+    expect(screen.getByRole('alert')).toHaveTextContent("Tax can't be more than the amount");
+  });
+
+  it('takes the last category of a suggested merchant', async () => {
+    const transactions = [buildTransaction({ merchant: 'Café Linden', categoryId: 'dining' })];
+    await renderApp({ url: '/entry', data: { transactions } });
+
+    await fillInput('Merchant', 'cafe');
+    await tapControl('Café Linden');
+
+    expect(screen.getByRole('button', { name: 'Dining' })).toBeSelected();
+  });
+
+  it('creates a new tag before the transaction that uses it', async () => {
+    const { listMutations } = await renderApp({ url: '/entry' });
+    await typeAmount('5');
+    await tapControl(/^Tax, tags and note/);
+    await tapControl(/^Tags/);
+    await fillInput('Find or create a tag', 'Lisbon');
+    await tapControl('Create “Lisbon”');
+
+    await tapControl('Save expense');
+
+    const [tagCreation, transactionCreation] = listMutations();
+    expect(tagCreation.payload).toEqual({ id: transactionCreation.payload.tagIds[0], name: 'Lisbon' });
+  });
+
+  it.each([
+    ['JPY', `${TODAY}T08:00:00`],
+    ['USD', '2027-03-22T08:00:00'],
+  ])('starts in %s after a JPY entry at %s', async (expectedCurrency, createdAt) => {
+    const transactions = [buildTransaction({ amount: '1500', currency: 'JPY', amountHome: '10.00', createdAt })];
+
+    await renderApp({ url: '/entry', data: { transactions } });
+
+    expect(screen.getByRole('button', { name: `Currency: ${expectedCurrency}` })).toBeOnTheScreen();
+  });
+
+  it('asks before leaving a changed form', async () => {
+    await renderApp({ url: '/entry' });
+    await typeAmount('5');
+
+    await tapControl('Close');
+
+    expect(screen.getByText('Leave without saving?')).toBeOnTheScreen();
+  });
+});
+
+describe('editing', () => {
+  it('queues only the changed field', async () => {
+    const transaction = buildTransaction({ merchant: 'Markt' });
+    const { listMutations } = await renderApp({
+      url: `/entry?editId=${transaction.id}`,
+      data: { transactions: [transaction] },
+    });
+
+    await fillInput('Merchant', 'Markthalle');
+    await tapControl('Save expense');
+
+    expect(listMutations().map(({ payload }) => payload)).toEqual([{ id: transaction.id, merchant: 'Markthalle' }]);
+  });
+});

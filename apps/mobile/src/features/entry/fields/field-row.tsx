@@ -1,0 +1,107 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import {
+  Chevron,
+  Column,
+  FieldError,
+  FONT_FAMILIES,
+  Icon,
+  Row,
+  SIZES,
+  SPACING,
+  Text,
+  TextInput,
+  type TextInputProps,
+  Touchable,
+  useColors,
+} from '../../../ui';
+import type { FieldMark } from '../transaction-form';
+
+type FieldFrameProps = { mark?: FieldMark; error?: string; children: ReactNode };
+type FieldRowProps = FieldFrameProps & { label: string };
+type InputRowProps = Omit<FieldRowProps, 'children'> & TextInputProps;
+type PickerRowProps = Omit<FieldRowProps, 'children'> & { value: string; leading?: ReactNode; onPress: () => void };
+
+const MARK_BACKGROUNDS = { uncertain: 'warningMuted', missing: 'dangerMuted' } as const;
+
+export function UncertaintyNotice({ message = 'Check this' }: { message?: string }): ReactNode {
+  return (
+    <Row gap="tight">
+      <Icon icon={TriangleAlert} color="warning" size={15} />
+      <Text variant="caption" weight="medium" color="warning">
+        {message}
+      </Text>
+    </Row>
+  );
+}
+
+export function FieldFrame({ mark, error, children }: FieldFrameProps): ReactNode {
+  const colors = useColors();
+  return (
+    <View style={[styles.frame, mark && { backgroundColor: colors[MARK_BACKGROUNDS[mark]] }]}>
+      {children}
+      {error !== undefined && (
+        <Column style={styles.error}>
+          <FieldError message={error} />
+        </Column>
+      )}
+    </View>
+  );
+}
+
+function FieldRow({ label, mark, error, children }: FieldRowProps): ReactNode {
+  return (
+    <FieldFrame mark={mark} error={error}>
+      <Row gap="small" style={styles.row}>
+        <Text variant="secondary" color="textSecondary" style={styles.label}>
+          {label}
+        </Text>
+        {mark === 'uncertain' && <UncertaintyNotice />}
+        {mark === 'missing' && <Icon icon={CircleAlert} color="danger" size={15} />}
+        {children}
+      </Row>
+    </FieldFrame>
+  );
+}
+
+export function InputRow({ mark, error, ...inputProps }: InputRowProps): ReactNode {
+  const colors = useColors();
+  return (
+    <FieldRow label={inputProps.label} mark={mark} error={error}>
+      <TextInput
+        placeholderTextColor={mark === 'missing' ? colors.danger : colors.textSecondary}
+        enterKeyHint="done"
+        style={styles.input}
+        {...inputProps}
+      />
+    </FieldRow>
+  );
+}
+
+export function PickerRow({ value, leading, onPress, ...rowProps }: PickerRowProps): ReactNode {
+  const { label, mark } = rowProps;
+  return (
+    <Touchable aria-label={`${label}: ${value}${mark === 'uncertain' ? '. Check this' : ''}`} onPress={onPress}>
+      <FieldRow {...rowProps}>
+        <Row gap="small" justify="flex-end" isFlexible>
+          {leading}
+          <Text weight="medium" color={mark === 'missing' ? 'danger' : 'text'} numberOfLines={1}>
+            {value}
+          </Text>
+          <Chevron />
+        </Row>
+      </FieldRow>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { paddingHorizontal: SPACING.margin },
+  row: { minHeight: SIZES.fieldRow - 2 },
+  label: { flexShrink: 0 },
+  input: { flex: 1, fontFamily: FONT_FAMILIES.medium, textAlign: 'right' },
+  error: { paddingBottom: SPACING.gap },
+});

@@ -1,0 +1,20 @@
+import type { ReactNode } from 'react';
+import { useController } from 'react-hook-form';
+
+import { Sheet, useSheet } from '../../../ui';
+import { TagPicker } from '../tag-picker';
+import type { FieldProps } from '../transaction-form';
+import { PickerRow } from './field-row';
+
+export function TagsField({ form }: FieldProps): ReactNode {
+  const { field } = useController({ control: form.control, name: 'tagNames' });
+  const { openSheet, control } = useSheet();
+  return (
+    <>
+      <PickerRow label="Tags" value={field.value.join(', ') || 'None'} onPress={openSheet} />
+      <Sheet title="Tags" {...control}>
+        <TagPicker selectedNames={field.value} onChange={field.onChange} onDone={control.onClose} />
+      </Sheet>
+    </>
+  );
+}

@@ -1,0 +1,20 @@
+import type { ReactNode } from 'react';
+import { useController } from 'react-hook-form';
+
+import type { FieldProps } from '../transaction-form';
+import { InputRow } from './field-row';
+
+export function TaxField({ form, mark }: FieldProps): ReactNode {
+  const { field, fieldState } = useController({ control: form.control, name: 'taxAmount' });
+  return (
+    <InputRow
+      label="Tax"
+      placeholder={mark === 'missing' ? 'None found' : 'Included in the amount'}
+      mark={mark}
+      error={fieldState.error?.message}
+      value={field.value}
+      onChangeText={field.onChange}
+      inputMode="decimal"
+    />
+  );
+}

@@ -1,0 +1,76 @@
+import type { CalendarDate } from '@expense-tracker/domain';
+import { randomUUID } from 'expo-crypto';
+import { type ReactNode, useState } from 'react';
+
+import { useFormatters } from '../../ui';
+import { useAccount, useReplicaView } from '../account/use-account';
+import { usePhotoUploads } from '../attachments/use-photo-uploads';
+import { getInitialCurrency } from '../currencies/recent-currencies';
+import { EntryForm } from './entry-form';
+import type { EntryPhoto } from './photo-field';
+import { resolveTags } from './resolve-tags';
+import { type SubmittedFields, toFormValues, type TransactionFormValues } from './transaction-form';
+
+export type NewEntryParameters = {
+  /** Starts from a copy of this transaction, dated today. */
+  duplicateId?: string;
+  /** The scan that "Enter manually" replaces. Its photo is carried along. */
+  batchId?: string;
+  /** The failed draft of that scan and its photo, when the scan reached the server. */
+  draftId?: string;
+  attachmentId?: string;
+};
+
+function createBlankValues(currency: string, date: CalendarDate): TransactionFormValues {
+  return {
+    type: 'expense',
+    isRefund: false,
+    amount: '',
+    currency,
+    taxAmount: '',
+    date,
+    merchant: '',
+    categoryId: null,
+    tagNames: [],
+    note: '',
+  };
+}
+
+export function NewEntry({ duplicateId, batchId, draftId, attachmentId }: NewEntryParameters): ReactNode {
+  const { syncClient, uploadQueue } = useAccount();
+  const view = useReplicaView();
+  const { decimalSeparator, today } = useFormatters();
+  const { attachPhoto, attachScannedPhoto } = usePhotoUploads();
+  // One id for the life of the screen, so that saving again after a failure cannot create a second transaction.
+  const [id] = useState(randomUUID);
+  const [initialValues] = useState(() => {
+    const original = duplicateId === undefined ? undefined : view.findTransaction(duplicateId);
+    return original
+      ? toFormValues({ ...original, date: today }, view, decimalSeparator)
+      : createBlankValues(getInitialCurrency(view, new Date()), today);
+  });
+
+  async function saveEntry(fields: SubmittedFields, photo: EntryPhoto | null): Promise<void> {
+    const keepsScan = photo?.kind === 'stored';
+    const payload = { ...resolveTags(syncClient, fields), id, draftId: keepsScan ? draftId : undefined };
+    syncClient.enqueueMutations({ type: 'createTransaction', payload });
+    if (draftId !== undefined && !keepsScan) {
+      syncClient.enqueueMutations({ type: 'discardDrafts', payload: { draftIds: [draftId] } });
+    }
+
+    if (photo?.kind === 'new') {
+      await attachPhoto(id, photo);
+    }
+    if (batchId !== undefined) {
+      // The device's copy is uploaded too, because the failed draft may expire before the transaction arrives.
+      if (keepsScan) {
+        await attachScannedPhoto(id, batchId);
+      }
+      await uploadQueue.removeUpload(batchId);
+    }
+  }
+
+  const initialPhoto: EntryPhoto | null =
+    batchId === undefined ? null : { kind: 'stored', uploadId: batchId, attachmentId };
+  return <EntryForm initialValues={initialValues} initialPhoto={initialPhoto} onSave={saveEntry} />;
+}

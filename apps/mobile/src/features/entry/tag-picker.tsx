@@ -1,0 +1,70 @@
+import { getNameKey, MAX_TAG_NAME_LENGTH, normalizeText } from '@expense-tracker/domain';
+import { uniqBy, xorBy } from 'es-toolkit';
+import Plus from 'lucide-react-native/icons/plus';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Button, Chip, Icon, Row, TextField } from '../../ui';
+import { useReplicaView } from '../account/use-account';
+
+type TagPickerProps = { selectedNames: string[]; onChange: (names: string[]) => void; onDone: () => void };
+
+/** Selects tags by name. A name that is typed and does not exist yet is offered as a new tag. */
+export function TagPicker({ selectedNames, onChange, onDone }: TagPickerProps): ReactNode {
+  const { tags } = useReplicaView();
+  const [text, setText] = useState('');
+  const typedName = text.trim();
+  const selectedKeys = selectedNames.map(getNameKey);
+  const names = uniqBy([...tags.map(({ name }) => name), ...selectedNames], getNameKey);
+  const matchingNames = names.filter((name) => normalizeText(name).includes(normalizeText(typedName)));
+  const isNewName = typedName !== '' && !names.some((name) => getNameKey(name) === getNameKey(typedName));
+
+  function toggleName(name: string): void {
+    onChange(xorBy(selectedNames, [name], getNameKey));
+    setText('');
+  }
+
+  function addTypedName(): void {
+    if (typedName !== '' && !selectedKeys.includes(getNameKey(typedName))) {
+      toggleName(typedName);
+    }
+  }
+
+  function finishSelection(): void {
+    addTypedName();
+    onDone();
+  }
+
+  return (
+    <>
+      <TextField
+        label="Find or create a tag"
+        value={text}
+        onChangeText={setText}
+        onSubmitEditing={addTypedName}
+        maxLength={MAX_TAG_NAME_LENGTH}
+        enterKeyHint="done"
+      />
+      <Row style={styles.chips}>
+        {matchingNames.map((name) => (
+          <Chip
+            key={name}
+            label={name}
+            variant={selectedKeys.includes(getNameKey(name)) ? 'selected' : 'surface'}
+            onPress={() => toggleName(name)}
+          />
+        ))}
+        {isNewName && (
+          <Chip
+            label={`Create “${typedName}”`}
+            leading={<Icon icon={Plus} color="primary" size={16} />}
+            onPress={addTypedName}
+          />
+        )}
+      </Row>
+      <Button label="Done" onPress={finishSelection} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ chips: { flexWrap: 'wrap', columnGap: 8 } });

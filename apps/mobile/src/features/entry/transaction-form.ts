@@ -1,0 +1,71 @@
+import {
+  createTransactionSchema,
+  type DecimalSeparator,
+  formatAmountInput,
+  type TransactionFields,
+  type TransactionType,
+} from '@expense-tracker/domain';
+import { useMemo } from 'react';
+import { useForm, type UseFormReturn } from 'react-hook-form';
+import { array, string } from 'yup';
+
+import type { ReplicaView } from '../../sync/replica-view';
+import { useFormatters } from '../../ui';
+import { createAmountResolver } from './amount-resolver';
+
+/** Validated fields. Tags are named, because a new one is created only when the transaction is saved. */
+export type SubmittedFields = Omit<TransactionFields, 'tagIds'> & { tagNames: string[] };
+
+/** The amounts are the text as typed. An empty string is a missing amount, tax or date. */
+export type TransactionFormValues = Omit<SubmittedFields, 'type' | 'taxAmount'> & {
+  type: TransactionType | null;
+  taxAmount: string;
+};
+
+export type TransactionForm = UseFormReturn<TransactionFormValues, unknown, SubmittedFields>;
+
+/** How Review marks a field that the user has not changed yet. */
+export type FieldMark = 'uncertain' | 'missing';
+
+export type FieldProps = { form: TransactionForm; mark?: FieldMark };
+
+/** `setValue` options for a value that the user picked. Picking the current value again confirms it. */
+export const USER_CHOICE_OPTIONS = { shouldDirty: true, shouldTouch: true, shouldValidate: true };
+
+export const SAVE_FAILED_MESSAGE = "Couldn't save. Check your phone's free space and try again.";
+
+/** The form behind manual entry, editing and Review. */
+export function useTransactionForm(defaultValues: TransactionFormValues): TransactionForm {
+  const { decimalSeparator, today } = useFormatters();
+  const resolver = useMemo(() => {
+    const schema = createTransactionSchema(today)
+      .omit(['tagIds'])
+      .shape({ tagNames: array(string()) });
+    return createAmountResolver<TransactionFormValues, SubmittedFields>(
+      schema,
+      ['amount', 'taxAmount'],
+      decimalSeparator,
+    );
+  }, [decimalSeparator, today]);
+  return useForm({ defaultValues, resolver });
+}
+
+export function toFormValues(
+  fields: TransactionFields,
+  { tags }: ReplicaView,
+  decimalSeparator: DecimalSeparator,
+): TransactionFormValues {
+  const { type, isRefund, currency, date, merchant, categoryId, note } = fields;
+  return {
+    type,
+    isRefund,
+    amount: formatAmountInput(fields.amount, decimalSeparator),
+    currency,
+    taxAmount: formatAmountInput(fields.taxAmount ?? '', decimalSeparator),
+    date,
+    merchant,
+    categoryId,
+    tagNames: tags.filter(({ id }) => fields.tagIds.includes(id)).map(({ name }) => name),
+    note,
+  };
+}

@@ -1,0 +1,52 @@
+import { budgetSchema, type DecimalString } from '@expense-tracker/domain';
+import type { ReactNode } from 'react';
+import { useController, useForm } from 'react-hook-form';
+
+import { Button, Screen, ScreenHeader, ScreenIntro, TextField, useFormatters } from '../../ui';
+import { createAmountResolver } from '../entry/amount-resolver';
+
+type BudgetStepProps = {
+  currency: string;
+  isSaving: boolean;
+  onBack: () => void;
+  onFinish: (monthlyAmount: DecimalString | null) => void;
+};
+
+export function BudgetStep({ currency, isSaving, onBack, onFinish }: BudgetStepProps): ReactNode {
+  const { decimalSeparator } = useFormatters();
+  const defaultValues = { monthlyAmount: '', currency };
+  const { control, handleSubmit } = useForm({
+    defaultValues,
+    resolver: createAmountResolver<typeof defaultValues, typeof defaultValues>(
+      budgetSchema,
+      ['monthlyAmount'],
+      decimalSeparator,
+    ),
+  });
+  const { field, fieldState } = useController({ control, name: 'monthlyAmount' });
+  const submitBudget = handleSubmit(({ monthlyAmount }) => onFinish(monthlyAmount));
+
+  const footer =
+    field.value === '' ? (
+      <Button variant="secondary" label="Skip for now" isLoading={isSaving} onPress={() => onFinish(null)} />
+    ) : (
+      <Button label="Set budget" isLoading={isSaving} onPress={() => void submitBudget()} />
+    );
+  return (
+    <Screen header={<ScreenHeader onExit={onBack} />} footer={footer}>
+      <ScreenIntro
+        title="A monthly budget?"
+        message="Home will show how much of it is left. It's optional, and easy to change."
+      />
+      <TextField
+        label={`Monthly budget in ${currency}`}
+        placeholder="0"
+        value={field.value}
+        onChangeText={field.onChange}
+        error={fieldState.error?.message}
+        autoFocus
+        inputMode="decimal"
+      />
+    </Screen>
+  );
+}

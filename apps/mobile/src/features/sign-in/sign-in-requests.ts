@@ -1,0 +1,25 @@
+import { API_ERROR_STATUSES, ApiError, type SignInResponse } from '@expense-tracker/domain';
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+
+import { useSessionManager } from '../account/use-session';
+
+export function getSignInErrorMessage(error: Error | null): string | undefined {
+  if (error === null) {
+    return undefined;
+  }
+  const isRefusal = error instanceof ApiError && API_ERROR_STATUSES[error.code] < 500;
+  return isRefusal ? error.message : 'Sign-in unavailable, retry';
+}
+
+export function useCodeRequest(): UseMutationResult<undefined, Error, { email: string }> {
+  const { publicApi } = useSessionManager();
+  return useMutation({ mutationFn: (body) => publicApi.requestJson('POST', '/auth/email/request', body) });
+}
+
+export function useCodeVerification(): UseMutationResult<void, Error, { email: string; code: string }> {
+  const { publicApi, startSession } = useSessionManager();
+  return useMutation({
+    mutationFn: async (body) =>
+      startSession(await publicApi.requestJson<SignInResponse>('POST', '/auth/email/verify', body)),
+  });
+}

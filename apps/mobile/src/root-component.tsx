@@ -1,0 +1,39 @@
+import { randomUUID } from 'expo-crypto';
+import { ExpoRoot } from 'expo-router';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+import type { ComponentType } from 'react';
+import { useColorScheme } from 'react-native';
+
+import { type DeviceAdapters, DeviceAdaptersContext } from './device/device-adapters';
+import { getDeviceSettings } from './device/device-settings';
+import { SessionManagerContext } from './features/account/use-session';
+import { createSessionManager } from './sync/session-manager';
+import { PaletteContext } from './ui';
+
+/** Builds the app around the API address and the adapters that an entry point supplies. */
+export function createRootComponent(apiUrl: string, adapters: DeviceAdapters): ComponentType {
+  void preventAutoHideAsync();
+  const { fileStorage, storageProvider } = adapters;
+  const sessionManager = createSessionManager({
+    apiUrl,
+    fetch,
+    fileStorage,
+    generateId: randomUUID,
+    getDeviceSettings,
+    storageProvider,
+  });
+  const routes = require.context('./app');
+
+  return function Root() {
+    const paletteName = useColorScheme() === 'dark' ? 'dark' : 'light';
+    return (
+      <DeviceAdaptersContext value={adapters}>
+        <SessionManagerContext value={sessionManager}>
+          <PaletteContext value={paletteName}>
+            <ExpoRoot context={routes} />
+          </PaletteContext>
+        </SessionManagerContext>
+      </DeviceAdaptersContext>
+    );
+  };
+}
