@@ -5,7 +5,7 @@ import simpleImportSort from 'eslint-plugin-simple-import-sort';
 import typescript from 'typescript-eslint';
 
 // Tests and tool configuration are linted without type information, because they are not type-checked.
-const UNTYPED_FILES = ['**/*.test.{ts,tsx}', '**/test/**', 'e2e/**', '**/*.config.ts', '**/*.{js,cjs,mjs}'];
+const UNTYPED_FILES = ['**/*.test.{ts,tsx}', '**/test/**', 'e2e/**', '**/*.config.{ts,mts}', '**/*.{js,cjs,mjs}'];
 
 const DEVELOPMENT_IMPORTS = {
   group: ['**/dev/**', '**/test/**', '**/evaluation/**', '@expense-tracker/*/test'],

@@ -52,12 +52,12 @@ async function insertDemoRows(scope: WriteScope): Promise<void> {
 }
 
 /** Creates the demo account unless it exists. */
-export async function seedDemoAccount({ database }: Pick<Dependencies, 'database'>): Promise<void> {
+export async function seedDemoAccount({ database }: Pick<Dependencies, 'database'>, email = DEMO_EMAIL): Promise<void> {
   await runAsSystem(database, async (systemScope) => {
-    if (await findProfileId(systemScope, DEMO_EMAIL)) {
+    if (await findProfileId(systemScope, email)) {
       return;
     }
-    const scope = { ...systemScope, userId: await findOrCreateProfile(systemScope, DEMO_EMAIL) };
+    const scope = { ...systemScope, userId: await findOrCreateProfile(systemScope, email) };
     await updateProfile(await acquireWriteLock(scope), { homeCurrency: DEMO_HOME_CURRENCY });
     await insertDemoRows(await acquireWriteLock(scope));
   });

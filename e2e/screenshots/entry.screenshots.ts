@@ -1,0 +1,41 @@
+import { it } from 'vitest';
+
+import { chooseFiles, findInput, getSamplePath, openAddOption, tapControl, typeOnKeypad } from '../support/actions';
+import { startBackend } from '../support/backend';
+import { openAppWithDemoData } from '../support/demo-user';
+import { createStateRecorder } from './capture';
+
+const backend = await startBackend();
+const captureState = createStateRecorder('entry');
+
+it('captures an expense', async () => {
+  const { page } = await openAppWithDemoData(backend);
+  await captureState(page, 'home');
+  await openAddOption(page, 'Manual');
+  await tapControl(page, 'Save expense');
+  await captureState(page, 'missing-amount');
+
+  await tapControl(page, /^Currency/);
+  await captureState(page, 'currency-picker');
+
+  await tapControl(page, /US Dollar/, 'radio');
+  await typeOnKeypad(page, '42.50');
+  await findInput(page, 'Merchant').fill('ha');
+  await captureState(page, 'merchant-suggestions');
+
+  await tapControl(page, 'Harbor Deli');
+  await captureState(page, 'foreign-currency');
+
+  await tapControl(page, /^Tax, tags and note/);
+  await captureState(page, 'details');
+
+  await tapControl(page, /^Tags/);
+  await captureState(page, 'tag-picker');
+  await page.getByRole('dialog', { name: 'Tags' }).getByRole('button', { name: 'Done' }).click();
+  await page.getByRole('dialog', { name: 'Details' }).getByRole('button', { name: 'Done' }).click();
+
+  await tapControl(page, 'Attach a photo');
+  await chooseFiles(page, 'Choose from gallery', getSamplePath('receipt-cafe-linden.jpg'));
+  await tapControl(page, 'Change attachment');
+  await captureState(page, 'with-photo');
+});

@@ -1,0 +1,19 @@
+import { createFakeRateSource } from '@expense-tracker/api/dev/fake-rate-source';
+import { createTestServer } from '@expense-tracker/api/test/test-server';
+import { inject } from 'vitest';
+
+import { createModelServiceExtractor } from '../../apps/api/src/features/extraction/extractor';
+import { createModelServiceClient } from '../../apps/api/src/model-service-client';
+
+/** Starts the real API and worker on their own database, with the real model service. One USD is EUR 0.92. */
+export async function startBackend() {
+  const { url, token } = inject('modelService');
+  const modelServiceClient = createModelServiceClient(url, token);
+  const testServer = await createTestServer({
+    extractor: createModelServiceExtractor(modelServiceClient),
+    rateSource: createFakeRateSource({ EUR: 0.92 }),
+  });
+  await testServer.runScheduledJob('rates-sync');
+  await testServer.startWorker();
+  return { ...testServer, apiUrl: await testServer.startListening() };
+}
