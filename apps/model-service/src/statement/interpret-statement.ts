@@ -60,5 +60,8 @@ export function interpretStatement(
     isCardStatement,
     isScanned: document.source === 'scan',
   });
-  return { drafts: buildDrafts(entries, { dates, isCardStatement }, context), ...(balanceCheck && { balanceCheck }) };
+  // Only a card account or a list of expenses writes money in with a minus.
+  const listsCharges = entries.some(({ sign, direction }) => sign === '-' && direction === 'in');
+  const drafts = buildDrafts(entries, { dates, isCardStatement: isCardStatement || listsCharges }, context);
+  return { drafts, ...(balanceCheck && { balanceCheck }) };
 }

@@ -2,7 +2,7 @@ import type { StatementLexicon } from './statement-lexicon';
 
 export const GERMAN: StatementLexicon = {
   titles: {
-    date: 'datum, buchung, buchungstag, buchungsdatum, bu tag, abschlussdatum, gebucht am',
+    date: '*datum, buchung, buchungstag, buchungsdatum, bu tag, abschlussdatum, gebucht am',
     transactionDate: 'belegdatum, umsatzdatum, transaktionsdatum, kaufdatum, umsatztag, einkaufsdatum',
     valueDate: 'wertstellung*, valuta, valutadatum, wert',
     merchant: `empfänger*, empfaenger, zahlungsempfänger*, begünstigter, beguenstigter, zahlungsbeteiligter,
@@ -16,6 +16,7 @@ export const GERMAN: StatementLexicon = {
       abbuchung, zu ihren lasten, auszahlung*`,
     credit: `haben, gutschrift, gutschriften, einnahme, einnahmen, eingang, eingänge, zahlungseingang,
       zu ihren gunsten, einzahlung*`,
+    payment: 'zahlung, lastschrift',
     balance: 'saldo, kontostand, guthaben, saldo nach buchung',
     fee: 'gebühr, gebühren, entgelt',
     net: 'netto',
@@ -52,6 +53,7 @@ export const GERMAN: StatementLexicon = {
     declined: 'abgelehnt, storniert, fehlgeschlagen',
     uncategorized: 'unkategorisiert, ohne kategorie',
   },
-  prefixes: `kartenzahlung, girocard, sepa, lastschrift, basislastschrift, folgelastschrift, überweisung an,
-    überweisung von, überweisung, ueberweisung, dauerauftrag, gutschrift, einkauf, debitkarte, erstattung, twint`,
+  prefixes: `kartenzahlung, girocard, bezahlung karte, sepa, lastschrift, basislastschrift, folgelastschrift,
+    überweisung an, überweisung von, überweisung, ueberweisung, dauerauftrag, gutschrift, einkauf, debitkarte,
+    erstattung, twint`,
 };

@@ -12,7 +12,7 @@ export const SPANISH: StatementLexicon = {
     amount: 'importe, monto, cantidad, valor, pesos',
     debit: 'cargo, cargos, debe, débito, débitos, retiro, retiros, gasto, gastos, egreso, egresos, compras, giros',
     credit: 'abono, abonos, haber, crédito, créditos, depósito, depósitos, ingreso, ingresos',
-    payment: 'pagos',
+    payment: 'pago, pagos',
     balance: 'saldo, disponible',
     fee: 'comisión',
     tax: 'iva, impuesto',
@@ -46,5 +46,6 @@ export const SPANISH: StatementLexicon = {
     uncategorized: 'sin categoría',
   },
   prefixes: `compra en, compra con tarjeta, compra tarjeta, compra tarj, compra, pago con tarjeta, pago móvil en,
-    pago en, recibo, adeudo, transferencia a, transferencia de, transferencia, bizum, spei, devolución`,
+    pago en, recibo, adeudo, transferencia a, transferencia de, transferencia, bizum, spei recibido, spei enviado,
+    spei, devolución`,
 };

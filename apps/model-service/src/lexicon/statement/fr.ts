@@ -12,7 +12,7 @@ export const FRENCH: StatementLexicon = {
     amount: 'montant, somme, brut',
     debit: 'dépense, dépenses, retrait, retraits, sortie, sorties, argent sortant',
     credit: 'recette, recettes, revenu, revenus, dépôt, dépôts, entrée, entrées, argent entrant',
-    payment: 'paiements',
+    payment: 'paiement, paiements',
     balance: 'solde',
     fee: 'frais',
     tax: 'tva',

@@ -12,7 +12,7 @@ export const PORTUGUESE: StatementLexicon = {
     amount: 'valor, montante, quantia, importância',
     debit: 'saída, saídas, despesa, despesas',
     credit: 'entrada, entradas, receita, receitas',
-    payment: 'pagamentos',
+    payment: 'pagamento, pagamentos',
     balance: 'saldo',
     fee: 'tarifa',
     currency: 'moeda',

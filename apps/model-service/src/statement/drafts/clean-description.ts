@@ -17,11 +17,12 @@ const PROCESSOR_PATTERN = /\b(?:sq|tst|sp|pp|paypal|sumup|zettle|ztl|iz|izettle|
 const FOREIGN_AMOUNT = String.raw`(?:\b[A-Z]{3} ?|\p{Sc})?\d[\d,.]*[.,]\d{2}\b(?: ?[A-Z]{3}\b)?`; // 12.50 EUR
 const REFERENCE = String.raw`(?<![\p{L}\d])[A-Za-z]{0,6}(?:\d[A-Za-z-]{0,3}){3}[A-Za-z\d]*`; // X1234, P4583998QR
 const MASKED_NUMBER = String.raw`[Xx*•]{4,}\d*|# ?\d+`; // XXXX1234, #12
+const TIME = String.raw`\b\d{1,2}:\d{2}(?::\d{2})?`; // 08:10
 const ADDRESS = String.raw`[\w.]+@[\w.]+`; // shop@bank
 const REFERENCE_LABEL = String.raw`\b(?:with reference|[Rr]ef|REF|(?:PPD|WEB|CCD) ID|DES(?=:)|[Cc]ard(?= \d)|CARD(?= \d))\b.*`;
 const SEPARATOR = String.raw` [-–/] |[*|;~]|\/\/|:(?= )`;
 const NOISE_PATTERN = new RegExp(
-  [REFERENCE_LABEL, ADDRESS, FOREIGN_AMOUNT, MASKED_NUMBER, REFERENCE, SEPARATOR].join('|'),
+  [REFERENCE_LABEL, ADDRESS, FOREIGN_AMOUNT, TIME, MASKED_NUMBER, REFERENCE, SEPARATOR].join('|'),
   'gu',
 );
 
@@ -42,17 +43,18 @@ function removePrefixes(text: string): string {
 }
 
 /** Card networks append the city in upper case. In mixed case, a place is part of the name: "Café de Paris". */
-function removeLocation(name: string): string {
-  if (/\p{Ll}/u.test(name)) {
-    return name;
+function removeLocation(text: string): string {
+  const places = /\p{Ll}/u.test(text) ? [] : findPlaces(text);
+  const place = places.find(({ start, end }) => text[start - 1] === ' ' && REGION_CODE_PATTERN.test(text.slice(end)));
+  if (!place) {
+    return text;
   }
-  const place = findPlaces(name).find(
-    ({ start, end }) => name[start - 1] === ' ' && REGION_CODE_PATTERN.test(name.slice(end)),
-  );
-  const isPartOfName =
-    place &&
-    (/\b(?:OF|FOR|DE|AIR) $/.test(name.slice(0, place.start)) || findBrands(name).some(({ end }) => end >= place.end));
-  return place && !isPartOfName ? name.slice(0, place.start) : name;
+  const name = text.slice(0, place.start).trim();
+  const brandEnd = findBrands(text).find(({ start }) => start === 0)?.end ?? 0;
+  // "HOTEL ROMA", "BANK OF IRELAND" and "AIR FRANCE" need their place.
+  const isComplete =
+    brandEnd === name.length || (brandEnd < name.length && name.includes(' ') && !/ (?:OF|FOR|DE)$/.test(name));
+  return isComplete ? name : text;
 }
 
 function splitFields(description: string): string[] {
@@ -80,5 +82,5 @@ export function cleanDescription(fullDescription: string): string | null {
   }
   const name = trimPunctuation(removeLocation(trimPunctuation(field).replace(WEB_ADDRESS_PATTERN, '')));
   const brand = findBrands(name).find(({ start, end }) => start === 0 && end === name.length);
-  return brand?.name ?? (formatMerchantName(name) || null);
+  return brand && name === name.toUpperCase() ? brand.name : formatMerchantName(name) || null;
 }

@@ -46,11 +46,13 @@ function detectConvention(rows: ParsedRow[], isCardStatement: boolean): Conventi
   const listLabelled = (direction: Direction): ParsedRow[] => rows.filter((row) => row.labelledDirection === direction);
   const isNegative = ({ sign }: ParsedRow): boolean => sign === '-';
   const isOutNegative = isMajority(listLabelled('out'), isNegative);
-  const negativeDirection = rows.some(isNegative) && hasInvertedSigns(rows, isCardStatement) ? 'in' : 'out';
+  const singleColumnRows = rows.filter(({ roles }) => roles.amount.length > 0);
+  const hasSigns = singleColumnRows.some(isNegative);
+  const negativeDirection = hasSigns && hasInvertedSigns(singleColumnRows, isCardStatement) ? 'in' : 'out';
   return {
     isCardStatement,
     isNormallyNegative: { out: isOutNegative, in: !isOutNegative && isMajority(listLabelled('in'), isNegative) },
-    negativeDirection: rows.some(isNegative) ? negativeDirection : null,
+    negativeDirection: hasSigns ? negativeDirection : null,
     unmarkedDirection: findUnmarkedDirection(rows),
   };
 }

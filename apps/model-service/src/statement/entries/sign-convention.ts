@@ -56,6 +56,11 @@ function measureInversion(rows: ParsedRow[], getDirection: (row: ParsedRow) => D
 export function hasInvertedSigns(rows: ParsedRow[], isCardStatement: boolean): boolean {
   const negativeCount = countMatches(rows, ({ sign }) => sign === '-');
   const otherCount = rows.length - negativeCount;
+  // Where both directions are labelled and neither has a minus, the labels say nothing about the minus.
+  const unsignedLabels = new Set(
+    rows.flatMap(({ sign, labelledDirection }) => (sign === '-' ? [] : (labelledDirection ?? []))),
+  );
+  const labelledRows = unsignedLabels.size > 1 ? [] : rows;
   const hasBalances = rows.some(({ balance }) => balance !== null);
   const score =
     (isCardStatement ? WEIGHTS.cardStatement : 0) +
@@ -63,6 +68,6 @@ export function hasInvertedSigns(rows: ParsedRow[], isCardStatement: boolean): b
     (otherCount >= 2 * negativeCount ? WEIGHTS.mostlyUnsigned : 0) +
     (otherCount < negativeCount ? WEIGHTS.mostlyNegative : 0) +
     WEIGHTS.descriptions * measureInversion(rows.slice(0, SAMPLE_SIZE), suggestDirection) +
-    WEIGHTS.labels * measureInversion(rows, getLabelledDirection);
+    WEIGHTS.labels * measureInversion(labelledRows, getLabelledDirection);
   return score > WEIGHTS.prior;
 }

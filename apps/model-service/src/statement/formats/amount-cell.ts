@@ -22,7 +22,7 @@ const MARKERS: Record<Direction, string[]> = {
 };
 const MAX_CELL_LENGTH = 32;
 const MINUS_PATTERN = /[-−–—‐‑－△▲]|\(\s*\)/;
-const PUNCTUATION_PATTERN = /[-−–—‐‑－△▲+()*.'\\\s\p{Cf}]/gu;
+const PUNCTUATION_PATTERN = /[-−–—‐‑－△▲+()*.'\\†‡⧫◆♦\s\p{Cf}\p{Co}]/gu;
 // The dash of "12,-" stands for zero cents.
 const ZERO_CENTS_PATTERN = /(?<=\d)[.,][-–—]{1,2}/;
 
@@ -43,7 +43,9 @@ export function readAmountCell(cell: string, decimalSeparator?: DecimalSeparator
   if (!amount) {
     return null;
   }
-  const [currency] = /[\p{L}\p{Sc}]/u.test(text) ? findCurrencies(text) : [];
+  // After the number, "S" and "K" are markers, although they are also currency symbols.
+  const unmarkedText = readMarker(text.slice(amount.end).trim()) ? text.slice(0, amount.end) : text;
+  const [currency] = /[\p{L}\p{Sc}]/u.test(unmarkedText) ? findCurrencies(unmarkedText) : [];
   const remainder = maskSpans(text, currency ? [amount, currency] : [amount]);
   const word = remainder.replace(PUNCTUATION_PATTERN, '');
   const marker = readMarker(word);

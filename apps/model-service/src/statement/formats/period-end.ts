@@ -12,7 +12,7 @@ const MIN_BOUNDARY_GAP_DAYS = 62;
 /** The period, the statement date and the due date lie this close to the last row. */
 const MAX_HEADING_DISTANCE_DAYS = 62;
 const HEADING_DATE_WEIGHT = 10;
-const YEAR_PATTERN = /(?<![\d,#])(?:19[89]|20[0-4])\d(?![.,]?\d)/g;
+const YEAR_PATTERN = /(?<![\d,#]|\d{3}-)(?:19[89]|20[0-4])\d(?![.,]?\d)/g;
 
 /** Returns the day after which the rows pause longest, or the last row's day when they cover the whole year. */
 function findLastDay(days: CalendarDate[]): CalendarDate {

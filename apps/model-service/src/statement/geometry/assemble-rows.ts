@@ -4,7 +4,7 @@ import { findSummaryLabel } from '../table/summary-label';
 import { listPhraseLabels } from '../vocabulary';
 import { listTexts, measureLineGap } from './cell-line';
 import type { PlacedLine } from './place-cells';
-import { countUpperLines, detectRowLayout, type RowLayout } from './row-layout';
+import { countUpperLines, detectRowLayout, MAX_LINE_SPACING, type RowLayout } from './row-layout';
 
 /** The lines of one table row, or one line of other text. */
 export type LineGroup = { isRow: boolean; lines: PlacedLine[] };
@@ -22,18 +22,21 @@ type Assembly = {
 };
 
 // Blank space in text heights.
-const MAX_WRAP_GAP = 0.7;
+
 const MAX_ROW_GAP = 3;
 
+/** Gives the open row the text that follows it closely. The remaining text stands on its own. */
 function closeRow(assembly: Assembly): void {
-  const { row, textLines, groups } = assembly;
-  if (row) {
-    row.push(...textLines);
-  } else {
-    groups.push(...textLines.map((line) => ({ isRow: false, lines: [line] })));
+  for (const line of assembly.textLines.splice(0)) {
+    const upper = assembly.row?.at(-1);
+    if (upper && measureLineGap(upper, line) <= assembly.layout.maxWrapGap) {
+      assembly.row?.push(line);
+    } else {
+      assembly.row = null;
+      assembly.groups.push({ isRow: false, lines: [line] });
+    }
   }
   assembly.row = null;
-  assembly.textLines = [];
 }
 
 function startRow(assembly: Assembly, line: PlacedLine): void {
@@ -60,7 +63,7 @@ function addSeparateLine(assembly: Assembly, line: PlacedLine, isRow: boolean): 
 
 function addTextLine(assembly: Assembly, line: PlacedLine, gap: number): void {
   const isIndented = line.descriptionLeft >= assembly.layout.descriptionLeft - line.textHeight;
-  const isHeading = gap > MAX_WRAP_GAP && readSectionHeading(listTexts(line)) !== null;
+  const isHeading = gap > MAX_LINE_SPACING && readSectionHeading(listTexts(line)) !== null;
   if (assembly.isInsideTable && isIndented && !(isHeading && !assembly.layout.hasAmountLast)) {
     assembly.textLines.push(line);
   } else {
@@ -72,8 +75,8 @@ function addTextLine(assembly: Assembly, line: PlacedLine, gap: number): void {
 function isUndatedRow(line: PlacedLine, { row, layout }: Assembly): boolean {
   const getCurrency = (text = ''): string | undefined => readAmountCell(text)?.currencies[0];
   const rowAmount = row?.find(({ amount }) => amount !== '')?.amount;
-  if (line.hasBalance) {
-    return true;
+  if (line.hasBalance || layout.hasBalanceOnEveryRow) {
+    return line.hasBalance;
   }
   if (rowAmount !== undefined && getCurrency(line.amount) && getCurrency(line.amount) !== getCurrency(rowAmount)) {
     return false;
@@ -97,7 +100,7 @@ function addUndatedValue(assembly: Assembly, line: PlacedLine, gap: number): voi
     isUndatedRow(line, assembly)
   ) {
     startRow(assembly, line);
-  } else if (gap <= MAX_WRAP_GAP) {
+  } else if (gap <= MAX_LINE_SPACING) {
     addTextLine(assembly, line, gap);
   } else {
     addSeparateLine(assembly, line, false);

@@ -19,6 +19,8 @@ const ADJACENT_TITLES: [TitleLabel, TitleLabel][] = [
   ['date', 'description'],
   ['valueDate', 'description'],
   ['description', 'debit'],
+  ['description', 'credit'],
+  ['description', 'amount'],
   ['debit', 'credit'],
   ['credit', 'debit'],
   ['debit', 'balance'],
@@ -44,37 +46,42 @@ function splitAdjacentTitles(cell: Cell): Cell[] {
     : [cell];
 }
 
-function isTitleLine({ cells }: CellLine): boolean {
-  if (cells.length === 0 || cells.some(({ kind, text }) => kind !== 'text' || text.length > MAX_TITLE_LENGTH)) {
-    return false;
-  }
-  const titles = cells.flatMap(splitAdjacentTitles).map(({ text }) => ({ ...readTitle(text), text }));
-  const isCurrency = (text: string): boolean => text.length <= '(EUR)'.length && findLabelCurrencies(text).length > 0;
-  if (titles.length === 1) {
-    // Any other single title is a heading: "Deposits".
-    return titles.some(
-      (title) =>
-        isCurrency(title.text) ||
-        (title.text.split(' ').length <= 2 && isDateTitle(title)) ||
-        (title.isExact && hasLabel(title, 'amount', 'balance')),
-    );
-  }
-  return countMatches(titles, ({ labels, text }) => labels.size > 0 || isCurrency(text)) * 2 >= titles.length;
+function isCurrencyTitle(text: string): boolean {
+  return text.length <= '(in EUR)'.length && findLabelCurrencies(text).length > 0;
 }
 
-/** Joins the words that are stacked in one column of a header. */
+function isTitleLine({ cells }: CellLine): boolean {
+  if (cells.some(({ kind, text }) => kind !== 'text' || text.length > MAX_TITLE_LENGTH || /\d{2}|: ?\S/.test(text))) {
+    return false;
+  }
+  const texts = cells.flatMap(splitAdjacentTitles).map(({ text }) => text);
+  if (texts.length > 1) {
+    return countMatches(texts, (text) => readTitle(text).labels.size > 0 || isCurrencyTitle(text)) * 2 >= texts.length;
+  }
+  // Any other single title is a heading: "Deposits".
+  const [text = ''] = texts;
+  const title = readTitle(text);
+  return (
+    isCurrencyTitle(text) ||
+    (text.split(' ').length <= 2 && isDateTitle(title)) ||
+    (title.isExact && hasLabel(title, 'amount', 'balance'))
+  );
+}
+
+/** Joins the words that are stacked in one column of a header. A word above two titles belongs to both. */
 function stackTitles(lines: CellLine[]): Cell[] {
-  const titles: Cell[] = [];
-  for (const { cells } of lines) {
-    const upperCount = titles.length;
-    for (const cell of cells.flatMap(splitAdjacentTitles)) {
-      const upper = titles.slice(0, upperCount).find((title) => measureOverlap(title, cell) > 0);
-      if (upper) {
-        titles[titles.indexOf(upper)] = joinCells(upper, cell, 'text');
-      } else {
-        titles.push(cell);
+  let titles: Cell[] = [];
+  for (const line of lines) {
+    const cells = line.cells.flatMap(splitAdjacentTitles);
+    const stacked = cells.map((cell) => {
+      const upper = titles.find((title) => measureOverlap(title, cell) > 0);
+      if (!upper) {
+        return cell;
       }
-    }
+      const isShared = countMatches(cells, (other) => measureOverlap(upper, other) > 0) > 1;
+      return isShared ? { ...cell, text: `${upper.text} ${cell.text}` } : joinCells(upper, cell, 'text');
+    });
+    titles = [...titles.filter((title) => cells.every((cell) => measureOverlap(title, cell) <= 0)), ...stacked];
   }
   return titles.sort((first, second) => first.left - second.left);
 }

@@ -32,7 +32,7 @@ function findDateColumns({ titles, lines }: Block, textHeight: number): PageColu
     (cluster) => cluster.cells.length + 2 * countMatches(amountLines, (line) => hasCell(line, 'date', cluster)),
   );
   return candidates
-    .filter(({ cells }) => alignment.size > 0 || cells.length * 2 > (main?.cells.length ?? 0))
+    .filter(({ cells }) => cells.length * 3 > (main?.cells.length ?? 0))
     .map((cluster) => ({
       left: cluster.left,
       right: cluster.right,
@@ -75,9 +75,17 @@ function findAmountColumns(titles: Cell[], rowLines: CellLine[], textHeight: num
     if (!isTitled && (hasMoneyTitles || !holdsMoney(cluster))) {
       return [];
     }
+    // One title can span two positions, such as withdrawals on its left and deposits on its right.
+    const titleCell = alignment.get(cluster);
+    const parts = [
+      cluster,
+      ...clusters.filter(
+        (other) => titleCell && !alignment.has(other) && holdsMoney(other) && measureOverlap(other, titleCell) > 0,
+      ),
+    ];
     return {
-      left: cluster.left,
-      right: cluster.right,
+      left: Math.min(...parts.map(({ left }) => left)),
+      right: Math.max(...parts.map(({ right }) => right)),
       title: isTitled || title.labels.size === 0 ? text : '',
       kind: hasLabel(title, 'balance') ? 'balance' : 'amount',
     };
@@ -112,7 +120,9 @@ export function findColumns(block: Block): PageColumn[] {
       kind: title.isExact && isMoneyTitle(title) && !hasLabel(title, 'type') ? 'amount' : 'text',
     };
   });
-  const isDescribed = otherColumns.some(({ kind, title }) => kind === 'text' && !isDateTitle(readTitle(title)));
+  const isDescribed = otherColumns.some(
+    ({ kind, title }) => kind === 'text' && !(isDateTitle(readTitle(title)) && readTitle(title).isExact),
+  );
   const descriptionColumns: PageColumn[] = isDescribed
     ? []
     : [{ left: rowDateColumn.right, right: rowDateColumn.right, title: '', kind: 'text' }];

@@ -61,8 +61,11 @@ export function placeCells(line: BlockLine, columns: PageColumn[]): PlacedLine {
   const isDateRemainder = (cell: Cell): boolean =>
     DATE_REMAINDER_PATTERN.test(cell.text) &&
     columns.some((column) => ['rowDate', 'date'].includes(column.kind) && measureOverlap(column, cell) > 0);
+  const lastColumn = columns.at(-1);
+  const sidebarLeft = !lastColumn || lastColumn.kind === 'text' ? Infinity : lastColumn.right + line.textHeight;
+  const isInSidebar = ({ left }: Cell): boolean => left > sidebarLeft && lastColumn?.title !== '';
   const placements = line.cells
-    .filter((cell) => !isDateRemainder(cell))
+    .filter((cell) => !isDateRemainder(cell) && !isInSidebar(cell))
     .map((cell) => ({ ...cell, column: findValueColumn(cell, line, columns) ?? findTextColumn(cell, columns) }));
   const listByKind = (kind: PageColumn['kind']): Cell[] => placements.filter(({ column }) => column?.kind === kind);
   // Two spaces keep the fields of a description apart, such as the merchant and its city.

@@ -2,11 +2,13 @@ import type { TextPage } from '../../layout/text-page';
 import { isMajority } from '../majority';
 import type { StatementDocument, StatementTable, TableRow, TextCells } from '../statement-document';
 import { listPhraseLabels } from '../vocabulary';
+import { alignBlock } from './align-block';
 import { assembleRows } from './assemble-rows';
 import { type CellLine, listTexts, measureLineGap, measureOverlap } from './cell-line';
 import { findBlocks, unfoldBlock } from './find-blocks';
 import { findColumns, type PageColumn } from './find-columns';
 import { placeCells, type PlacedLine } from './place-cells';
+import { raiseDates } from './row-layout';
 import { splitCells } from './split-cells';
 
 /** A value lies within this many text heights under its label. */
@@ -30,17 +32,22 @@ function listStackedBalances(lines: CellLine[]): TextCells[] {
 
 function mergeLines(lines: PlacedLine[], columns: PageColumn[]): string[] {
   return columns.map(({ kind }, index) => {
-    const texts = lines.map((line) => line.texts[index] ?? '').filter((text) => text !== '');
+    const texts = lines
+      .map((line) => (kind === 'rowDate' ? line.date : (line.texts[index] ?? '')))
+      .filter((text) => text !== '');
     return kind === 'text' ? texts.join('\n') : (texts[0] ?? '');
   });
 }
 
 /** Finds the tables of dated amounts on `pages` from the positions of their text. */
 export function readPages(pages: TextPage[]): StatementDocument {
-  const lines = pages.flatMap((page, pageIndex) => page.lines.map((line) => splitCells(line, pageIndex)));
+  const lines = pages
+    .flatMap((page, pageIndex) => page.lines.map((line) => splitCells(line, pageIndex)))
+    .filter(({ cells }) => cells.length > 0);
   const isScanned = isMostlyScanned(pages);
   const blocks = findBlocks(lines)
     .map(unfoldBlock)
+    .map(alignBlock)
     .map((block) => ({ ...block, columns: findColumns(block) }));
   const hasTitledTable = blocks.some(({ titles, columns }) => titles.length > 0 && columns.length > 0);
 
@@ -54,10 +61,8 @@ export function readPages(pages: TextPage[]): StatementDocument {
       continue;
     }
     const rows: TableRow[] = [];
-    for (const group of assembleRows(
-      blockLines.map((line) => placeCells(line, columns)),
-      isScanned,
-    )) {
+    const placedLines = raiseDates(blockLines.map((line) => placeCells(line, columns)));
+    for (const group of assembleRows(placedLines, isScanned)) {
       if (group.isRow && (isScanned || group.lines.some(({ amount, hasBalance }) => amount !== '' || hasBalance))) {
         const location = `page ${(group.lines[0]?.pageIndex ?? 0) + 1}`;
         rows.push({ cells: mergeLines(group.lines, columns), location, captions: textLines.slice(captionStart) });

@@ -15,6 +15,9 @@ const MAX_AFFIX_GAPS = { dash: 1.2, code: 2, other: 8 };
 const DATE_START_PATTERN = /^(?:\S+ ){0,2}\S*\p{Nd}/u;
 // "02.10" is an amount anywhere but at the start of a line.
 const DOTTED_DAY_PATTERN = /^(?:[0-2]\d|3[01])\.(?:0\d|1[0-2])(?= |$)/;
+const SPACED_DAY_PATTERN = /^([0-3]\d) ([0-3]\d)$/;
+const RULE_PATTERN = /[|│]|[._=─-]{4,}/g;
+// OCR can drop the space after a date: "25/02Interest".
 const GLUED_DATE_PATTERN = /^\d{1,4}[./-]\d{2}(?:[./-]\d{2,4})?(?=[^\d\s./,:T-])/;
 
 /** Corrects what OCR commonly does to a number: "1O.5O", "12. 50" and "1.234.56". */
@@ -28,13 +31,25 @@ function repairNumber(text: string): string {
     .replace(/([.,])(?=\d{3}\1\d{2}\b)/, '');
 }
 
-function createCell({ text, box, confidence }: TextSegment, index: number): Cell {
-  const cellText = (confidence < 1 ? repairNumber(text) : text)
-    .replace(/\.{4,}/g, (leader) => ' '.repeat(leader.length))
-    .trim();
-  const spacedText =
-    index === 0 ? cellText.replace(GLUED_DATE_PATTERN, '$& ').replace(DOTTED_DAY_PATTERN, '$&.') : cellText;
-  return { text: spacedText, left: box.left, right: box.right, kind: 'text' };
+/** Splits a segment at the rules and leaders that are drawn with characters. */
+function splitAtRules({ text, box, confidence }: TextSegment): Cell[] {
+  const cell: Cell = {
+    text: confidence < 1 ? repairNumber(text) : text,
+    left: box.left,
+    right: box.right,
+    kind: 'text',
+  };
+  const parts = cell.text.replace(RULE_PATTERN, (rule) => '|'.repeat(rule.length)).matchAll(/[^|\s](?:[^|]*[^|\s])?/g);
+  return [...parts].map((part) => sliceCell(cell, part.index, part.index + part[0].length, 'text'));
+}
+
+/** Rewrites the dates that the date reader would take for numbers or words. */
+function normalizeDate(cell: Cell, index: number): Cell {
+  const text = cell.text.replace(SPACED_DAY_PATTERN, '$1/$2');
+  return {
+    ...cell,
+    text: index === 0 ? text.replace(GLUED_DATE_PATTERN, '$& ').replace(DOTTED_DAY_PATTERN, '$&.') : text,
+  };
 }
 
 function listSpaceIndexes(text: string): number[] {
@@ -136,7 +151,7 @@ function joinAffixes(cells: Cell[], textHeight: number): Cell[] {
 export function splitCells({ segments, box }: TextLine, pageIndex: number): CellLine {
   const textHeight = median(segments.map((segment) => segment.box.bottom - segment.box.top));
   const cells: Cell[] = [];
-  for (const cell of joinDateParts(segments.map(createCell).filter(({ text }) => text !== ''))) {
+  for (const cell of joinDateParts(segments.flatMap(splitAtRules).map(normalizeDate))) {
     cells.push(
       ...splitCell(
         cell,

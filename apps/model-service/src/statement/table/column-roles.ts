@@ -1,15 +1,15 @@
-import { maxBy, minBy, sortBy, sumBy, uniq } from 'es-toolkit';
+import { maxBy, minBy, sortBy } from 'es-toolkit';
 
 import type { TitleLabel } from '../../lexicon/statement/statement-lexicon';
-import { countLetters } from '../../readers/text-span';
+
 import { readMarker } from '../formats/amount-cell';
 import { countMatches } from '../majority';
 import type { Direction, StatementTable } from '../statement-document';
-import { getTitleDirection, hasLabel, readTitle } from '../vocabulary';
+import { getTitleDirection, hasLabel, isDateTitle, readTitle } from '../vocabulary';
 import { type Column, profileColumns, sortByRank } from './column-profile';
 import { type MoneyColumns, selectMoneyColumns } from './money-columns';
+import { selectTextColumns, type TextRole } from './text-columns';
 
-type TextRole = 'merchant' | 'payer' | 'description' | 'note' | 'type' | 'status' | 'category' | 'tags';
 export type ColumnRole =
   keyof MoneyColumns | TextRole | 'date' | 'currency' | 'direction' | 'isIncome' | 'isRefund' | 'isTransfer';
 
@@ -30,17 +30,18 @@ export function readDirectionCell(cell: string): Direction | null {
   );
 }
 
-function selectDateColumns(columns: Column[]): Column[] {
-  const rankDate = ({ title }: Column): number => {
-    if (hasLabel(title, 'valueDate', 'summary')) {
-      return title.isExact ? 3 : 2;
-    }
-    return hasLabel(title, 'transactionDate') ? 0 : 1;
-  };
-  return sortBy(
-    columns.filter(({ content }) => content === 'date'),
-    [rankDate],
-  );
+/** Prefers the date of the purchase, then the booking date, then any other but the value date. */
+function rankDateColumn({ title }: Column): number {
+  if (hasLabel(title, 'valueDate', 'summary')) {
+    return 4;
+  }
+  if (!isDateTitle(title)) {
+    return 3;
+  }
+  if (hasLabel(title, 'secondary')) {
+    return 2;
+  }
+  return hasLabel(title, 'transactionDate') ? 0 : 1;
 }
 
 function selectDirectionColumn(columns: Column[]): Column | undefined {
@@ -78,42 +79,6 @@ function selectCurrencyColumn(columns: Column[], amount: Column | undefined): Co
   return describesForeignAmount ? undefined : column;
 }
 
-function selectTextColumns(columns: Column[]): Record<TextRole, Column[]> {
-  const findByLabel = (label: TitleLabel, ...excludedLabels: TitleLabel[]): Column[] =>
-    sortByRank(columns).filter(
-      ({ title }) => hasLabel(title, label) && (title.isExact || !hasLabel(title, ...excludedLabels)),
-    );
-  const merchant = findByLabel('merchant', 'identifier', 'account', 'category', 'type', 'description', 'currency');
-  const described = findByLabel('description', 'type', 'status', 'category', 'date').filter(
-    (column) => !hasLabel(column.title, 'identifier') || column.sample.some((cell) => cell.includes(' ')),
-  );
-  // A title such as the German "Buchungstext" names the description in one bank and the kind of payment in another.
-  const specific = described.filter(({ title }) => !hasLabel(title, 'type'));
-  const description = sortBy(specific.length > 0 ? specific : described, [
-    ({ title }) => Number(hasLabel(title, 'secondary')),
-    'index',
-  ]);
-  const note = findByLabel('note', 'description');
-
-  const untitled = columns.filter(({ title }) =>
-    [...title.labels].every((label) => ['identifier', 'debit', 'payment'].includes(label)),
-  );
-  const wordiest = maxBy(untitled, ({ sample }) =>
-    sumBy(uniq(sample), (cell) => countLetters(cell.replace(/\S*\d\S*/g, ''))),
-  );
-  const isDescribed = [...merchant, ...description].some(({ content }) => content === 'text');
-  return {
-    merchant,
-    payer: findByLabel('payer', 'identifier', 'account', 'merchant'),
-    description: isDescribed || !wordiest ? description : [wordiest],
-    note,
-    type: findByLabel('type', 'account'),
-    status: findByLabel('status', 'account'),
-    category: findByLabel('category', 'identifier').slice(0, 1),
-    tags: findByLabel('tags', 'note').slice(0, 1),
-  };
-}
-
 function toList(column: Column | undefined): Column[] {
   return column ? [column] : [];
 }
@@ -132,7 +97,10 @@ export function assignColumnRoles(table: StatementTable): ColumnRoles | null {
   const isIncome = findFlag('credit').filter(({ content }) => content === 'text');
   const columns = allColumns.filter((column) => !isIncome.includes(column));
 
-  const date = selectDateColumns(columns);
+  const date = sortBy(
+    columns.filter(({ content }) => content === 'date'),
+    [rankDateColumn],
+  );
   const money = selectMoneyColumns(columns);
   const mainAmount = money.amount ?? money.debit ?? money.credit;
   if (date.length === 0 || !mainAmount) {

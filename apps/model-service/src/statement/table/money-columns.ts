@@ -99,15 +99,15 @@ export function selectMoneyColumns(columns: Column[]): MoneyColumns {
     (column) => column.content === 'number' && column.title.labels.size === 0 && !holdsIdentifiers(column),
   );
 
-  const balance =
-    findByRole('balance') ??
-    untitled.findLast((column) =>
-      isRunningBalance(
-        column,
-        numeric.filter((other) => other !== column),
-      ),
+  const holdsBalances = (column: Column): boolean =>
+    isRunningBalance(
+      column,
+      numeric.filter((other) => other !== column),
     );
-  const candidates = untitled.filter((column) => column !== balance);
+  // Beside debit and credit columns, even "Amount" can be the balance.
+  const spareAmounts = findByRole('debit') && findByRole('credit') ? [findByRole('amount') ?? []].flat() : [];
+  const balance = findByRole('balance') ?? [...spareAmounts, ...untitled].findLast(holdsBalances);
+  const candidates = untitled.filter((column) => !holdsBalances(column));
   const others = { balance, fee: findByRole('fee'), tax: findByRole('tax') };
 
   const debit = findByRole('debit') ?? findByRole('payment');

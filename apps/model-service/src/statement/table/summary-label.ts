@@ -1,8 +1,9 @@
 import { findBrands } from '../../category/brands';
+import { findCurrencies } from '../../readers/currencies';
 import { findDates } from '../../readers/dates';
 import { countLetters, maskSpans } from '../../readers/text-span';
 import { END_OF_LEAP_YEAR } from '../formats/date-cell';
-import { findPhrases, getTitleDirection, readTitle } from '../vocabulary';
+import { findPhrases, findPrefixes, getTitleDirection, readTitle } from '../vocabulary';
 
 export type SummaryLabel = 'opening' | 'closing' | 'total';
 
@@ -17,10 +18,19 @@ const MAX_OTHER_LETTER_COUNT = 9;
 export function findSummaryLabel(text: string, isComplete: boolean): SummaryLabel | null {
   const matches = findPhrases(text).filter(({ labels }) => SUMMARY_LABELS.some((label) => labels.includes(label)));
   const label = SUMMARY_LABELS.find((candidate) => matches.some(({ labels }) => labels.includes(candidate)));
-  if (!label || !isComplete) {
-    return label ?? null;
+  if (!label) {
+    return null;
   }
-  const otherText = maskSpans(text, [...matches, ...findDates(text, { latestYearlessDate: END_OF_LEAP_YEAR })]);
+  if (!isComplete) {
+    // "Card payment Total Fitness" is a transaction also under a date that is printed once a day.
+    const startsWithPayment = findPrefixes(text)[0]?.start === 0 && countLetters(text.slice(matches.at(-1)?.end)) > 0;
+    return label === 'total' && startsWithPayment ? null : label;
+  }
+  const otherText = maskSpans(text, [
+    ...matches,
+    ...findCurrencies(text),
+    ...findDates(text, { latestYearlessDate: END_OF_LEAP_YEAR }),
+  ]);
   if (label === 'total' && matches[0]?.start === 0 && !text.includes('\n') && getTitleDirection(readTitle(otherText))) {
     return label;
   }

@@ -38,6 +38,8 @@ type ReaderState = TableContent & { scope: RowScope; previousDate: string };
 
 /** A CSV file with this share of empty date cells writes each date only once. */
 const MIN_OMITTED_DATE_SHARE = 0.25;
+// Longer than a currency code or a marker.
+const WORD_PATTERN = /\p{L}{4}|\p{Lo}|\p{L}[ /]\p{L}/u;
 
 function applyCaption(scope: RowScope, caption: TextCells): RowScope {
   const currencies = findDeclaredCurrencies(caption);
@@ -118,7 +120,8 @@ function readTable(
       fields.date = state.previousDate;
     }
 
-    const text = hasOwnDate ? getRowText(fields) : tableRow.cells.join(' ').trim();
+    const text =
+      (hasOwnDate && getRowText(fields)) || tableRow.cells.filter((cell) => WORD_PATTERN.test(cell)).join(' ');
     const summaryLabel = findRowSummaryLabel(row, text);
     const hasAmount = /\p{Nd}/u.test(fields.amount + fields.debit + fields.credit);
     if (summaryLabel) {
