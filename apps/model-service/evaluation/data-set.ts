@@ -18,7 +18,12 @@ export type Evaluator = {
   evaluateDataSet: (dataSet: DataSet) => Promise<void> | void;
 };
 
+/** Assigns `name` to one of three buckets, 0 to 2. */
+export function getHashBucket(name: string): number {
+  return createHash('sha256').update(name).digest().readUInt8(0) % 3;
+}
+
 /** A third of each data set, fixed by the hash of `name`, is never used for tuning. */
 export function isHeldOut(name: string): boolean {
-  return createHash('sha256').update(name).digest().readUInt8(0) % 3 === 0;
+  return getHashBucket(name) === 0;
 }

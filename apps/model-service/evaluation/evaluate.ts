@@ -8,8 +8,10 @@ import { invoiceEvaluator } from './evaluators/invoices';
 import { receiptEvaluator } from './evaluators/receipts';
 import { sentenceEvaluator } from './evaluators/sentences';
 import { speechEvaluator } from './evaluators/speech';
+import { statementEvaluator } from './evaluators/statements';
 
 const EVALUATORS: Evaluator[] = [
+  statementEvaluator,
   amountEvaluator,
   invoiceEvaluator,
   receiptEvaluator,

@@ -58,38 +58,42 @@ function holdsMoney({ cells }: Cluster): boolean {
   return isMajority(cells, ({ text }) => /\D/.test(text)) || cells.some(({ text }) => /\d[.,]\d{3}/.test(text));
 }
 
+function isAmountTitle(text: string): boolean {
+  const title = readTitle(text);
+  return (isMoneyTitle(title) || hasLabel(title, 'fee', 'tax')) && (title.isExact || !hasLabel(title, 'type'));
+}
+
+/** Returns the clusters of numbers, without those that are part of the descriptions. */
+function findNumberClusters(rowLines: CellLine[]): Cluster[] {
+  return clusterCells(listCells(rowLines, 'amount')).filter((cluster) => {
+    const crossingCount = countMatches(rowLines, (line) => hasCell(line, 'text', cluster));
+    return cluster.cells.length > crossingCount || crossingCount <= MAX_CROSSING_SHARE * rowLines.length;
+  });
+}
+
 function findAmountColumns(titles: Cell[], rowLines: CellLine[], textHeight: number): PageColumn[] {
-  const clusters = clusterCells(listCells(rowLines, 'amount')).filter(
-    (cluster) =>
-      cluster.cells.length * 2 > rowLines.length ||
-      countMatches(rowLines, (line) => hasCell(line, 'text', cluster)) <= MAX_CROSSING_SHARE * rowLines.length,
+  const clusters = findNumberClusters(rowLines);
+  const alignment = new Map(
+    [...alignWithTitles(clusters, titles, textHeight)].filter(([, { text }]) => isAmountTitle(text)),
   );
-  const alignment = alignWithTitles(clusters, titles, textHeight);
-  const hasMoneyTitles = [...alignment.values()]
-    .map(({ text }) => readTitle(text))
-    .some((title) => isMoneyTitle(title) && !hasLabel(title, 'balance'));
-  return clusters.flatMap((cluster) => {
-    const text = alignment.get(cluster)?.text ?? '';
-    const title = readTitle(text);
-    const isTitled = isMoneyTitle(title) || hasLabel(title, 'fee', 'tax');
-    if (!isTitled && (hasMoneyTitles || !holdsMoney(cluster))) {
-      return [];
-    }
+  const untitledClusters = clusters.filter((cluster) => !alignment.has(cluster) && holdsMoney(cluster));
+  const columns = [...alignment].map(([cluster, title]): PageColumn => {
     // One title can span two positions, such as withdrawals on its left and deposits on its right.
-    const titleCell = alignment.get(cluster);
-    const parts = [
-      cluster,
-      ...clusters.filter(
-        (other) => titleCell && !alignment.has(other) && holdsMoney(other) && measureOverlap(other, titleCell) > 0,
-      ),
-    ];
+    const parts = [cluster, ...untitledClusters.filter((other) => measureOverlap(other, title) > 0)];
     return {
       left: Math.min(...parts.map(({ left }) => left)),
       right: Math.max(...parts.map(({ right }) => right)),
-      title: isTitled || title.labels.size === 0 ? text : '',
-      kind: hasLabel(title, 'balance') ? 'balance' : 'amount',
+      title: title.text,
+      kind: hasLabel(readTitle(title.text), 'balance') ? 'balance' : 'amount',
     };
   });
+  if (columns.some(({ kind }) => kind === 'amount')) {
+    return columns;
+  }
+  return [
+    ...columns,
+    ...untitledClusters.map(({ left, right }): PageColumn => ({ left, right, title: '', kind: 'amount' })),
+  ];
 }
 
 /** Locates the columns of a block from its aligned dates and amounts and from its titles. Empty when it is no table. */

@@ -18,7 +18,7 @@ function findByLabel(columns: Column[], label: TitleLabel, ...excludedLabels: Ti
 }
 
 function findDescriptions(columns: Column[]): Column[] {
-  const described = findByLabel(columns, 'description', 'type', 'status', 'category', 'account').filter(
+  const described = findByLabel(columns, 'description', 'status', 'category', 'account').filter(
     ({ title, sample }) => !hasLabel(title, 'identifier', 'date') || sample.some((cell) => /\p{L} \p{L}/u.test(cell)),
   );
   // A title such as the German "Buchungstext" names the description in one bank and the kind of payment in another.
@@ -52,7 +52,7 @@ export function selectTextColumns(columns: Column[]): Record<TextRole, Column[]>
     payer: findByLabel(columns, 'payer').filter(({ title }) => title.isExact),
     description: isDescribed ? description : findUntitledDescription(columns),
     note: findByLabel(columns, 'note', 'description'),
-    type: findByLabel(columns, 'type', 'account'),
+    type: findByLabel(columns, 'type', 'account', 'description'),
     status: findByLabel(columns, 'status', 'account'),
     category: findByLabel(columns, 'category', 'identifier').slice(0, 1),
     tags: findByLabel(columns, 'tags', 'note').slice(0, 1),

@@ -108,7 +108,9 @@ function readTable(
     state.scope = captions.reduce(applyCaption, state.scope);
     const fields = readRowFields(tableRow.cells, roles, timeZone);
     const hasOwnDate = isDate(fields.date);
-    const phrases = listPhraseLabels(`${getRowText(fields)}\n${fields.category}`);
+    const text =
+      (hasOwnDate && getRowText(fields)) || tableRow.cells.filter((cell) => WORD_PATTERN.test(cell)).join(' ');
+    const phrases = listPhraseLabels(`${text}\n${fields.category}`);
     const row = { ...tableRow, ...state.scope, fields, roles, phrases, hasOwnDate };
     // A heading can narrow a title's "$" to one dollar.
     if (titleCurrencies && !row.accountCurrencies.some((currency) => titleCurrencies.includes(currency))) {
@@ -120,8 +122,6 @@ function readTable(
       fields.date = state.previousDate;
     }
 
-    const text =
-      (hasOwnDate && getRowText(fields)) || tableRow.cells.filter((cell) => WORD_PATTERN.test(cell)).join(' ');
     const summaryLabel = findRowSummaryLabel(row, text);
     const hasAmount = /\p{Nd}/u.test(fields.amount + fields.debit + fields.credit);
     if (summaryLabel) {
