@@ -15,8 +15,13 @@ function findOrCreateTag(syncClient: SyncClient, name: string): string {
   return id;
 }
 
-/** Replaces tag names with ids, creating the tags that are new. The ids are sorted, as the server returns them. */
+/** Returns the ids of `tagNames`, creating the tags that are new. The ids are sorted, as the server returns them. */
+export function resolveTagIds(syncClient: SyncClient, tagNames: string[]): string[] {
+  return uniqBy(tagNames, getNameKey)
+    .map((name) => findOrCreateTag(syncClient, name))
+    .sort();
+}
+
 export function resolveTags(syncClient: SyncClient, { tagNames, ...fields }: SubmittedFields): TransactionFields {
-  const tagIds = uniqBy(tagNames, getNameKey).map((name) => findOrCreateTag(syncClient, name));
-  return { ...fields, tagIds: tagIds.sort() };
+  return { ...fields, tagIds: resolveTagIds(syncClient, tagNames) };
 }

@@ -3,18 +3,9 @@ import { sortBy } from 'es-toolkit';
 import { type ReactNode, useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 
-import {
-  CategoryGlyph,
-  CategoryIcon,
-  Chip,
-  ChipBar,
-  OptionRow,
-  playSelectionHaptic,
-  RowGroup,
-  Sheet,
-  useSheet,
-} from '../../../ui';
+import { CategoryGlyph, Chip, ChipBar, playSelectionHaptic, useSheet } from '../../../ui';
 import { useReplicaView } from '../../account/use-account';
+import { CategorySheet } from '../../categories/category-sheet';
 import { type FieldProps, type TransactionForm, USER_CHOICE_OPTIONS } from '../transaction-form';
 import { PickerRow } from './field-row';
 
@@ -34,21 +25,13 @@ function useCategoryChoice(form: TransactionForm): CategoryChoice {
     options,
     selected: options.find(({ id }) => id === field.value),
     isUserChoice: fieldState.isTouched,
-    selectCategory({ id }) {
-      playSelectionHaptic();
-      form.setValue('categoryId', id, USER_CHOICE_OPTIONS);
-    },
+    selectCategory: ({ id }) => form.setValue('categoryId', id, USER_CHOICE_OPTIONS),
   };
 }
 
 export function CategoryField({ form, mark }: FieldProps): ReactNode {
   const { options, selected, selectCategory } = useCategoryChoice(form);
   const { openSheet, control } = useSheet();
-
-  function handleSelection(category: Category): void {
-    selectCategory(category);
-    control.onClose();
-  }
 
   return (
     <>
@@ -59,19 +42,7 @@ export function CategoryField({ form, mark }: FieldProps): ReactNode {
         mark={mark}
         onPress={openSheet}
       />
-      <Sheet title="Category" {...control}>
-        <RowGroup>
-          {options.map((category) => (
-            <OptionRow
-              key={category.id}
-              leading={<CategoryIcon category={category} size={34} />}
-              title={category.name}
-              isSelected={category === selected}
-              onPress={() => handleSelection(category)}
-            />
-          ))}
-        </RowGroup>
-      </Sheet>
+      <CategorySheet {...control} categories={options} selectedId={selected?.id} onSelect={selectCategory} />
     </>
   );
 }
@@ -84,6 +55,11 @@ export function CategoryChips({ form }: FieldProps): ReactNode {
     setLeadingId(selected?.id);
   }
 
+  function pressChip(category: Category): void {
+    playSelectionHaptic();
+    selectCategory(category);
+  }
+
   return (
     <ChipBar key={leadingId}>
       {sortBy(options, [({ id }) => (id === leadingId ? 0 : 1)]).map((category) => (
@@ -92,7 +68,7 @@ export function CategoryChips({ form }: FieldProps): ReactNode {
           label={category.name}
           leading={<CategoryGlyph category={category} />}
           variant={category === selected ? 'selected' : 'surface'}
-          onPress={() => selectCategory(category)}
+          onPress={() => pressChip(category)}
         />
       ))}
     </ChipBar>

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 
 import { Sheet, useSheet } from '../../../ui';
-import { TagPicker } from '../tag-picker';
+import { TagPicker } from '../../categories/tag-picker';
 import type { FieldProps } from '../transaction-form';
 import { PickerRow } from './field-row';
 

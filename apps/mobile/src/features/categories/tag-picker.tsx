@@ -1,5 +1,5 @@
 import { getNameKey, MAX_TAG_NAME_LENGTH, normalizeText } from '@expense-tracker/domain';
-import { uniqBy, xorBy } from 'es-toolkit';
+import { compact, uniqBy, xorBy } from 'es-toolkit';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
@@ -7,16 +7,23 @@ import { StyleSheet } from 'react-native';
 import { Button, Chip, Icon, Row, TextField } from '../../ui';
 import { useReplicaView } from '../account/use-account';
 
-type TagPickerProps = { selectedNames: string[]; onChange: (names: string[]) => void; onDone: () => void };
+type TagPickerProps = {
+  selectedNames: string[];
+  doneLabel?: string;
+  onChange: (names: string[]) => void;
+  /** `names` includes a name that was typed but not yet added. */
+  onDone: (names: string[]) => void;
+};
 
 /** Selects tags by name. A name that is typed and does not exist yet is offered as a new tag. */
-export function TagPicker({ selectedNames, onChange, onDone }: TagPickerProps): ReactNode {
+export function TagPicker({ selectedNames, doneLabel = 'Done', onChange, onDone }: TagPickerProps): ReactNode {
   const { tags } = useReplicaView();
   const [text, setText] = useState('');
   const typedName = text.trim();
   const selectedKeys = selectedNames.map(getNameKey);
   const names = uniqBy([...tags.map(({ name }) => name), ...selectedNames], getNameKey);
   const matchingNames = names.filter((name) => normalizeText(name).includes(normalizeText(typedName)));
+  const selectedAndTypedNames = uniqBy(compact([...selectedNames, typedName]), getNameKey);
   const isNewName = typedName !== '' && !names.some((name) => getNameKey(name) === getNameKey(typedName));
 
   function toggleName(name: string): void {
@@ -25,14 +32,13 @@ export function TagPicker({ selectedNames, onChange, onDone }: TagPickerProps): 
   }
 
   function addTypedName(): void {
-    if (typedName !== '' && !selectedKeys.includes(getNameKey(typedName))) {
-      toggleName(typedName);
-    }
+    onChange(selectedAndTypedNames);
+    setText('');
   }
 
   function finishSelection(): void {
     addTypedName();
-    onDone();
+    onDone(selectedAndTypedNames);
   }
 
   return (
@@ -62,7 +68,7 @@ export function TagPicker({ selectedNames, onChange, onDone }: TagPickerProps): 
           />
         )}
       </Row>
-      <Button label="Done" onPress={finishSelection} />
+      <Button label={doneLabel} onPress={finishSelection} />
     </>
   );
 }
