@@ -45,16 +45,19 @@ const INFORMAL_SYMBOLS = {
   VND: 'đ, VNĐ',
 };
 const INFORMAL_NAMES = {
+  AUD: 'aussie dollar, aussie dollars, aus dollars',
   BRL: 'reais',
   CHF: 'franken, franchi, francos, 法郎, フラン',
   CNY: 'renminbi, yuanes, kuai, 块, 块钱, 塊',
   EUR: 'euors, eruos, balles, pavos',
-  HKD: '港币, 港幣',
+  HKD: 'hk dollars, 港币, 港幣',
   JPY: 'yens, yenes, ienes, 日币',
   KRW: 'ウォン',
   MXN: '比索, ペソ',
+  NZD: 'nz dollars, kiwi dollars',
+  SGD: 'sing dollars',
   THB: 'バーツ',
-  TWD: '台币, 台幣',
+  TWD: 'taiwan dollars, nt dollars, 台币, 台幣',
   USD: 'american dollars, 美金',
   EGP: 'جنيه',
   GBP: 'quid, sterling, pounds sterling, sterline, libras, pfund, ポンド',
@@ -111,6 +114,6 @@ export const CURRENCY_SYMBOLS: readonly CurrencyTerm[] = sortByRank([
 export const CURRENCY_NAMES: readonly CurrencyTerm[] = sortByRank([
   ...listEnglishNames(),
   ...listLocalTerms('name'),
-  ...NAME_LANGUAGES.flatMap((language) => MAJOR_CURRENCIES.flatMap((code) => formatTerms(language, code, 'name'))),
+  ...NAME_LANGUAGES.flatMap((language) => CURRENCIES.flatMap(({ code }) => formatTerms(language, code, 'name'))),
   ...listKeywordEntries(INFORMAL_NAMES),
 ]);
