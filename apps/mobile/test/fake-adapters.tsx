@@ -14,6 +14,7 @@ export function createFakeAdapters(fetch) {
   return {
     compressPhoto: async ({ uri }) => uri,
     DatePicker: FakeDatePicker,
+    fileSharing: { shareText: jest.fn(), shareFile: jest.fn() },
     fileStorage: createFakeFileStorage(fetch),
     storageProvider: createFakeStorageProvider(),
   };

@@ -3,6 +3,7 @@ import { registerRootComponent } from 'expo';
 import { createRootComponent } from '../../src/root-component';
 import { getDevApiUrl } from '../api-url';
 import { BrowserDatePicker } from './browser-date-picker';
+import { browserFileSharing } from './browser-file-sharing';
 import { browserFileStorage } from './browser-file-storage';
 import { browserStorageProvider } from './browser-storage';
 
@@ -13,6 +14,7 @@ registerRootComponent(
   createRootComponent(apiUrl, {
     compressPhoto: ({ uri }) => Promise.resolve(uri),
     DatePicker: BrowserDatePicker,
+    fileSharing: browserFileSharing,
     fileStorage: browserFileStorage,
     storageProvider: browserStorageProvider,
   }),

@@ -1,6 +1,7 @@
 import { invariant } from 'es-toolkit';
 import { type ComponentType, createContext, use } from 'react';
 
+import type { FileSharing } from './file-sharing';
 import type { FileStorage } from './file-storage';
 import type { StorageProvider } from './key-value-storage';
 import type { DatePickerProps } from './native-date-picker';
@@ -10,6 +11,7 @@ import type { PhotoCompressor } from './photo-compressor';
 export type DeviceAdapters = {
   compressPhoto: PhotoCompressor;
   DatePicker: ComponentType<DatePickerProps>;
+  fileSharing: FileSharing;
   fileStorage: FileStorage;
   storageProvider: StorageProvider;
 };

@@ -1,0 +1,43 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+
+import { Chevron, Icon, ListRow, Text, useColors } from '../../ui';
+
+type SettingsRowProps = {
+  icon: LucideIcon;
+  title: string;
+  value?: string;
+  /** `link` opens a screen or a sheet, `action` takes effect directly, and `danger` deletes. */
+  kind?: 'link' | 'action' | 'danger';
+  isLoading?: boolean;
+  onPress: () => void;
+};
+
+export function SettingsRow({ icon, title, value, kind = 'link', isLoading, onPress }: SettingsRowProps): ReactNode {
+  const colors = useColors();
+  const indicator = isLoading ? <ActivityIndicator color={colors.textSecondary} /> : kind === 'link' && <Chevron />;
+  const trailing = (
+    <>
+      {value !== undefined && (
+        <Text variant="secondary" color="textSecondary" numberOfLines={1} style={styles.value}>
+          {value}
+        </Text>
+      )}
+      {indicator}
+    </>
+  );
+  return (
+    <ListRow
+      title={title}
+      titleColor={kind === 'danger' ? 'danger' : 'text'}
+      leading={<Icon icon={icon} color={kind === 'danger' ? 'danger' : 'primary'} />}
+      trailing={trailing}
+      aria-busy={isLoading}
+      disabled={isLoading}
+      onPress={onPress}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ value: { maxWidth: '45%' } });

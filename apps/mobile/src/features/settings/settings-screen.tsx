@@ -1,0 +1,25 @@
+import { router } from 'expo-router';
+import Tag from 'lucide-react-native/icons/tag';
+import Wallet from 'lucide-react-native/icons/wallet';
+import type { ReactNode } from 'react';
+
+import { Screen, ScreenHeader } from '../../ui';
+import { AccountSections } from './account-sections';
+import { HomeCurrencyRow } from './home-currency-row';
+import { PlanCard } from './plan-card';
+import { SettingsRow } from './settings-row';
+import { SettingsSection } from './settings-section';
+
+export function SettingsScreen(): ReactNode {
+  return (
+    <Screen header={<ScreenHeader title="Settings" />}>
+      <PlanCard />
+      <SettingsSection title="Money">
+        <HomeCurrencyRow />
+        <SettingsRow icon={Wallet} title="Budgets" onPress={() => router.navigate('/budgets')} />
+        <SettingsRow icon={Tag} title="Categories & Tags" onPress={() => router.navigate('/categories')} />
+      </SettingsSection>
+      <AccountSections />
+    </Screen>
+  );
+}

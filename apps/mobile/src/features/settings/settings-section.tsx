@@ -1,0 +1,26 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Column, RowGroup, SPACING, Text } from '../../ui';
+
+type SettingsSectionProps = { title?: string; footnote?: string; children: ReactNode };
+
+export function SettingsSection({ title, footnote, children }: SettingsSectionProps): ReactNode {
+  return (
+    <Column gap="small" style={styles.section}>
+      {title !== undefined && (
+        <Text role="heading" variant="label" weight="semibold" color="textSecondary" style={styles.text}>
+          {title}
+        </Text>
+      )}
+      <RowGroup>{children}</RowGroup>
+      {footnote !== undefined && (
+        <Text variant="caption" color="textSecondary" style={styles.text}>
+          {footnote}
+        </Text>
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ section: { paddingTop: SPACING.tight }, text: { paddingHorizontal: 6 } });
