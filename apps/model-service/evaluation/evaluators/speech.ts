@@ -26,9 +26,9 @@ async function measureClip(audio: Uint8Array, amount: string, transcribeAudio: T
       throw error;
     },
   );
-  const [draft] = parseDrafts(text, EVALUATION_CONTEXT);
+  const [draft, extraDraft] = parseDrafts(text, EVALUATION_CONTEXT);
   return {
-    isRight: Number(draft?.amount) === Number(amount),
+    isRight: !extraDraft && Number(draft?.amount) === Number(amount),
     isHighlighted: isLowConfidence(Math.min(amountConfidence, draft?.confidence.amount ?? 0)),
     realTimeFactor: (performance.now() - startTime) / 1000 / clipSeconds,
   };

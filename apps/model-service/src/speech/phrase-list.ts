@@ -31,10 +31,7 @@ const PURCHASES = splitKeywords(
 const VENUES = splitKeywords(
   'supermarket, restaurant, cafe, bar, pharmacy, gas station, grocery store, airport, gym, dentist, market',
 );
-const DATES = splitKeywords(
-  `today, yesterday, yesterday, last night, this morning, two days ago, last week, on monday, on tuesday, on wednesday,
-  on thursday, on friday, on saturday, on sunday`,
-);
+const DATES = splitKeywords('today, yesterday, yesterday, last night');
 const PHRASE_COUNT = 5 * NUMBERS.length;
 const UNKNOWN_WORD_COUNT = 100;
 

@@ -32,6 +32,8 @@ type VoskLibrary = {
 
 export const SAMPLE_RATE = 16_000;
 
+/** A recognizer caches each part of the decoding graph that it visits. Replacing it after this much audio bounds that. */
+const MAX_RECOGNIZER_AGE_SECONDS = 180;
 const MAX_INT16 = 2 ** 15 - 1;
 // Warnings can quote the words of a phrase list, which include the user's merchants.
 const ERRORS_ONLY_LOG_LEVEL = -2;
@@ -64,23 +66,40 @@ function loadLibrary(): VoskLibrary {
   };
 }
 
-function wrapRecognizer(vosk: VoskLibrary, handle: Handle): Recognizer {
-  if (!handle) {
-    throw new Error('Vosk returned a null recognizer');
-  }
-  vosk.enableWords(handle, 1);
+function wrapRecognizer(vosk: VoskLibrary, createHandle: () => Handle): Recognizer {
+  let handle: Handle = null;
+  let decodedSeconds = 0;
+  const dispose = (): void => {
+    vosk.freeRecognizer(handle);
+    handle = null;
+    decodedSeconds = 0;
+  };
   return {
+    dispose,
     recognizeWords(samples) {
-      const integerSamples = new Int16Array(samples.map((sample) => sample * MAX_INT16));
-      const status = vosk.acceptSamples(handle, integerSamples, samples.length);
-      // The final result also resets the recognizer, so it is read even after a failure.
+      if (decodedSeconds > MAX_RECOGNIZER_AGE_SECONDS) {
+        dispose();
+      }
+      handle ??= createHandle();
+      if (!handle) {
+        throw new Error('Vosk returned a null recognizer');
+      }
+      vosk.enableWords(handle, 1);
+      const status = vosk.acceptSamples(
+        handle,
+        new Int16Array(samples.map((sample) => sample * MAX_INT16)),
+        samples.length,
+      );
+      // The final result also resets the decoder, so it is read even after a failure.
       const { result = [] } = JSON.parse(vosk.getFinalResult(handle)) as { result?: RecognizedWord[] };
+      // Vosk counts time from the first sample that a recognizer ever received.
+      const offset = decodedSeconds;
+      decodedSeconds += samples.length / SAMPLE_RATE;
       if (status < 0) {
         throw new Error(`Vosk failed to decode ${samples.length} samples`);
       }
-      return result;
+      return result.map((word) => ({ ...word, start: word.start - offset, end: word.end - offset }));
     },
-    dispose: () => vosk.freeRecognizer(handle),
   };
 }
 
@@ -93,12 +112,12 @@ export function loadSpeechModel(directory: string): SpeechModel {
     throw new Error(`SPEECH_MODEL_DIRECTORY must contain a Vosk model, received "${directory}"`);
   }
   return {
-    createRecognizer(phrases) {
-      const handle = phrases
-        ? vosk.createPhraseRecognizer(model, SAMPLE_RATE, JSON.stringify(phrases))
-        : vosk.createRecognizer(model, SAMPLE_RATE);
-      return wrapRecognizer(vosk, handle);
-    },
+    createRecognizer: (phrases) =>
+      wrapRecognizer(vosk, () =>
+        phrases
+          ? vosk.createPhraseRecognizer(model, SAMPLE_RATE, JSON.stringify(phrases))
+          : vosk.createRecognizer(model, SAMPLE_RATE),
+      ),
     hasWord: (word) => vosk.findWord(model, word) >= 0,
   };
 }
