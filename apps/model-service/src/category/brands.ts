@@ -89,14 +89,15 @@ export function findBrands(fullText: string, country?: string): BrandMatch[] {
   });
 }
 
-/** Returns the name of a brand of `country` that differs from a long `name` in one character, as a misread logo does. */
+/** Returns a long brand name of `country` that differs from `name` in one character, as a misread logo does. */
 export function findSimilarBrand(name: string, country: string | undefined): string | undefined {
   const nameKey = getMerchantKey(name);
-  if (nameKey.length < MIN_SIMILAR_KEY_LENGTH) {
-    return undefined;
-  }
+
   return KEYED_ENTRIES.find(
     ({ key, entry }) =>
-      Math.abs(key.length - nameKey.length) <= 1 && tradesIn(entry, country ?? '') && distance(key, nameKey) <= 1,
+      key.length >= MIN_SIMILAR_KEY_LENGTH &&
+      Math.abs(key.length - nameKey.length) <= 1 &&
+      tradesIn(entry, country ?? '') &&
+      distance(key, nameKey) <= 1,
   )?.entry.name;
 }

@@ -1,7 +1,7 @@
 import type { CategoryKey } from '@expense-tracker/domain';
 
 import { maskSpans } from '../readers/text-span';
-import type { BrandMatch } from './brands';
+import { type BrandMatch, findBrands } from './brands';
 import { type CategoryWord, findBusinessWords, findItemWords } from './category-words';
 
 type Vote = { key: CategoryKey; weight: number };
@@ -9,10 +9,13 @@ type Vote = { key: CategoryKey; weight: number };
 const WEIGHTS = {
   brand: 10,
   /** A brand that only starts the merchant's name may be a coincidence: "Star Dental". */
-  leadingBrand: 5,
+  leadingBrand: 7,
+  shortLeadingBrand: 3.5,
   innerBrand: 1.5,
   businessInMerchant: 8,
   itemInMerchant: 3,
+  /** A franchise prints its own company name above the brand. */
+  brandInDetails: 3,
   businessInDetails: 2.5,
   itemInDetails: 1,
 };
@@ -21,13 +24,14 @@ const SIDE_BUSINESS_FACTOR = 0.75;
 /** The details alone approach this score, which is below that of a brand or a kind of business. */
 const MAX_DETAILS_SCORE = 7.5;
 const MIN_PARTIAL_BRAND_LENGTH = 4;
+const SHORT_BRAND_PATTERN = /^\P{Lo}{1,6}$/u;
 
 function getBrandWeight({ isWellKnown, isWholeName, name, start }: BrandMatch): number {
   if (isWellKnown || isWholeName) {
     return WEIGHTS.brand;
   }
   if (start === 0) {
-    return WEIGHTS.leadingBrand;
+    return SHORT_BRAND_PATTERN.test(name) ? WEIGHTS.shortLeadingBrand : WEIGHTS.leadingBrand;
   }
   return name.length >= MIN_PARTIAL_BRAND_LENGTH ? WEIGHTS.innerBrand : 0;
 }
@@ -63,7 +67,10 @@ export function scoreCategories(
     merchant,
     brands.filter((brand) => getBrandWeight(brand) === WEIGHTS.brand),
   );
+  const detailBrands = findBrands(details, country).filter(({ isWellKnown }) => isWellKnown);
+  const detailBrandKeys = new Set(detailBrands.flatMap(({ categoryKeys }) => categoryKeys.slice(0, 1)));
   const detailScores = sumVotes([
+    ...(brands.length === 0 ? [...detailBrandKeys].map((key) => ({ key, weight: WEIGHTS.brandInDetails })) : []),
     ...listWordVotes(findBusinessWords(details, country), WEIGHTS.businessInDetails),
     ...listWordVotes(findItemWords(details, country), WEIGHTS.itemInDetails),
   ]);

@@ -2,7 +2,7 @@ import { distance } from 'fastest-levenshtein';
 
 import { type FoldedText, foldText } from './fold-text';
 
-export type KeywordEntry<Label> = { label: Label; allowsPrefix: boolean; allowsSuffix: boolean };
+export type KeywordEntry<Label> = { label: Label; allowsPrefix: boolean; allowsSuffix: boolean; isPhrase: boolean };
 
 /** Keywords by key, which is their folded text. */
 export type KeywordIndex<Label> = {
@@ -35,9 +35,14 @@ export function buildKeywordIndex<Label>(
     toleratesOcrErrors,
   };
   for (const [keyword, label] of keywords) {
-    const key = foldText(keyword, toleratesOcrErrors).characters;
+    const { characters: key, boundaries } = foldText(keyword, toleratesOcrErrors);
     const prefix = key.slice(0, PREFIX_LENGTH);
-    const entry = { label, allowsPrefix: keyword.startsWith('*'), allowsSuffix: keyword.endsWith('*') };
+    const entry = {
+      label,
+      allowsPrefix: keyword.startsWith('*'),
+      allowsSuffix: keyword.endsWith('*'),
+      isPhrase: boundaries.size > 2,
+    };
     index.entriesByKey.set(key, [...(index.entriesByKey.get(key) ?? []), entry]);
     index.keyLengthsByPrefix.set(prefix, (index.keyLengthsByPrefix.get(prefix) ?? new Set<number>()).add(key.length));
     if (toleratesOcrErrors || entry.allowsPrefix) {

@@ -26,7 +26,7 @@ describe('createKeywordMatcher', () => {
     expect(findLabels(text)).toEqual([expected]);
   });
 
-  it.each(['Cashier', 'totally', 'T0TAL'])('does not match "%s" by default', (text) => {
+  it.each(['Cashier', 'totally', 'T0TAL', 'Piz Zugspitze'])('does not match "%s" by default', (text) => {
     expect(findLabels(text)).toEqual([]);
   });
 

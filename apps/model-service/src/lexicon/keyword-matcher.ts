@@ -48,15 +48,21 @@ function matchVerbatim<Label>(
   }
   const startsWord = text.boundaries.has(span.start);
   const endsWord = text.boundaries.has(span.end);
-  const exactEntries = entries.filter(
+  if (startsWord && endsWord) {
+    return createMatch(span, entries, true);
+  }
+  // Only a phrase may cover parts of several words: "taxi*" must not match "tax invoice".
+  const partialEntries = isInsideOneWord(text, span) ? entries : entries.filter(({ isPhrase }) => isPhrase);
+  const exactEntries = partialEntries.filter(
     (entry) => (startsWord || entry.allowsPrefix) && (endsWord || entry.allowsSuffix),
   );
   if (exactEntries.length > 0) {
     return createMatch(span, exactEntries, true);
   }
-  const isEmbedded =
-    (startsWord || endsWord) && span.end - span.start >= MIN_EMBEDDED_KEY_LENGTH && isInsideOneWord(text, span);
-  return index.toleratesOcrErrors && isEmbedded ? createMatch(span, entries, false) : null;
+  const isEmbedded = (startsWord || endsWord) && span.end - span.start >= MIN_EMBEDDED_KEY_LENGTH;
+  return index.toleratesOcrErrors && isEmbedded && partialEntries.length > 0
+    ? createMatch(span, partialEntries, false)
+    : null;
 }
 
 function matchWithEdit<Label>(index: KeywordIndex<Label>, text: FoldedText, start: number): KeywordMatch<Label> | null {

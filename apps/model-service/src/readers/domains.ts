@@ -4,7 +4,7 @@ const MAX_ADDRESS_LENGTH = 100;
 const PREFIX = String.raw`(?<prefix>w{2,3}\.|@|//)?`;
 const SUFFIX = String.raw`(?<secondLevel>\.(?:com?|org|net|gov))?\.(?<topLevel>[a-z]{2,12})(?![a-z\d]|\.[a-z])`;
 // www.example.co.uk, mail@example.de
-const DOMAIN_PATTERN = new RegExp(String.raw`${PREFIX}(?<name>(?!com\.)[a-z\d][a-z\d-]{2,40})${SUFFIX}`);
+const DOMAIN_PATTERN = new RegExp(String.raw`${PREFIX}(?<name>(?!com\.|www\.)[a-z\d][a-z\d-]{2,40})${SUFFIX}`);
 
 /** Finds web and email domains. "Total.Due" is none: a domain needs "www.", "@", "//", ".com" or ".co". */
 export function findDomains(text: string): DomainMatch[] {

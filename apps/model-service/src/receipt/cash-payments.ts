@@ -9,7 +9,8 @@ const BANKNOTE_MULTIPLE = 5 * THOUSANDTHS_PER_UNIT;
 
 function isPayment(preceding: DocumentAmount[], tendered: DocumentAmount, change: DocumentAmount): boolean {
   const hasPaymentLabel = hasLabel(tendered, 'cash', 'paid', 'change');
-  if (tendered.label && !hasPaymentLabel) {
+  // A card pays more than the total when the customer takes cash back.
+  if (tendered.label && !hasPaymentLabel && !(hasLabel(tendered, 'card') && hasLabel(change, 'change'))) {
     return false;
   }
   const precedingValues = preceding.map(({ thousandths }) => thousandths);

@@ -1,5 +1,5 @@
 import { countLetters, maskSpans } from '../readers/text-span';
-import { type DocumentAmount, hasLabel } from './document-amounts';
+import { type DocumentAmount, findPriceLines, hasLabel } from './document-amounts';
 import { type DocumentLine, hasRole } from './document-line';
 import type { ParsedDocument } from './read-document';
 import type { TotalSelection } from './select-total';
@@ -26,7 +26,7 @@ export function detectRefund({ lines, amounts }: ParsedDocument, total: TotalSel
   if (hasNegativeTotal(amounts, total)) {
     return true;
   }
-  const priceLines = new Set(amounts.filter(({ isMoney }) => isMoney).map(({ line }) => line));
+  const priceLines = findPriceLines(amounts);
   const headings = lines.slice(0, total.amount.line.index).filter((line) => !priceLines.has(line));
   return headings.some(isRefundHeading) || total.occurrences.some(({ line }) => hasRole(line, 'refund'));
 }

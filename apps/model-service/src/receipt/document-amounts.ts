@@ -137,3 +137,7 @@ export function readAmounts(lines: readonly DocumentLine[], currency: string | u
 export function hasLabel(amount: DocumentAmount | undefined, ...roles: AmountRole[]): boolean {
   return amount?.label ? roles.includes(amount.label.role) : false;
 }
+
+export function findPriceLines(amounts: readonly DocumentAmount[]): Set<DocumentLine> {
+  return new Set(amounts.filter(({ isMoney }) => isMoney).map(({ line }) => line));
+}

@@ -24,13 +24,14 @@ const WIDTH_VARIANT_PATTERN = /[\u3000\ufb00-\uffef]+/g;
 // "19%", "7,7 %" or the Turkish "%18".
 const PERCENTAGE_PATTERN = /(?<![\d.,])(\d{1,2}(?:[.,]\d{1,3})?) ?%|%(\d{1,2})(?![\d.,])/g;
 
-/** Corrects what OCR commonly does to a price: "2, 90", "6 00", "1O.5O" and "0·34". */
+/** Corrects what OCR commonly does to a price: "2, 90", "6 00", "1O.5O" and "0·34". Also reads the French "2€50". */
 function repairNumbers(text: string): string {
   return normalizeDigits(text.replace(WIDTH_VARIANT_PATTERN, (characters) => characters.normalize('NFKC')))
     .replace(/(?<![\p{L}\d])[\dOo]{1,6}[.,][\dOo]{2}(?![\p{L}\d])/gu, (price) =>
       /\d/.test(price) ? price.replace(/o/gi, '0') : price,
     )
-    .replace(/(?<=\d)·(?=\d)|(?<=^\d{1,4}) (?=\d{2}$)/g, '.')
+    .replace(/(?<=\d)€(\d{2})(?![\d.,])/g, '.$1€')
+    .replace(/(?<=\d)(?<!:\d{2})·(?=\d)|(?<=^\d{1,4}) (?=\d{2}$)/g, '.')
     .replace(/(?<=\d) ?([.,]) ?(?=\d{2,3}(?![\d:/]|[.,]\d{2}(?!\d)))/g, '$1');
 }
 

@@ -15,7 +15,7 @@ export type MerchantCandidate = {
 const MAX_LINE_LENGTH = 120;
 const MIN_LETTER_COUNT = 2;
 const MIN_LOGO_HEIGHT_RATIO = 1.35;
-const MAX_LOGO_LINE_LENGTH = 12;
+const MAX_LOGO_LINE_LENGTH = 8;
 
 function listLegalForms({ keywords }: DocumentLine): TextSpan[] {
   return keywords.filter(({ roles }) => roles.includes('legalForm'));
@@ -63,7 +63,10 @@ function isContinuation(line: DocumentLine, nextLine: DocumentLine, medianTextHe
   }
   const genericWords = [...listLegalForms(nextLine), ...findBusinessWords(nextLine.text)];
   const isGeneric = genericWords.length > 0 && countLetters(maskSpans(nextLine.text, genericWords)) <= MIN_LETTER_COUNT;
-  const followsGenericLine = line.index === 0 && countLetters(maskSpans(line.text, findBusinessWords(line.text))) === 0;
+  const followsGenericLine =
+    line.index === 0 &&
+    listLegalForms(nextLine).length === 0 &&
+    countLetters(maskSpans(line.text, findBusinessWords(line.text))) === 0;
   const isLogo = isLogoLine(line, medianTextHeight) && isLogoLine(nextLine, medianTextHeight);
   return (
     listLegalForms(line).length === 0 &&

@@ -6,6 +6,7 @@ import { findPlaces } from '../country/country-words';
 import { findDates } from '../readers/dates';
 import { findDomains } from '../readers/domains';
 import { countLetters, hasOverlap, maskSpans, type TextSpan } from '../readers/text-span';
+import { findPriceLines } from './document-amounts';
 import { getTextHeight, hasRole } from './document-line';
 import { listMerchantCandidates, type MerchantCandidate } from './merchant-candidates';
 import { listOwnDomains, type MerchantMention } from './merchant-mentions';
@@ -30,7 +31,11 @@ const FEATURE_WEIGHTS = {
   isRepeated: 1.5,
   /** It is at or below the first price. */
   isBelowHeader: -2.5,
-  isAddress: -5,
+  /** Its line has a price. */
+  isItem: -3,
+  addressStrength: -5,
+  /** It is only a kind of business: "Restaurant". */
+  isGeneric: -3.5,
   /** It is a phone number, a date, a price, a heading or another labelled value. */
   isMetadata: -6,
   isVeryShort: -2.5,
@@ -38,7 +43,13 @@ const FEATURE_WEIGHTS = {
   illegibility: -5,
 };
 const POSITION_DECAY = 0.8;
+const LINE_DECAY = 0.95;
+/** The OCR confidence at which a line counts as illegible. */
+const ILLEGIBLE_CONFIDENCE = 0.6;
 const MIN_KEY_LENGTH = 4;
+const MIN_DOMINANT_SHARE = 0.65;
+const POSTAL_NUMBER_PATTERN = /^\d{2,}[ ,-]|\d{4}/; // 12 Mill Road, D-10115 Berlin
+const HOUSE_NUMBER_PATTERN = /\p{L}[ ,.]{0,2}\d{1,3}[a-z]?$/iu; // Am Markt 4a
 const LOGO_LINE_COUNT = 8;
 const MAX_LINE_COUNT = 150;
 
@@ -46,13 +57,21 @@ function getShare(text: string, spans: TextSpan[]): number {
   return 1 - countLetters(maskSpans(text, spans)) / countLetters(text);
 }
 
-function isAddress({ name, line, hasLegalForm }: MerchantCandidate): boolean {
-  const hasNumber = /\d/.test(line.text);
+function getAddressStrength({ name, line, hasLegalForm }: MerchantCandidate): number {
+  if (hasLegalForm) {
+    return 0;
+  }
   const placeShare = getShare(name, findPlaces(name));
-  const hasHouseNumber = /^\d{2,}[ ,-]|\d{4}|\p{L}[ ,.]{0,2}\d{1,3}[a-z]?$/iu.test(name);
-  return (
-    !hasLegalForm && (hasHouseNumber || placeShare > 0.7 || (hasNumber && (hasRole(line, 'address') || placeShare > 0)))
-  );
+  const hasAddressWord = hasRole(line, 'address');
+  if (
+    POSTAL_NUMBER_PATTERN.test(name) ||
+    placeShare > MIN_DOMINANT_SHARE ||
+    (/\d/.test(line.text) && (hasAddressWord || placeShare > 0))
+  ) {
+    return 1;
+  }
+  // A name can also end in a number or contain "Road".
+  return HOUSE_NUMBER_PATTERN.test(name) || hasAddressWord ? 0.3 : 0;
 }
 
 function isMetadata({ name, line, span }: MerchantCandidate): boolean {
@@ -63,7 +82,7 @@ function isMetadata({ name, line, span }: MerchantCandidate): boolean {
     (hasRole({ keywords }, 'metadata', 'taxId', 'date') && /\d/.test(line.text)) || /\p{L} ?:/u.test(name);
   return (
     hasLabelledValue ||
-    getShare(line.text, keywords) > 0.6 ||
+    getShare(line.text, keywords) > MIN_DOMINANT_SHARE ||
     /\d[.,:]\d{2}/.test(name) ||
     findDates(name).length > 0 ||
     findDomains(name).length > 0
@@ -85,6 +104,7 @@ export function scoreMerchantLines(document: ParsedDocument, knownKeys: Readonly
   const lineKeys = lines.map(({ text }) => getMerchantKey(text));
   const firstPriceIndex =
     document.amounts.find(({ isMoney, line }) => isMoney && line.index > 2)?.line.index ?? lines.length;
+  const priceLines = findPriceLines(document.amounts);
   let precedingNameCount = 0;
 
   return listMerchantCandidates(lines, document.medianTextHeight).map((candidate) => {
@@ -96,8 +116,9 @@ export function scoreMerchantLines(document: ParsedDocument, knownKeys: Readonly
       ({ isWellKnown, isWholeName, start }) => (isWholeName && !isLabel) || (isWellKnown && start === 0),
     );
     const brandName = exactBrand?.name ?? (line.index < LOGO_LINE_COUNT ? findSimilarBrand(name, country) : undefined);
+    const businessShare = getShare(name, findBusinessWords(name, country));
     const features = {
-      closenessToTop: POSITION_DECAY ** (precedingNameCount + line.index / 4),
+      closenessToTop: POSITION_DECAY ** precedingNameCount * LINE_DECAY ** line.index,
       typeSize: Math.min(1, Math.max(0, getTextHeight(segments) / document.medianTextHeight - 1)),
       isKnownMerchant: knownKeys.has(key),
       isBrand: brandName !== undefined,
@@ -107,19 +128,24 @@ export function scoreMerchantLines(document: ParsedDocument, knownKeys: Readonly
         brands.some(({ start, countries }) => start === 0 && (country !== undefined || countries.length === 0)),
       hasLegalForm,
       isIntroduced: hasRole(line, 'merchantLabel'),
-      namesBusiness: findBusinessWords(name, country).length > 0,
+      namesBusiness: businessShare > 0,
+      isGeneric: brandName === undefined && businessShare === 1,
       matchesDomain: domainKeys.some((domainKey) => sharesName(key, domainKey)),
       isRepeated:
         key.length >= MIN_KEY_LENGTH &&
         lineKeys.some((lineKey, lineIndex) => lineIndex !== line.index && lineKey.includes(key)),
       isBelowHeader: line.index >= firstPriceIndex,
-      isAddress: brandName === undefined && isAddress(candidate),
+      isItem: line.index >= firstPriceIndex && priceLines.has(line),
+      addressStrength: brandName === undefined ? getAddressStrength(candidate) : 0,
       isMetadata: isLabel,
       isVeryShort: brandName === undefined && /^\P{Lo}{1,3}$/u.test(key),
-      illegibility: Math.min(1, 2.5 * (1 - Math.min(...segments.map(({ confidence }) => confidence)))),
+      illegibility: Math.min(
+        1,
+        (1 - Math.min(...segments.map(({ confidence }) => confidence))) / (1 - ILLEGIBLE_CONFIDENCE),
+      ),
     };
     if (!features.isMetadata && !features.isVeryShort) {
-      precedingNameCount += 1;
+      precedingNameCount += 1 - features.illegibility;
     }
     return {
       name: brandName ?? name,

@@ -4,6 +4,7 @@ import { findBrands } from '../category/brands';
 import type { TextSegment } from '../layout/text-page';
 import { splitKeywords } from '../lexicon/keyword-list';
 import { findDomains } from '../readers/domains';
+import { findPriceLines } from './document-amounts';
 import { type DocumentLine, getSegments } from './document-line';
 import type { ParsedDocument } from './read-document';
 import { groupItems } from './selection';
@@ -13,7 +14,7 @@ export type MerchantMention = { name: string; isBrand: boolean; segments: TextSe
 
 const SCORES = {
   brandDomain: 6.5,
-  domain: 4,
+  domain: 3.4,
   wellKnownBrand: 5,
   localBrand: 3.5,
   internationalBrand: 2,
@@ -33,15 +34,22 @@ export function listOwnDomains({ text }: DocumentLine): string[] {
     .filter((name) => !THIRD_PARTY_NAMES.has(name));
 }
 
-function listDomainMentions(line: DocumentLine, country: string | undefined): MerchantMention[] {
+/** A domain such as "tellexample.com" confirms one of `printedBrands`. */
+function listDomainMentions(
+  line: DocumentLine,
+  printedBrands: string[],
+  country: string | undefined,
+): MerchantMention[] {
   return listOwnDomains(line).map((domain) => {
-    const brand = findBrands(domain, country).find(({ isWholeName }) => isWholeName);
+    const brandName =
+      findBrands(domain, country).find(({ isWholeName }) => isWholeName)?.name ??
+      printedBrands.find((name) => domain.includes(getMerchantKey(name)));
     const segments = line.cells.map(({ segment }) => segment).filter(({ text }) => text.toLowerCase().includes(domain));
     return {
-      name: brand?.name ?? domain.replaceAll('-', ' '),
-      isBrand: brand !== undefined,
+      name: brandName ?? domain.replaceAll('-', ' '),
+      isBrand: brandName !== undefined,
       segments,
-      score: brand ? SCORES.brandDomain : SCORES.domain,
+      score: brandName ? SCORES.brandDomain : SCORES.domain,
     };
   });
 }
@@ -67,16 +75,16 @@ function listBrandMentions(line: DocumentLine, country: string | undefined): Mer
 
 /** Finds brands and domains anywhere but in the items, which name the brands of goods. */
 export function listMerchantMentions({ lines, amounts, country }: ParsedDocument): MerchantMention[] {
-  const priceLines = new Set(amounts.filter(({ isMoney }) => isMoney).map(({ line }) => line));
-  const mentions = lines
-    .filter((line) => !priceLines.has(line))
-    .flatMap((line) =>
-      [...listDomainMentions(line, country?.code), ...listBrandMentions(line, country?.code)].map((mention) => ({
-        ...mention,
-        line,
-      })),
-    );
-  return groupItems(mentions, ({ name }) => getMerchantKey(name)).map((group) => {
+  const priceLines = findPriceLines(amounts);
+  const otherLines = lines.filter((line) => !priceLines.has(line));
+  const brandMentions = otherLines.flatMap((line) =>
+    listBrandMentions(line, country?.code).map((mention) => ({ ...mention, line })),
+  );
+  const printedBrands = [...new Set(brandMentions.map(({ name }) => name))];
+  const domainMentions = otherLines.flatMap((line) =>
+    listDomainMentions(line, printedBrands, country?.code).map((mention) => ({ ...mention, line })),
+  );
+  return groupItems([...brandMentions, ...domainMentions], ({ name }) => getMerchantKey(name)).map((group) => {
     const [{ line, ...first }] = group;
     const bestScore = group.reduce((best, { score }) => Math.max(best, score), 0);
     return { ...first, score: bestScore + (group.some((other) => other.line !== line) ? SCORES.repetition : 0) };

@@ -4,6 +4,8 @@ import { getFormerCurrency } from '../country/country-currencies';
 import { inferCountry, type InferredCountry } from '../country/infer-country';
 import type { TextLine } from '../layout/text-page';
 import { COUNTRY_PROFILES } from '../lexicon/countries';
+import type { ReceiptKeyword } from '../lexicon/receipt-keywords';
+import type { CurrencyMatch } from '../readers/currencies';
 import { type DocumentAmount, readAmounts } from './document-amounts';
 import { type DocumentLine, getTextHeight, hasRole, readLine } from './document-line';
 import { selectDate } from './select-date';
@@ -33,25 +35,35 @@ function inferDatedCountry(lines: DocumentLine[], context: DocumentContext): Inf
   return date ? { ...country, currency: getFormerCurrency(country.code, date.value) ?? country.currency } : country;
 }
 
-/** A short keyword or symbol of another country is a coincidence: "bar" means cash only in German. */
-function dropForeignMatches(line: DocumentLine, country: InferredCountry | null): DocumentLine {
-  if (!country) {
-    return line;
+/** A short or misread keyword of another country is a coincidence: "bar" means cash only in German. */
+function isPlausibleKeyword(keyword: ReceiptKeyword, word: string, country: InferredCountry | null): boolean {
+  const languages = ['en', ...(COUNTRY_PROFILES[country?.code ?? '']?.languages ?? [])];
+  if (keyword.languages.some((language) => languages.includes(language))) {
+    return true;
   }
-  const languages = ['en', ...(COUNTRY_PROFILES[country.code]?.languages ?? [])];
-  const keywords = line.keywords.filter((keyword) => {
-    const word = line.text.slice(keyword.start, keyword.end);
-    const isDistinctive = !SHORT_WORD_PATTERN.test(word) || (word.length > 3 && hasRole(keyword, 'total', 'tax'));
-    return (
-      keyword.languages.some((language) => languages.includes(language)) ||
-      (keyword.isExact && (isDistinctive || !country.isCertain))
-    );
-  });
-  const currencies = line.currencies.filter(
-    ({ kind, start, end, currencies: codes }) =>
-      kind !== 'symbol' || codes.includes(country.currency) || !SHORT_WORD_PATTERN.test(line.text.slice(start, end)),
-  );
-  return { ...line, keywords, currencies };
+  const isDistinctive = !SHORT_WORD_PATTERN.test(word) || (word.length > 3 && hasRole(keyword, 'total', 'tax'));
+  return keyword.isExact && (isDistinctive || !country?.isCertain);
+}
+
+/** Letters such as "SR" beside a price are a tax code unless they are the symbol of the country's currency. */
+function isPlausibleCurrency(
+  { kind, currencies }: CurrencyMatch,
+  word: string,
+  country: InferredCountry | null,
+): boolean {
+  return !country || kind !== 'symbol' || currencies.includes(country.currency) || !SHORT_WORD_PATTERN.test(word);
+}
+
+function dropForeignMatches(line: DocumentLine, country: InferredCountry | null): DocumentLine {
+  return {
+    ...line,
+    keywords: line.keywords.filter((keyword) =>
+      isPlausibleKeyword(keyword, line.text.slice(keyword.start, keyword.end), country),
+    ),
+    currencies: line.currencies.filter((match) =>
+      isPlausibleCurrency(match, line.text.slice(match.start, match.end), country),
+    ),
+  };
 }
 
 /** OCR drops faint decimal points, so "Total 742" is 7.42 when the document also prints 7.42. */

@@ -3,7 +3,7 @@ import { type CategoryKey, getMerchantKey } from '@expense-tracker/domain';
 import { type CategorySuggestion, suggestCategory } from '../category/suggest-category';
 import type { CategoryContext } from '../category/user-categories';
 import { countLetters, maskSpans } from '../readers/text-span';
-import { hasLabel } from './document-amounts';
+import { findPriceLines, hasLabel } from './document-amounts';
 import { type DocumentLine, hasRole } from './document-line';
 import type { ParsedDocument } from './read-document';
 
@@ -24,7 +24,7 @@ function getLikelyCategory({ lines, amounts }: ParsedDocument): CategoryKey {
 /** Removes what says nothing about the purchase: "Thank you for shopping", or the address "12 College Road". */
 function describePurchase(line: DocumentLine, priceLines: ReadonlySet<DocumentLine>): string {
   const isAddress = hasRole(line, 'address') && /\d/.test(line.text) && !priceLines.has(line);
-  const phrases = line.keywords.filter((keyword) => hasRole(keyword, 'greeting', 'merchantLabel', 'card'));
+  const phrases = line.keywords.filter((keyword) => hasRole(keyword, 'greeting', 'merchantLabel', 'card', 'tax'));
   return isAddress ? '' : maskSpans(line.text, phrases);
 }
 

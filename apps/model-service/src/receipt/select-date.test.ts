@@ -11,6 +11,7 @@ describe('the date', () => {
     ['follows the order of another date on the receipt', 'Date 03/04/2026\nReturn by 03/25/2026', '2026-03-04'],
     ['is never in the future', 'Valid 05.12.2027\n02.10.2026', '2026-10-02'],
     ['is not an expiry date', 'Expires 20.11.2026\n02.10.2026', '2026-10-02'],
+    ['is the departure from a hotel', 'Arrival 01.10.2026\nDeparture 02.10.2026\n01.10.2026 Room', '2026-10-02'],
     ['is preferably beside a time', 'Licence 01.01.2026\n02.10.2026 12:41', '2026-10-02'],
     ['is read when its separators are lost', 'Berlin\n02 10 2026', '2026-10-02'],
     ['is blank when none is printed', 'Table 4', null],

@@ -20,8 +20,8 @@ const FEATURE_WEIGHTS = {
   /** It is the reading in the document's date order. */
   isPreferredReading: 3,
   hasDateLabel: 2,
-  /** Every occurrence is labelled as an expiry, due or arrival date. */
-  hasOtherLabel: -4,
+  /** The share of its occurrences that are labelled as an expiry, due or arrival date. */
+  otherLabelShare: -4,
   isBesideTime: 2,
   isRepeated: 1.5,
   hasFullYear: 1,
@@ -34,8 +34,8 @@ const MAX_AGE_YEARS = 25;
 const MIN_CLEAR_MARGIN = 1.5;
 const RECENT_DAY_COUNT = 25;
 const IRREGULAR_DATE_PATTERNS = [
-  /(?<!\d)(\d{2})[ .,/-]{1,2}(\d{2})[ .,/17-]{0,2}(20\d{2})(?:(?!\d)|(?=\d{2}:))/g, // 02 10 2026, 02/1072026
-  /(?<!\d)(\d{2})[ .,/-](\d{2})[ .,/-](\d{2})(?= ?\d{2}:\d{2})/g, // 02 10 26 12:41
+  /(?<!\d)(\d{2})\D{0,2}(\d{2})(?:\D{0,2}|[17])(20\d{2})(?:(?!\d)|(?=\d{2}:))/g, // 02 10 2026, 02/1072026
+  /(?<!\d)(\d{2})\W{1,2}(\d{2})\W{0,2}(\d{2})(?= ?\d{2}:\d{2})/g, // 02 10 26 12:41
   /(?<!\d)(20\d{2})[ ./-]?([01]\d)[ ./-]?([0-3]\d)/g, // The transaction number 202610020153
 ];
 const TIME_PATTERN = /\d[:時时h] ?[0-5]\d/;
@@ -97,7 +97,7 @@ export function selectDate(
     const features = {
       isPreferredReading: occurrences.some(({ date, match }) => date === match.date),
       hasDateLabel: occurrences.some(({ label }) => hasRole(label, 'date') && !hasRole(label, 'otherDate')),
-      hasOtherLabel: occurrences.every(({ label }) => hasRole(label, 'otherDate')),
+      otherLabelShare: occurrences.filter(({ label }) => hasRole(label, 'otherDate')).length / occurrences.length,
       isBesideTime: occurrences.some(({ line }) => TIME_PATTERN.test(line.text)),
       isRepeated: occurrences.length > 1,
       hasFullYear: occurrences.some(({ line, match }) => /\d{4}/.test(line.text.slice(match.start, match.end))),
@@ -118,7 +118,7 @@ export function selectDate(
     hasClearMargin &&
     !isOrderUnknown &&
     best.features.isPreferredReading &&
-    !best.features.hasOtherLabel;
+    best.features.otherLabelShare < 1;
   return {
     value: best.date,
     confidence: isLikely ? CONFIDENCE.likely : CONFIDENCE.uncertain,

@@ -8,6 +8,7 @@ describe('the tax', () => {
     ['adds different taxes', 'Subtotal  40.00\nGST  2.00\nPST  2.80\nTotal  44.80', '4.80'],
     ['adds equal taxes with different names', 'CGST  6.90\nSGST  6.90\nTotal  300.00', '13.80'],
     ['counts a tax printed twice once', 'VAT  2.00\nTotal  15.00\nVisa  15.00\nVAT  2.00', '2.00'],
+    ['adds the tax of each night', 'Room  100.00\nTax  9.00\nRoom  100.00\nTax  9.00\nTotal  218.00', '18.00'],
     ['does not add a printed sum to its parts', 'VAT A  1.20\nVAT B  0.45\nTotal VAT  1.65\nTotal  20.00', '1.65'],
     [
       'adds the rows of a table',

@@ -9,7 +9,7 @@ import { isTaxAtRate } from './tax-rate';
 import { formatThousandths, sumThousandths, toThousandths } from './thousandths';
 
 const FEATURE_WEIGHTS = {
-  /** total − tax is printed, before or after rounding and tip. */
+  /** total − tax is printed or is the sum of the items, before or after rounding and tip. */
   leavesPrintedNet: 3,
   /** The amounts that the components tax at their rates add up to the total. */
   coversTotal: 3,
@@ -89,7 +89,8 @@ function listDistinctComponents(components: TaxComponent[]): TaxComponent[] {
 export function selectTax(document: ParsedDocument, totalValue: DecimalString): Selection<DecimalString> | null {
   const total = toThousandths(totalValue);
   const grossAmounts = listGrossAmounts(document, total);
-  const printedValues = new Set(document.amounts.map(({ thousandths }) => thousandths));
+  const items = document.amounts.filter(({ label }) => !label?.isClear);
+  const netAmounts = new Set([sumThousandths(items), ...document.amounts.map(({ thousandths }) => thousandths)]);
   const allComponents = listTaxComponents(document, total).slice(-MAX_COMPONENT_COUNT);
   const distinctComponents = listDistinctComponents(allComponents);
 
@@ -100,7 +101,7 @@ export function selectTax(document: ParsedDocument, totalValue: DecimalString): 
       const positiveComponents = components.filter(({ thousandths }) => thousandths > 0);
       const equalComponents = allComponents.filter(({ thousandths }) => thousandths === tax);
       const features = {
-        leavesPrintedNet: tax > 0 && grossAmounts.some((gross) => printedValues.has(gross - tax)),
+        leavesPrintedNet: tax > 0 && grossAmounts.some((gross) => netAmounts.has(gross - tax)),
         coversTotal: grossAmounts.some((gross) => coversGross(positiveComponents, gross, document)),
         isLabelledSum: equalComponents.some((component) => hasLabel(component, 'taxTotal', 'total')),
         isPrintedSum: positiveComponents.length > 1 && equalComponents.length > 0,

@@ -21,6 +21,12 @@ describe('the total', () => {
     ['includes a tip that was given', 'Total  40.00\nTip  6.00\nVisa  46.00', '46.00'],
     ['excludes suggested tips', 'Total  40.00\n18% Tip  7.20  Total  47.20\n20% Tip  8.00  Total  48.00', '40.00'],
     ['excludes a discount that follows a first total', 'Total  50.00\nCoupon  5.00\nTotal  45.00', '45.00'],
+    [
+      'excludes cash back',
+      'Total  46.30\nCash back  20.00\nDebit  66.30\nChange  20.00\nTotal purchase  66.30',
+      '46.30',
+    ],
+    ['reads a euro sign as the decimal separator', 'Total  24€50', '24.50'],
     ['ignores the sum of savings', 'Total  12.00\nTotal savings  30.00', '12.00'],
     ['ignores a remaining balance', 'Total  4.50\nGift card  4.50\nCard balance  95.50', '4.50'],
     ['ignores an item named like a total', 'Colgate Total Whitening  3.49\nSoap  1.00\nBalance  4.49', '4.49'],

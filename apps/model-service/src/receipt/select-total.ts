@@ -48,7 +48,9 @@ function estimateConfidence(candidate: TotalCandidate, margin: number, document:
     return confirmationCount > 0 ? CONFIDENCE.uncertain : CONFIDENCE.weak;
   }
   const hasTotalLabel = Number(features.labelStrength) >= 0.8;
-  if (confirmationCount >= (hasTotalLabel ? 1 : 2)) {
+  const isLabelSufficient =
+    hasTotalLabel || (amount.label !== null && features.isColumnSum && margin >= MIN_UNCONFIRMED_MARGIN);
+  if (confirmationCount >= (isLabelSufficient ? 1 : 2)) {
     return CONFIDENCE.confirmed;
   }
   const isLegible = amount.segments.every(({ confidence }) => confidence >= MIN_LEGIBLE_CONFIDENCE);

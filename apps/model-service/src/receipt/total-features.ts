@@ -66,7 +66,8 @@ function hasOtherLabel(amount: DocumentAmount): boolean {
 }
 
 function hasUsualFormat(amount: DocumentAmount, { hasDecimalPrices }: ParsedDocument): boolean {
-  return hasDecimalPrices ? amount.decimalCount >= 2 : amount.decimalCount === 0 || amount.label !== null;
+  const hasDecimals = amount.decimalCount >= 2 || (amount.decimalCount === 1 && amount.label !== null);
+  return hasDecimalPrices ? hasDecimals : amount.decimalCount === 0 || amount.label !== null;
 }
 
 function isForeign({ currency }: DocumentAmount, { country }: ParsedDocument): boolean {
@@ -120,7 +121,12 @@ export function listTotalCandidates(document: ParsedDocument): TotalCandidate[] 
       labelStrength: getLabelStrength(amount),
       hasOtherLabel: occurrences.every(hasOtherLabel),
       isRepeated,
-      isRepeatedAsPayment: isRepeated && occurrences.some((occurrence) => hasLabel(occurrence, 'paid', 'card', 'cash')),
+      isRepeatedAsPayment:
+        isRepeated &&
+        occurrences.some(
+          (occurrence) =>
+            hasLabel(occurrence, 'paid', 'card', 'cash') || (amount.isNegative && hasLabel(occurrence, 'change')),
+        ),
       isNetPayment: identities.netPayments.has(value),
       isTendered: identities.tendered.has(value),
       isColumnSum: identities.columnSums.has(value),

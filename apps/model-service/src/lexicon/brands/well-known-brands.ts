@@ -4,7 +4,7 @@ import type { CategoryKeywords } from '../category/category-lexicon';
 export const WELL_KNOWN_BRANDS: CategoryKeywords = {
   groceries: `Instacart, Ocado, Amazon Fresh, HelloFresh, Getir, Flink, BigBasket, Blinkit, Zepto, FreshDirect, Gopuff,
     Walmart, Costco, Whole Foods, WholeFds, Tesco, Carrefour, Aldi, Lidl, 7-Eleven, Sainsbury's, Trader Joe's, Kroger,
-    Safeway, Publix, Albertsons, Wegmans, Asda, Morrisons, Waitrose, Rewe, Edeka, Kaufland, Migros, Billa, Auchan,
+    Safeway, Publix, Albertsons, Wegmans, Asda, Morrisons, Waitrose, REWE, EDEKA, Kaufland, Migros, Billa, Auchan,
     Leclerc, Intermarché, Monoprix, Franprix, Mercadona, Eroski, Esselunga, Conad, Pingo Doce, Albert Heijn, Delhaize,
     Colruyt, Biedronka, Żabka, Rema 1000, Loblaws, Sobeys, Oxxo, Soriana, Indomaret, Alfamart, FamilyMart, FairPrice,
     Shoprite, Pick n Pay, Пятёрочка, Перекрёсток`,

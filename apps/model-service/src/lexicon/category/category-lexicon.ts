@@ -5,8 +5,8 @@ import type { KeywordList } from '../keyword-list';
 export type CategoryKeywords = Partial<Record<CategoryKey, KeywordList>>;
 
 export type CategoryLexicon = {
-  /** Kinds of business and of payment, which nearly determine the category: "pharmacy", "rent". */
+  /** Kinds of business, and other words that nearly determine the category: "pharmacy", "rent", "waiter". */
   merchants: CategoryKeywords;
-  /** Goods and other words of a document, which are weaker evidence: "milk", "waiter". */
+  /** Goods and other words of a document, which are weaker evidence: "milk", "table". */
   items: CategoryKeywords;
 };

@@ -3,10 +3,11 @@ import type { CategoryLexicon } from './category-lexicon';
 export const ITALIAN: CategoryLexicon = {
   merchants: {
     groceries: 'supermercato, supermercati, ipermercato, alimentari, macelleria, panificio, ortofrutta',
-    dining: 'caffè, ristorante, trattoria, osteria, gelateria, pasticceria, birreria, caffetteria, enoteca, pranzo',
-    transport: 'parcheggio, carburant*, benzina, autostrad*, pedaggio',
+    dining: `caffè, ristorante, trattoria, osteria, gelateria, pasticceria, birreria, caffetteria, enoteca, pranzo,
+      ristorazione, coperto, coperti, rosticceria, paninoteca, tavola calda`,
+    transport: 'parcheggio, carburant*, benzina, autostrad*, pedaggio, autorimessa, stazione di servizio, trasporti',
     travel: 'albergo, pernottamento, agriturismo',
-    shopping: 'abbigliamento, calzature, ferramenta, profumeria',
+    shopping: 'abbigliamento, calzature, ferramenta, profumeria, tabaccheria, edicola',
     health: 'farmacia, ospedale, palestra',
     housing: 'affitto, mutuo',
     utilities: 'bolletta',
@@ -19,8 +20,8 @@ export const ITALIAN: CategoryLexicon = {
   items: {
     groceries: `pane, uova, formaggio, frutta, pomodori, sacchetto, spesa, latte intero, burro, prosciutto, mele,
       patate, cipolle, farina, zucchero, olio, biscotti, shopper`,
-    dining: `coperto, coperti, tavolo, birra, vino, spritz, antipast*, primi, secondi, dolce, cornetto, panino, gelato,
-      margherita, bevande, acqua, calice, amaro, bibita, tagliatelle, gnocchi, bruschetta, contorno, brioche, asporto`,
+    dining: `tavolo, birra, vino, spritz, antipast*, primi, secondi, dolce, cornetto, panino, gelato, margherita,
+      bevande, acqua, calice, amaro, bibita, tagliatelle, gnocchi, bruschetta, contorno, brioche, asporto`,
     transport: 'gasolio, biglietto, sosta',
     travel: 'soggiorno',
   },

@@ -3,8 +3,8 @@ import type { CategoryLexicon } from './category-lexicon';
 export const DUTCH: CategoryLexicon = {
   merchants: {
     groceries: 'supermarkt, slagerij, bakkerij, boodschappen, slijterij',
-    dining: 'café, eetcafé, lunchroom, snackbar, frituur, pannenkoek*',
-    transport: 'tankstation, parkeren, parkeer*, ov chipkaart, brandstof',
+    dining: 'café, eetcafé, lunchroom, snackbar, frituur, pannenkoek*, horeca, cafetaria, koffiehuis, brasserie',
+    transport: 'tankstation, parkeren, parkeer*, ov chipkaart, brandstof, parkeergarage, vervoer*',
     travel: 'overnachting',
     shopping: 'bouwmarkt, boekhandel, drogist*, kleding, warenhuis',
     health: 'apotheek, huisarts, tandarts, ziekenhuis',

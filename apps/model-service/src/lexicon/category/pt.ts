@@ -2,10 +2,12 @@ import type { CategoryLexicon } from './category-lexicon';
 
 export const PORTUGUESE: CategoryLexicon = {
   merchants: {
-    groceries: 'supermercado*, mercearia, padaria, açougue, talho, hortifruti, atacadista',
+    groceries: `supermercado*, mercearia, padaria, açougue, talho, hortifruti, atacadista, atacado, minimercado,
+      panificadora`,
     dining: `café, restaurante, lanchonete, churrascaria, pastelaria, cervejaria, pizzaria, confeitaria, lanches,
-      almoço, jantar`,
-    transport: 'posto, auto posto, combustível, combustíveis, estacionamento, pedágio, portagem',
+      almoço, jantar, restauração, snack bar, tasca, boteco, hamburgueria, sorveteria`,
+    transport: `posto, auto posto, combustível, combustíveis, estacionamento, pedágio, portagem, metropolitano,
+      comboios`,
     travel: 'pousada, hospedagem, passagem aérea',
     shopping: 'livraria, calçados, roupas, ferragens, magazine',
     health: 'farmácia, drogaria*',

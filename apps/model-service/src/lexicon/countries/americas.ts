@@ -83,7 +83,7 @@ export const AMERICAS: CountryProfiles = {
     callingCode: 57,
     taxRates: [19, 8],
     terms: 'nit, dian, impoconsumo, régimen común',
-    places: 'bogotá, medellín, cali, barranquilla, bucaramanga',
+    places: 'bogotá, medellín, barranquilla, bucaramanga',
   },
   PE: {
     languages: ['es'],

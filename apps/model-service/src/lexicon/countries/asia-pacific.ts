@@ -111,6 +111,9 @@ export const ASIA_PACIFIC: CountryProfiles = {
     taxRates: [7],
     terms: 'promptpay',
     places: 'bangkok, phuket, chiang mai, pattaya, sukhumvit, กรุงเทพ',
+    formats: [
+      /(?<!\d)0\d{2}[357]5[0-7]\d{7}(?!\d)/, // 0105551234567
+    ],
   },
   VN: {
     languages: ['vi'],

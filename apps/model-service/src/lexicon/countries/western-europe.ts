@@ -9,7 +9,7 @@ export const WESTERN_EUROPE: CountryProfiles = {
     places: `london, birmingham, manchester, glasgow, edinburgh, liverpool, leeds, bristol, sheffield, cardiff,
       belfast, newcastle, nottingham, leicester, brighton, southampton, aberdeen, heathrow, gatwick, england, scotland`,
     formats: [
-      /\b[A-PR-UWYZ][A-HK-Y]?\d[A-Z\d]? \d[ABD-HJLNP-UW-Z]{2}\b/, // SW1A 1AA
+      /\b[A-PR-UWYZ][A-HK-Y]?\d[A-Z\d]? \d[ABD-HJLNP-UW-Z]{2}\b(?! \w*\d)/, // SW1A 1AA
       /\bGB ?\d{3} ?\d{4} ?\d{2}\b/, // GB 123 4567 89
       /\b0(?:[13]\d{2} \d{3} \d{4}|1\d{3} \d{6}|20 ?[378] ?\d{3} ?\d{4})\b/, // 020 7946 0000
     ],

@@ -18,7 +18,7 @@ export const GERMAN: ReceiptLexicon = {
   count: 'anzahl, menge, posten, stück, liter',
   balance: 'punkte, guthaben, punktestand, payback',
   refund: 'gutschrift, rückerstattung, erstattung, retoure, rückgabebeleg',
-  date: 'datum, rechnungsdatum, belegdatum, ausfahrt',
+  date: 'datum, rechnungsdatum, belegdatum, ausfahrt, abreise',
   otherDate: 'gültig, bis, fällig, einfahrt, anreise, lieferdatum',
   taxId: 'ust id, ust idnr, steuernummer, steuer nr, st nr, uid, mwst nr',
   heading: 'rechnung, quittung, kassenbon, kassenbeleg, beleg, kundenbeleg, bewirtungsbeleg, bon, zwischenrechnung',
