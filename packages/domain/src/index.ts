@@ -27,6 +27,7 @@ export * from './sync/mutation';
 export * from './sync/pull-response';
 export * from './text/merchant-key';
 export * from './text/normalize-text';
+export * from './transactions/bulk-edit';
 export * from './transactions/convert-transaction';
 export * from './transactions/indexed-transaction';
 export * from './transactions/transaction';

@@ -19,7 +19,7 @@ import { groupBy, memoize, union } from 'es-toolkit';
 import { reduceCatalog } from './catalog-reducer';
 import type { QueueEntry } from './mutation-queue';
 import type { Replica } from './replica';
-import { buildTransactionOverlay, type LocalTransaction } from './transaction-overlay';
+import { applyBulkEdits, buildTransactionOverlay, type LocalTransaction } from './transaction-overlay';
 import { compareNewestFirst } from './transaction-storage';
 
 /** The replica with the queued mutations applied over it. Each change produces a new view. Lists are newest first. */
@@ -66,18 +66,23 @@ export function createReplicaView(replica: Replica, queueEntries: QueueEntry[]):
 
   // A queue can outlive a corrupt replica. Its rows have no categories to refer to until the next download.
   const isLoaded = generation > 0;
-  const overlay = buildTransactionOverlay(replica, isLoaded ? queueEntries : []);
+  const { overlay, bulkEditsById } = buildTransactionOverlay(replica, isLoaded ? queueEntries : []);
   const overlayRows = [...overlay.values()].filter((row) => row !== null);
   const overlayRowsByMonth = groupBy(overlayRows, ({ date }) => getMonth(date));
   const months = union(replica.listMonths(), Object.keys(overlayRowsByMonth)).sort().reverse();
+
+  function updateReferences(stored: LocalTransaction): LocalTransaction {
+    const row = applyBulkEdits(stored, bulkEditsById.get(stored.id));
+    return row === stored && replacementIds.size === 0 ? stored : { ...row, ...resolveReferences(row) };
+  }
 
   const getMonthTransactions = memoize((month: CalendarMonth): LocalTransaction[] => {
     let rows = replica.getMonthTransactions(month);
     if (overlay.size > 0) {
       rows = rows.filter(({ id }) => !overlay.has(id));
     }
-    if (replacementIds.size > 0) {
-      rows = rows.map((row) => ({ ...row, ...resolveReferences(row) }));
+    if (replacementIds.size > 0 || bulkEditsById.size > 0) {
+      rows = rows.map(updateReferences);
     }
     const changedRows = overlayRowsByMonth[month]?.map((row) =>
       indexTransaction({ ...row, ...resolveReferences(row) }, profile.homeCurrency),

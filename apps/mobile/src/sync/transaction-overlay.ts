@@ -1,7 +1,9 @@
 import {
+  type BulkEdit,
   BUNDLED_RATE_SNAPSHOT,
   convertTransactionAmounts,
   type ExchangeRate,
+  getBulkEditChanges,
   getExchangeRate,
   type IndexedTransaction,
   needsNewRate,
@@ -27,6 +29,15 @@ export type LocalTransaction = IndexedTransaction & SyncState;
 /** A transaction with queued changes, before its category and tags have been resolved. */
 export type OverlayRow = Omit<Transaction, 'categoryId'> & Pick<TransactionFields, 'categoryId'> & SyncState;
 
+type TransactionOverlay = {
+  /** The transactions that were created or edited individually, by id, with null for a deleted one. */
+  overlay: Map<string, OverlayRow | null>;
+  /** The bulk edits of the other transactions, by id. They can span the history, so they apply when a row is read. */
+  bulkEditsById: Map<string, QueuedBulkEdit[]>;
+};
+
+type QueuedBulkEdit = { entry: QueueEntry; edit: BulkEdit };
+
 function getSyncState(entry: QueueEntry, previous: SyncState = {}): SyncState {
   const { isPending = false, rejections } = previous;
   return {
@@ -35,14 +46,26 @@ function getSyncState(entry: QueueEntry, previous: SyncState = {}): SyncState {
   };
 }
 
-/** Replays `entries` over the replica. Returns the affected transactions by id, with null for a deleted one. */
-export function buildTransactionOverlay(replica: Replica, entries: QueueEntry[]): Map<string, OverlayRow | null> {
+export function applyBulkEdits<Row extends OverlayRow>(stored: Row, bulkEdits: QueuedBulkEdit[] = []): Row {
+  return bulkEdits.reduce(
+    (row, { entry, edit }) => ({ ...row, ...getBulkEditChanges(row, edit), ...getSyncState(entry, row) }),
+    stored,
+  );
+}
+
+/** Replays `entries` over the replica. */
+export function buildTransactionOverlay(replica: Replica, entries: QueueEntry[]): TransactionOverlay {
   const { profile, rateSnapshot } = replica.getHead();
   const { homeCurrency } = profile;
   const overlay = new Map<string, OverlayRow | null>();
+  const bulkEditsById = new Map<string, QueuedBulkEdit[]>();
 
   function findRow(id: string): OverlayRow | null | undefined {
-    return overlay.has(id) ? overlay.get(id) : replica.findTransaction(id);
+    if (overlay.has(id)) {
+      return overlay.get(id);
+    }
+    const stored = replica.findTransaction(id);
+    return stored && applyBulkEdits(stored, bulkEditsById.get(id));
   }
 
   function getProvisionalRate({ currency, date }: TransactionFields): ExchangeRate {
@@ -82,17 +105,36 @@ export function buildTransactionOverlay(replica: Replica, entries: QueueEntry[])
     });
   }
 
+  function addBulkEdit(bulkEdit: QueuedBulkEdit): void {
+    for (const id of bulkEdit.edit.payload.transactionIds) {
+      const row = overlay.get(id);
+      if (row) {
+        overlay.set(id, applyBulkEdits(row, [bulkEdit]));
+      } else {
+        bulkEditsById.set(id, [...(bulkEditsById.get(id) ?? []), bulkEdit]);
+      }
+    }
+  }
+
   for (const entry of entries) {
-    const { type, payload } = entry.mutation;
+    const { mutation } = entry;
+    const { type, payload } = mutation;
     if (type === 'createTransaction') {
       createRow(entry, payload);
     } else if (type === 'createTransactions') {
       payload.transactions.forEach((transaction) => createRow(entry, transaction));
     } else if (type === 'updateTransaction') {
       updateRow(entry, payload);
+    } else if (entry.status === 'rejected') {
+      // Only a rejected change that the user can correct in the form stays applied to its row.
+      continue;
     } else if (type === 'deleteTransaction') {
       overlay.set(payload.id, null);
+    } else if (type === 'deleteTransactions') {
+      payload.transactionIds.forEach((id) => overlay.set(id, null));
+    } else if (type === 'tagTransactions' || type === 'categorizeTransactions') {
+      addBulkEdit({ entry, edit: mutation });
     }
   }
-  return overlay;
+  return { overlay, bulkEditsById };
 }

@@ -14,6 +14,8 @@ type ConfirmSheetProps = SheetControl & {
   confirmLabel: string;
   cancelLabel?: string;
   onConfirm: () => void;
+  /** Options of the action, shown above the buttons. */
+  children?: ReactNode;
 };
 
 /** Asks before a destructive action. */
@@ -23,6 +25,7 @@ export function ConfirmSheet({
   confirmLabel,
   cancelLabel = 'Cancel',
   onConfirm,
+  children,
   ...control
 }: ConfirmSheetProps): ReactNode {
   function confirmAction(): void {
@@ -39,6 +42,7 @@ export function ConfirmSheet({
       <Text color="textSecondary" style={styles.message}>
         {message}
       </Text>
+      {children}
       <Button variant="danger" label={confirmLabel} onPress={confirmAction} />
       <Button variant="secondary" label={cancelLabel} onPress={control.onClose} />
     </Sheet>

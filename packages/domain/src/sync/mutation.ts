@@ -1,6 +1,7 @@
 import type { Budget } from '../budgets/budget';
 import type { Category } from '../catalog/category';
 import type { Tag } from '../catalog/tag';
+import type { BulkEdit, TransactionSelection } from '../transactions/bulk-edit';
 import type { TransactionFields } from '../transactions/transaction';
 
 /** With `draftId`, the transaction takes that draft's source and attachment, and the draft becomes `saved`. */
@@ -21,6 +22,8 @@ export type MutationRequest =
   | { type: 'createTransactions'; payload: { transactions: NewTransaction[] } }
   | { type: 'updateTransaction'; payload: TransactionUpdate }
   | { type: 'deleteTransaction'; payload: { id: string } }
+  | { type: 'deleteTransactions'; payload: TransactionSelection }
+  | BulkEdit
   | { type: 'createCategory'; payload: Omit<Category, 'key'> }
   | { type: 'updateCategory'; payload: CategoryUpdate }
   | { type: 'deleteCategory'; payload: CategoryDeletion }
@@ -44,8 +47,8 @@ export type MutationResult = { id: string; status: 'applied' } | { id: string; s
 
 export type PushResponse = { results: MutationResult[] };
 
-/** Returns how much a mutation counts toward `MAX_PUSH_ROWS`: the length of its `transactions`, else 1. */
+/** Returns how much a mutation counts toward `MAX_PUSH_ROWS`: the number of transactions that it lists, else 1. */
 export function countMutationRows({ payload }: { payload?: unknown }): number {
-  const hasTransactions = typeof payload === 'object' && payload !== null && 'transactions' in payload;
-  return hasTransactions && Array.isArray(payload.transactions) ? payload.transactions.length : 1;
+  const { transactions, transactionIds } = (payload ?? {}) as { transactions?: unknown; transactionIds?: unknown };
+  return Math.max(...[transactions, transactionIds].map((rows) => (Array.isArray(rows) ? rows.length : 1)));
 }

@@ -1,11 +1,19 @@
-import { budgetSchema, categorySchema, idSchema, type MutationType, tagSchema } from '@expense-tracker/domain';
-import { array, object, type Schema } from 'yup';
+import {
+  budgetSchema,
+  categorySchema,
+  idSchema,
+  type MutationType,
+  tagSchema,
+  TRANSACTION_TYPES,
+} from '@expense-tracker/domain';
+import { array, object, type Schema, string } from 'yup';
 
 import type { WriteScope } from '../../database/scope';
 import { deleteBudget, setBudget } from '../budgets/budget-service';
 import { createCategory, deleteCategory, updateCategory } from '../categories/category-service';
 import { attachDraft, discardDrafts } from '../drafts/draft-service';
 import { createTag, deleteTag, updateTag } from '../tags/tag-service';
+import { categorizeTransactions, tagTransactions } from '../transactions/bulk-edit-service';
 import { createTransactions, deleteTransactions, updateTransaction } from '../transactions/transaction-service';
 import { parseNewTransactions } from '../transactions/transaction-validation';
 
@@ -13,7 +21,9 @@ import { parseNewTransactions } from '../transactions/transaction-validation';
 type MutationHandler = (scope: WriteScope, payload: unknown) => Promise<void>;
 
 const id = idSchema.required();
+const ids = array(id).required();
 const entitySchema = object({ id });
+const selectionSchema = object({ transactionIds: ids });
 
 function createHandler<Payload>(
   schema: Schema<Payload>,
@@ -31,6 +41,15 @@ export const MUTATION_HANDLERS: Record<MutationType, MutationHandler> = {
   updateTransaction: (scope, payload) => updateTransaction(scope, entitySchema.validateSync(payload)),
   deleteTransaction: createHandler(entitySchema, (scope, payload) => deleteTransactions(scope, [payload.id])),
 
+  tagTransactions: createHandler(selectionSchema.shape({ addedTagIds: ids, removedTagIds: ids }), tagTransactions),
+  categorizeTransactions: createHandler(
+    selectionSchema.shape({ type: string().required().oneOf(TRANSACTION_TYPES), categoryId: id }),
+    categorizeTransactions,
+  ),
+  deleteTransactions: createHandler(selectionSchema, (scope, { transactionIds }) =>
+    deleteTransactions(scope, transactionIds),
+  ),
+
   createCategory: createHandler(categorySchema.shape({ id }), createCategory),
   updateCategory: createHandler(categorySchema.omit(['kind']).partial().shape({ id }), updateCategory),
   deleteCategory: createHandler(object({ id, replacementId: idSchema.nullable().default(null) }), deleteCategory),
@@ -43,5 +62,5 @@ export const MUTATION_HANDLERS: Record<MutationType, MutationHandler> = {
   deleteBudget: createHandler(object({ categoryId: idSchema.nullable().defined() }), deleteBudget),
 
   attachDraft: createHandler(object({ transactionId: id, draftId: id }), attachDraft),
-  discardDrafts: createHandler(object({ draftIds: array(id).required() }), discardDrafts),
+  discardDrafts: createHandler(object({ draftIds: ids }), discardDrafts),
 };
