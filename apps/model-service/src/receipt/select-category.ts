@@ -33,7 +33,7 @@ export function selectCategory(
   merchant: string | null,
   context: CategoryContext,
 ): CategorySuggestion | null {
-  const priceLines = new Set(document.amounts.filter(({ isMoney }) => isMoney).map(({ line }) => line));
+  const priceLines = findPriceLines(document.amounts);
   const merchantKey = getMerchantKey(merchant ?? '');
   const otherLines = document.lines.filter(({ text }) => getMerchantKey(text) !== merchantKey);
   const details = otherLines.map((line) => describePurchase(line, priceLines)).join('\n');
