@@ -29,13 +29,19 @@ create table sessions (
 );
 call protect_user_table('sessions');
 
+-- Numbers the requests for a subscription's state, so that a slow response cannot overwrite that of a later request.
+create sequence subscription_fetch_numbers;
+grant usage on subscription_fetch_numbers to expense_tracker_system;
+
 create table subscriptions (
   user_id uuid not null references profiles on delete cascade,
   id uuid not null,
+  -- The store and its own reference, such as "app-store:2000000123".
   provider_ref text not null unique,
   status text not null check (status in ('active', 'past_due', 'canceled')),
   period text not null check (period in ('month', 'year')),
   current_period_end timestamptz not null,
+  fetch_number bigint not null default 0,
   primary key (user_id, id)
 );
 call protect_user_table('subscriptions');

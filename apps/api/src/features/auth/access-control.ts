@@ -13,8 +13,9 @@ import { type SessionClaims, verifySessionToken } from './session-token';
  * - `user`: needs a session. This is the default, so a route is never public by omission.
  * - `model`: calls the model service, so it also needs Pro or the trial and has its own rate limits.
  * - `import`: reads a CSV file, which is free on any plan but as costly as a model call.
+ * - `purchase`: calls a store's API, whose quota all users share.
  */
-type RouteAccess = 'public' | 'signIn' | 'user' | 'model' | 'import';
+type RouteAccess = 'public' | 'signIn' | 'user' | 'model' | 'import' | 'purchase';
 
 /* eslint-disable @typescript-eslint/consistent-type-definitions -- Only an interface can be merged. */
 declare module 'fastify' {
@@ -39,6 +40,7 @@ const RATE_LIMITS: Record<Exclude<RouteAccess, 'public'>, RateLimit[]> = {
     { resource: 'imports', maxCount: 120, window: 'minute' },
     { resource: 'imports', maxCount: 1000, window: 'day' },
   ],
+  purchase: [{ resource: 'purchase checks', maxCount: 100, window: 'hour' }],
 };
 
 /** Checks each request against its route's `config.access`, before the body is read. */

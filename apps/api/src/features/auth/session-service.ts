@@ -6,18 +6,29 @@ import { DateTime } from 'luxon';
 import { getDatabaseEpoch } from '../../database/epoch';
 import type { UserScope } from '../../database/scope';
 import { getProfile } from '../profile/profile-repository';
-import { hasSession, insertSession } from './session-repository';
+import { insertSession, lockSession, updateSessionExpiry } from './session-repository';
 import { createUnauthorizedError, type SessionClaims, signSessionToken } from './session-token';
 
 const SESSION_LIFETIME_DAYS = 90;
 
+function calculateSessionExpiry(): Date {
+  return DateTime.utc().plus({ days: SESSION_LIFETIME_DAYS }).toJSDate();
+}
+
 export async function startSession(scope: UserScope, signingKey: string): Promise<SignInResponse> {
   const sessionId = randomUUID();
-  const expiresAt = DateTime.utc().plus({ days: SESSION_LIFETIME_DAYS }).toJSDate();
+  const expiresAt = calculateSessionExpiry();
   await insertSession(scope, sessionId, expiresAt);
 
   const claims = { userId: scope.userId, sessionId, epoch: await getDatabaseEpoch(scope) };
   return { token: await signSessionToken(claims, expiresAt, signingKey), profile: await getProfile(scope) };
+}
+
+/** Restarts the session's lifetime and returns a new token. The old one stays valid, so a lost response is harmless. */
+export async function renewSession(scope: UserScope, claims: SessionClaims, signingKey: string): Promise<string> {
+  const expiresAt = calculateSessionExpiry();
+  await updateSessionExpiry(scope, claims.sessionId, expiresAt);
+  return signSessionToken(claims, expiresAt, signingKey);
 }
 
 /** Returns the profile behind a verified token. Throws `account_deleted` or `unauthorized` when it is void. */
@@ -26,8 +37,10 @@ export async function getSessionProfile(scope: UserScope, claims: SessionClaims)
   if (claims.epoch !== (await getDatabaseEpoch(scope))) {
     throw createUnauthorizedError();
   }
+  // The lock waits for a concurrent account deletion, which getProfile then reports as `account_deleted`.
+  const hasSession = await lockSession(scope, claims.sessionId);
   const profile = await getProfile(scope);
-  if (!(await hasSession(scope, claims.sessionId))) {
+  if (!hasSession) {
     throw createUnauthorizedError();
   }
   return profile;
