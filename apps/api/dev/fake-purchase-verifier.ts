@@ -45,7 +45,9 @@ export function createFakePurchaseVerifier(): FakePurchaseVerifier {
 
     fetchSubscription(purchaseToken) {
       const { purchaserId, period, purchasedAt } = tokenSchema.validateSync(purchaseToken);
-      const currentPeriodEnd = DateTime.fromJSDate(purchasedAt, { zone: 'utc' }).plus({ [period]: 1 }).toJSDate();
+      const currentPeriodEnd = DateTime.fromJSDate(purchasedAt, { zone: 'utc' })
+        .plus({ [period]: 1 })
+        .toJSDate();
       const changes = changesByToken.get(purchaseToken);
       return Promise.resolve({ purchaserId, status: 'active', period, currentPeriodEnd, ...changes });
     },

@@ -8,6 +8,7 @@ import type { Dependencies } from '../src/dependencies';
 import { createDiskAttachmentStorage } from '../src/features/attachments/attachment-storage';
 import { createModelServiceExtractor } from '../src/features/extraction/extractor';
 import { createModelServiceTranscriber } from '../src/features/extraction/transcriber';
+import { parseRelyingParty } from '../src/features/passkeys/relying-party';
 import { syncRates } from '../src/features/rates/rate-jobs';
 import { startWorker } from '../src/jobs/start-worker';
 import { createLogger } from '../src/logger';
@@ -19,11 +20,17 @@ import { registerDevRoutes } from './dev-routes';
 import { DATA_DIRECTORY, loadDevSecret } from './dev-secrets';
 import { createFakeExtractor } from './fake-extractor';
 import { createFakeMailer } from './fake-mailer';
+import { createFakePurchaseVerifier } from './fake-purchase-verifier';
 import { createFakeRateSource } from './fake-rate-source';
 import { createFakeTranscriber } from './fake-transcriber';
 
 const FAKE_TRANSCRIBER_NOTICE =
   'Voice entry returns a sample transcript. Real speech recognition needs SPEECH_MODEL_DIRECTORY and npm run dev.';
+
+const PREVIEW_RELYING_PARTY = {
+  domain: 'localhost',
+  origins: [`http://localhost:${process.env.PREVIEW_PORT ?? 8082}`],
+};
 
 // The dev entry: the API and its worker in one process, with fakes for the services outside this repository.
 await runProcess(async () => {
@@ -51,7 +58,9 @@ await runProcess(async () => {
     extractor: hasFakeModels ? createFakeExtractor() : createModelServiceExtractor(modelServiceClient),
     logger,
     mailer,
+    purchaseVerifiers: { 'app-store': createFakePurchaseVerifier(), 'google-play': createFakePurchaseVerifier() },
     rateSource: createFakeRateSource(),
+    relyingParty: parseRelyingParty(process.env) ?? PREVIEW_RELYING_PARTY,
     signingKey: config.SIGNING_KEY,
     transcriber: hasFakeTranscriber ? createFakeTranscriber() : createModelServiceTranscriber(modelServiceClient),
   };

@@ -3,12 +3,15 @@ import multipart from '@fastify/multipart';
 import { fastify, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 
 import type { Dependencies } from './dependencies';
+import { registerDeletionRoutes } from './features/account-deletion/deletion-routes';
 import { registerAttachmentRoutes } from './features/attachments/attachment-routes';
 import { registerAccessControl } from './features/auth/access-control';
 import { registerAuthRoutes } from './features/auth/auth-routes';
+import { registerBillingRoutes } from './features/billing/billing-routes';
 import { registerDraftRoutes } from './features/drafts/draft-routes';
 import { registerExtractionRoutes } from './features/extraction/extraction-routes';
 import { registerHealthRoutes } from './features/health/health-routes';
+import { registerPasskeyRoutes } from './features/passkeys/passkey-routes';
 import { registerProfileRoutes } from './features/profile/profile-routes';
 import { registerRateRoutes } from './features/rates/rate-routes';
 import { registerSyncRoutes } from './features/sync/sync-routes';
@@ -27,9 +30,12 @@ export async function createApp(dependencies: Dependencies): Promise<FastifyInst
 
   registerAttachmentRoutes(app, dependencies);
   registerAuthRoutes(app, dependencies);
+  registerBillingRoutes(app, dependencies);
+  registerDeletionRoutes(app, dependencies);
   registerDraftRoutes(app, dependencies);
   registerExtractionRoutes(app, dependencies);
   registerHealthRoutes(app, dependencies);
+  registerPasskeyRoutes(app, dependencies);
   registerProfileRoutes(app, dependencies);
   registerRateRoutes(app, dependencies);
   registerSyncRoutes(app, dependencies);

@@ -41,3 +41,12 @@ export function parseConfig<Schema extends AnyObjectSchema>(
     throw error;
   }
 }
+
+/** Validates the settings of an optional feature. Returns null when all of them are unset or empty. */
+export function parseOptionalConfig<Schema extends AnyObjectSchema>(
+  schema: Schema,
+  environment: NodeJS.ProcessEnv,
+): InferType<Schema> | null {
+  const hasAnySetting = Object.keys(schema.fields).some((name) => environment[name]);
+  return hasAnySetting ? parseConfig(schema, environment) : null;
+}

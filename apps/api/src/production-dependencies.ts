@@ -3,13 +3,20 @@ import { openDatabase } from './database/open-database';
 import type { Dependencies } from './dependencies';
 import { createDiskAttachmentStorage } from './features/attachments/attachment-storage';
 import { createSmtpMailer } from './features/auth/mailer';
+import { loadPurchaseVerifiers } from './features/billing/load-purchase-verifiers';
 import { createModelServiceExtractor } from './features/extraction/extractor';
 import { createModelServiceTranscriber } from './features/extraction/transcriber';
+import { parseRelyingParty } from './features/passkeys/relying-party';
 import { createFeedRateSource, PUBLIC_RATE_FEEDS } from './features/rates/rate-source';
 import { createLogger } from './logger';
 import { createModelServiceClient } from './model-service-client';
 
-export async function createProductionDependencies(config: Config): Promise<Dependencies> {
+export async function createProductionDependencies(
+  config: Config,
+  environment: NodeJS.ProcessEnv,
+): Promise<Dependencies> {
+  const relyingParty = parseRelyingParty(environment);
+  const purchaseVerifiers = await loadPurchaseVerifiers(environment);
   const logger = createLogger(config.LOG_LEVEL);
   const modelServiceClient = createModelServiceClient(config.MODEL_SERVICE_URL, config.MODEL_SERVICE_TOKEN);
   return {
@@ -18,7 +25,9 @@ export async function createProductionDependencies(config: Config): Promise<Depe
     extractor: createModelServiceExtractor(modelServiceClient),
     logger,
     mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
+    purchaseVerifiers,
     rateSource: createFeedRateSource(PUBLIC_RATE_FEEDS),
+    relyingParty,
     signingKey: config.SIGNING_KEY,
     transcriber: createModelServiceTranscriber(modelServiceClient),
   };

@@ -5,7 +5,7 @@ import { runProcess } from './run-process';
 
 await runProcess(async () => {
   const config = parseConfig(configSchema, process.env);
-  const dependencies = await createProductionDependencies(config);
+  const dependencies = await createProductionDependencies(config, process.env);
   const worker = await startWorker(dependencies, config.DATABASE_URL);
 
   return async () => {

@@ -53,7 +53,10 @@ export function createFakeAuthenticator() {
       return { challenge, name: 'iPhone', credential: buildCredential({ clientDataJSON, attestationObject }) };
     },
 
-    buildAssertion({ challenge, rpId }, { origin = `https://${rpId}`, isUserVerified = true, counter = 0, key = privateKey } = {}) {
+    buildAssertion(
+      { challenge, rpId },
+      { origin = `https://${rpId}`, isUserVerified = true, counter = 0, key = privateKey } = {},
+    ) {
       const clientDataJSON = JSON.stringify({ type: 'webauthn.get', challenge, origin });
       const flags = FLAGS.userPresent | (isUserVerified ? FLAGS.userVerified : 0);
       const authenticatorData = buildAuthenticatorData(rpId, flags, counter);

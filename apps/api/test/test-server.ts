@@ -8,6 +8,7 @@ import { afterAll, inject } from 'vitest';
 import { registerDevRoutes } from '../dev/dev-routes';
 import { createFakeExtractor } from '../dev/fake-extractor';
 import { createFakeMailer } from '../dev/fake-mailer';
+import { createFakePurchaseVerifier } from '../dev/fake-purchase-verifier';
 import { createFakeRateSource } from '../dev/fake-rate-source';
 import { createFakeTranscriber } from '../dev/fake-transcriber';
 import { createApp } from '../src/app';
@@ -37,7 +38,9 @@ export async function createTestServer(overrides = {}) {
     extractor: createFakeExtractor(),
     logger,
     mailer: createFakeMailer(),
+    purchaseVerifiers: { 'app-store': createFakePurchaseVerifier() },
     rateSource: createFakeRateSource(),
+    relyingParty: { domain: 'example.com', origins: ['https://example.com'] },
     signingKey: 'signing-key-of-the-test-server-only',
     transcriber: createFakeTranscriber(),
     ...overrides,

@@ -3,6 +3,7 @@ export const API_ERROR_STATUSES = {
   invalid_request: 400,
   invalid_code: 401,
   expired_code: 401,
+  invalid_passkey: 401,
   unauthorized: 401,
   account_deleted: 401,
   pro_required: 402,
@@ -13,6 +14,7 @@ export const API_ERROR_STATUSES = {
   too_many_attempts: 429,
   rate_limited: 429,
   internal_error: 500,
+  not_configured: 501,
   unavailable: 503,
 } as const;
 

@@ -1,3 +1,6 @@
+export * from './account/account-deletion';
+export * from './account/billing';
+export * from './account/passkey';
 export * from './account/plan';
 export * from './account/profile';
 export * from './account/sign-in';

@@ -31,6 +31,15 @@ type ProfileTable = {
   createdAt: Generated<Date>;
 };
 
+type PasskeyTable = UserRow & {
+  credentialId: string;
+  publicKey: Buffer;
+  counter: number;
+  name: string;
+  createdAt: Generated<Date>;
+  lastUsedAt: Date | null;
+};
+
 type TransactionTable = SyncedRow &
   Omit<Transaction, 'tagIds' | 'documentType' | 'createdAt' | 'updatedAt'> & {
     merchantKey: string;
@@ -78,6 +87,8 @@ export type Schema = {
   databaseEpoch: { epoch: string };
   drafts: DraftTable;
   mutationResults: UserRow & { error: string | null };
+  passkeyChallenges: { challenge: string; userId: string | null; expiresAt: Date };
+  passkeys: PasskeyTable;
   profiles: ProfileTable;
   rateLimitWindows: { subject: string; limitName: string; requestCount: number; endsAt: Date };
   rateSnapshots: RateSnapshot & { fetchedAt: Generated<Date> };
@@ -88,6 +99,7 @@ export type Schema = {
     status: 'active' | 'past_due' | 'canceled';
     period: 'month' | 'year';
     currentPeriodEnd: Date;
+    fetchNumber: Generated<number>;
   };
   tags: SyncedRow & Tag & { nameKey: string };
   tombstones: SyncedRow & Tombstone & { replacementId: string | null; isMerged: Generated<boolean> };

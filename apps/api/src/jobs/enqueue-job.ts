@@ -13,6 +13,7 @@ declare global {
       'delete-files': { userId: string; storageKeys: string[] };
       'delete-expired-rows': object;
       'delete-orphaned-files': object;
+      'delete-user-directory': { userId: string };
       'rates-backfill': { date: CalendarDate };
       'rates-request': { dates: CalendarDate[] };
       'rates-sync': object;

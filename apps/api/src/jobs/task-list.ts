@@ -7,6 +7,7 @@ import { deleteExpiredSessions } from '../features/auth/session-repository';
 import { deleteExpiredSignInCodes } from '../features/auth/sign-in-code-repository';
 import { discardExpiredDrafts } from '../features/drafts/draft-service';
 import { runExtraction } from '../features/extraction/extraction-job';
+import { deleteExpiredChallenges } from '../features/passkeys/passkey-challenges';
 import { backfillRates, enqueueRateBackfills, syncRates } from '../features/rates/rate-jobs';
 import { deleteEndedRateLimitWindows } from '../http/rate-limit';
 
@@ -18,10 +19,12 @@ export function createTaskList(dependencies: Dependencies): TaskList {
     'delete-expired-rows': async () => {
       await runAsSystem(database, deleteExpiredSessions);
       await runAsSystem(database, deleteExpiredSignInCodes);
+      await runAsSystem(database, deleteExpiredChallenges);
       await runAsSystem(database, deleteEndedRateLimitWindows);
       await discardExpiredDrafts(database);
     },
     'delete-orphaned-files': () => deleteOrphanedFiles(dependencies),
+    'delete-user-directory': ({ userId }) => attachmentStorage.deleteUserDirectory(userId),
     'rates-backfill': ({ date }) => backfillRates(dependencies, date),
     'rates-request': ({ dates }) => enqueueRateBackfills(database, dates),
     'rates-sync': () => syncRates(dependencies),

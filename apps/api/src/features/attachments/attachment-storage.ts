@@ -14,6 +14,8 @@ export type AttachmentStorage = {
   writeFile: (storageKey: string, bytes: Uint8Array) => Promise<void>;
   readFile: (storageKey: string) => Promise<Buffer>;
   deleteFiles: (storageKeys: string[]) => Promise<void>;
+  /** A missing directory is not an error. */
+  deleteUserDirectory: (userId: string) => Promise<void>;
   listUserIds: () => Promise<string[]>;
   listFiles: (userId: string) => Promise<StoredFile[]>;
 };
@@ -36,6 +38,8 @@ export function createDiskAttachmentStorage(rootDirectory: string): AttachmentSt
     async deleteFiles(storageKeys) {
       await Promise.all(storageKeys.map((storageKey) => rm(getPath(storageKey), { force: true })));
     },
+
+    deleteUserDirectory: (userId) => rm(getPath(userId), { recursive: true, force: true }),
 
     async listUserIds() {
       const directoryNames = await readdir(rootDirectory);

@@ -20,8 +20,17 @@ export async function lockSession({ databaseTransaction, userId }: UserScope, id
   return session !== undefined;
 }
 
-export async function updateSessionExpiry({ databaseTransaction, userId }: UserScope, id: string, expiresAt: Date): Promise<void> {
-  await databaseTransaction.updateTable('sessions').set({ expiresAt }).where('userId', '=', userId).where('id', '=', id).execute();
+export async function updateSessionExpiry(
+  { databaseTransaction, userId }: UserScope,
+  id: string,
+  expiresAt: Date,
+): Promise<void> {
+  await databaseTransaction
+    .updateTable('sessions')
+    .set({ expiresAt })
+    .where('userId', '=', userId)
+    .where('id', '=', id)
+    .execute();
 }
 
 export async function deleteSession({ databaseTransaction, userId }: UserScope, id: string): Promise<void> {

@@ -30,7 +30,10 @@ const INVALID_TOKEN_STATUSES = new Set<number | undefined>([400, 404, 410]);
 
 const pushRequestSchema = object({ message: object({ data: string().required() }) });
 const eventSchema = object({ purchaseToken: string() });
-const notificationSchema = object({ subscriptionNotification: eventSchema, voidedPurchaseNotification: eventSchema }).json();
+const notificationSchema = object({
+  subscriptionNotification: eventSchema,
+  voidedPurchaseNotification: eventSchema,
+}).json();
 
 export function createGooglePlayClients(serviceAccount: { email: string; key: string }): GooglePlayClients {
   const auth = new JWT({ ...serviceAccount, scopes: 'https://www.googleapis.com/auth/androidpublisher' });
@@ -45,7 +48,10 @@ async function verifyPushToken(connection: GooglePlayConnection, idToken: string
   try {
     const ticket = await connection.idTokenClient.verifyIdToken({ idToken, audience: connection.pushAudience });
     const sender = ticket.getPayload();
-    invariant(sender?.email_verified && sender.email === connection.pushServiceAccount, 'email is not pushServiceAccount');
+    invariant(
+      sender?.email_verified && sender.email === connection.pushServiceAccount,
+      'email is not pushServiceAccount',
+    );
   } catch (error) {
     throw createInvalidNotificationError(error);
   }
@@ -76,10 +82,15 @@ async function fetchLatestState(connection: GooglePlayConnection, token: string)
   }
 
   const acknowledgePurchase = async (): Promise<void> => {
-    await publisher.purchases.subscriptions.acknowledge({ packageName, subscriptionId: PRO_PRODUCT_IDS[period], token });
+    await publisher.purchases.subscriptions.acknowledge({
+      packageName,
+      subscriptionId: PRO_PRODUCT_IDS[period],
+      token,
+    });
   };
   // A subscription restarted in the Play Store app carries the identifiers of the expired one.
-  const identifiers = purchase.externalAccountIdentifiers ?? purchase.outOfAppPurchaseContext?.expiredExternalAccountIdentifiers;
+  const identifiers =
+    purchase.externalAccountIdentifiers ?? purchase.outOfAppPurchaseContext?.expiredExternalAccountIdentifiers;
   const status = SUBSCRIPTION_STATUSES.get(purchase.subscriptionState) ?? 'canceled';
   const needsAcknowledgement = status === 'active' && purchase.acknowledgementState === 'ACKNOWLEDGEMENT_STATE_PENDING';
   return {

@@ -19,7 +19,10 @@ export async function lockSubscription({ databaseTransaction }: Scope, providerR
   await sql`select pg_advisory_xact_lock(hashtextextended(${providerRef}, 0))`.execute(databaseTransaction);
 }
 
-export async function findSubscriberId({ databaseTransaction }: Scope, providerRef: string): Promise<string | undefined> {
+export async function findSubscriberId(
+  { databaseTransaction }: Scope,
+  providerRef: string,
+): Promise<string | undefined> {
   const subscription = await databaseTransaction
     .selectFrom('subscriptions')
     .select('userId')
@@ -40,5 +43,9 @@ export async function upsertSubscription({ databaseTransaction }: Scope, row: Su
 }
 
 export async function cancelSubscription({ databaseTransaction }: Scope, providerRef: string): Promise<void> {
-  await databaseTransaction.updateTable('subscriptions').set({ status: 'canceled' }).where('providerRef', '=', providerRef).execute();
+  await databaseTransaction
+    .updateTable('subscriptions')
+    .set({ status: 'canceled' })
+    .where('providerRef', '=', providerRef)
+    .execute();
 }

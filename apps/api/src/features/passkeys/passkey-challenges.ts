@@ -9,11 +9,17 @@ type Challenge = { challenge: string; userId: string | null };
 
 export async function insertChallenge({ databaseTransaction }: Scope, challenge: Challenge): Promise<void> {
   const expiresAt = new Date(Date.now() + CHALLENGE_LIFETIME_MS);
-  await databaseTransaction.insertInto('passkeyChallenges').values({ ...challenge, expiresAt }).execute();
+  await databaseTransaction
+    .insertInto('passkeyChallenges')
+    .values({ ...challenge, expiresAt })
+    .execute();
 }
 
 /** Deletes the challenge. Throws when it has expired, was already used or was issued for another purpose. */
-export async function consumeChallenge({ databaseTransaction }: Scope, { challenge, userId }: Challenge): Promise<void> {
+export async function consumeChallenge(
+  { databaseTransaction }: Scope,
+  { challenge, userId }: Challenge,
+): Promise<void> {
   const { numDeletedRows } = await databaseTransaction
     .deleteFrom('passkeyChallenges')
     .where('challenge', '=', challenge)

@@ -11,11 +11,20 @@ export function toPasskey({ id, name, createdAt, lastUsedAt }: PasskeyRow): Pass
 }
 
 export function listPasskeys({ databaseTransaction, userId }: UserScope): Promise<PasskeyRow[]> {
-  return databaseTransaction.selectFrom('passkeys').selectAll().where('userId', '=', userId).orderBy('createdAt').execute();
+  return databaseTransaction
+    .selectFrom('passkeys')
+    .selectAll()
+    .where('userId', '=', userId)
+    .orderBy('createdAt')
+    .execute();
 }
 
 export function findPasskey({ databaseTransaction }: Scope, credentialId: string): Promise<PasskeyRow | undefined> {
-  return databaseTransaction.selectFrom('passkeys').selectAll().where('credentialId', '=', credentialId).executeTakeFirst();
+  return databaseTransaction
+    .selectFrom('passkeys')
+    .selectAll()
+    .where('credentialId', '=', credentialId)
+    .executeTakeFirst();
 }
 
 /** Returns undefined when any user already has this credential id. */
@@ -32,7 +41,11 @@ export function insertPasskey(
 }
 
 /** Returns false when the passkey no longer exists. */
-export async function recordPasskeyUse({ databaseTransaction, userId }: UserScope, id: string, counter: number): Promise<boolean> {
+export async function recordPasskeyUse(
+  { databaseTransaction, userId }: UserScope,
+  id: string,
+  counter: number,
+): Promise<boolean> {
   const { numUpdatedRows } = await databaseTransaction
     .updateTable('passkeys')
     .set({ counter, lastUsedAt: new Date() })

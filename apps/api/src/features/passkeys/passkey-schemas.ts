@@ -22,7 +22,11 @@ export const registrationSchema = object({
 export const assertionSchema = object({
   challenge: base64UrlSchema,
   credential: credentialSchema.shape({
-    response: object({ clientDataJSON: base64UrlSchema, authenticatorData: base64UrlSchema, signature: base64UrlSchema }),
+    response: object({
+      clientDataJSON: base64UrlSchema,
+      authenticatorData: base64UrlSchema,
+      signature: base64UrlSchema,
+    }),
   }),
 });
 

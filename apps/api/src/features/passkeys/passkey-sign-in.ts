@@ -51,7 +51,10 @@ async function verifyAssertion(
   }
 }
 
-export async function signInWithPasskey(dependencies: PasskeyDependencies, assertion: Assertion): Promise<SignInResponse> {
+export async function signInWithPasskey(
+  dependencies: PasskeyDependencies,
+  assertion: Assertion,
+): Promise<SignInResponse> {
   const { database, signingKey } = dependencies;
   const { challenge, credential } = assertion;
   const relyingParty = getRelyingParty(dependencies);

@@ -34,7 +34,12 @@ export async function findProfileId({ databaseTransaction }: Scope, email: strin
 
 /** Returns the id of an existing profile, and delays its deletion until the SQL transaction ends. */
 export async function lockProfile({ databaseTransaction }: Scope, id: string): Promise<string | undefined> {
-  const profile = await databaseTransaction.selectFrom('profiles').select('id').where('id', '=', id).forKeyShare().executeTakeFirst();
+  const profile = await databaseTransaction
+    .selectFrom('profiles')
+    .select('id')
+    .where('id', '=', id)
+    .forKeyShare()
+    .executeTakeFirst();
   return profile?.id;
 }
 
