@@ -1,0 +1,72 @@
+import { randomUUID } from 'node:crypto';
+
+import { createTestServer } from '@expense-tracker/api/test/test-server';
+import { describe, expect, it } from 'vitest';
+
+import { createTestDevice } from '../../test/test-device';
+import { PHOTO_FILE_NAME } from './upload';
+
+const testServer = await createTestServer();
+
+async function addUpload(device, request) {
+  const id = randomUUID();
+  await device.getAccount().uploadQueue.addUpload({ ...request, id, fileName: PHOTO_FILE_NAME }, 'file:///photo.jpg');
+  await device.getAccount().uploadQueue.runUploads();
+  return id;
+}
+
+function listUploads(device) {
+  return device.getAccount().uploadQueue.state.getState().uploads;
+}
+
+async function attachPhotoOffline() {
+  const device = await createTestDevice(testServer);
+  device.network.mode = 'losesRequests';
+  const transactionId = device.createTransaction();
+  return { device, transactionId, attachmentId: await addUpload(device, { kind: 'attachment', transactionId }) };
+}
+
+describe('a receipt upload', () => {
+  it.each(['losesRequests', 'losesResponses'])('makes one draft after a restart when the network %s', async (mode) => {
+    const device = await createTestDevice(testServer);
+    device.network.mode = mode;
+    const batchId = await addUpload(device, { kind: 'receipt' });
+
+    device.restartApp();
+    device.network.mode = 'online';
+    await device.getAccount().uploadQueue.runUploads();
+
+    expect(await device.getAccount().api.requestJson('GET', '/drafts')).toMatchObject({ drafts: [{ batchId }] });
+  });
+
+  it('keeps its file when the server refuses it', async () => {
+    const device = await createTestDevice(testServer);
+    await testServer.app.inject({ method: 'POST', url: '/dev/expire-trial', body: { email: device.email } });
+
+    await addUpload(device, { kind: 'receipt' });
+
+    expect(listUploads(device)).toMatchObject([{ status: 'rejected', error: 'This feature needs Pro' }]);
+    expect(device.fileStorage.files.size).toBe(1);
+  });
+});
+
+describe('a photo attached offline', () => {
+  it('reaches its transaction after reconnecting', async () => {
+    const { device, transactionId, attachmentId } = await attachPhotoOffline();
+
+    device.network.mode = 'online';
+    await device.runSync();
+
+    await expect.poll(() => listUploads(device)).toEqual([]);
+    expect(device.getView().findTransaction(transactionId)).toMatchObject({ attachmentId });
+  });
+
+  it('is deleted with its transaction', async () => {
+    const { device, transactionId } = await attachPhotoOffline();
+
+    device.enqueueMutation('deleteTransaction', { id: transactionId });
+    await device.getAccount().uploadQueue.runUploads();
+
+    expect(device.fileStorage.files.size).toBe(0);
+  });
+});
