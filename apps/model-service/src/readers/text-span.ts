@@ -17,3 +17,9 @@ export function maskSpans(text: string, spans: readonly TextSpan[], filler = ' '
 export function countLetters(text: string): number {
   return text.match(/\p{L}/gu)?.length ?? 0;
 }
+
+/** Returns the share of the letters of `text` that lie in `spans`. */
+export function getLetterShare(text: string, spans: readonly TextSpan[]): number {
+  const letterCount = countLetters(text);
+  return letterCount === 0 ? 0 : 1 - countLetters(maskSpans(text, spans)) / letterCount;
+}

@@ -1,10 +1,9 @@
-import { normalizeDigits } from '@expense-tracker/domain';
-
 import type { TextLine, TextSegment } from '../layout/text-page';
 import type { KeywordRole } from '../lexicon/receipt/receipt-lexicon';
 import { findReceiptKeywords, type ReceiptKeyword } from '../lexicon/receipt-keywords';
 import { type CurrencyMatch, findCurrencies } from '../readers/currencies';
 import { hasOverlap, type TextSpan } from '../readers/text-span';
+import { repairPrices } from './repair-prices';
 
 /** A printed row with everything that can be read from it without knowing the country. */
 export type DocumentLine = {
@@ -19,26 +18,13 @@ export type DocumentLine = {
 
 // No printed row is longer. The limit bounds the work that compares the matches of one line with each other.
 const MAX_LINE_LENGTH = 400;
-// Full-width Latin, half-width kana, ligatures and Arabic presentation forms.
-const WIDTH_VARIANT_PATTERN = /[\u3000\ufb00-\uffef]+/g;
 // "19%", "7,7 %" or the Turkish "%18".
 const PERCENTAGE_PATTERN = /(?<![\d.,])(\d{1,2}(?:[.,]\d{1,3})?) ?%|%(\d{1,2})(?![\d.,])/g;
-
-/** Corrects what OCR commonly does to a price: "2, 90", "6 00", "1O.5O" and "0·34". Also reads the French "2€50". */
-function repairNumbers(text: string): string {
-  return normalizeDigits(text.replace(WIDTH_VARIANT_PATTERN, (characters) => characters.normalize('NFKC')))
-    .replace(/(?<![\p{L}\d])[\dOo]{1,6}[.,][\dOo]{2}(?![\p{L}\d])/gu, (price) =>
-      /\d/.test(price) ? price.replace(/o/gi, '0') : price,
-    )
-    .replace(/(?<=\d)€(\d{2})(?![\d.,])/g, '.$1€')
-    .replace(/(?<=\d)(?<!:\d{2})·(?=\d)|(?<=^\d{1,4}) (?=\d{2}$)/g, '.')
-    .replace(/(?<=\d) ?([.,]) ?(?=\d{2,3}(?![\d:/]|[.,]\d{2}(?!\d)))/g, '$1');
-}
 
 function joinSegments(segments: readonly TextSegment[]): Pick<DocumentLine, 'text' | 'cells'> {
   let text = '';
   const cells = segments.map((segment) => {
-    const cellText = repairNumbers(segment.text);
+    const cellText = repairPrices(segment.text);
     const continuesPrice = /\d[.,]$/.test(text.slice(-2)) && /^\d{2,3}(?![\d.,])/.test(cellText);
     text += text === '' || continuesPrice ? cellText : ` ${cellText}`;
     return { start: text.length - cellText.length, end: text.length, segment };

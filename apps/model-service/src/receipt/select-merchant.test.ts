@@ -16,6 +16,7 @@ describe('the merchant', () => {
     ['ends with its legal form', 'MARLOW YARD LTD (04512-X)', 'Marlow Yard Ltd'],
     ['continues on a line with its kind of business', 'MARLOW\nPHARMACY', 'Marlow Pharmacy'],
     ["has its brand's spelling", 'MCDONALDS HIGH STREET', "McDonald's"],
+    ['is not a brand that starts the name of another business', 'SHELL BEACH CAFE', 'Shell Beach Cafe'],
     ['is a brand with one misread letter', 'STARBUGKS', 'Starbucks'],
     ['has no digit misread inside a word', 'MARL0W YARD', 'Marlow Yard'],
     ['regains spaces around its kind of business', 'MARLOWHARDWARE', 'Marlow Hardware'],

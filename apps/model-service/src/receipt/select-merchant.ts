@@ -1,7 +1,7 @@
 import { type ExtractionContext, getMerchantKey } from '@expense-tracker/domain';
 
-import { scoreMerchantLines } from './merchant-features';
-import { listMerchantMentions } from './merchant-mentions';
+import { scoreMerchantLines } from './merchant/merchant-features';
+import { listMerchantMentions } from './merchant/merchant-mentions';
 import { formatMerchantName, indexKnownNames } from './merchant-name';
 import type { ParsedDocument } from './read-document';
 import { CONFIDENCE, rankCandidates, type Selection } from './selection';

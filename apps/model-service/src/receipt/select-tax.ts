@@ -3,8 +3,8 @@ import type { DecimalString } from '@expense-tracker/domain';
 import { type DocumentAmount, hasLabel } from './document-amounts';
 import type { ParsedDocument } from './read-document';
 import { CONFIDENCE, groupItems, rankCandidates, scoreFeatures, type Selection } from './selection';
-import { findTaxBreakdown } from './tax-breakdown';
-import { listTaxComponents, MAX_TAX_SHARE, type TaxComponent } from './tax-components';
+import { findTaxBreakdown } from './tax/tax-breakdown';
+import { listTaxComponents, MAX_TAX_SHARE, type TaxComponent } from './tax/tax-components';
 import { isTaxAtRate } from './tax-rate';
 import { formatThousandths, sumThousandths, toThousandths } from './thousandths';
 

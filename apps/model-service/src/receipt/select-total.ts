@@ -4,7 +4,7 @@ import { type DocumentAmount, hasLabel } from './document-amounts';
 import { hasRole } from './document-line';
 import type { ParsedDocument } from './read-document';
 import { CONFIDENCE, rankCandidates, type Selection } from './selection';
-import { listTotalCandidates, type TotalCandidate } from './total-features';
+import { listTotalCandidates, type TotalCandidate } from './total/total-features';
 
 export type TotalSelection = Selection<DecimalString> & {
   /** The occurrence with the strongest label. */
@@ -18,15 +18,11 @@ const MIN_LEGIBLE_CONFIDENCE = 0.95;
 
 /** A card slip has a tip line and a second total below its printed amount, and both are filled in by hand. */
 function hasTipLineBelow({ occurrences }: TotalCandidate, { lines }: ParsedDocument): boolean {
-  const linesBelow = lines.slice((occurrences.at(-1)?.line.index ?? 0) + 1);
-  return linesBelow.some(
-    (line, index) =>
-      hasRole(line, 'tip') &&
-      !hasRole(line, 'suggestion', 'total') &&
-      linesBelow
-        .slice(index + 1, index + 3)
-        .some((next) => hasRole(next, 'total', 'payable') && next.percentages.length === 0),
-  );
+  return lines
+    .slice((occurrences.at(-1)?.line.index ?? 0) + 1)
+    .filter((line) => hasRole(line, 'tip') && !hasRole(line, 'suggestion', 'total'))
+    .flatMap((tipLine) => lines.slice(tipLine.index + 1, tipLine.index + 3))
+    .some((line) => hasRole(line, 'total', 'payable') && line.percentages.length === 0);
 }
 
 /** Confidence follows from the margin over the runner-up and from the number of independent confirmations. */
@@ -47,7 +43,7 @@ function estimateConfidence(candidate: TotalCandidate, margin: number, document:
   if (isContradicted || margin < MIN_CLEAR_MARGIN) {
     return confirmationCount > 0 ? CONFIDENCE.uncertain : CONFIDENCE.weak;
   }
-  const hasTotalLabel = Number(features.labelStrength) >= 0.8;
+  const hasTotalLabel = hasLabel(amount, 'payable', 'total') && amount.label?.isClear === true;
   const isLabelSufficient =
     hasTotalLabel || (amount.label !== null && features.isColumnSum && margin >= MIN_UNCONFIRMED_MARGIN);
   if (confirmationCount >= (isLabelSufficient ? 1 : 2)) {

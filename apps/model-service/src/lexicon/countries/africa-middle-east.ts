@@ -68,6 +68,7 @@ export const AFRICA_AND_MIDDLE_EAST: CountryProfiles = {
     places: 'johannesburg, cape town, durban, pretoria, sandton, stellenbosch, bloemfontein, gauteng',
     formats: [
       /VAT\D{0,12}4\d{9}\b/i, // VAT No 4123456789
+      /total\W{0,3}R ?\d/i, // Total R45.00
     ],
   },
   KE: {

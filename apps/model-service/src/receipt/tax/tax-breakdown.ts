@@ -1,9 +1,9 @@
-import { type DocumentAmount, hasLabel } from './document-amounts';
-import { hasRole } from './document-line';
-import type { ParsedDocument } from './read-document';
-import { groupItems } from './selection';
-import { isTaxAtRate } from './tax-rate';
-import { THOUSANDTHS_PER_CENT } from './thousandths';
+import { type DocumentAmount, hasLabel } from '../document-amounts';
+import { hasRole } from '../document-line';
+import type { ParsedDocument } from '../read-document';
+import { groupItems } from '../selection';
+import { isTaxAtRate } from '../tax-rate';
+import { THOUSANDTHS_PER_CENT } from '../thousandths';
 
 /** The tax at one rate, with the part of the total that includes it. */
 type TaxedPart = { tax: DocumentAmount; rate: number; gross: number };

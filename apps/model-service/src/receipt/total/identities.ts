@@ -1,7 +1,7 @@
+import { type DocumentAmount, hasLabel } from '../document-amounts';
 import { findAdjustments } from './adjustments';
 import { findCashPayments } from './cash-payments';
 import { findColumnSums } from './column-sums';
-import { type DocumentAmount, hasLabel } from './document-amounts';
 
 /** The values, in thousandths, that take part in each arithmetic identity of a receipt. */
 export type Identities = {

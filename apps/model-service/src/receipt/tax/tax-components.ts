@@ -1,10 +1,10 @@
-import { countLetters } from '../readers/text-span';
-import { type DocumentAmount, hasLabel } from './document-amounts';
-import { hasRole } from './document-line';
-import type { ParsedDocument } from './read-document';
-import { groupItems } from './selection';
-import { isTaxAtRate } from './tax-rate';
-import { THOUSANDTHS_PER_UNIT } from './thousandths';
+import { countLetters } from '../../readers/text-span';
+import { type DocumentAmount, hasLabel } from '../document-amounts';
+import { hasRole } from '../document-line';
+import type { ParsedDocument } from '../read-document';
+import { groupItems } from '../selection';
+import { isTaxAtRate } from '../tax-rate';
+import { THOUSANDTHS_PER_UNIT } from '../thousandths';
 
 /** A printed tax: that of one rate, or a sum of others. */
 export type TaxComponent = DocumentAmount & {
@@ -69,6 +69,16 @@ function findLabelledTax(taxes: DocumentAmount[], { taxRates }: ParsedDocument):
   return tax && { ...tax, rate: tax.line.percentages[0] };
 }
 
+/** India prints its central and state taxes as two equal columns. A tax that equals its rate is not such a pair. */
+function listEqualColumns(component: TaxComponent, row: DocumentAmount[]): TaxComponent[] {
+  if (component.thousandths / THOUSANDTHS_PER_UNIT === component.rate) {
+    return [component];
+  }
+  return row
+    .filter(({ thousandths }) => thousandths === component.thousandths)
+    .map((tax) => ({ ...tax, rate: component.rate }));
+}
+
 /** Returns the taxes of a document in reading order. `total` is in thousandths. */
 export function listTaxComponents(document: ParsedDocument, total: number): TaxComponent[] {
   const prices = document.amounts.filter(({ isMoney }) => isMoney || !document.hasDecimalPrices);
@@ -79,17 +89,6 @@ export function listTaxComponents(document: ParsedDocument, total: number): TaxC
         !hasLabel(amount, 'discount', 'tip', 'suggestion', 'service', 'change'),
     );
     const component = findRowTax(row, taxes, document) ?? findLabelledTax(taxes, document);
-    if (!component) {
-      return [];
-    }
-    // India prints its central and state taxes as two equal columns.
-    return row
-      .filter(
-        ({ thousandths }) =>
-          thousandths === component.thousandths && thousandths !== (component.rate ?? -1) * THOUSANDTHS_PER_UNIT,
-      )
-      .slice(1)
-      .map((twin) => ({ ...twin, rate: component.rate }))
-      .concat(component);
+    return component ? listEqualColumns(component, row) : [];
   });
 }

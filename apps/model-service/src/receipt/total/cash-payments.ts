@@ -1,5 +1,5 @@
-import { type DocumentAmount, hasLabel } from './document-amounts';
-import { THOUSANDTHS_PER_UNIT } from './thousandths';
+import { type DocumentAmount, hasLabel } from '../document-amounts';
+import { THOUSANDTHS_PER_UNIT } from '../thousandths';
 
 /** `paid` is `tendered` − change, both in thousandths. */
 type CashPayment = { tendered: number; paid: number };

@@ -1,7 +1,7 @@
-import { findBusinessWords } from '../category/category-words';
-import type { TextSegment } from '../layout/text-page';
-import { countLetters, maskSpans, type TextSpan } from '../readers/text-span';
-import { type DocumentLine, getSegments, getTextHeight, hasRole } from './document-line';
+import { findBusinessWords } from '../../category/category-words';
+import type { TextSegment } from '../../layout/text-page';
+import { countLetters, maskSpans, type TextSpan } from '../../readers/text-span';
+import { type DocumentLine, getSegments, getTextHeight, hasRole } from '../document-line';
 
 /** The part of a line, or of two consecutive lines, that can be a merchant's name. */
 export type MerchantCandidate = {

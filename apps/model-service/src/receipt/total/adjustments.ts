@@ -1,5 +1,5 @@
-import { type DocumentAmount, hasLabel } from './document-amounts';
-import { THOUSANDTHS_PER_CENT } from './thousandths';
+import { type DocumentAmount, hasLabel } from '../document-amounts';
+import { THOUSANDTHS_PER_CENT } from '../thousandths';
 
 /** `after` is `before` plus tax, service, tip or rounding, or minus a discount. Both are in thousandths. */
 type Adjustment = { before: number; after: number };

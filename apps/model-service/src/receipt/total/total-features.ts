@@ -1,13 +1,13 @@
-import type { AmountRole } from '../lexicon/receipt/receipt-lexicon';
-import { type DocumentAmount, hasLabel } from './document-amounts';
-import { getTextHeight, hasRole } from './document-line';
-import { findIdentities, type Identities } from './identities';
-import type { ParsedDocument } from './read-document';
-import { groupItems, scoreFeatures } from './selection';
-import { isTaxAtRate } from './tax-rate';
+import { type DocumentAmount, hasLabel } from '../document-amounts';
+import { getTextHeight } from '../document-line';
+import type { ParsedDocument } from '../read-document';
+import { groupItems, scoreFeatures } from '../selection';
+import { isTaxAtRate } from '../tax-rate';
+import { findIdentities } from './identities';
+import { findLargestPrice, getLabelStrength, hasOtherLabel, hasUsualFormat, isForeign } from './price-evidence';
 
 const FEATURE_WEIGHTS = {
-  /** The strongest label among the value's occurrences; see LABEL_STRENGTHS. */
+  /** The strongest label among the value's occurrences. */
   labelStrength: 5,
   /** Every occurrence is labelled as something else, such as tax or change. */
   hasOtherLabel: -3,
@@ -43,57 +43,8 @@ export type TotalCandidate = {
   score: number;
 };
 
-const LABEL_STRENGTHS: Partial<Record<AmountRole, number>> = {
-  payable: 1,
-  total: 0.8,
-  paid: 0.45,
-  card: 0.45,
-  cash: 0.35,
-  subtotal: 0.3,
-  net: 0.15,
-};
-const UNCLEAR_LABEL_FACTOR = 0.6;
 const LARGE_TYPE_RATIO = 1.35;
 const MAX_TAX_CANDIDATES = 100;
-
-function getLabelStrength({ label }: DocumentAmount): number {
-  return label ? (LABEL_STRENGTHS[label.role] ?? 0) * (label.isClear ? 1 : UNCLEAR_LABEL_FACTOR) : 0;
-}
-
-function hasOtherLabel(amount: DocumentAmount): boolean {
-  // "Including VAT" labels either the tax or the total.
-  return amount.label !== null && getLabelStrength(amount) === 0 && !hasRole(amount.label, 'including');
-}
-
-function hasUsualFormat(amount: DocumentAmount, { hasDecimalPrices }: ParsedDocument): boolean {
-  const hasDecimals = amount.decimalCount >= 2 || (amount.decimalCount === 1 && amount.label !== null);
-  return hasDecimalPrices ? hasDecimals : amount.decimalCount === 0 || amount.label !== null;
-}
-
-function isForeign({ currency }: DocumentAmount, { country }: ParsedDocument): boolean {
-  return currency?.currencies.length === 1 && country !== null && !currency.currencies.includes(country.currency);
-}
-
-/** A misread code can be any size, so a price counts here when a label, a repetition or a sum supports it. */
-function findLargestPrice(groups: DocumentAmount[][], identities: Identities, document: ParsedDocument): number {
-  const isPrice = (amount: DocumentAmount): boolean =>
-    (amount.isMoney || hasLabel(amount, 'total', 'payable')) &&
-    hasUsualFormat(amount, document) &&
-    !hasOtherLabel(amount) &&
-    !identities.tendered.has(amount.thousandths);
-  const supportedPrices = groups
-    .flatMap((group) =>
-      group.filter(
-        ({ label, thousandths }) => group.length > 1 || label !== null || identities.columnSums.has(thousandths),
-      ),
-    )
-    .filter(isPrice);
-  const hasSum = supportedPrices.some(
-    ({ label, thousandths }) => label !== null || identities.columnSums.has(thousandths),
-  );
-  const prices = hasSum ? supportedPrices : groups.flat().filter(isPrice);
-  return prices.reduce((largest, { thousandths }) => Math.max(largest, thousandths), 1);
-}
 
 /** Returns the distinct positive values of a document, each with its features and score. */
 export function listTotalCandidates(document: ParsedDocument): TotalCandidate[] {
@@ -104,29 +55,24 @@ export function listTotalCandidates(document: ParsedDocument): TotalCandidate[] 
     .slice(-MAX_TAX_CANDIDATES);
   const groups = groupItems(amounts, ({ thousandths }) => thousandths);
   const largestPrice = findLargestPrice(groups, identities, document);
-  const hasClearTotal = amounts.some(
-    (amount) =>
-      hasLabel(amount, 'total', 'payable') &&
-      amount.label?.isClear &&
-      !identities.supersededTotals.has(amount.thousandths),
+  const totals = amounts.filter((amount) => hasLabel(amount, 'total', 'payable'));
+  const hasClearTotal = totals.some(
+    (total) => total.label?.isClear && !identities.supersededTotals.has(total.thousandths),
   );
   const payableIndex = amounts.find((amount) => hasLabel(amount, 'payable') && amount.label?.isClear)?.line.index ?? 0;
-  const hasLocalPrices = amounts.some((amount) => hasLabel(amount, 'total', 'payable') && !isForeign(amount, document));
+  const hasLocalPrices = totals.some((total) => !isForeign(total, document));
 
   return groups.map((occurrences) => {
     const amount = occurrences.reduce((best, next) => (getLabelStrength(next) > getLabelStrength(best) ? next : best));
     const value = amount.thousandths;
     const isRepeated = occurrences.some(({ line }) => line !== amount.line);
+    const isPayment = occurrences.some((occurrence) => hasLabel(occurrence, 'paid', 'card', 'cash'));
+    const isPaidOut = amount.isNegative && occurrences.some((occurrence) => hasLabel(occurrence, 'change'));
     const features = {
       labelStrength: getLabelStrength(amount),
       hasOtherLabel: occurrences.every(hasOtherLabel),
       isRepeated,
-      isRepeatedAsPayment:
-        isRepeated &&
-        occurrences.some(
-          (occurrence) =>
-            hasLabel(occurrence, 'paid', 'card', 'cash') || (amount.isNegative && hasLabel(occurrence, 'change')),
-        ),
+      isRepeatedAsPayment: isRepeated && (isPayment || isPaidOut),
       isNetPayment: identities.netPayments.has(value),
       isTendered: identities.tendered.has(value),
       isColumnSum: identities.columnSums.has(value),

@@ -1,4 +1,4 @@
-import { type DocumentAmount, hasLabel } from './document-amounts';
+import { type DocumentAmount, hasLabel } from '../document-amounts';
 
 /** `sum` adds up the prices above it, among them `partialTotals`. All are in thousandths. */
 type ColumnSum = { sum: number; partialTotals: number[] };

@@ -1,13 +1,13 @@
 import { getMerchantKey } from '@expense-tracker/domain';
 
-import { findBrands } from '../category/brands';
-import type { TextSegment } from '../layout/text-page';
-import { splitKeywords } from '../lexicon/keyword-list';
-import { findDomains } from '../readers/domains';
-import { findPriceLines } from './document-amounts';
-import { type DocumentLine, getSegments } from './document-line';
-import type { ParsedDocument } from './read-document';
-import { groupItems } from './selection';
+import { findBrands } from '../../category/brands';
+import type { TextSegment } from '../../layout/text-page';
+import { splitKeywords } from '../../lexicon/keyword-list';
+import { findDomains } from '../../readers/domains';
+import { findPriceLines } from '../document-amounts';
+import { type DocumentLine, getSegments } from '../document-line';
+import type { ParsedDocument } from '../read-document';
+import { groupItems } from '../selection';
 
 /** A name that the document mentions outside a line of its own, for when the logo is unreadable. */
 export type MerchantMention = { name: string; isBrand: boolean; segments: TextSegment[]; score: number };
