@@ -23,3 +23,7 @@ export function countPeriodDays({ from, to }: Period): number {
 export function listTrailingMonths(lastMonth: CalendarMonth, monthCount: number): CalendarMonth[] {
   return Array.from({ length: monthCount }, (_, index) => addMonths(lastMonth, index - monthCount + 1));
 }
+
+export function isDateInPeriod(date: CalendarDate, { from, to }: Period): boolean {
+  return date >= from && date <= to;
+}
