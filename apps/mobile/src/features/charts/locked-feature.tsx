@@ -1,0 +1,25 @@
+import { router } from 'expo-router';
+import Lock from 'lucide-react-native/icons/lock';
+import type { ReactNode } from 'react';
+
+import { Badge, BrandCard, Button, Column, Row, Text } from '../../ui';
+
+/** Tells a free user what a Pro screen offers, and leads to Paywall. */
+export function LockedFeature({ title, message }: { title: string; message: string }): ReactNode {
+  return (
+    <BrandCard>
+      <Row>
+        <Badge tone="primary" icon={Lock} label="Pro" />
+      </Row>
+      <Column gap="tight">
+        <Text role="heading" variant="subtitle">
+          {title}
+        </Text>
+        <Text variant="secondary" color="textSecondary">
+          {message}
+        </Text>
+      </Column>
+      <Button label="See Pro plans" onPress={() => router.push('/paywall')} />
+    </BrandCard>
+  );
+}
