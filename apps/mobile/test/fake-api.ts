@@ -14,6 +14,11 @@ export function holdRequest() {
   return new Promise(() => {});
 }
 
+/** Returns a handler of `POST /sync/push` that rejects every mutation with `error`. */
+export function rejectMutations(error) {
+  return ({ body }) => ({ results: body.mutations.map(({ id }) => ({ id, status: 'rejected', error })) });
+}
+
 /**
  * Returns a `fetch` that calls `routes['GET /path']({ body, query })`. A handler returns the response body, or an
  * `ApiError` for an error response.

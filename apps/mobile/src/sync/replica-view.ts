@@ -41,6 +41,8 @@ export type ReplicaView = {
   months: CalendarMonth[];
   getMonthTransactions: (month: CalendarMonth) => LocalTransaction[];
   findTransaction: (id: string) => LocalTransaction | undefined;
+  /** Does not read a month outside the filter's dates. */
+  queryMonth: (month: CalendarMonth, filter: TransactionFilter) => LocalTransaction[];
   /** Reads only the months within the filter's dates. */
   queryTransactions: (filter: TransactionFilter) => LocalTransaction[];
 };
@@ -95,11 +97,14 @@ export function createReplicaView(replica: Replica, queueEntries: QueueEntry[]):
     return row ? getMonthTransactions(getMonth(row.date)).find((transaction) => transaction.id === id) : undefined;
   }
 
-  function queryTransactions(filter: TransactionFilter): LocalTransaction[] {
+  function queryMonth(month: CalendarMonth, filter: TransactionFilter): LocalTransaction[] {
     const { from, to } = filter;
-    const matchesByMonth = months
-      .filter((month) => (from === undefined || month >= getMonth(from)) && (to === undefined || month <= getMonth(to)))
-      .map((month) => filterTransactions(getMonthTransactions(month), filter, catalog));
+    const isInRange = (from === undefined || month >= getMonth(from)) && (to === undefined || month <= getMonth(to));
+    return isInRange ? filterTransactions(getMonthTransactions(month), filter, catalog) : [];
+  }
+
+  function queryTransactions(filter: TransactionFilter): LocalTransaction[] {
+    const matchesByMonth = months.map((month) => queryMonth(month, filter));
     // concat copies whole arrays, and is much faster than flat() on large ones.
     return new Array<LocalTransaction>().concat(...matchesByMonth);
   }
@@ -117,6 +122,7 @@ export function createReplicaView(replica: Replica, queueEntries: QueueEntry[]):
     months,
     getMonthTransactions,
     findTransaction,
+    queryMonth,
     queryTransactions,
   };
 }

@@ -3,6 +3,7 @@ export * from './banner';
 export * from './button';
 export * from './card';
 export * from './category-icon';
+export * from './checkbox';
 export * from './chip';
 export * from './confirm-sheet';
 export * from './empty-state';

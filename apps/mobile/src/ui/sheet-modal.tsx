@@ -16,7 +16,8 @@ function Backdrop(props: BottomSheetBackdropProps): ReactNode {
   return <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} accessibilityLabel="Close sheet" />;
 }
 
-function useAndroidBack({ isOpen, onClose }: SheetControl): void {
+/** While `isOpen`, Android's back button calls `onClose` instead of leaving the screen. */
+export function useAndroidBack({ isOpen, onClose }: SheetControl): void {
   useEffect(() => {
     if (!isOpen || Platform.OS !== 'android') {
       return;
