@@ -15,3 +15,8 @@ export function calculateMedian(values: number[]): number {
 export function clampValue(value: number, minimum: number, maximum: number): number {
   return Math.max(minimum, Math.min(maximum, value));
 }
+
+/** Returns at most `sampleSize` items at equal distances. */
+export function sampleEvenly<Item>(items: Item[], sampleSize: number): Item[] {
+  return items.filter((_, index) => (index * sampleSize) % items.length < sampleSize);
+}

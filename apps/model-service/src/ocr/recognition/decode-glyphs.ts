@@ -1,6 +1,5 @@
 import type { Candidate } from '../models/recognizer';
-import { calculateMean, calculateMedian } from '../statistics';
-import { type Glyph, removeSpaces } from './recognition';
+import { calculatePitch, type Glyph } from './recognition';
 
 // The recognizer was trained mostly on Chinese and seldom ranks a space first. A space is therefore also accepted when
 // it is fairly probable, or when its probability and the distance between the characters (in pitches) both suggest it.
@@ -14,7 +13,6 @@ const NUMBER_PAIRS = [
   { pattern: /\d\d/, maxDistance: 1.4 },
   { pattern: /\d[.,]|[.,]\d/, maxDistance: 2 },
 ];
-const MAX_WORD_DISTANCE_RATIO = 1.75;
 
 /** Greedy CTC decoding: takes the best candidate of each time step, and drops blanks and repetitions. */
 export function decodeGlyphs(steps: Candidate[][]): Glyph[] {
@@ -54,12 +52,4 @@ function hasSpaceBetween(left: Glyph, right: Glyph, spaceProbability: number, pi
   return SPACE_CRITERIA.some(
     ({ minProbability, minDistance }) => spaceProbability >= minProbability && distance > minDistance,
   );
-}
-
-/** Returns the mean distance between the characters of a word as a fraction of the width, or 0 for one character. */
-export function calculatePitch(glyphs: Glyph[]): number {
-  const positions = removeSpaces(glyphs).map(({ position }) => position);
-  const distances = positions.slice(1).map((position, index) => position - (positions[index] ?? 0));
-  const maxDistance = MAX_WORD_DISTANCE_RATIO * calculateMedian(distances);
-  return calculateMean(distances.filter((distance) => distance <= maxDistance));
 }

@@ -1,7 +1,14 @@
-import { calculateMedian, calculateSum, clampValue } from '../statistics';
+import { calculateMedian, calculateSum, clampValue, sampleEvenly } from '../statistics';
 import { getPageAngle, rotatePoint, type TextRegion } from '../text-region';
-import { calculatePitch } from './decode-glyphs';
-import { getMeanConfidence, getText, type Glyph, isReliable, type Recognition, removeSpaces } from './recognition';
+import {
+  getCharacterAspectRatio,
+  getMeanConfidence,
+  getText,
+  type Glyph,
+  isReliable,
+  type Recognition,
+  removeSpaces,
+} from './recognition';
 import type { RegionReader, Resolution } from './recognize-region';
 
 /** The height of a crop and the width that it gives each character, in pixels. Time is proportional to both. */
@@ -25,7 +32,10 @@ const MIN_CHARACTER_WIDTH = 13;
 
 /** Reads `regions` whichever way up the page is, and returns them from top to bottom. */
 export async function recognizeText(readRegion: RegionReader, regions: TextRegion[]): Promise<Recognition[]> {
-  const sampleRegions = selectSample(regions);
+  const sampleRegions = sampleEvenly(
+    regions.filter(({ width, height }) => width >= MIN_SAMPLE_ELONGATION * height),
+    SAMPLE_SIZE,
+  );
   const { sample, isUpsideDown } = await readSampleUpright(readRegion, sampleRegions);
   const resolution = fitResolution(sample, FAST_QUALITY);
   const otherRegions = regions
@@ -43,12 +53,6 @@ export async function recognizeText(readRegion: RegionReader, regions: TextRegio
       return isDoubtful ? readAccurately(readRegion, recognition) : recognition;
     }),
   );
-}
-
-function selectSample(regions: TextRegion[]): TextRegion[] {
-  const lines = regions.filter(({ width, height }) => width >= MIN_SAMPLE_ELONGATION * height);
-  const stride = Math.max(1, lines.length / SAMPLE_SIZE);
-  return lines.filter((_, index) => index % stride < 1);
 }
 
 async function readSampleUpright(
@@ -93,10 +97,6 @@ async function readAccurately(readRegion: RegionReader, first: Recognition): Pro
   const sumEvidence = ({ glyphs }: Recognition): number =>
     calculateSum(removeSpaces(glyphs).map(({ confidence }) => confidence - 0.5));
   return sumEvidence(first) > sumEvidence(second) ? first : second;
-}
-
-function getCharacterAspectRatio({ region, glyphs }: Recognition): number {
-  return (calculatePitch(glyphs) * region.width) / region.height;
 }
 
 function flipRegion(region: TextRegion): TextRegion {
