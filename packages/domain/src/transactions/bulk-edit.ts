@@ -4,14 +4,14 @@ import type { TransactionFields, TransactionType } from './transaction';
 export type TagChange = { addedTagIds: string[]; removedTagIds: string[] };
 
 /** Applies only to transactions of `type`, the kind of the category. */
-export type CategoryChange = { type: TransactionType; categoryId: string };
+export type CategoryAssignment = { type: TransactionType; categoryId: string };
 
 /** At most `MAX_PUSH_ROWS` ids. An id that does not exist is skipped. */
 export type TransactionSelection = { transactionIds: string[] };
 
 export type BulkEdit =
   | { type: 'tagTransactions'; payload: TransactionSelection & TagChange }
-  | { type: 'categorizeTransactions'; payload: TransactionSelection & CategoryChange };
+  | { type: 'categorizeTransactions'; payload: TransactionSelection & CategoryAssignment };
 
 /** Returns the fields that `edit` changes in one of its transactions. */
 export function getBulkEditChanges(

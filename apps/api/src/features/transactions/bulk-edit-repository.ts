@@ -1,4 +1,4 @@
-import type { CategoryChange, TagChange } from '@expense-tracker/domain';
+import type { CategoryAssignment, TagChange } from '@expense-tracker/domain';
 import { sql } from 'kysely';
 
 import type { WriteScope } from '../../database/scope';
@@ -7,7 +7,7 @@ import { matchAnyId } from '../../database/sql-helpers';
 export async function updateTransactionCategories(
   { databaseTransaction, userId, version }: WriteScope,
   transactionIds: string[],
-  { type, categoryId }: CategoryChange,
+  { type, categoryId }: CategoryAssignment,
 ): Promise<void> {
   await databaseTransaction
     .updateTable('transactions')

@@ -1,4 +1,4 @@
-import type { CategoryChange, TagChange, TransactionSelection } from '@expense-tracker/domain';
+import type { CategoryAssignment, TagChange, TransactionSelection } from '@expense-tracker/domain';
 
 import type { WriteScope } from '../../database/scope';
 import { updateTransactionCategories, updateTransactionTags } from './bulk-edit-repository';
@@ -6,7 +6,7 @@ import { loadReferenceResolver } from './reference-resolver';
 
 export async function categorizeTransactions(
   scope: WriteScope,
-  { transactionIds, ...change }: TransactionSelection & CategoryChange,
+  { transactionIds, ...change }: TransactionSelection & CategoryAssignment,
 ): Promise<void> {
   const resolveReferences = await loadReferenceResolver(scope);
   const { categoryId } = resolveReferences({ ...change, tagIds: [] });
