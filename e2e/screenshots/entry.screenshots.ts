@@ -39,3 +39,27 @@ it('captures an expense', async () => {
   await tapControl(page, 'Change attachment');
   await captureState(page, 'with-photo');
 });
+
+it('captures an edit', async () => {
+  const { page } = await openAppWithDemoData(backend);
+  await tapControl(page, 'Transactions', 'tab');
+  await findInput(page, /^Search/).fill('Nordlicht');
+  await page.getByRole('button', { name: 'Nordlicht' }).first().click();
+  await tapControl(page, 'Edit');
+  await captureState(page, 'edit-income');
+
+  await tapControl(page, /^Date/);
+  await captureState(page, 'date-picker');
+  await tapControl(page, 'Done');
+
+  await tapControl(page, /^Tax, tags and note/);
+  await findInput(page, 'Tax').fill('9000');
+  await tapControl(page, /^Refund/, 'switch');
+  await tapControl(page, 'Done');
+  await tapControl(page, 'Save refund');
+  await captureState(page, 'refund-with-tax-error');
+
+  await tapControl(page, /^Currency/);
+  await tapControl(page, /Japanese Yen/, 'radio');
+  await captureState(page, 'decimals-error');
+});

@@ -8,7 +8,15 @@ export type CurrencyListOptions = {
   isHomeCurrency?: boolean;
 };
 
-/** Orders by: a match on the code, the preferred currencies, those in circulation, and the name. */
+// Roughly in order of trading volume.
+const WIDELY_USED_CODES =
+  'USD EUR JPY GBP CNY CHF AUD CAD HKD SGD INR KRW SEK MXN NZD NOK TWD BRL ZAR PLN DKK IDR TRY THB AED'.split(' ');
+
+function getRank(rankedCodes: string[], code: string): number {
+  return rankedCodes.includes(code) ? rankedCodes.indexOf(code) : rankedCodes.length;
+}
+
+/** Orders by: a match on the code, the preferred currencies, the widely used, those in circulation, and the name. */
 export function listCurrencyOptions(
   searchText: string,
   { preferredCodes, isHomeCurrency = false }: CurrencyListOptions,
@@ -20,7 +28,8 @@ export function listCurrencyOptions(
   );
   return sortBy(matches, [
     ({ code }) => (code.toLowerCase().startsWith(term) ? 0 : 1),
-    ({ code }) => (preferredCodes.includes(code) ? preferredCodes.indexOf(code) : preferredCodes.length),
+    ({ code }) => getRank(preferredCodes, code),
+    ({ code }) => getRank(WIDELY_USED_CODES, code),
     ({ isWithdrawn }) => (isWithdrawn ? 1 : 0),
     'name',
   ]);

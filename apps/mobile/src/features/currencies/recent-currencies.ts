@@ -1,4 +1,4 @@
-import type { Transaction } from '@expense-tracker/domain';
+import type { Transaction, TransactionSource } from '@expense-tracker/domain';
 import { orderBy, uniq } from 'es-toolkit';
 
 import type { ReplicaView } from '../../sync/replica-view';
@@ -6,9 +6,23 @@ import type { ReplicaView } from '../../sync/replica-view';
 const RECENT_MONTH_COUNT = 3;
 const MAX_LAST_USE_AGE_MS = 24 * 60 * 60 * 1000;
 
-/** Returns the transactions of the latest months, the most recently entered first. */
+// A row from any other source says nothing about where the user is now.
+const ENTERED_SOURCES: TransactionSource[] = ['manual', 'receipt', 'voice', 'chat'];
+
+/** A queued import has the source `manual` until the server has taken the real one from its drafts. */
+function listQueuedImportIds({ queueEntries }: ReplicaView): string[] {
+  return queueEntries.flatMap(({ mutation: { type, payload } }) =>
+    type === 'createTransactions' ? payload.transactions.map(({ id }) => id) : [],
+  );
+}
+
+/** Returns the transactions of the latest months that the user entered one by one, the most recent first. */
 function listRecentEntries(view: ReplicaView): Transaction[] {
-  const transactions = view.months.slice(0, RECENT_MONTH_COUNT).flatMap((month) => view.getMonthTransactions(month));
+  const importedIds = new Set(listQueuedImportIds(view));
+  const transactions = view.months
+    .slice(0, RECENT_MONTH_COUNT)
+    .flatMap((month) => view.getMonthTransactions(month))
+    .filter(({ id, source }) => ENTERED_SOURCES.includes(source) && !importedIds.has(id));
   return orderBy(transactions, ['createdAt'], ['desc']);
 }
 

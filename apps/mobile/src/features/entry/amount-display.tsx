@@ -1,12 +1,15 @@
-import { getCurrencySymbol } from '@expense-tracker/domain';
+import { getCurrencySymbol, type Transaction } from '@expense-tracker/domain';
 import type { ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 
 import { FieldError, LargeFigure, useFormatters } from '../../ui';
-import type { FieldProps } from './transaction-form';
+import { ConvertedAmount } from './converted-amount';
+import type { ResponsiveFieldProps } from './transaction-form';
 
-/** The amount that the keypad edits, with digit grouping. */
-export function AmountDisplay({ form }: FieldProps): ReactNode {
+type AmountDisplayProps = ResponsiveFieldProps & { stored?: Transaction };
+
+/** The amount that the keypad edits, with digit grouping, above its error or its value in the home currency. */
+export function AmountDisplay({ form, stored, isCompact }: AmountDisplayProps): ReactNode {
   const { decimalSeparator, formatNumber, locale } = useFormatters();
   const { field, fieldState } = useController({ control: form.control, name: 'amount' });
   const currency = useWatch({ control: form.control, name: 'currency' });
@@ -18,10 +21,14 @@ export function AmountDisplay({ form }: FieldProps): ReactNode {
         prefix={getCurrencySymbol(currency, locale)}
         text={text}
         color={field.value === '' ? 'textSecondary' : 'text'}
-        maxFontSize={60}
-        align="center"
+        maxFontSize={isCompact ? 40 : 60}
+        align={isCompact ? undefined : 'center'}
       />
-      <FieldError message={fieldState.error?.message} />
+      {fieldState.error ? (
+        <FieldError message={fieldState.error.message} />
+      ) : (
+        <ConvertedAmount form={form} stored={stored} />
+      )}
     </>
   );
 }

@@ -2,6 +2,7 @@ import {
   BUNDLED_RATE_SNAPSHOT,
   convertAmount,
   getExchangeRate,
+  isSnapshotStale,
   needsNewRate,
   parseAmountInput,
   toMinorUnits,
@@ -12,6 +13,7 @@ import { useWatch } from 'react-hook-form';
 
 import { Text, useFormatters } from '../../ui';
 import { useReplicaView } from '../account/use-account';
+import { UncertaintyNotice } from './fields/field-row';
 import type { TransactionForm } from './transaction-form';
 
 type ConvertedAmountProps = {
@@ -39,6 +41,11 @@ export function ConvertedAmount({ form, stored }: ConvertedAmountProps): ReactNo
     homeCurrency,
   );
   const formattedAmount = formatMoney(toMinorUnits(amountHome, homeCurrency), homeCurrency);
+  if (rate !== stored && rate.isRateEstimated && isSnapshotStale(rateSnapshot, today)) {
+    return (
+      <UncertaintyNotice message={`About ${formattedAmount} · rates from ${formatDate(rate.rateDate, 'short')}`} />
+    );
+  }
   const rateName = rate.rateDate === today ? "today's rate" : `the rate of ${formatDate(rate.rateDate, 'short')}`;
   return (
     <Text variant="label" weight="regular" color="textSecondary">

@@ -1,32 +1,46 @@
 import { compact } from 'es-toolkit';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import type { ReactNode } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 
-import { Button, RowGroup, Sheet, useSheet } from '../../ui';
+import { Button, Chip, Column, FieldError, Icon, RowGroup, Sheet, useSheet } from '../../ui';
 import { PickerRow } from './fields/field-row';
 import { NoteField } from './fields/note-field';
 import { TagsField } from './fields/tags-field';
 import { TaxField } from './fields/tax-field';
 import { RefundField } from './fields/type-fields';
-import type { FieldProps } from './transaction-form';
+import type { ResponsiveFieldProps } from './transaction-form';
 
-/** One row for the fields that a usual expense does not need. */
-export function DetailsField({ form }: FieldProps): ReactNode {
+const LABEL = 'Tax, tags and note';
+
+/** One control for the fields that a usual expense does not need. */
+export function DetailsField({ form, isCompact }: ResponsiveFieldProps): ReactNode {
   const { openSheet, control } = useSheet();
   const { errors } = useFormState({ control: form.control });
-  const [isRefund, taxAmount, tagNames, note] = useWatch({
+  const [currency, isRefund, taxAmount, tagNames, note] = useWatch({
     control: form.control,
-    name: ['isRefund', 'taxAmount', 'tagNames', 'note'],
+    name: ['currency', 'isRefund', 'taxAmount', 'tagNames', 'note'],
   });
-  const summary = compact([isRefund && 'Refund', taxAmount && `Tax ${taxAmount}`, ...tagNames, note]).join(' · ');
+  const error = errors.taxAmount?.message ?? errors.note?.message;
+  const summary = compact([isRefund && 'Refund', taxAmount && `Tax ${currency} ${taxAmount}`, ...tagNames, note]).join(
+    ' · ',
+  );
   return (
     <>
-      <PickerRow
-        label="Tax, tags and note"
-        value={summary}
-        error={errors.taxAmount?.message ?? errors.note?.message}
-        onPress={openSheet}
-      />
+      {isCompact ? (
+        <Column isFlexible align="flex-start">
+          <Chip
+            label={summary || LABEL}
+            accessibilityLabel={`${LABEL}: ${summary}`}
+            variant={error ? 'danger' : 'surface'}
+            leading={<Icon icon={SlidersHorizontal} color="textSecondary" size={16} />}
+            onPress={openSheet}
+          />
+          <FieldError message={error} />
+        </Column>
+      ) : (
+        <PickerRow label={LABEL} value={summary} error={error} onPress={openSheet} />
+      )}
       <Sheet title="Details" {...control}>
         <RowGroup>
           <TaxField form={form} />

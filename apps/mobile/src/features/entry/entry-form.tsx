@@ -10,19 +10,12 @@ import {
   navigateBack,
   playSuccessHaptic,
   playWarningHaptic,
-  RowGroup,
   Screen,
   ScreenHeader,
   showToast,
   UnsavedChangesGuard,
 } from '../../ui';
-import { AmountDisplay } from './amount-display';
-import { ConvertedAmount } from './converted-amount';
-import { DetailsField } from './details-field';
-import { CategoryChips } from './fields/category-field';
-import { CurrencyField } from './fields/currency-field';
-import { DateField } from './fields/date-field';
-import { MerchantField } from './fields/merchant-field';
+import { CompactEntryFields, RegularEntryFields } from './entry-fields';
 import { TypeField } from './fields/type-fields';
 import { Keypad } from './keypad';
 import { type EntryPhoto, PhotoField } from './photo-field';
@@ -32,6 +25,7 @@ import {
   type TransactionFormValues,
   useTransactionForm,
 } from './transaction-form';
+import { useIsCompactLayout } from './use-is-compact-layout';
 import { useLeaveScreen } from './use-leave-screen';
 
 type EntryFormProps = {
@@ -50,6 +44,8 @@ export function EntryForm({ initialValues, initialPhoto, stored, onSave }: Entry
   const photo = changedPhoto === undefined ? initialPhoto : changedPhoto;
   const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible);
   const { isLeaving, leaveScreen } = useLeaveScreen();
+  const isCompact = useIsCompactLayout();
+  const EntryFields = isCompact ? CompactEntryFields : RegularEntryFields;
 
   async function saveEntry(fields: SubmittedFields): Promise<void> {
     try {
@@ -74,9 +70,10 @@ export function EntryForm({ initialValues, initialPhoto, stored, onSave }: Entry
   );
   const footer = (
     <>
-      {!isKeyboardVisible && <Keypad form={form} />}
+      {!isKeyboardVisible && <Keypad form={form} isCompact={isCompact} />}
       <Button
         label={`Save ${isRefund ? 'refund' : (type ?? '')}`}
+        isCompact={isCompact}
         isDisabled={isSubmitting || isLeaving}
         onPress={() => void form.handleSubmit(saveEntry, playWarningHaptic)()}
       />
@@ -84,20 +81,10 @@ export function EntryForm({ initialValues, initialPhoto, stored, onSave }: Entry
   );
   return (
     <Screen header={header} footer={footer}>
-      <Column align="center" justify="center" style={styles.amount}>
-        <CurrencyField form={form} />
-        <AmountDisplay form={form} />
-        <ConvertedAmount form={form} stored={stored} />
-      </Column>
-      <CategoryChips key={type} form={form} />
-      <RowGroup>
-        <MerchantField form={form} />
-        <DateField form={form} />
-        <DetailsField form={form} />
-      </RowGroup>
+      <EntryFields form={form} stored={stored} />
       <UnsavedChangesGuard hasChanges={(isDirty || changedPhoto !== undefined) && !isLeaving} />
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ typeField: { minWidth: 176 }, amount: { flexGrow: 1 } });
+const styles = StyleSheet.create({ typeField: { minWidth: 176 } });

@@ -1,8 +1,8 @@
 import { buildTransaction } from '@expense-tracker/domain/test';
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
-import { TODAY } from '../../../test/build-pull-response';
-import { fillInput, renderApp, tapControl } from '../../../test/render-app';
+import { TEST_RATE_SNAPSHOT, TODAY } from '../../../test/build-pull-response';
+import { advanceTimers, fillInput, renderApp, tapControl } from '../../../test/render-app';
 
 async function typeAmount(amount) {
   for (const character of amount) {
@@ -99,6 +99,46 @@ describe('manual entry', () => {
     await renderApp({ url: '/entry', data: { transactions } });
 
     expect(screen.getByRole('button', { name: `Currency: ${expectedCurrency}` })).toBeOnTheScreen();
+  });
+
+  it('starts in the home currency after an import in another', async () => {
+    const transactions = [buildTransaction({ currency: 'EUR', source: 'csv', createdAt: `${TODAY}T08:00:00` })];
+
+    await renderApp({ url: '/entry', data: { transactions } });
+
+    expect(screen.getByRole('button', { name: 'Currency: USD' })).toBeOnTheScreen();
+  });
+
+  it('warns that a foreign amount uses stale rates', async () => {
+    const routes = { 'GET /rates/latest': () => ({ ...TEST_RATE_SNAPSHOT, date: '2027-03-20' }) };
+    await renderApp({ url: '/entry', data: { latestRateDate: '2027-03-20' }, routes });
+
+    await selectCurrency('EUR');
+    await typeAmount('92');
+
+    expect(screen.getByText('About $100.00 · rates from Mar 20')).toBeOnTheScreen();
+  });
+
+  it('closes the suggestions when the merchant field loses focus', async () => {
+    await renderApp({ url: '/entry', data: { transactions: [buildTransaction({ merchant: 'Café Linden' })] } });
+    await fillInput('Merchant', 'cafe');
+
+    fireEvent(screen.getByLabelText('Merchant'), 'blur');
+    await advanceTimers(1);
+
+    expect(screen.queryByText('Café Linden')).not.toBeOnTheScreen();
+  });
+
+  it('saves a refund', async () => {
+    const { listMutations } = await renderApp({ url: '/entry' });
+    await typeAmount('5');
+    await tapControl(/^Tax, tags and note/);
+    await tapControl(/^Refund/, 'switch');
+    await tapControl('Done');
+
+    await tapControl('Save refund');
+
+    expect(listMutations()).toMatchObject([{ payload: { type: 'expense', isRefund: true, amount: '5' } }]);
   });
 
   it('asks before leaving a changed form', async () => {

@@ -17,16 +17,17 @@ import {
   useFormatters,
 } from '../../ui';
 import { applyKey, BACKSPACE_KEY } from './keypad-input';
-import type { FieldProps } from './transaction-form';
+import type { ResponsiveFieldProps } from './transaction-form';
 
 const KEY_HEIGHT_TO_WINDOW_RATIO = 0.066;
 
-export function Keypad({ form }: FieldProps): ReactNode {
+export function Keypad({ form, isCompact }: ResponsiveFieldProps): ReactNode {
   const colors = useColors();
   const { decimalSeparator } = useFormatters();
   const { field } = useController({ control: form.control, name: 'amount' });
   const { minorDigits } = getCurrency(useWatch({ control: form.control, name: 'currency' }));
   const height = Math.max(SIZES.touchTarget, Math.round(useWindowDimensions().height * KEY_HEIGHT_TO_WINDOW_RATIO));
+  const gap = isCompact ? 'tight' : 'small';
   const keyRows = [
     ['1', '2', '3'],
     ['4', '5', '6'],
@@ -66,9 +67,9 @@ export function Keypad({ form }: FieldProps): ReactNode {
   }
 
   return (
-    <Column gap="small">
+    <Column gap={gap}>
       {keyRows.map((keys) => (
-        <Row key={keys.join()} gap="small">
+        <Row key={keys.join()} gap={gap}>
           {keys.map(renderKey)}
         </Row>
       ))}

@@ -29,6 +29,9 @@ export type FieldMark = 'uncertain' | 'missing';
 
 export type FieldProps = { form: TransactionForm; mark?: FieldMark };
 
+/** For a field that has a smaller form on a short screen. */
+export type ResponsiveFieldProps = FieldProps & { isCompact?: boolean };
+
 /** `setValue` options for a value that the user picked. Picking the current value again confirms it. */
 export const USER_CHOICE_OPTIONS = { shouldDirty: true, shouldTouch: true, shouldValidate: true };
 

@@ -5,62 +5,91 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Paperclip from 'lucide-react-native/icons/paperclip';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import type { LocalTransaction } from '../../sync/transaction-overlay';
-import { Badge, CategoryIcon, Column, Icon, ListRow, Row, Text, useFormatters } from '../../ui';
+import { Badge, CategoryIcon, Checkbox, Column, Icon, ListRow, Row, Text, useFormatters } from '../../ui';
 import { useReplicaView } from '../account/use-account';
+import { useIsSyncDelayed } from './use-is-sync-delayed';
 
 type TransactionRowProps = {
   transaction: LocalTransaction;
   /** Shows the date instead of the tags, in a list that is not grouped by day. */
   showDate?: boolean;
+  /** When defined, the row is a checkbox. */
+  isSelected?: boolean;
+  /** Called on a long press, and on a tap while the row is a checkbox. */
+  onToggleSelection?: () => void;
 };
 
-export function TransactionRow({ transaction, showDate = false }: TransactionRowProps): ReactNode {
-  const { categories, profile, tags } = useReplicaView();
-  const { formatMoney, formatOriginalAmount, formatRelativeDate } = useFormatters();
-  const { id, amount, currency, date, merchant, isPending, isRefund, rejections } = transaction;
-  const category = resolveCategory(categories, transaction.categoryId, transaction.type);
-  const tagNames = tags.filter((tag) => transaction.tagIds.includes(tag.id)).map(({ name }) => name);
-  const details = compact([
-    isRefund && 'Refund',
-    category.name,
-    ...(showDate ? [formatRelativeDate(date, 'short')] : tagNames),
-  ]);
-  const cashFlow = getCashFlow(transaction);
-
-  const subtitle = (
+function RowSubtitle({ transaction, text }: { transaction: LocalTransaction; text: string }): ReactNode {
+  const { attachmentId, isPending, rejections } = transaction;
+  const isSyncDelayed = useIsSyncDelayed();
+  const badge = rejections ? (
+    <Badge tone="danger" icon={CircleAlert} label="Not synced" />
+  ) : (
+    isPending && isSyncDelayed && <Badge icon={RefreshCw} label="Pending sync" />
+  );
+  return (
     <Row gap="tight">
       <Text variant="caption" color="textSecondary" numberOfLines={1}>
-        {isPending || rejections ? category.name : details.join(' · ')}
+        {text}
       </Text>
-      {transaction.attachmentId !== null && <Icon icon={Paperclip} color="textSecondary" size={13} />}
-      {rejections ? (
-        <Badge tone="danger" icon={CircleAlert} label="Not synced" />
-      ) : (
-        isPending && <Badge icon={RefreshCw} label="Pending sync" />
-      )}
+      {attachmentId !== null && <Icon icon={Paperclip} color="textSecondary" size={13} />}
+      {badge && <View style={styles.badge}>{badge}</View>}
     </Row>
   );
-  const amounts = (
+}
+
+function RowAmounts({ transaction }: { transaction: LocalTransaction }): ReactNode {
+  const { homeCurrency } = useReplicaView().profile;
+  const { formatMoney, formatOriginalAmount } = useFormatters();
+  const cashFlow = getCashFlow(transaction);
+  return (
     <Column align="flex-end">
       <Text weight="semibold" color={cashFlow > 0n ? 'income' : 'text'} isTabular>
-        {formatMoney(cashFlow, profile.homeCurrency, { showPlusSign: true })}
+        {formatMoney(cashFlow, homeCurrency, { showPlusSign: true })}
       </Text>
-      {currency !== profile.homeCurrency && (
+      {transaction.currency !== homeCurrency && (
         <Text variant="caption" color="textSecondary" isTabular>
-          {formatOriginalAmount(amount, currency)}
+          {formatOriginalAmount(transaction.amount, transaction.currency)}
         </Text>
       )}
     </Column>
   );
+}
+
+export function TransactionRow({
+  transaction,
+  showDate,
+  isSelected,
+  onToggleSelection,
+}: TransactionRowProps): ReactNode {
+  const { categories, tags } = useReplicaView();
+  const { formatRelativeDate } = useFormatters();
+  const { id, categoryId, date, isRefund, merchant, tagIds, type } = transaction;
+  const category = resolveCategory(categories, categoryId, type);
+  const tagNames = tags.filter((tag) => tagIds.includes(tag.id)).map(({ name }) => name);
+  const details = [isRefund && 'Refund', category.name, ...(showDate ? [formatRelativeDate(date, 'short')] : tagNames)];
+  const isCheckbox = isSelected !== undefined;
+
+  const leading = (
+    <Column align="center" style={styles.leading}>
+      {isCheckbox ? <Checkbox isChecked={isSelected} /> : <CategoryIcon category={category} />}
+    </Column>
+  );
   return (
     <ListRow
-      leading={<CategoryIcon category={category} />}
+      role={isCheckbox ? 'checkbox' : 'button'}
+      aria-checked={isSelected}
+      leading={leading}
       title={merchant || category.name}
-      subtitle={subtitle}
-      trailing={amounts}
-      onPress={() => router.push(`/transaction/${id}`)}
+      subtitle={<RowSubtitle transaction={transaction} text={compact(details).join(' · ')} />}
+      trailing={<RowAmounts transaction={transaction} />}
+      onPress={isCheckbox ? onToggleSelection : () => router.push(`/transaction/${id}`)}
+      onLongPress={onToggleSelection}
     />
   );
 }
+
+const styles = StyleSheet.create({ leading: { width: 40 }, badge: { maxWidth: '100%' } });

@@ -1,26 +1,33 @@
 import { getMaxTransactionDate, MIN_TRANSACTION_DATE } from '@expense-tracker/domain';
+import Calendar from 'lucide-react-native/icons/calendar';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 
 import { useDeviceAdapters } from '../../../device/device-adapters';
-import { useFormatters, useSheet } from '../../../ui';
-import { type FieldProps, USER_CHOICE_OPTIONS } from '../transaction-form';
+import { Chip, Icon, useFormatters, useSheet } from '../../../ui';
+import { type ResponsiveFieldProps, USER_CHOICE_OPTIONS } from '../transaction-form';
 import { PickerRow } from './field-row';
 
-export function DateField({ form, mark }: FieldProps): ReactNode {
+export function DateField({ form, mark, isCompact }: ResponsiveFieldProps): ReactNode {
   const { DatePicker } = useDeviceAdapters();
   const { formatRelativeDate, today } = useFormatters();
   const { field, fieldState } = useController({ control: form.control, name: 'date' });
   const { openSheet, control } = useSheet();
+  const value = field.value === '' ? 'Add a date' : formatRelativeDate(field.value, isCompact ? 'short' : 'medium');
+  const error = fieldState.error?.message;
   return (
     <>
-      <PickerRow
-        label="Date"
-        value={field.value === '' ? 'Add a date' : formatRelativeDate(field.value)}
-        mark={mark}
-        error={fieldState.error?.message}
-        onPress={openSheet}
-      />
+      {isCompact ? (
+        <Chip
+          label={error ?? value}
+          accessibilityLabel={`Date: ${error ?? value}`}
+          variant={error ? 'danger' : 'surface'}
+          leading={<Icon icon={Calendar} color="textSecondary" size={16} />}
+          onPress={openSheet}
+        />
+      ) : (
+        <PickerRow label="Date" value={value} mark={mark} error={error} onPress={openSheet} />
+      )}
       <DatePicker
         {...control}
         title="Date"

@@ -22,7 +22,7 @@ import type { FieldMark } from '../transaction-form';
 
 type FieldFrameProps = { mark?: FieldMark; error?: string; children: ReactNode };
 type FieldRowProps = FieldFrameProps & { label: string };
-type InputRowProps = Omit<FieldRowProps, 'children'> & TextInputProps;
+type InputRowProps = Omit<FieldRowProps, 'children'> & TextInputProps & { unit?: string };
 type PickerRowProps = Omit<FieldRowProps, 'children'> & { value: string; leading?: ReactNode; onPress: () => void };
 
 const MARK_BACKGROUNDS = { uncertain: 'warningMuted', missing: 'dangerMuted' } as const;
@@ -67,7 +67,7 @@ function FieldRow({ label, mark, error, children }: FieldRowProps): ReactNode {
   );
 }
 
-export function InputRow({ mark, error, ...inputProps }: InputRowProps): ReactNode {
+export function InputRow({ mark, error, unit, ...inputProps }: InputRowProps): ReactNode {
   const colors = useColors();
   return (
     <FieldRow label={inputProps.label} mark={mark} error={error}>
@@ -77,6 +77,11 @@ export function InputRow({ mark, error, ...inputProps }: InputRowProps): ReactNo
         style={styles.input}
         {...inputProps}
       />
+      {unit !== undefined && (
+        <Text variant="label" color="textSecondary">
+          {unit}
+        </Text>
+      )}
     </FieldRow>
   );
 }

@@ -1,25 +1,24 @@
 import { getMerchantKey, type IndexedTransaction, MAX_MERCHANT_LENGTH } from '@expense-tracker/domain';
+import { debounce } from 'es-toolkit';
 import { type ReactNode, useMemo, useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { Chip, ChipBar, SPACING } from '../../../ui';
-import { useReplicaView } from '../../account/use-account';
+import { EMPTY_FILTER, useTransactionQuery } from '../../transactions/use-transaction-query';
 import { listLatestByMerchant, suggestMerchants } from '../merchant-history';
 import type { FieldProps } from '../transaction-form';
 import { InputRow } from './field-row';
 
 export function MerchantField({ form, mark }: FieldProps): ReactNode {
-  const view = useReplicaView();
   const { field, fieldState } = useController({ control: form.control, name: 'merchant' });
   const type = useWatch({ control: form.control, name: 'type' });
   const [isSuggesting, setIsSuggesting] = useState(false);
-  // The whole history is read only once the field is in use.
-  const history = useMemo(
-    () => (isSuggesting ? listLatestByMerchant(view.queryTransactions({})) : []),
-    [isSuggesting, view],
-  );
+  const { transactions } = useTransactionQuery(EMPTY_FILTER, { isEnabled: isSuggesting });
+  const history = useMemo(() => listLatestByMerchant(transactions), [transactions]);
   const suggestions = suggestMerchants(history, field.value, type);
+  // Deferred, so that it can be cancelled when the focus only moves from the input to a suggestion.
+  const closeSuggestions = useMemo(() => debounce(() => setIsSuggesting(false), 0), []);
 
   function changeMerchant(merchant: string): void {
     field.onChange(merchant);
@@ -48,13 +47,13 @@ export function MerchantField({ form, mark }: FieldProps): ReactNode {
         value={field.value}
         onChangeText={changeMerchant}
         onFocus={() => setIsSuggesting(true)}
-        onSubmitEditing={() => setIsSuggesting(false)}
+        onBlur={closeSuggestions}
         autoCapitalize="words"
         autoCorrect={false}
         maxLength={MAX_MERCHANT_LENGTH}
       />
       {suggestions.length > 0 && (
-        <View style={styles.suggestions}>
+        <View onFocus={closeSuggestions.cancel} onBlur={closeSuggestions} style={styles.suggestions}>
           <ChipBar>
             {suggestions.map((entry) => (
               <Chip

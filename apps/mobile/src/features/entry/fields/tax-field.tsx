@@ -1,15 +1,17 @@
 import type { ReactNode } from 'react';
-import { useController } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 
 import type { FieldProps } from '../transaction-form';
 import { InputRow } from './field-row';
 
 export function TaxField({ form, mark }: FieldProps): ReactNode {
   const { field, fieldState } = useController({ control: form.control, name: 'taxAmount' });
+  const currency = useWatch({ control: form.control, name: 'currency' });
   return (
     <InputRow
       label="Tax"
       placeholder={mark === 'missing' ? 'None found' : 'Included in the amount'}
+      unit={currency}
       mark={mark}
       error={fieldState.error?.message}
       value={field.value}

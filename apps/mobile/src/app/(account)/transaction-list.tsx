@@ -1,0 +1,1 @@
+export { FilteredTransactionsScreen as default } from '../../features/transactions/transactions-screen';

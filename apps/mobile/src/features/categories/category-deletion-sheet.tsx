@@ -1,0 +1,69 @@
+import { type Category, resolveCategory, toMinorUnits } from '@expense-tracker/domain';
+import { compact } from 'es-toolkit';
+import { type ReactNode, useState } from 'react';
+
+import { CategoryGlyph, ConfirmSheet, RowGroup, type SheetControl, useFormatters, useSheet } from '../../ui';
+import { useAccount, useReplicaView } from '../account/use-account';
+import { PickerRow } from '../entry/fields/field-row';
+import { tryWrite } from '../entry/try-write';
+import { CategorySheet } from './category-sheet';
+
+type CategoryDeletionSheetProps = SheetControl & {
+  category: Category;
+  /** Null while it is unknown, which is treated as in use. */
+  usageCount: number | null;
+};
+
+export function CategoryDeletionSheet({ category, usageCount, ...control }: CategoryDeletionSheetProps): ReactNode {
+  const { syncClient } = useAccount();
+  const { budgets, categories } = useReplicaView();
+  const { formatCount, formatMoney } = useFormatters();
+  const replacementSheet = useSheet();
+  const [replacementId, setReplacementId] = useState<string | null>(null);
+  const candidates = categories.filter(({ id, kind }) => kind === category.kind && id !== category.id);
+  const replacement = resolveCategory(candidates, replacementId, category.kind);
+
+  const isInUse = usageCount !== 0;
+  const usageLabel = usageCount === null ? 'transactions' : formatCount(usageCount, 'transaction');
+  const budget = budgets.find(({ categoryId }) => categoryId === category.id);
+  const budgetLabel = budget && formatMoney(toMinorUnits(budget.monthlyAmount, budget.currency), budget.currency);
+  const consequences = compact([
+    isInUse ? `Its ${usageLabel} will move to the category you choose.` : 'No transaction uses it.',
+    budgetLabel && `Its monthly budget of ${budgetLabel} will be deleted too.`,
+  ]);
+
+  function deleteCategory(): void {
+    syncClient.enqueueMutations({
+      type: 'deleteCategory',
+      payload: { id: category.id, replacementId: replacement.id },
+    });
+  }
+
+  return (
+    <ConfirmSheet
+      {...control}
+      title={`Delete “${category.name}”?`}
+      message={consequences.join(' ')}
+      confirmLabel="Delete category"
+      onConfirm={() => tryWrite(deleteCategory)}
+    >
+      {isInUse && (
+        <RowGroup>
+          <PickerRow
+            label="Move to"
+            value={replacement.name}
+            leading={<CategoryGlyph category={replacement} />}
+            onPress={replacementSheet.openSheet}
+          />
+        </RowGroup>
+      )}
+      <CategorySheet
+        {...replacementSheet.control}
+        title="Move transactions to"
+        categories={candidates}
+        selectedId={replacement.id}
+        onSelect={({ id }) => setReplacementId(id)}
+      />
+    </ConfirmSheet>
+  );
+}

@@ -1,0 +1,54 @@
+import type { Category } from '@expense-tracker/domain';
+import { difference } from 'es-toolkit';
+
+import { categorizeTransactions, deleteTransactions, tagTransactions } from '../../../sync/bulk-mutations';
+import { showToast, useFormatters } from '../../../ui';
+import { useAccount } from '../../account/use-account';
+import { resolveTagIds } from '../../entry/resolve-tags';
+import { tryWrite } from '../../entry/try-write';
+import type { Selection } from './use-selection';
+
+type BulkEditActions = {
+  /** Adds `tagNames`, and removes those of `sharedTagIds` that are not among them. */
+  tagSelection: (tagNames: string[], sharedTagIds: string[]) => void;
+  categorizeSelection: (category: Category) => void;
+  deleteSelection: () => void;
+};
+
+export function useBulkEdit({ transactions, endSelection }: Selection): BulkEditActions {
+  const { syncClient } = useAccount();
+  const { formatCount } = useFormatters();
+
+  function finishEdit(rowCount: number, outcome: string): void {
+    showToast('success', `${formatCount(rowCount, 'transaction')} ${outcome}`);
+    endSelection();
+  }
+
+  function tagSelection(tagNames: string[], sharedTagIds: string[]): void {
+    tryWrite(() => {
+      const tagIds = resolveTagIds(syncClient, tagNames);
+      tagTransactions(syncClient, transactions, {
+        addedTagIds: difference(tagIds, sharedTagIds),
+        removedTagIds: difference(sharedTagIds, tagIds),
+      });
+      finishEdit(transactions.length, 'updated');
+    });
+  }
+
+  function categorizeSelection(category: Category): void {
+    const movedTransactions = transactions.filter(({ type }) => type === category.kind);
+    tryWrite(() => {
+      categorizeTransactions(syncClient, movedTransactions, category);
+      finishEdit(movedTransactions.length, `moved to ${category.name}`);
+    });
+  }
+
+  function deleteSelection(): void {
+    tryWrite(() => {
+      deleteTransactions(syncClient, transactions);
+      finishEdit(transactions.length, 'deleted');
+    });
+  }
+
+  return { tagSelection, categorizeSelection, deleteSelection };
+}

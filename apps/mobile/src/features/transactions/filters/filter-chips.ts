@@ -1,0 +1,63 @@
+import type { TransactionFilter, TransactionType } from '@expense-tracker/domain';
+import { compact, without } from 'es-toolkit';
+
+import type { ReplicaView } from '../../../sync/replica-view';
+import type { Formatters } from '../../../ui';
+import { formatPeriod } from '../../charts/chart-formats';
+
+/** `onChange` receives only the changed fields. */
+export type FilterProps = { filter: TransactionFilter; onChange: (changes: TransactionFilter) => void };
+
+export type ListField = 'merchantKeys' | 'categoryIds' | 'tagIds' | 'currencies';
+
+/** One active condition. `removal` holds the changes to the filter that remove it. */
+type FilterChip = { key: string; label: string; removal: TransactionFilter };
+
+export const TYPE_PLURAL_LABELS: Record<TransactionType, string> = { expense: 'Expenses', income: 'Income' };
+
+export function isFilterEmpty(filter: TransactionFilter): boolean {
+  return Object.values<unknown>(filter).every((value) => (Array.isArray(value) ? value.length === 0 : !value));
+}
+
+function findMerchantName(view: ReplicaView, merchantKey: string): string {
+  for (const month of view.months) {
+    const transaction = view.getMonthTransactions(month).find((row) => row.merchantKey === merchantKey);
+    if (transaction) {
+      return transaction.merchant;
+    }
+  }
+  return merchantKey;
+}
+
+function formatDateCondition({ from, to }: TransactionFilter, formatters: Formatters): string | null {
+  const { formatDate } = formatters;
+  if (from && to) {
+    return formatPeriod(formatters, { from, to });
+  }
+  if (from) {
+    return `From ${formatDate(from, 'short')}`;
+  }
+  return to ? `Until ${formatDate(to, 'short')}` : null;
+}
+
+/** Lists every condition of `filter` except `searchText`, which the search field shows. */
+export function listFilterChips(filter: TransactionFilter, view: ReplicaView, formatters: Formatters): FilterChip[] {
+  function listValueChips(field: ListField, getLabel: (value: string) => string): FilterChip[] {
+    const values = filter[field] ?? [];
+    return values.map((value) => ({
+      key: `${field}/${value}`,
+      label: getLabel(value),
+      removal: { [field]: without(values, value) },
+    }));
+  }
+
+  const dateLabel = formatDateCondition(filter, formatters);
+  return compact([
+    dateLabel !== null && { key: 'date', label: dateLabel, removal: { from: undefined, to: undefined } },
+    filter.type && { key: 'type', label: TYPE_PLURAL_LABELS[filter.type], removal: { type: undefined } },
+    ...listValueChips('merchantKeys', (key) => findMerchantName(view, key) || 'No merchant'),
+    ...listValueChips('categoryIds', (id) => view.categories.find((row) => row.id === id)?.name ?? 'Deleted category'),
+    ...listValueChips('tagIds', (id) => view.tags.find((row) => row.id === id)?.name ?? 'Deleted tag'),
+    ...listValueChips('currencies', (code) => code),
+  ]);
+}
