@@ -18,6 +18,9 @@ import { splitTables } from './split-tables';
 /** Leaves room for the titles, headers and totals around MAX_CSV_ROWS transactions. */
 const MAX_RECORD_COUNT = MAX_CSV_ROWS + 1000;
 
+/** Workbooks, archives and images have a zero byte within this many. */
+const FILE_SIGNATURE_LENGTH = 16;
+
 const TOO_LARGE_MESSAGE = `This file is larger than the limit of ${MAX_CSV_BYTES / BYTES_PER_MEGABYTE} MB.`;
 const TOO_MANY_ROWS_MESSAGE = `This file has more than ${MAX_CSV_ROWS.toLocaleString('en')} rows. Export a shorter period.`;
 const NOT_TEXT_MESSAGE = "This isn't a CSV file. If it's a spreadsheet, save it as CSV first.";
@@ -44,7 +47,7 @@ export function extractCsv(
   if (text.trim() === '') {
     throw new ExtractionError('invalid_file', 'This file is empty.');
   }
-  if (text.includes('\0') || text.startsWith('%PDF')) {
+  if (text.slice(0, FILE_SIGNATURE_LENGTH).includes('\0') || text.startsWith('%PDF')) {
     throw new ExtractionError('invalid_file', NOT_TEXT_MESSAGE);
   }
   const records = parseRecords(text, MAX_RECORD_COUNT + 1);

@@ -13,6 +13,7 @@ const DELIMITERS = [',', ';', '\t', '|'];
 const SAMPLE_LENGTH = 16_384;
 const MAX_COLUMN_COUNT = 200;
 const MAX_CELL_LENGTH = 2000;
+const CONTROL_CHARACTER_PATTERN = /(?![\t\n\r])[\p{Cc}\p{Cs}]/gu;
 const PARSER_OPTIONS: Options = {
   relax_column_count: true,
   relax_quotes: true,
@@ -26,6 +27,7 @@ function unwrapCell(cell: string): string {
   return unescapeFormula(
     cell
       .slice(0, MAX_CELL_LENGTH)
+      .replace(CONTROL_CHARACTER_PATTERN, '')
       .trim()
       .replace(/^="(.*)"$/, '$1'),
   );

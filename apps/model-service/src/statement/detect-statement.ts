@@ -12,6 +12,7 @@ const WEIGHTS = {
   runningBalances: 3,
   bothDirections: 1,
   manyDates: 1,
+  header: 1,
   /** For each of at most MAX_INVOICE_TERM_COUNT different terms. */
   invoiceTerm: -2.5,
 };
@@ -42,6 +43,7 @@ export function isStatement({ textLines, tables }: StatementDocument, { rows, ba
     [balances.some(({ kind }) => kind === 'closing'), WEIGHTS.closingBalance],
     [rows.some(({ fields }) => fields.balance !== ''), WEIGHTS.runningBalances],
     [amountForms.length > 1, WEIGHTS.bothDirections],
+    [rows.some(({ roles }) => roles.date[0]?.title.isExact), WEIGHTS.header],
     [uniq(rows.map(({ fields }) => fields.date)).length >= MANY_DATES_COUNT, WEIGHTS.manyDates],
   ];
   const score =

@@ -51,7 +51,7 @@ export function interpretStatement(
     { heading, localOrder, today: context.today, usesBuddhistYears: currency === 'THB' },
     options,
   );
-  const decimalSeparator = options.decimalSeparator ?? selectDecimalSeparator(rows, currency);
+  const decimalSeparator = options.decimalSeparator ?? selectDecimalSeparator(rows, readCurrency);
   const parsedRows = parseRows(rows, { decimalSeparator, readCurrency, homeCurrency: context.homeCurrency });
 
   const isCardStatement = detectCardStatement([heading, ...titles].join('\n'), rows);

@@ -52,7 +52,7 @@ function detectConvention(rows: ParsedRow[], isCardStatement: boolean): Conventi
   return {
     isCardStatement,
     isNormallyNegative: { out: isOutNegative, in: !isOutNegative && isMajority(listLabelled('in'), isNegative) },
-    negativeDirection: hasSigns ? negativeDirection : null,
+    negativeDirection: hasSigns || rows.some(({ fields }) => /^-\d/.test(fields.fee)) ? negativeDirection : null,
     unmarkedDirection: findUnmarkedDirection(rows),
   };
 }

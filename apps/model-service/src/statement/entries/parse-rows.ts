@@ -2,6 +2,7 @@ import {
   convertAmount,
   type DecimalSeparator,
   type ExtractionContext,
+  getCurrency,
   toDecimalString,
   toMinorUnits,
 } from '@expense-tracker/domain';
@@ -27,8 +28,9 @@ type NumberFormat = { decimalSeparator: DecimalSeparator | null; readCurrency: C
 const MAX_ROUNDING_ERROR = 1e-6;
 
 /** Returns the unsigned value of `cell`, rounded to minor units. */
-export function toCellMinorUnits({ value }: AmountCell, currency: string): bigint {
-  return toMinorUnits(convertAmount(value, '1', currency), currency);
+export function toCellMinorUnits({ value, decimalCount }: AmountCell, currency: string): bigint {
+  const needsRounding = decimalCount > getCurrency(currency).minorDigits;
+  return toMinorUnits(needsRounding ? convertAmount(value, '1', currency) : value, currency);
 }
 
 function selectAmountText({ amount, debit, credit }: RowFields): { text: string; direction: Direction | null } {

@@ -13,7 +13,7 @@ const SAMPLE_SIZE = 300;
 // Evidence that a minus means money in. It must outweigh `prior`, because most accounts use it for money out.
 const WEIGHTS = {
   prior: 2.5,
-  cardStatement: 2,
+  cardStatement: 3,
   mostlyUnsigned: 1.5,
   mostlyNegative: -3,
   runningBalance: -4,

@@ -26,6 +26,11 @@ const PUNCTUATION_PATTERN = /[-−–—‐‑－△▲+()*.'\\†‡⧫◆♦\s
 // The dash of "12,-" stands for zero cents.
 const ZERO_CENTS_PATTERN = /(?<=\d)[.,][-–—]{1,2}/;
 
+/** Converts "1.84E+04", as a spreadsheet can save a number, to "18400.0000". Four decimals are never a group of digits. */
+function expandExponent(cell: string): string {
+  return /^-?\d(?:[.,]\d+)?e[+-]\d{2}$/i.test(cell) ? Number(cell.replace(',', '.')).toFixed(4) : cell;
+}
+
 /** Reads a debit or credit abbreviation: "CR", "Dr." or the German "S" and "H". */
 export function readMarker(text: string): Direction | null {
   const marker = text.toLowerCase().replace(/[.()]/g, '');
@@ -38,7 +43,9 @@ export function readMarker(text: string): Direction | null {
 /** Returns null unless `cell` holds one number and nothing else but a sign, a currency and a marker. */
 export function readAmountCell(cell: string, decimalSeparator?: DecimalSeparator | null): AmountCell | null {
   // A spreadsheet can drop the zero of "0.5".
-  const text = cell.replace(ZERO_CENTS_PATTERN, '').replace(/(?<=^[-+]?)(?=[.,]\d)/, '0');
+  const text = expandExponent(cell)
+    .replace(ZERO_CENTS_PATTERN, '')
+    .replace(/(?<=^[-+]?)(?=[.,]\d)/, '0');
   const amount = text.length <= MAX_CELL_LENGTH ? parseAmount(text, { decimalSeparator }) : null;
   if (!amount) {
     return null;

@@ -1,10 +1,11 @@
 import { type DecimalSeparator, ExtractionError, getCurrency } from '@expense-tracker/domain';
 
 import { inferDecimalSeparator } from '../../readers/amounts';
+import type { CurrencyReader } from '../entries/parse-rows';
 import type { TransactionRow } from '../table/transaction-rows';
 
 // One separator before exactly three digits: "1,234".
-const AMBIGUOUS_NUMBER_PATTERN = /(?<![\d.,])[1-9]\d{0,2}([.,])\d{3}(?![\d.,])/;
+const AMBIGUOUS_NUMBER_PATTERN = /(?<![\d.,])[1-9]\d{0,2}([.,])\d{3}(?![\d.,]|[eE][+-])/;
 const SMALL_INTEGER_PATTERN = /^\D*[1-9]\d{0,2}\D*$/;
 /** This many numbers with a separator settle a document's format. */
 const SAMPLE_SIZE = 2000;
@@ -14,26 +15,33 @@ function listNumberCells({ fields }: TransactionRow): string[] {
 }
 
 /**
- * Returns the one decimal separator of a document, or null when its numbers have no decimals. `currency` is null when
- * the document names none. Throws when "1,234" can be either a thousand or one.
+ * Returns the one decimal separator of a document, or null when its numbers have no decimals. Throws when "1,234" can
+ * be either a thousand or one.
  */
-export function selectDecimalSeparator(rows: TransactionRow[], currency: string | null): DecimalSeparator | null {
+export function selectDecimalSeparator(rows: TransactionRow[], readCurrency: CurrencyReader): DecimalSeparator | null {
   const cells = rows.flatMap(listNumberCells);
-  const separator = inferDecimalSeparator(cells.filter((cell) => /[.,٫]/.test(cell)).slice(0, SAMPLE_SIZE));
-  const ambiguousCell = cells.find((cell) => AMBIGUOUS_NUMBER_PATTERN.test(cell));
-  if (separator || ambiguousCell === undefined) {
+  const separator = inferDecimalSeparator(
+    cells.filter((cell) => /[.,٫]/.test(cell) && !AMBIGUOUS_NUMBER_PATTERN.test(cell)).slice(0, SAMPLE_SIZE),
+  );
+  if (separator) {
     return separator;
   }
-  if (currency && getCurrency(currency).minorDigits === 3) {
-    return AMBIGUOUS_NUMBER_PATTERN.exec(ambiguousCell)?.[1] === ',' ? ',' : '.';
+  const numbers = rows.flatMap((row) => {
+    const match = AMBIGUOUS_NUMBER_PATTERN.exec(listNumberCells(row).join(' '));
+    return match ? { text: match[0], location: row.location, currency: readCurrency(row)?.currency } : [];
+  });
+  const thousandths = numbers.find(({ currency }) => currency && getCurrency(currency).minorDigits === 3);
+  if (thousandths) {
+    return thousandths.text.includes(',') ? ',' : '.';
   }
+  const [first] = numbers;
   // A file with three decimals would write 500 as "500.000".
-  if (currency || cells.some((cell) => SMALL_INTEGER_PATTERN.test(cell))) {
+  if (!first || first.currency || cells.some((cell) => SMALL_INTEGER_PATTERN.test(cell))) {
     return null;
   }
-  const location = rows.find((row) => listNumberCells(row).includes(ambiguousCell))?.location ?? '';
+  const question = 'Does this file write decimals with a point or a comma?';
   throw new ExtractionError(
     'ambiguous_decimal_separator',
-    `"${ambiguousCell}" on ${location} can be read in two ways. Does this file write decimals with a point or a comma?`,
+    `"${first.text}" on ${first.location} can be read in two ways. ${question}`,
   );
 }

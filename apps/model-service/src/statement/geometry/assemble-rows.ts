@@ -87,7 +87,10 @@ function isUndatedRow(line: PlacedLine, { row, layout }: Assembly): boolean {
 function addUndatedValue(assembly: Assembly, line: PlacedLine, gap: number): void {
   const { row, isInsideTable, textLines } = assembly;
   const awaitsAmount = isInsideTable && row?.every(({ amount, hasBalance }) => amount === '' && !hasBalance);
-  const summaryLabel = findSummaryLabel(line.description, false);
+  const summaryLabel = findSummaryLabel(line.description, {
+    hasAmount: line.amount !== '',
+    hasBalance: line.hasBalance,
+  });
   if (summaryLabel) {
     addSeparateLine(assembly, line, true);
     assembly.isInsideTable = summaryLabel === 'opening';
@@ -132,7 +135,7 @@ export function assembleRows(lines: PlacedLine[], isScanned: boolean): LineGroup
   const anchors = lines.filter(({ date, amount }) => date !== '' || amount !== '');
   const linesBeforeUndatedAmount = new Set(
     anchors.filter(
-      (_, index) => anchors[index + 1]?.date === '' && !findSummaryLabel(anchors[index + 1]?.description ?? '', false),
+      (_, index) => anchors[index + 1]?.date === '' && !findSummaryLabel(anchors[index + 1]?.description ?? ''),
     ),
   );
 

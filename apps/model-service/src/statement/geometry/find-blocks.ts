@@ -1,3 +1,5 @@
+import { takeWhile } from 'es-toolkit';
+
 import type { TitleLabel } from '../../lexicon/statement/statement-lexicon';
 import { findLabelCurrencies } from '../formats/document-locale';
 import { countMatches } from '../majority';
@@ -11,6 +13,7 @@ export type BlockLine = CellLine & { followsHeader?: boolean };
 export type Block = { titles: Cell[]; lines: BlockLine[] };
 
 const MAX_TITLE_LENGTH = 50;
+const MIN_EXACT_TITLE_COUNT = 3;
 const MAX_HEADER_LINE_COUNT = 4;
 const MAX_HEADER_LINE_GAP = 0.9;
 
@@ -50,8 +53,21 @@ function isCurrencyTitle(text: string): boolean {
   return text.length <= '(in EUR)'.length && findLabelCurrencies(text).length > 0;
 }
 
+function canBeTitle({ kind, text }: Cell): boolean {
+  return kind === 'text' && text.length <= MAX_TITLE_LENGTH && !/\d{2}|: ?\S/.test(text);
+}
+
+/** Removes the text that is printed to the right of an unmistakable header. */
+function removeSidebar(line: CellLine): CellLine {
+  const cells = takeWhile(line.cells, canBeTitle);
+  const hasSidebar = cells.length >= MIN_EXACT_TITLE_COUNT && cells.length < line.cells.length;
+  return hasSidebar && countMatches(cells, ({ text }) => readTitle(text).isExact) >= MIN_EXACT_TITLE_COUNT
+    ? { ...line, cells }
+    : line;
+}
+
 function isTitleLine({ cells }: CellLine): boolean {
-  if (cells.some(({ kind, text }) => kind !== 'text' || text.length > MAX_TITLE_LENGTH || /\d{2}|: ?\S/.test(text))) {
+  if (!cells.every(canBeTitle)) {
     return false;
   }
   const texts = cells.flatMap(splitAdjacentTitles).map(({ text }) => text);
@@ -101,7 +117,8 @@ function isTransactionHeader(cells: Cell[]): boolean {
 
 function readHeader(lines: CellLine[], start: number): { titles: Cell[]; lineCount: number } | null {
   const headerLines: CellLine[] = [];
-  for (const line of lines.slice(start, start + MAX_HEADER_LINE_COUNT)) {
+  for (const printedLine of lines.slice(start, start + MAX_HEADER_LINE_COUNT)) {
+    const line = removeSidebar(printedLine);
     const previous = headerLines.at(-1);
     if (!isTitleLine(line) || (previous && measureLineGap(previous, line) > MAX_HEADER_LINE_GAP)) {
       break;

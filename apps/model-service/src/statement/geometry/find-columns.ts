@@ -47,7 +47,7 @@ function listRowLines(lines: CellLine[], dateColumn: Span): CellLine[] {
   return lines.filter((line) => {
     if (hasCell(line, 'date', dateColumn)) {
       rowPageIndex = line.pageIndex;
-    } else if (hasCell(line, 'amount') && findSummaryLabel(listTexts(line).join(' '), false)) {
+    } else if (hasCell(line, 'amount') && findSummaryLabel(listTexts(line).join(' '))) {
       rowPageIndex = -1;
     }
     return line.pageIndex === rowPageIndex && hasCell(line, 'amount');

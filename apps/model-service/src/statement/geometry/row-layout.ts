@@ -6,6 +6,7 @@ import type { PlacedLine } from './place-cells';
 
 /** How a table spreads its rows over lines. */
 export type RowLayout = {
+  /** The lower quartile of the left edges of the descriptions. */
   descriptionLeft: number;
   /** The widest gap above a wrapped line of a description, in text heights. */
   maxWrapGap: number;
@@ -49,6 +50,7 @@ export function detectRowLayout(lines: PlacedLine[]): RowLayout {
   const describedLines = anchors.filter(
     ({ date, description }) => description !== '' && (date !== '' || completeLines.length === 0),
   );
+  const descriptionLefts = describedLines.map((line) => line.descriptionLeft).sort((first, second) => first - second);
   const amountLastCount = countMatches(
     anchors,
     ({ amount, description, hasBalance }, index) =>
@@ -64,13 +66,7 @@ export function detectRowLayout(lines: PlacedLine[]): RowLayout {
     .filter(Number.isFinite);
   return {
     maxWrapGap: Math.max(MAX_LINE_SPACING, median([0, ...rowGaps]) + GAP_TOLERANCE),
-    descriptionLeft:
-      describedLines.length > 0
-        ? Math.min(
-            median(describedLines.map((line) => line.descriptionLeft)),
-            describedLines.at(-1)?.descriptionLeft ?? Infinity,
-          )
-        : 0,
+    descriptionLeft: descriptionLefts[Math.floor(descriptionLefts.length / 4)] ?? 0,
     repeatsDates: completeLines.some(
       ({ date, pageIndex }, index) =>
         date === completeLines[index - 1]?.date && pageIndex === completeLines[index - 1]?.pageIndex,

@@ -105,9 +105,12 @@ function joinDateParts(cells: Cell[]): Cell[] {
   for (const partCount of [3, 2]) {
     const parts = cells.slice(0, partCount);
     if (parts.length === partCount && parts.every(({ text }) => /^(?:\d{1,2}|20\d{2}|\p{L}{3,9})[.,]?$/u.test(text))) {
-      const date = parts.reduce((first, second) => joinCells(first, second, 'text'));
+      const date = normalizeDate(
+        parts.reduce((first, second) => joinCells(first, second, 'text')),
+        0,
+      );
       if (isDateCell(date.text)) {
-        return [date, ...cells.slice(partCount)];
+        return [date, ...joinDateParts(cells.slice(partCount))];
       }
     }
   }

@@ -51,7 +51,7 @@ function holdsIdentifiers(column: Column): boolean {
 
 function readNumber(cell = ''): number {
   const amount = readAmountCell(cell);
-  return amount ? Number(amount.value) * (amount.sign === '-' ? -1 : 1) : Number.NaN;
+  return amount ? Number(amount.value) * (amount.sign === '-' || amount.marker === 'out' ? -1 : 1) : Number.NaN;
 }
 
 /** True when `column` changes from row to row by the value in one of `others`, whichever way the rows are sorted. */

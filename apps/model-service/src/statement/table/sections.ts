@@ -1,6 +1,6 @@
 import { countLetters, maskSpans } from '../../readers/text-span';
 import type { Direction, TextCells } from '../statement-document';
-import { findTitleWords, getTitleDirection, hasLabel, listPhraseLabels, readTitle } from '../vocabulary';
+import { findPhrases, findTitleWords, getTitleDirection, hasLabel, readTitle } from '../vocabulary';
 
 /** The rows under one heading. `payments` are money out on a bank account and money in on a card account. */
 export type Section = { kind: Direction | 'payments' | 'mixed' | 'ignored' };
@@ -15,13 +15,13 @@ export function readSectionHeading([text = '']: TextCells): Section | null {
   if (heading.length > MAX_HEADING_LENGTH) {
     return null;
   }
-  const phraseLabels = listPhraseLabels(heading);
-  if (phraseLabels.has('ignoredSection')) {
+  const phrases = findPhrases(heading);
+  if (phrases.some(({ labels, start }) => start === 0 && labels.includes('ignoredSection'))) {
     return { kind: 'ignored' };
   }
   const otherLetterCount = countLetters(maskSpans(heading, findTitleWords(heading)));
   if (
-    phraseLabels.has('total') ||
+    phrases.some(({ labels }) => labels.includes('total')) ||
     /\bcredit card|\d[.,]\d/i.test(heading) ||
     otherLetterCount > (1 - MIN_KEYWORD_SHARE) * countLetters(heading)
   ) {

@@ -9,6 +9,7 @@ import type { StatementDocument, StatementTable, TableRow, TextCells } from '../
 import { getTitleDirection, listPhraseLabels, readTitle } from '../vocabulary';
 import { assignColumnRoles, type ColumnRoles } from './column-roles';
 import { findPrintedBalances, type PrintedBalance } from './printed-balances';
+import { removeRepeatedTables } from './repeated-tables';
 import { getRowText, readRowFields, type RowFields } from './row-fields';
 import { readSectionHeading, type Section } from './sections';
 import { findSummaryLabel, type SummaryLabel } from './summary-label';
@@ -34,7 +35,7 @@ export type TransactionRow = RowScope &
 
 export type TableContent = { rows: TransactionRow[]; balances: PrintedBalance[] };
 
-type ReaderState = TableContent & { scope: RowScope; previousDate: string };
+type ReaderState = { balances: PrintedBalance[]; scope: RowScope; previousDate: string };
 
 /** A CSV file with this share of empty date cells writes each date only once. */
 const MIN_OMITTED_DATE_SHARE = 0.25;
@@ -71,14 +72,13 @@ function findRowSummaryLabel(
   { fields, roles, phrases, hasOwnDate }: TransactionRow,
   text: string,
 ): SummaryLabel | null {
-  const isComplete = hasOwnDate && ![fields.amount, fields.debit, fields.credit].every(isZeroCell);
+  const hasAmount = ![fields.amount, fields.debit, fields.credit].every(isZeroCell);
   // A tracker, which has categories but no balances, records a starting balance as a transaction.
-  const isTrackerRow = roles.category.length > 0 && roles.balance.length === 0;
+  const isTrackerRow = hasOwnDate && hasAmount && roles.category.length > 0 && roles.balance.length === 0;
   const hasLabel = phrases.has('opening') || phrases.has('closing') || phrases.has('total');
-  if (isComplete && (isTrackerRow || !hasLabel)) {
-    return null;
-  }
-  return findSummaryLabel(text, isComplete);
+  return hasLabel && !isTrackerRow
+    ? findSummaryLabel(text, { hasDate: hasOwnDate, hasAmount, hasBalance: fields.balance !== '' })
+    : null;
 }
 
 function omitsRepeatedDates({ date }: ColumnRoles, source: StatementDocument['source']): boolean {
@@ -92,17 +92,19 @@ function readTable(
   table: StatementTable,
   source: StatementDocument['source'],
   timeZone: string,
-): void {
+): TransactionRow[] {
   const roles = assignColumnRoles(table);
   if (!roles) {
     state.balances.push(...table.rows.flatMap(({ cells }) => findPrintedBalances(cells)));
-    return;
+    return [];
   }
   const titleCurrencies = [...roles.amount, ...roles.debit, ...roles.credit, ...roles.balance]
     .map(({ index }) => findLabelCurrencies(table.titles[index] ?? ''))
     .find((currencies) => currencies.length > 0);
   const inheritsDates = omitsRepeatedDates(roles, source);
   const isDate = memoize(isDateCell);
+  const rows: TransactionRow[] = [];
+  state.scope = { ...state.scope, section: { kind: 'mixed' } };
 
   for (const { captions, ...tableRow } of table.rows) {
     state.scope = captions.reduce(applyCaption, state.scope);
@@ -127,22 +129,19 @@ function readTable(
     if (summaryLabel) {
       applySummaryRow(state, summaryLabel, text, row);
     } else if (row.section.kind !== 'ignored' && (hasAmount || (hasOwnDate && text !== ''))) {
-      state.rows.push(row);
+      rows.push(row);
     }
   }
+  return rows;
 }
 
 /** Separates the transactions of all tables from the balances and totals among and around them. */
 export function readTables({ tables, textLines, source }: StatementDocument, timeZone: string): TableContent {
   const state: ReaderState = {
-    rows: [],
     balances: textLines.flatMap(findPrintedBalances),
     scope: { section: { kind: 'mixed' }, accountIndex: 0, accountCurrencies: [] },
     previousDate: '',
   };
-  for (const table of tables) {
-    state.scope = { ...state.scope, section: { kind: 'mixed' } };
-    readTable(state, table, source, timeZone);
-  }
-  return { rows: state.rows, balances: state.balances };
+  const tableRows = tables.map((table) => readTable(state, table, source, timeZone));
+  return { rows: (source === 'csv' ? tableRows : removeRepeatedTables(tableRows)).flat(), balances: state.balances };
 }
