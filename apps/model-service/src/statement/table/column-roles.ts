@@ -1,7 +1,6 @@
 import { maxBy, minBy, sortBy } from 'es-toolkit';
 
 import type { TitleLabel } from '../../lexicon/statement/statement-lexicon';
-
 import { readMarker } from '../formats/amount-cell';
 import { countMatches } from '../majority';
 import type { Direction, StatementTable } from '../statement-document';
