@@ -49,3 +49,4 @@ export * from './analytics/spending';
 export * from './budgets/budget-progress';
 export * from './dates/period-selection';
 export * from './dates/trend-axis';
+export * from './analytics/merchant-trends';

@@ -83,14 +83,3 @@ export function mergeCategorySeries(series: readonly SpendingSeries[]): ChartPoi
     filter: { ...filter, categoryIds },
   }));
 }
-
-/** Maps each merchant key to its shortest spelling in `period`, which is the one without a branch number. */
-export function findMerchantNames(reader: TransactionReader, { from, to }: Period): Map<string, string> {
-  const namesByKey = new Map<string, string>();
-  for (const { merchant, merchantKey } of reader.queryTransactions({ from, to, type: 'expense' })) {
-    if (merchant.length < (namesByKey.get(merchantKey)?.length ?? Infinity)) {
-      namesByKey.set(merchantKey, merchant);
-    }
-  }
-  return namesByKey;
-}

@@ -8,6 +8,7 @@ import type { ReactNode } from 'react';
 import { Banner, useFormatters } from '../../ui';
 import { useIsOffline, useReplicaView } from '../account/use-account';
 import { useReviewItems } from '../drafts/use-review-items';
+import { TrialNotice } from './trial-notice';
 
 export function HomeNotices(): ReactNode {
   const { formatDate, formatNumber, today } = useFormatters();
@@ -31,6 +32,7 @@ export function HomeNotices(): ReactNode {
           onPress={() => router.push('/drafts')}
         />
       )}
+      <TrialNotice />
     </>
   );
 }

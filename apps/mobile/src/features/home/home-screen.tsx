@@ -1,42 +1,66 @@
-import { calculateTotals } from '@expense-tracker/domain';
+import { hasProAccess, selectPeriod } from '@expense-tracker/domain';
 import { router } from 'expo-router';
-import Settings from 'lucide-react-native/icons/settings';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
 import type { ReactNode } from 'react';
 
-import { IconButton, RowGroup, Screen, TabHeader, useFormatters } from '../../ui';
+import { Chevron, IconTile, ListRow, RowGroup, Screen } from '../../ui';
 import { SyncRefreshControl } from '../account/sync-refresh-control';
-import { useReplicaView } from '../account/use-account';
+import { usePlan, useReplicaView } from '../account/use-account';
 import { NoTransactionsCard } from '../add/no-transactions-card';
-import { TransactionRow } from '../transactions/transaction-row';
+import { CashFlowCard } from '../analytics/cash-flow-card';
+import { DailyActivityCard } from '../analytics/daily-activity-card';
+import { LockedChartCards } from '../analytics/locked-chart-cards';
+import { RateCards } from '../analytics/rate-cards';
+import { type PeriodReport, usePeriodReport } from '../analytics/use-period-report';
+import { BudgetSummaryCard } from './budget-summary-card';
+import { CategoryBreakdownCard } from './category-breakdown-card';
+import { HomeHeader } from './home-header';
 import { HomeNotices } from './home-notices';
+import { RecentTransactionsCard } from './recent-transactions-card';
 import { SummaryCard } from './summary-card';
 import { useHomeMonth } from './use-home-month';
 
-const RECENT_TRANSACTION_COUNT = 5;
+function ProChartCards({ report }: { report: PeriodReport }): ReactNode {
+  if (!hasProAccess(usePlan())) {
+    return <LockedChartCards />;
+  }
+  return (
+    <>
+      <RateCards report={report} />
+      <DailyActivityCard />
+      <RowGroup>
+        <ListRow
+          leading={<IconTile icon={ChartColumn} />}
+          title="More charts"
+          subtitle="Merchants, tags, currencies"
+          trailing={<Chevron />}
+          onPress={() => router.navigate('/analytics')}
+        />
+      </RowGroup>
+    </>
+  );
+}
 
 export function HomeScreen(): ReactNode {
   const view = useReplicaView();
-  const { formatMonth } = useFormatters();
-  const [month] = useHomeMonth();
-  const transactions = view.getMonthTransactions(month);
+  const [month, selectMonth] = useHomeMonth();
+  const report = usePeriodReport(selectPeriod(`${month}-01`, 'month'));
   const hasHistory = view.months.some((storedMonth) => view.getMonthTransactions(storedMonth).length > 0);
 
-  const header = (
-    <TabHeader
-      title={formatMonth(month)}
-      action={<IconButton icon={Settings} label="Settings" onPress={() => router.push('/settings')} />}
-    />
-  );
   return (
-    <Screen header={header} refreshControl={<SyncRefreshControl />}>
+    <Screen header={<HomeHeader month={month} onSelectMonth={selectMonth} />} refreshControl={<SyncRefreshControl />}>
       <HomeNotices />
-      <SummaryCard month={month} totals={calculateTotals(transactions)} currency={view.profile.homeCurrency} />
+      <SummaryCard month={month} totals={report.totals} currency={view.profile.homeCurrency} />
       {!hasHistory && <NoTransactionsCard />}
-      <RowGroup>
-        {transactions.slice(0, RECENT_TRANSACTION_COUNT).map((transaction) => (
-          <TransactionRow key={transaction.id} transaction={transaction} showDate />
-        ))}
-      </RowGroup>
+      <BudgetSummaryCard month={month} />
+      {hasHistory && (
+        <>
+          <CashFlowCard report={report} />
+          <CategoryBreakdownCard period={report.selection} />
+          <RecentTransactionsCard month={month} />
+          <ProChartCards report={report} />
+        </>
+      )}
     </Screen>
   );
 }

@@ -1,0 +1,1 @@
+export { BudgetEditorScreen as default } from '../../features/budgets/budget-editor-screen';

@@ -1,0 +1,77 @@
+import {
+  calculateCurrencyTotals,
+  CATEGORY_COLORS,
+  type CurrencyTotal,
+  getCurrency,
+  type Period,
+} from '@expense-tracker/domain';
+import { uniq } from 'es-toolkit';
+import { type ReactNode, useMemo } from 'react';
+
+import { Column, Text, useFormatters } from '../../ui';
+import { useReplicaView } from '../account/use-account';
+import { BreakdownRow } from '../charts/breakdown-row';
+import { ChartCard, ChartNote, ExpandableRows } from '../charts/chart-card';
+import { LegendDot } from '../charts/chart-marks';
+import { ShareBar } from '../charts/share-bar';
+import { usePointFormatters } from './use-point-formatters';
+
+type CurrencySectionProps = {
+  title: 'Income' | 'Spending';
+  totals: CurrencyTotal[];
+  getColor: (currency: string) => string;
+};
+
+const CURRENCY_COLORS = Object.values(CATEGORY_COLORS);
+
+function CurrencySection({ title, totals, getColor }: CurrencySectionProps): ReactNode {
+  const { homeCurrency } = useReplicaView().profile;
+  const { formatCount, formatMoney } = useFormatters();
+  const { buildSegment, formatAmount } = usePointFormatters();
+  return (
+    <Column>
+      <Text variant="caption" weight="semibold" color="textSecondary">
+        {title}
+      </Text>
+      <ShareBar
+        summary={`Chart of ${title.toLowerCase()} in ${formatCount(totals.length, 'currency', 'currencies')}.`}
+        segments={totals.map((total) => buildSegment(total, `${title} in ${total.currency}`, getColor(total.currency)))}
+      />
+      {totals.length === 0 && <ChartNote>{`No ${title.toLowerCase()} in this period.`}</ChartNote>}
+      <ExpandableRows
+        items={totals}
+        itemsName="currencies"
+        renderItem={({ currency, amount, originalAmount, filter }) => (
+          <BreakdownRow
+            key={currency}
+            leading={<LegendDot color={getColor(currency)} />}
+            title={getCurrency(currency).name}
+            amountText={formatAmount(amount)}
+            amountCaption={
+              currency === homeCurrency ? undefined : formatMoney(originalAmount, currency, { currencyDisplay: 'code' })
+            }
+            filter={filter}
+          />
+        )}
+      />
+    </Column>
+  );
+}
+
+/** Income and spending by currency, with the original amounts beside the converted ones. */
+export function CurrencyCard({ period }: { period: Period }): ReactNode {
+  const view = useReplicaView();
+  const incomeTotals = useMemo(() => calculateCurrencyTotals(view, period, 'income'), [view, period]);
+  const expenseTotals = useMemo(() => calculateCurrencyTotals(view, period, 'expense'), [view, period]);
+  const currencies = uniq([
+    view.profile.homeCurrency,
+    ...[...incomeTotals, ...expenseTotals].map(({ currency }) => currency),
+  ]);
+  const getColor = (currency: string): string => CURRENCY_COLORS[currencies.indexOf(currency)] ?? CATEGORY_COLORS.grey;
+  return (
+    <ChartCard title="Currencies" accessory={`In ${view.profile.homeCurrency}`}>
+      <CurrencySection title="Income" totals={incomeTotals} getColor={getColor} />
+      <CurrencySection title="Spending" totals={expenseTotals} getColor={getColor} />
+    </ChartCard>
+  );
+}

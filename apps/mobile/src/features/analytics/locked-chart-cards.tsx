@@ -1,0 +1,45 @@
+import { chunk } from 'es-toolkit';
+import { router } from 'expo-router';
+import Lock from 'lucide-react-native/icons/lock';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Badge, Card, Row, Text, Touchable } from '../../ui';
+import { ChartIllustration, type IllustrationName } from './chart-illustrations';
+
+const PRO_CHARTS: { title: string; illustration: IllustrationName }[] = [
+  { title: 'Savings and tax rates', illustration: 'rates' },
+  { title: 'Categories by month', illustration: 'categories' },
+  { title: 'Daily activity', illustration: 'activity' },
+  { title: 'Merchant trends', illustration: 'merchants' },
+  { title: 'Spending by tag', illustration: 'tags' },
+  { title: 'Currencies', illustration: 'currencies' },
+];
+
+/** A grid of the Pro charts for a free user. Each card opens Paywall. */
+export function LockedChartCards(): ReactNode {
+  return chunk(PRO_CHARTS, 2).map((charts, rowIndex) => (
+    <Row key={rowIndex} gap="gap" align="stretch">
+      {charts.map(({ title, illustration }) => (
+        <Touchable
+          key={title}
+          aria-label={`${title}, needs Pro`}
+          onPress={() => router.push('/paywall')}
+          style={styles.cell}
+        >
+          <Card style={styles.card}>
+            <Row>
+              <Badge icon={Lock} label="Pro" />
+            </Row>
+            <ChartIllustration name={illustration} />
+            <Text variant="secondary" weight="semibold">
+              {title}
+            </Text>
+          </Card>
+        </Touchable>
+      ))}
+    </Row>
+  ));
+}
+
+const styles = StyleSheet.create({ cell: { flex: 1 }, card: { flexGrow: 1 } });
