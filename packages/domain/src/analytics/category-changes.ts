@@ -3,7 +3,7 @@ import { compareLargestFirst, type TransactionReader } from './chart-point';
 import { calculateSpendingSeries, type SpendingGroup } from './spending';
 import { calculatePercentage } from './totals';
 
-export type CategoryChange = SpendingGroup & {
+export type SpendingChange = SpendingGroup & {
   difference: bigint;
   /** Null when the previous amount is not positive. */
   percentChange: number | null;
@@ -14,7 +14,7 @@ export function calculateCategoryChanges(
   reader: TransactionReader,
   period: Period,
   previousPeriod: Period,
-): CategoryChange[] {
+): SpendingChange[] {
   return calculateSpendingSeries(reader, [period, previousPeriod], 'category')
     .flatMap(({ key, points: [current, previous] }) => {
       if (!current || !previous) {

@@ -1,4 +1,4 @@
-import { type CategoryChange, getAbsoluteValue } from '@expense-tracker/domain';
+import { type SpendingChange, getAbsoluteValue } from '@expense-tracker/domain';
 
 import type { Formatters } from '../../ui/formatters';
 
@@ -9,7 +9,7 @@ const MAX_SHOWN_PERCENT = 999;
 /** "↑ 28%", "↓ $0.40" or "No change". */
 export function formatChange(
   { formatMoney, formatPercent }: Formatters,
-  { difference, percentChange }: Pick<CategoryChange, 'difference' | 'percentChange'>,
+  { difference, percentChange }: Pick<SpendingChange, 'difference' | 'percentChange'>,
   currency: string,
 ): string {
   if (difference === 0n) {
