@@ -17,4 +17,12 @@ describe('generateDemoHistory', () => {
 
     expect(currencies).toEqual(new Set(['EUR', 'USD', 'GBP', 'JPY', 'VND']));
   });
+
+  it('has spending in every budgeted category on the first day of a month', () => {
+    const entries = generateDemoHistory('2026-03-01').filter(({ date }) => date === '2026-03-01');
+
+    expect(entries.map(({ category }) => category)).toEqual(
+      expect.arrayContaining(['groceries', 'dining', 'transport', 'utilities', 'software']),
+    );
+  });
 });

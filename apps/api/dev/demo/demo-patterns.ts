@@ -26,17 +26,21 @@ export type DailyPattern = DemoPattern & { probability: number };
 
 type Trip = { monthsAgo: number; firstDay: number; lastDay: number; patterns: DailyPattern[] };
 
+// Many fall on day 1, so that every chart and budget has data on any day of the current month.
 // prettier-ignore
 export const MONTHLY_PATTERNS: MonthlyPattern[] = [
   { day: 1, merchant: 'Rent', category: 'housing', amounts: [1150, 1150] },
   { day: 1, merchant: 'Nordlicht GmbH', category: 'freelance', amounts: [2400, 3600], taxPercent: 19, tags: ['Business'] },
-  { day: 2, merchant: 'City Transit', category: 'transport', amounts: [58, 58], taxPercent: 7, note: 'Monthly pass' },
+  { day: 1, merchant: 'Font royalties', category: 'freelance', amounts: [90, 260], currency: 'USD', tags: ['Business'] },
+  { day: 1, merchant: 'City Transit', category: 'transport', amounts: [58, 58], taxPercent: 7, note: 'Monthly pass' },
+  { day: 1, merchant: 'Stadtwerke', category: 'utilities', amounts: [122, 130], taxPercent: 19 },
+  { day: 1, merchant: 'Cloud hosting', category: 'software', amounts: [18, 26], currency: 'USD', tags: ['Business'] },
+  { day: 1, merchant: 'Design suite', category: 'software', amounts: [59.49, 59.49], taxPercent: 19, tags: ['Business'] },
+  { day: 1, merchant: 'Hofladen', category: 'groceries', amounts: [34, 58], taxPercent: 7, note: 'Vegetable box' },
+  { day: 1, merchant: 'Gasthaus Anker', category: 'dining', amounts: [28, 54], taxPercent: 19, tags: ['Family'] },
   { day: 3, merchant: 'Health insurance', category: 'insurance', amounts: [312.4, 312.4] },
-  { day: 5, merchant: 'Stadtwerke', category: 'utilities', amounts: [64, 92], taxPercent: 19 },
-  { day: 7, merchant: 'Cloud hosting', category: 'software', amounts: [18, 26], currency: 'USD', tags: ['Business'] },
   { day: 8, merchant: 'Brightline Studio', category: 'freelance', amounts: [900, 2500], currency: 'USD', tags: ['Business'] },
-  { day: 12, merchant: 'Design suite', category: 'software', amounts: [23.79, 23.79], taxPercent: 19, tags: ['Business'] },
-  { day: 15, merchant: 'Funknetz Mobile', category: 'utilities', amounts: [29.99, 29.99], taxPercent: 19 },
+  { day: 15, merchant: 'Funknetz Mobile', category: 'utilities', amounts: [19.99, 19.99], taxPercent: 19 },
   { day: 20, merchant: 'World index fund', category: 'dividends', amounts: [14, 48], currency: 'USD' },
   { day: 28, merchant: 'Savings account', category: 'interest', amounts: [11, 16] },
 ];
@@ -83,9 +87,11 @@ export const TRIPS: Trip[] = [
 
 /** Monthly amounts in the home currency. A null category is the overall budget. */
 export const DEMO_BUDGETS: { category: CategoryKey | null; monthlyAmount: string }[] = [
-  { category: null, monthlyAmount: '3000' },
-  { category: 'groceries', monthlyAmount: '500' },
-  { category: 'dining', monthlyAmount: '300' },
-  { category: 'transport', monthlyAmount: '120' },
-  { category: 'software', monthlyAmount: '80' },
+  { category: null, monthlyAmount: '3200' },
+  { category: 'groceries', monthlyAmount: '550' },
+  { category: 'dining', monthlyAmount: '380' },
+  { category: 'transport', monthlyAmount: '140' },
+  // From day 1, Utilities is above 80% of its budget and Software is over its budget.
+  { category: 'utilities', monthlyAmount: '150' },
+  { category: 'software', monthlyAmount: '70' },
 ];
