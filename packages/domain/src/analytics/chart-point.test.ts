@@ -58,7 +58,7 @@ const CHARTS = {
   merchant: (reader) => calculateMerchantTrends(reader, '2026-03').flatMap((trend) => [trend, ...trend.points]),
   tag: (reader, selection) => calculateSpendingGroups(reader, selection, 'tag'),
   currency: (reader, selection) =>
-    ['income', 'expense'].flatMap((type) => calculateCurrencyTotals(reader, selection, type)),
+    ['income', 'expense'].flatMap((type) => calculateCurrencyTotals(reader, selection, type, 'USD')),
   budget: (reader) => [null, 'dining'].map((categoryId) => calculateBudgetSpending(reader, categoryId, '2026-03')),
 };
 

@@ -12,7 +12,7 @@ describe('calculateCurrencyTotals', () => {
       { amount: '3000', currency: 'JPY', amountHome: '21.00', isRefund: true },
     ]);
 
-    expect(calculateCurrencyTotals(reader, getMonthPeriod('2026-03'), 'expense')).toMatchObject([
+    expect(calculateCurrencyTotals(reader, getMonthPeriod('2026-03'), 'expense', 'USD')).toMatchObject([
       { currency: 'JPY', originalAmount: 12000n, amount: 7900n },
       { currency: 'USD', originalAmount: 500n, amount: 500n },
     ]);

@@ -11,6 +11,7 @@ export function calculateCurrencyTotals(
   reader: TransactionReader,
   { from, to }: Period,
   type: TransactionType,
+  homeCurrency: string,
 ): CurrencyTotal[] {
   const totalsByCurrency = new Map<string, CurrencyTotal>();
   for (const { amount, currency, homeMinorUnits, isRefund } of reader.queryTransactions({ from, to, type })) {
@@ -19,8 +20,9 @@ export function calculateCurrencyTotals(
       total = { currency, amount: 0n, originalAmount: 0n, filter: { from, to, type, currencies: [currency] } };
       totalsByCurrency.set(currency, total);
     }
-    const minorUnits = toMinorUnits(amount, currency);
-    total.originalAmount += isRefund ? -minorUnits : minorUnits;
+    const sign = isRefund ? -1n : 1n;
+    // Most rows are in the home currency, and need no parsing.
+    total.originalAmount += currency === homeCurrency ? homeMinorUnits : sign * toMinorUnits(amount, currency);
     total.amount += homeMinorUnits;
   }
   return [...totalsByCurrency.values()].sort(compareLargestFirst);

@@ -1,9 +1,9 @@
 import type { Period } from '../dates/period';
 import { type ChartPoint, compareLargestFirst, sumAmounts, type TransactionReader } from './chart-point';
 
-export type SpendingDimension = 'category' | 'merchant' | 'tag';
+export type SpendingDimension = 'category' | 'tag';
 
-/** `key` is a category id, a merchant key or a tag id. */
+/** `key` is a category id or a tag id. */
 export type SpendingGroup = ChartPoint & { key: string };
 
 /** One group's spending in each of several periods. `amount` is the sum of `points`. */
@@ -13,14 +13,13 @@ function buildSpendingFilter({ from, to }: Period, dimension: SpendingDimension,
   switch (dimension) {
     case 'category':
       return { from, to, type: 'expense', categoryIds: keys };
-    case 'merchant':
-      return { from, to, type: 'expense', merchantKeys: keys };
+
     case 'tag':
       return { from, to, type: 'expense', tagIds: keys };
   }
 }
 
-/** An expense counts in full toward each of its tags. One without a tag or merchant is in no such group. */
+/** An expense counts in full toward each of its tags. */
 function sumSpending(
   reader: TransactionReader,
   { from, to }: Period,
@@ -34,10 +33,8 @@ function sumSpending(
   for (const expense of reader.queryTransactions({ from, to, type: 'expense' })) {
     if (dimension === 'category') {
       addAmount(expense.categoryId, expense.homeMinorUnits);
-    } else if (dimension === 'tag') {
+    } else {
       expense.tagIds.forEach((tagId) => addAmount(tagId, expense.homeMinorUnits));
-    } else if (expense.merchantKey !== '') {
-      addAmount(expense.merchantKey, expense.homeMinorUnits);
     }
   }
   return amountsByKey;

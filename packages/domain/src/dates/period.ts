@@ -12,7 +12,8 @@ export function getPeriod(date: CalendarDate, unit: PeriodUnit): Period {
 }
 
 export function getMonthPeriod(month: CalendarMonth): Period {
-  return getPeriod(`${month}-01`, 'month');
+  const from = `${month}-01`;
+  return { from, to: `${month}-${toDateTime(from).daysInMonth}` };
 }
 
 export function countPeriodDays({ from, to }: Period): number {

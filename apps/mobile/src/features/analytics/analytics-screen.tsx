@@ -4,6 +4,7 @@ import { memo, type ReactNode, useDeferredValue, useMemo, useState } from 'react
 import { Screen, TabHeader, useFormatters } from '../../ui';
 import { SyncRefreshControl } from '../account/sync-refresh-control';
 import { usePlan } from '../account/use-account';
+import { DeferredContent } from '../charts/deferred-content';
 import { LockedFeature } from '../charts/locked-feature';
 import { PeriodStepper, PeriodUnitPicker } from '../charts/period-picker';
 import { CashFlowCard } from './cash-flow-card';
@@ -12,6 +13,7 @@ import { CurrencyCard } from './currency-card';
 import { DailyActivityCard } from './daily-activity-card';
 import { LockedChartCards } from './locked-chart-cards';
 import { MerchantTrendCard } from './merchant-trend-card';
+import { PeriodPreloader } from './period-preloader';
 import { RateCards } from './rate-cards';
 import { TagCard } from './tag-card';
 import { usePeriodReport } from './use-period-report';
@@ -42,9 +44,12 @@ function ProAnalytics(): ReactNode {
   return (
     <Screen header={header} refreshControl={<SyncRefreshControl />}>
       <PeriodUnitPicker selection={selection} onChange={setChosenSelection} />
+      <PeriodPreloader selection={chartedSelection} />
       <PeriodCharts selection={chartedSelection} />
-      <DailyActivityCard />
-      <MerchantTrendCard />
+      <DeferredContent>
+        <DailyActivityCard />
+        <MerchantTrendCard />
+      </DeferredContent>
     </Screen>
   );
 }

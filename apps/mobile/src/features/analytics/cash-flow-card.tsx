@@ -9,7 +9,7 @@ import { BarChart } from '../charts/bar-chart';
 import { ChartCard } from '../charts/chart-card';
 import { LegendDot } from '../charts/chart-marks';
 import { openTransactionList } from '../transactions/transaction-list-route';
-import type { PeriodReport } from './use-period-report';
+import type { PeriodReport, TrendStep } from './use-period-report';
 import { usePointFormatters } from './use-point-formatters';
 
 type LegendFigureProps = { label: string; color: string; amountText: string; onPress: () => void };
@@ -30,6 +30,11 @@ function LegendFigure({ label, color, amountText, onPress }: LegendFigureProps):
   );
 }
 
+/** A column is labelled with its taller bar, or with its only one. */
+function getLabelledAmount({ totals: { income, expenses } }: TrendStep): bigint {
+  return expenses === 0n || (income > 0n && income > expenses) ? income : expenses;
+}
+
 /** Income vs expenses vs budget. */
 export function CashFlowCard({ report }: { report: PeriodReport }): ReactNode {
   const colors = useColors();
@@ -42,9 +47,7 @@ export function CashFlowCard({ report }: { report: PeriodReport }): ReactNode {
 
   const columns = trend.map((step) => ({
     label: step.axisLabel,
-    valueLabel: formatCompactAmount(
-      step.net.amount > 0n && step.income.amount > 0n ? step.income.amount : step.expenses.amount,
-    ),
+    valueLabel: formatCompactAmount(getLabelledAmount(step)),
     isMuted: !step.isSelected,
     bars: [
       [buildSegment(step.income, `Income · ${step.periodName}`, colors.incomeFill)],

@@ -6,7 +6,7 @@ import {
   type Period,
 } from '@expense-tracker/domain';
 import { uniq } from 'es-toolkit';
-import { type ReactNode, useMemo } from 'react';
+import type { ReactNode } from 'react';
 
 import { Column, Text, useFormatters } from '../../ui';
 import { useReplicaView } from '../account/use-account';
@@ -61,15 +61,13 @@ function CurrencySection({ title, totals, getColor }: CurrencySectionProps): Rea
 /** Income and spending by currency, with the original amounts beside the converted ones. */
 export function CurrencyCard({ period }: { period: Period }): ReactNode {
   const view = useReplicaView();
-  const incomeTotals = useMemo(() => calculateCurrencyTotals(view, period, 'income'), [view, period]);
-  const expenseTotals = useMemo(() => calculateCurrencyTotals(view, period, 'expense'), [view, period]);
-  const currencies = uniq([
-    view.profile.homeCurrency,
-    ...[...incomeTotals, ...expenseTotals].map(({ currency }) => currency),
-  ]);
+  const { homeCurrency } = view.profile;
+  const incomeTotals = calculateCurrencyTotals(view, period, 'income', homeCurrency);
+  const expenseTotals = calculateCurrencyTotals(view, period, 'expense', homeCurrency);
+  const currencies = uniq([homeCurrency, ...[...incomeTotals, ...expenseTotals].map(({ currency }) => currency)]);
   const getColor = (currency: string): string => CURRENCY_COLORS[currencies.indexOf(currency)] ?? CATEGORY_COLORS.grey;
   return (
-    <ChartCard title="Currencies" accessory={`In ${view.profile.homeCurrency}`}>
+    <ChartCard title="Currencies" accessory={`In ${homeCurrency}`}>
       <CurrencySection title="Income" totals={incomeTotals} getColor={getColor} />
       <CurrencySection title="Spending" totals={expenseTotals} getColor={getColor} />
     </ChartCard>

@@ -64,12 +64,15 @@ function buildStackData({ columns, columnWidth, barWidth, baselineY }: BarLayout
 function Bars({ layout, width }: { layout: BarLayout; width: number }): ReactNode {
   const { barWidth, baselineY } = layout;
   const stackData = buildStackData(layout, useColors().surfaceMuted);
+  const left = (stackData.at(-1)?.spacing ?? 0) / 2;
   const growth = useSharedValue(0);
   const growthStyle = useAnimatedStyle(() => ({ transform: [{ scaleY: growth.get() }] }), [growth]);
   useEffect(() => growth.set(withTiming(1)), [growth]);
 
   return (
-    <Animated.View style={[StyleSheet.absoluteFill, styles.bars, { transformOrigin: [0, baselineY, 0] }, growthStyle]}>
+    <Animated.View
+      style={[StyleSheet.absoluteFill, styles.bars, { left, transformOrigin: [0, baselineY, 0] }, growthStyle]}
+    >
       <GiftedBarChart
         {...BARE_CHART_PROPS}
         disablePress
@@ -80,7 +83,7 @@ function Bars({ layout, width }: { layout: BarLayout; width: number }): ReactNod
         negativeStepValue={baselineY}
         barWidth={barWidth}
         barBorderRadius={Math.min(barWidth / 3, MAX_BAR_RADIUS)}
-        initialSpacing={(stackData.at(-1)?.spacing ?? 0) / 2}
+        initialSpacing={0}
       />
     </Animated.View>
   );
@@ -112,11 +115,11 @@ export function BarChart({ summary, columns, height = 140, budgetValue }: BarCha
             color={colors.warningFill}
           />
         )}
-        {valueColumns.map(({ left, top, valueLabel, isMuted }) => (
+        {valueColumns.map(({ left, top, peakX, valueLabel, isMuted }) => (
           <ChartLabel
             key={left}
             text={valueLabel}
-            centerX={left + columnWidth / 2}
+            centerX={peakX}
             top={top - VALUE_LABEL_HEIGHT}
             color={isMuted ? 'textSecondary' : 'text'}
           />

@@ -19,7 +19,8 @@ export type BarColumn = {
 /** `length` is in points, and negative below the baseline. */
 type SizedSegment = BarSegment & { length: number };
 
-type SizedColumn = Omit<BarColumn, 'bars'> & { bars: SizedSegment[][]; left: number; top: number };
+/** `top` and `peakX` locate the end of the column's tallest bar. */
+type SizedColumn = Omit<BarColumn, 'bars'> & { bars: SizedSegment[][]; left: number; top: number; peakX: number };
 
 export type BarLayout = {
   columns: SizedColumn[];
@@ -62,20 +63,24 @@ export function layoutBars(
   const columnWidth = size.width / columns.length;
   const barCount = allBars.length / columns.length;
   const groupWidth = Math.min(columnWidth * GROUP_WIDTH_RATIO, MAX_GROUP_WIDTH);
-  return {
-    columns: columns.map((column, index) => ({
+  const barWidth = (groupWidth - (barCount - 1) * BAR_GAP) / barCount;
+
+  function sizeColumn(column: BarColumn, index: number): SizedColumn {
+    const left = index * columnWidth;
+    const barHeights = column.bars.map((bar) => sumPositive(bar.map(getLength)));
+    const tallestIndex = barHeights.indexOf(Math.max(...barHeights));
+    return {
       ...column,
       bars: column.bars.map((bar) =>
         bar.filter(({ value }) => value !== 0).map((segment) => ({ ...segment, length: getLength(segment) })),
       ),
-      left: index * columnWidth,
-      top: baselineY - Math.max(MIN_SEGMENT_LENGTH, ...column.bars.map((bar) => sumPositive(bar.map(getLength)))),
-    })),
-    columnWidth,
-    barWidth: (groupWidth - (barCount - 1) * BAR_GAP) / barCount,
-    baselineY,
-    pointsPerUnit,
-  };
+      left,
+      top: baselineY - Math.max(MIN_SEGMENT_LENGTH, ...barHeights),
+      peakX: left + (columnWidth - groupWidth + barWidth) / 2 + tallestIndex * (barWidth + BAR_GAP),
+    };
+  }
+
+  return { columns: columns.map(sizeColumn), columnWidth, barWidth, baselineY, pointsPerUnit };
 }
 
 /** Divides each column's full height among its segments, so that a short bar is as easy to tap as a tall one. */

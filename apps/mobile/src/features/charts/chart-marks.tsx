@@ -17,19 +17,22 @@ const RULE_HEIGHT = 2;
 // Labels have fixed positions, so they would overlap at larger sizes. The card's own text scales fully.
 const MAX_LABEL_SCALE = 1.15;
 
+/** Its background interrupts a rule that would run through the text. */
 export function ChartLabel({ text, centerX, top = 6, color = 'textSecondary' }: ChartLabelProps): ReactNode {
+  const colors = useColors();
   return (
-    <Text
-      aria-hidden
-      variant="small"
-      color={color}
-      align="center"
-      numberOfLines={1}
-      maxFontSizeMultiplier={MAX_LABEL_SCALE}
-      style={[styles.label, { left: centerX - LABEL_WIDTH / 2, top }]}
-    >
-      {text}
-    </Text>
+    <View aria-hidden style={[styles.label, { left: centerX - LABEL_WIDTH / 2, top }]}>
+      <Text
+        variant="small"
+        color={color}
+
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_LABEL_SCALE}
+        style={{ backgroundColor: colors.surface }}
+      >
+        {text}
+      </Text>
+    </View>
   );
 }
 
@@ -60,7 +63,7 @@ export function LegendDot({ color }: { color: string }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  label: { position: 'absolute', width: LABEL_WIDTH },
+  label: { position: 'absolute', width: LABEL_WIDTH, alignItems: 'center' },
   axis: { height: AXIS_HEIGHT },
   rule: { position: 'absolute', left: 0 },
   marker: { position: 'absolute', width: MARKER_SIZE, height: MARKER_SIZE, borderWidth: 2, borderRadius: RADII.pill },

@@ -12,6 +12,7 @@ import { DailyActivityCard } from '../analytics/daily-activity-card';
 import { LockedChartCards } from '../analytics/locked-chart-cards';
 import { RateCards } from '../analytics/rate-cards';
 import { type PeriodReport, usePeriodReport } from '../analytics/use-period-report';
+import { DeferredContent } from '../charts/deferred-content';
 import { BudgetSummaryCard } from './budget-summary-card';
 import { CategoryBreakdownCard } from './category-breakdown-card';
 import { HomeHeader } from './home-header';
@@ -58,7 +59,9 @@ export function HomeScreen(): ReactNode {
           <CashFlowCard report={report} />
           <CategoryBreakdownCard period={report.selection} />
           <RecentTransactionsCard month={month} />
-          <ProChartCards report={report} />
+          <DeferredContent>
+            <ProChartCards report={report} />
+          </DeferredContent>
         </>
       )}
     </Screen>

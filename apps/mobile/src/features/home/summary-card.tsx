@@ -22,7 +22,13 @@ type Statistic = { label: string; value: string; color?: ColorName };
 
 // The label "Savings rate" and the gaps between the three figures, at the default text size.
 const RESERVED_WIDTH = 96;
-const MIN_FIGURE_FONT_SIZE = 13;
+const MIN_FIGURE_FONT_SIZE = 14;
+
+/** A separator is half as wide as a digit. */
+function countDigitWidths(text: string): number {
+  const separatorCount = text.match(/[.,\s]/g)?.length ?? 0;
+  return text.length - separatorCount / 2;
+}
 
 /** The three figures share one font size. When even the smallest does not fit side by side, each gets its own line. */
 function Statistics({ totals, currency }: Omit<SummaryCardProps, 'month'>): ReactNode {
@@ -39,7 +45,7 @@ function Statistics({ totals, currency }: Omit<SummaryCardProps, 'month'>): Reac
   ];
 
   const fontSize = calculateFittingFontSize(
-    incomeText.length + expensesText.length,
+    countDigitWidths(incomeText + expensesText),
     width / fontScale - RESERVED_WIDTH,
     TEXT_STYLES.heading.fontSize,
   );

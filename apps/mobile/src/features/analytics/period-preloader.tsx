@@ -1,0 +1,21 @@
+import { type CalendarMonth, getMonth, type PeriodSelection, shiftPeriod } from '@expense-tracker/domain';
+import type { ReactNode } from 'react';
+
+import type { ReplicaView } from '../../sync/replica-view';
+import { useReplicaView } from '../account/use-account';
+
+function MonthPreloader({ view, month }: { view: ReplicaView; month: CalendarMonth }): ReactNode {
+  view.getMonthTransactions(month);
+  return null;
+}
+
+/**
+ * Fills the replica's cache with the months of `selection` and of the period before it. React can pause a deferred
+ * render only between components, so one component for each month keeps a period of several years from blocking touches.
+ */
+export function PeriodPreloader({ selection }: { selection: PeriodSelection }): ReactNode {
+  const view = useReplicaView();
+  const firstMonth = getMonth(shiftPeriod(selection, -1).from);
+  const months = view.months.filter((month) => month >= firstMonth && month <= getMonth(selection.to));
+  return months.map((month) => <MonthPreloader key={month} view={view} month={month} />);
+}
