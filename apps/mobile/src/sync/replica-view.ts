@@ -86,9 +86,10 @@ export function createReplicaView(replica: Replica, queueEntries: QueueEntry[]):
     if (replacementIds.size > 0 || bulkEditsById.size > 0) {
       rows = rows.map(updateReferences);
     }
-    const changedRows = overlayRowsByMonth[month]?.map((row) =>
-      indexTransaction({ ...row, ...resolveReferences(row) }, profile.homeCurrency),
-    );
+    const changedRows = overlayRowsByMonth[month]?.map((row) => ({
+      ...row,
+      ...indexTransaction({ ...row, ...resolveReferences(row) }, profile.homeCurrency),
+    }));
     return changedRows ? rows.concat(changedRows).sort(compareNewestFirst) : rows;
   });
 

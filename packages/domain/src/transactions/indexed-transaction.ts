@@ -19,8 +19,28 @@ export function indexTransaction(transaction: Transaction, homeCurrency: string)
   const { amountHome, taxAmount, rateToHome, merchant, note } = transaction;
   const sign = transaction.isRefund ? -1n : 1n;
   const homeTax = taxAmount === null ? '0' : convertAmount(taxAmount, rateToHome, homeCurrency);
+  // Listing the fields gives all rows one hidden class. With spread syntax, each later read is several times slower.
   return {
-    ...transaction,
+    id: transaction.id,
+    type: transaction.type,
+    isRefund: transaction.isRefund,
+    amount: transaction.amount,
+    currency: transaction.currency,
+    taxAmount,
+    date: transaction.date,
+    merchant,
+    categoryId: transaction.categoryId,
+    tagIds: transaction.tagIds,
+    note,
+    rateToHome,
+    rateDate: transaction.rateDate,
+    isRateEstimated: transaction.isRateEstimated,
+    amountHome,
+    source: transaction.source,
+    attachmentId: transaction.attachmentId,
+    documentType: transaction.documentType,
+    createdAt: transaction.createdAt,
+    updatedAt: transaction.updatedAt,
     homeMinorUnits: sign * toMinorUnits(amountHome, homeCurrency),
     homeTaxMinorUnits: sign * toMinorUnits(homeTax, homeCurrency),
     merchantKey: getMerchantKey(merchant),
