@@ -49,13 +49,16 @@ async function decodeMono(bytes: Uint8Array): Promise<{ samples: Float32Array; s
   assertDuration((await parseBuffer(bytes, undefined, { skipCovers: true })).format.duration ?? 0);
   const input = range(0, bytes.length, CHUNK_BYTES).map((start) => bytes.subarray(start, start + CHUNK_BYTES));
   const chunks: Uint8Array[] = [];
-  let seconds = 0;
+  let sampleCount = 0;
   let sampleRate = SAMPLE_RATE;
   for await (const audio of decodeChunked(Readable.from(input), format)) {
     sampleRate = audio.sampleRate;
-    seconds += (audio.channelData[0]?.length ?? 0) / sampleRate;
-    assertDuration(seconds);
+    sampleCount += audio.channelData[0]?.length ?? 0;
+    assertDuration(sampleCount / sampleRate);
     chunks.push(new Uint8Array(mixChannels(audio).buffer));
+  }
+  if (sampleCount === 0) {
+    throw new RangeError('bytes must contain at least one sample');
   }
   return { samples: new Float32Array(await new Blob(chunks).arrayBuffer()), sampleRate };
 }

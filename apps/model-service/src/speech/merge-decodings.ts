@@ -1,12 +1,14 @@
-import { sortBy, sumBy } from 'es-toolkit';
+import { sortBy, sumBy, uniq } from 'es-toolkit';
+import { distance } from 'fastest-levenshtein';
 
+import { hasOverlap } from '../readers/text-span';
+import { hasRole } from '../sentence/tokens/token';
+import { UNKNOWN_WORD } from './phrase-list';
+import { joinWords, type SpokenToken } from './spoken-tokens';
 import type { RecognizedWord } from './vosk';
 
-/** What a phrase list outputs for speech that matches none of its words. */
-export const UNKNOWN_WORD = '[unk]';
-
-const MIN_OPEN_CONFIDENCE = 0.75;
-const MIN_BIASED_CONFIDENCE = 0.9;
+const MIN_RELIABLE_CONFIDENCE = 0.75;
+const MAX_NAME_EDIT_SHARE = 0.5;
 
 /** True when `others` take up more than half of the time of `word`. */
 function isCovered(word: RecognizedWord, others: RecognizedWord[]): boolean {
@@ -15,26 +17,50 @@ function isCovered(word: RecognizedWord, others: RecognizedWord[]): boolean {
 }
 
 export function isReliableWord({ conf }: RecognizedWord): boolean {
-  return conf >= MIN_OPEN_CONFIDENCE;
+  return conf >= MIN_RELIABLE_CONFIDENCE;
+}
+
+/** True for a merchant of the user where the open decoding has similar words: "blue bottle" for "blue model". */
+function isMisheardMerchant(token: SpokenToken, openWords: RecognizedWord[]): boolean {
+  const heardText = joinWords(openWords.filter((word) => isCovered(word, token.words)));
+  return (
+    token.knownName?.isSaved === true && distance(heardText, token.text) <= MAX_NAME_EDIT_SHARE * token.text.length
+  );
+}
+
+/** A decoding that loses an amount usually loses the verb before it too: "payday the" for "paid eighty". */
+function isVerbOfLostAmount(token: SpokenToken, next: SpokenToken | undefined, lostAmounts: SpokenToken[]): boolean {
+  return hasRole(token, 'expense') && next !== undefined && lostAmounts.includes(next);
 }
 
 /**
- * Combines decodings by time. In order of precedence: the words of the amounts, the reliable words of the open
- * decoding, the reliable words of the biased decoding, then the remaining words of the open decoding.
+ * Combines decodings by time. In order of precedence: the `amounts`, the user's merchants, the reliable words of the
+ * open decoding, the reliable words of the biased decoding, then the remaining words of the open decoding.
  */
 export function mergeDecodings(
-  amountWords: RecognizedWord[],
-  openWords: RecognizedWord[],
-  biasedWords: RecognizedWord[],
+  amounts: SpokenToken[],
+  openTokens: SpokenToken[],
+  biasedTokens: SpokenToken[],
 ): RecognizedWord[] {
+  const listWords = (tokens: SpokenToken[]): RecognizedWord[] => uniq(tokens.flatMap(({ words }) => words));
+  const openWords = listWords(openTokens.filter(({ number }) => !number));
+  const biasedWords = listWords(biasedTokens.filter(({ number }) => !number));
+  const lostAmounts = amounts.filter(
+    (amount) => !openTokens.some((token) => token.number && hasOverlap(token, amount)),
+  );
+  const corrections = biasedTokens.filter(
+    (token, index) =>
+      isMisheardMerchant(token, openWords) || isVerbOfLostAmount(token, biasedTokens[index + 1], lostAmounts),
+  );
   const layers = [
+    listWords(corrections),
     openWords.filter(isReliableWord),
-    biasedWords.filter(({ word, conf }) => word !== UNKNOWN_WORD && conf >= MIN_BIASED_CONFIDENCE),
+    biasedWords.filter((word) => word.word !== UNKNOWN_WORD && isReliableWord(word)),
     openWords,
   ];
   const words = layers.reduce(
     (kept, layer) => [...kept, ...layer.filter((word) => !isCovered(word, kept))],
-    amountWords,
+    listWords(amounts),
   );
   return sortBy(words, ['start']);
 }

@@ -1,7 +1,9 @@
 import { range } from 'es-toolkit';
 
 import { splitKeywords } from '../lexicon/keyword-list';
-import { UNKNOWN_WORD } from './merge-decodings';
+
+/** What a phrase list outputs for speech that matches none of its words. */
+export const UNKNOWN_WORD = '[unk]';
 
 // Vosk estimates a bigram model from the phrases, so a word that is repeated in a list becomes more likely.
 
@@ -16,12 +18,13 @@ const NUMBERS = [
   ...FREQUENT_NUMBERS,
 ];
 const OTHER_CURRENCIES = splitKeywords(
-  `euros, euros, euros, euro, pounds, pounds, bucks, bucks, quid, yen, rupees, pesos, francs, rand, baht, dollar,
+  `euros, euros, euros, euros, pounds, pounds, bucks, bucks, quid, yen, rupees, pesos, francs, rand, baht, yuan,
   canadian dollars, australian dollars, swiss francs`,
 );
 const OPENINGS = splitKeywords(
   `paid, paid, paid, i paid, i paid, spent, spent, i spent, just spent, got paid, received, earned, refund of, it was,
-  it's, it cost, that was, the total is, the amount is, about, for, add, charged`,
+  it's, it cost, that was, the total is, the amount is, the bill is, a payment of, about, for, add, charged,
+  transferred, bought, the price is, the balance is`,
 );
 const PURCHASES = splitKeywords(
   `groceries, groceries, lunch, dinner, breakfast, coffee, drinks, food, snacks, gas, fuel, petrol, parking, taxi, train,

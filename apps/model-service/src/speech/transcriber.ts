@@ -7,13 +7,15 @@ import {
 import { isEqual } from 'es-toolkit';
 
 import { CONFIDENCE } from '../sentence/tokens/token';
-import { decodeAudio, resampleAudio } from './decode-audio';
+import { decodeAudio } from './decode-audio';
 import { formatTranscript } from './format-transcript';
 import { isReliableWord, mergeDecodings } from './merge-decodings';
 import { ENTRY_PHRASES } from './phrase-list';
-import { areSameAmounts, findSpokenAmounts, joinWords, voteOnAmounts } from './spoken-amounts';
+import { recognizeAfterAdaptation, recognizeAfterPause } from './recognize-variants';
+import { joinWords, tokenizeSpeech } from './spoken-tokens';
 import { listUserPhrases } from './user-phrases';
-import { type RecognizedWord, type Recognizer, SAMPLE_RATE, type SpeechModel } from './vosk';
+import type { Recognizer, SpeechModel } from './vosk';
+import { haveSameAmounts, voteOnAmounts } from './vote-on-amounts';
 
 export type TranscribeAudio = (audio: Uint8Array, context: ExtractionContext) => Promise<Transcription>;
 
@@ -21,15 +23,6 @@ export type TranscribeAudio = (audio: Uint8Array, context: ExtractionContext) =>
 const TIEBREAK_SPEEDS = [0.9, 1.1];
 /** Noise is decoded as nothing, or as a word such as "the" or "huh". */
 const MAX_NOISE_WORD_LENGTH = 3;
-
-async function recognizeAtSpeed(
-  recognizer: Recognizer,
-  samples: Float32Array,
-  speed: number,
-): Promise<RecognizedWord[]> {
-  const words = recognizer.recognizeWords(await resampleAudio(samples, Math.round(SAMPLE_RATE * speed)));
-  return words.map((word) => ({ ...word, start: word.start * speed, end: word.end * speed }));
-}
 
 /** Keeps the last recognizer, because a reused one is several times faster than a new one. */
 function createRecognizerCache(model: SpeechModel): (userPhrases: string[]) => Recognizer {
@@ -54,27 +47,23 @@ export function createTranscriber(model: SpeechModel): TranscribeAudio {
 
   return async (audio, context) => {
     const samples = await decodeAudio(audio);
-    const openWords = openRecognizer.recognizeWords(samples);
-    const openAmounts = findSpokenAmounts(openWords, context);
+    const openWords = recognizeAfterPause(openRecognizer, samples);
+    const openTokens = tokenizeSpeech(openWords, context);
     const biasedRecognizer = getBiasedRecognizer(listUserPhrases(context, model.hasWord));
-    const biasedWords = biasedRecognizer.recognizeWords(samples);
-    const biasedAmounts = findSpokenAmounts(biasedWords, context);
+    const biasedTokens = tokenizeSpeech(await recognizeAfterAdaptation(biasedRecognizer, samples, 1), context);
 
-    const hasAgreement = areSameAmounts(openAmounts, biasedAmounts);
+    const hasAgreement = haveSameAmounts(openTokens, biasedTokens);
+    const biasedDecodings = [biasedTokens];
     for (const speed of hasAgreement ? [] : TIEBREAK_SPEEDS) {
-      biasedAmounts.push(...findSpokenAmounts(await recognizeAtSpeed(biasedRecognizer, samples, speed), context));
+      biasedDecodings.push(tokenizeSpeech(await recognizeAfterAdaptation(biasedRecognizer, samples, speed), context));
     }
-    const amounts = voteOnAmounts(openWords, openAmounts, biasedAmounts);
+    const amounts = voteOnAmounts(openTokens, biasedDecodings);
     const hasSpeech = openWords.some((word) => isReliableWord(word) && word.word.length > MAX_NOISE_WORD_LENGTH);
     if (amounts.length === 0 && !hasSpeech) {
       throw new ExtractionError('transcription_failed', TRANSCRIPTION_FAILED_MESSAGE);
     }
-    const words = mergeDecodings(
-      amounts.flatMap((amount) => amount.words),
-      openWords,
-      biasedWords,
-    );
-    const isCertain = hasAgreement && !amounts.some(({ isAmbiguous }) => isAmbiguous);
+    const words = mergeDecodings(amounts, openTokens, biasedTokens);
+    const isCertain = hasAgreement && !amounts.some(({ number }) => number?.isAmbiguous);
     return {
       text: formatTranscript(joinWords(words), context),
       amountConfidence: isCertain ? CONFIDENCE.stated : CONFIDENCE.uncertain,

@@ -43,6 +43,7 @@ export const FRENCH: SentenceLexicon = {
       revenu, revenus, reçue, reçus, encaissée, perçu`,
     refund: 'rembours*',
     bill: 'amende',
+    notification: 'votre, solde',
     declined: 'refusé, refusée',
     hundredths: 'centime, centimes, cts',
     fractionConnector: 'et',

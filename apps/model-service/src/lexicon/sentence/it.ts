@@ -48,6 +48,7 @@ export const ITALIAN: SentenceLexicon = {
     refund: 'rimbors*, reso, restituito',
     bill: 'multa',
     customer: 'cliente',
+    notification: 'tua, saldo, presso',
     declined: 'rifiutato, rifiutata',
     hundredths: 'centesimo, centesimi, cent',
     fractionConnector: 'e, con',

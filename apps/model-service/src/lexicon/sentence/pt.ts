@@ -38,6 +38,7 @@ export const PORTUGUESE: SentenceLexicon = {
     refund: 'reembols*, estorn*, devolução, devolveram, devolveu, devolvi',
     bill: 'multa, boleto',
     customer: 'cliente',
+    notification: 'você, aprovada, saldo',
     declined: 'recusada, negada',
     hundredths: 'centavo, centavos, cêntimo, cêntimos',
     fractionConnector: 'e, com',

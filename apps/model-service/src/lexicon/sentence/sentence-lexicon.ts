@@ -31,6 +31,7 @@ export type Role =
   | 'refundBesideAmount' // back, in "got 50 back"
   | 'bill' // bill: an expense even when it is received
   | 'customer' // client
+  | 'notification' // debited: the message is from a bank
   | 'declined' // declined
   // Numbers
   | 'hundredths' // cents
@@ -43,6 +44,7 @@ export type Role =
   | 'meal' // dinner, in "dinner for 4"
   | 'unpaidPrefix' // balance: the next amount was not paid
   | 'unpaidSuffix' // off: the previous amount was not paid
+  | 'accountDetail' // threshold: a further amount in this clause is no transaction
   | 'tax' // VAT
   | 'surcharge' // tip
   | 'plus' // plus

@@ -14,7 +14,7 @@ type Candidate = {
 type Neighbors = Record<'earlier' | 'later' | 'last', Candidate | undefined>;
 
 const MAX_TYPICAL_COUNT = 12;
-const MAX_TYPICAL_PARTY_SIZE = 4;
+const MAX_SMALL_COUNT = 4;
 
 function listCandidates(tokens: readonly Token[]): Candidate[] {
   let clauseIndex = 0;
@@ -48,7 +48,7 @@ function isFactor({ token, value, before: [previous, left], after: [next, right]
 function isEvidentCount(candidate: Candidate): boolean {
   const { token, value, before, after } = candidate;
   if (hasRole(before[0], 'purpose') && hasRole(before[1], 'meal')) {
-    return value <= MAX_TYPICAL_PARTY_SIZE;
+    return value <= MAX_SMALL_COUNT;
   }
   if (!token.number?.isSpelledOut) {
     return countsPluralNoun(candidate) && hasRole(before[0], 'expense') && !hasRole(before[0], 'transfer');
@@ -77,14 +77,19 @@ function isProbableCount(candidate: Candidate, { earlier, later, last }: Neighbo
   ) {
     return true;
   }
+  // "Capital One"
+  if (value === 1 && candidate.token.number?.isSpelledOut) {
+    return true;
+  }
   if (!later || !isContentWord(next)) {
     return false;
   }
-  // "Starbucks 2 lattes 9", but not "uber 14 lunch 11" or "coffee 3 groceries 40"
+  // "Starbucks 2 lattes 9", but not "burger 9 fries 4" or "coffee 3 groceries 40"
   if (isContentWord(previous) && !isPreposition(previous)) {
     const previousKey = previous?.knownName?.categoryKey ?? previous?.hints[0]?.key;
     const nextKey = next?.hints.find(({ isStrong }) => isStrong)?.key;
-    return countsPluralNoun(candidate) && (!nextKey || !previousKey || nextKey === previousKey);
+    const isSmall = value <= MAX_SMALL_COUNT && later.value > 2 * value;
+    return isSmall && countsPluralNoun(candidate) && (!nextKey || !previousKey || nextKey === previousKey);
   }
   // "2 coffees 7", but not "12 lunch 30 gas"
   const pricesComeFirst = isContentWord(last?.after[0]) && !countsPluralNoun(candidate);

@@ -1,6 +1,7 @@
 import {
   getGovernor,
   hasRole,
+  includesRole,
   isBareNumber,
   isContentWord,
   isPreposition,
@@ -19,9 +20,16 @@ const MAX_TOPIC_DISTANCE = 5;
 // A year or a confirmation number.
 const IDENTIFIER_PATTERN = /^(?:(?:19|20)\d[1-9]|\d{4,}[1-9])$/;
 
+/** A spelling correction is too weak a reason to add a transaction. */
+function isCertainTopic(token: Token | undefined): boolean {
+  return isTopic(token) && !token?.isMisspelled;
+}
+
 function isSubject(tokens: readonly Token[], index: number): boolean {
   return (
-    isTopic(tokens[index]) && !isPreposition(getGovernor(tokens, index)) && !hasRole(tokens[index], 'tax', 'surcharge')
+    isCertainTopic(tokens[index]) &&
+    !isPreposition(getGovernor(tokens, index)) &&
+    !hasRole(tokens[index], 'tax', 'surcharge')
   );
 }
 
@@ -42,7 +50,8 @@ function findBoundary(between: readonly Token[], isFirstDescribed: boolean): num
     }
   }
   const subjectIndex = rest.findIndex((_, index) => isSubject(rest, index));
-  return isFirstDescribed ? start + Math.max(subjectIndex, 0) : between.length;
+  const boundary = subjectIndex >= 0 ? subjectIndex : rest.findLastIndex(isCertainTopic) + 1;
+  return isFirstDescribed ? start + boundary : between.length;
 }
 
 function splitAtPrices(tokens: readonly Token[]): Entry[] {
@@ -76,7 +85,7 @@ function hasDescription({ tokens, price }: Entry, isFirst: boolean): boolean {
 function isTotal({ tokens, price }: Entry): boolean {
   const priceIndex = tokens.indexOf(price);
   const nearby = tokens.slice(Math.max(0, priceIndex - 2), priceIndex + 2);
-  return nearby.some((token) => hasRole(token, 'total')) && !tokens.some((_, index) => isSubject(tokens, index));
+  return includesRole(nearby, 'total') && !tokens.some((_, index) => isSubject(tokens, index));
 }
 
 /** Returns the one price of two adjacent entries that describe the same transaction, or null if they do not. */
@@ -103,6 +112,13 @@ function selectSharedPrice(first: Entry, second: Entry, areDescribed: boolean): 
     : second.price;
 }
 
+/** True for a further figure of a bank notification, such as a converted amount or an alert threshold. */
+function isAccountDetail(previous: Entry, entry: Entry): boolean {
+  const namesPurchase =
+    entry.tokens.some(isCertainTopic) || includesRole(entry.tokens.slice(entry.tokens.indexOf(entry.price)), 'venue');
+  return includesRole(entry.tokens, 'accountDetail') && !namesPurchase && !isBareNumber(previous.price);
+}
+
 /** Splits classified tokens into one entry for each transaction. */
 export function splitEntries(tokens: readonly Token[]): Entry[] {
   const entries: Entry[] = [];
@@ -111,10 +127,11 @@ export function splitEntries(tokens: readonly Token[]): Entry[] {
     const previous = entries.at(-1);
     const isDescribed = hasDescription(entry, !previous);
     // The total of several transactions would count them twice.
-    const isSummary = entries.length > 1 && isTotal(entry);
-    const sharedPrice =
-      previous && (isSummary ? previous.price : selectSharedPrice(previous, entry, isPreviousDescribed && isDescribed));
-    if (sharedPrice) {
+    const isRedundant = previous && ((entries.length > 1 && isTotal(entry)) || isAccountDetail(previous, entry));
+    const sharedPrice = isRedundant
+      ? previous.price
+      : previous && selectSharedPrice(previous, entry, isPreviousDescribed && isDescribed);
+    if (previous && sharedPrice) {
       previous.tokens.push(...entry.tokens);
       previous.price = sharedPrice;
       isPreviousDescribed ||= isDescribed;

@@ -31,14 +31,21 @@ const FACTORS = {
 
 const KINDS = new Map(DEFAULT_CATEGORIES.map(({ key, kind }) => [key, kind]));
 
+function isModifier(token: Token | undefined, next: Token | undefined): boolean {
+  const [key, nextKey] = [token?.hints[0]?.key, next?.hints[0]?.key];
+  return !token?.knownName && nextKey !== undefined && nextKey !== key;
+}
+
 function getFactor(tokens: readonly Token[], index: number): number {
   const token = tokens[index];
   // A preposition governs both words of a compound.
   const governor = getGovernor(tokens, tokens[index - 1]?.hints.length ? index - 1 : index);
+  // "on the train", but not "on groceries"
+  const isSetting = hasRole(governor, 'platform') && hasRole(tokens[index - 1], 'article');
   const conditions: [boolean | undefined, number][] = [
     [hasRole(governor, 'venue', 'location') || hasRole(tokens[index + 1], 'venueSuffix'), FACTORS.venue],
-    [hasRole(governor, 'destination', 'companion'), FACTORS.circumstance],
-    [!token?.knownName && tokens[index + 1]?.hints[0]?.isStrong, FACTORS.modifier],
+    [hasRole(governor, 'destination', 'companion') || isSetting, FACTORS.circumstance],
+    [isModifier(token, tokens[index + 1]), FACTORS.modifier],
     [hasRole(token, 'income', 'tax', 'surcharge', 'unit'), FACTORS.functionWord],
     [token?.isMisspelled, FACTORS.misspelling],
   ];

@@ -14,19 +14,21 @@ function isPaidBack({ tokens, price }: Entry): boolean {
   const index = tokens.indexOf(price);
   const isVerbAt = (offset: number): boolean => hasRole(tokens[index + offset], 'income', 'incomeBeforeAmount');
   if (hasRole(tokens[index - 1], 'refundBesideAmount')) {
-    return isVerbAt(-2);
+    // "Amazon return 19"
+    return isVerbAt(-2) || tokens[index - 2]?.knownName?.categoryKey === 'shopping';
   }
-  const endsPhrase = !tokens[index + 2] || hasRole(tokens[index + 2], 'source', 'purpose', 'income');
-  return hasRole(tokens[index + 1], 'refundBesideAmount') && (isVerbAt(-1) || endsPhrase);
+  const namesPayer = hasRole(tokens[index + 2], 'source', 'income');
+  return hasRole(tokens[index + 1], 'refundBesideAmount') && (isVerbAt(-1) || namesPayer);
 }
 
 /** True for "earned 50", "got 50" and "+50", but not for "received the gas bill" or "coffee 4 + 12 lunch". */
-function hasIncomeVerb({ tokens, price }: Entry): boolean {
+function hasIncomeVerb({ tokens, price }: Entry, [vote]: CategoryVote[]): boolean {
   const previous = tokens[tokens.indexOf(price) - 1];
   const hasPlusSign = previous?.text === '+' && previous.end === price.start;
   const firstVerb = tokens.find((token) => hasRole(token, 'income', 'expense') && !hasRole(token, 'transfer'));
   const hasVerb = hasRole(previous, 'incomeBeforeAmount') || (hasRole(firstVerb, 'income') && !firstVerb?.isMisspelled);
-  return hasPlusSign || (hasVerb && !includesRole(tokens, 'bill'));
+  const isBill = includesRole(tokens, 'bill') || (vote?.key === 'utilities' && vote.isStrong);
+  return hasPlusSign || (hasVerb && !isBill);
 }
 
 /** True for "grandma sent 100", "100 from dad" and "rent from my tenant", but not for "pizza from Luigi 20". */
@@ -40,15 +42,15 @@ function hasOtherPayer({ tokens, price }: Entry, votes: CategoryVote[]): boolean
     return false;
   }
   const verbIndex = tokens.findIndex((token) => hasRole(token, 'expense'));
+  const priceIndex = tokens.indexOf(price);
   if (verbIndex < 0) {
-    const priceIndex = tokens.indexOf(price);
     const isUndescribed = !tokens.slice(0, priceIndex).some(isContentWord);
     return incomeVotes.length > 0
       ? includesRole(tokens, 'source')
       : isUndescribed && hasRole(tokens[priceIndex + 1], 'source');
   }
   const subject = tokens.slice(0, verbIndex).findLast((token) => !hasRole(token, 'adverb'));
-  return hasRole(tokens[verbIndex], 'transfer') && isContentWord(subject);
+  return hasRole(tokens[verbIndex], 'transfer') && verbIndex < priceIndex && isContentWord(subject);
 }
 
 /** True for "salary 4200" and "invoice 12 was paid", but not for "paid the cleaner's wages". */
@@ -72,7 +74,7 @@ export function readDirection(entry: Entry): Direction | null {
     return { type: isToCustomer ? 'income' : 'expense', isRefund: true };
   }
   const votes = rankCategories(tokens);
-  if (hasIncomeVerb(entry) || hasIncomeTopic(tokens, votes) || hasOtherPayer(entry, votes)) {
+  if (hasIncomeVerb(entry, votes) || hasIncomeTopic(tokens, votes) || hasOtherPayer(entry, votes)) {
     return INCOME;
   }
   return votes.length > 0 || includesRole(tokens, 'expense', 'bill') ? EXPENSE : null;

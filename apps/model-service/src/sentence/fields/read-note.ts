@@ -1,7 +1,7 @@
 import { MAX_NOTE_LENGTH } from '@expense-tracker/domain';
 import { dropRightWhile, dropWhile, upperFirst } from 'es-toolkit';
 
-import { hasRole, isContentWord, isWord, type Token } from '../tokens/token';
+import { hasRole, includesRole, isContentWord, isWord, type Token } from '../tokens/token';
 
 function isDescriptive(token: Token): boolean {
   return isContentWord(token) && !token.knownName && !hasRole(token, 'tax', 'surcharge', 'income');
@@ -9,6 +9,10 @@ function isDescriptive(token: Token): boolean {
 
 /** Returns the phrase that says what was bought: "Uber to the airport" for "Uber to the airport £38 yesterday". */
 export function readNote(text: string, tokens: readonly Token[]): string | null {
+  // The words of a bank notification do not describe the purchase.
+  if (includesRole(tokens, 'accountDetail', 'notification')) {
+    return null;
+  }
   const phrases: Token[][] = [[]];
   for (const token of tokens) {
     if (isWord(token) || token.usage === 'count') {

@@ -5,22 +5,32 @@ import { createKeywordMatcher } from '../../lexicon/keyword-matcher';
 import { type Language, SENTENCE_LEXICONS } from '../../lexicon/sentence';
 import { type CurrencyMatch, findCurrencies } from '../../readers/currencies';
 import { maskSpans, type TextSpan } from '../../readers/text-span';
-import { MASK } from '../tokens/token';
+import { hasRole, MASK } from '../tokens/token';
 import { findKeywords } from '../tokens/vocabulary';
 
 // "20 euros", "20,- €", "twenty-euro", "4 millones de dólares"
 const SUFFIX_GAP_PATTERN = /^(?:[.,]-)?[ -]{0,2}(?:d[ei] |d['’])?$/;
 // "$20", "Rs. 20", "EUR -20"
 const PREFIX_GAP_PATTERN = /^[.:]? {0,2}[-+]?$/;
+// "Q1", "E10" and "K9" are not quetzals, emalangeni and kwacha. The rand's "R20" is common enough to keep.
+const LABEL_PATTERN = /^[A-QS-Z] ?\d{1,2}$/;
 const CENTS_PATTERN = /^(?:\d{2}|\D+)$/;
 
 const getHomonymMatcher = memoize((language: Language) =>
   createKeywordMatcher(splitKeywords(SENTENCE_LEXICONS[language].currencyHomonyms ?? '').map((word) => [word, word])),
 );
 
-/** Finds currencies. The reader accepts "usd" and "kr" only beside a digit, so `numbers` are written as digits first. */
+/** "10 km", "6 ft" and "2 L" are measures, while "10 KM" and "600 Ft" are Bosnian marks and forints. */
+function isMeasure(term: string, language: Language): boolean {
+  return (term === term.toLowerCase() || term.length === 1) && hasRole(findKeywords(term, language)[0], 'unit');
+}
+
+/** The currency reader accepts "usd" and "kr" only beside a digit, so `numbers` are written as digits first. */
 function findMessageCurrencies(text: string, numbers: readonly TextSpan[], language: Language): CurrencyMatch[] {
-  return findCurrencies(maskSpans(maskSpans(text, numbers, '0'), getHomonymMatcher(language)(text), MASK));
+  const currencyText = maskSpans(maskSpans(text, numbers, '0'), getHomonymMatcher(language)(text), MASK);
+  return findCurrencies(currencyText).filter(
+    ({ kind, start, end }) => kind === 'name' || !isMeasure(text.slice(start, end), language),
+  );
 }
 
 /** Decides which of two adjacent numbers has `currency`: the first in "15 USD 50", the second in "for 2 $30". */
@@ -46,7 +56,8 @@ export function attachCurrencies(text: string, numbers: readonly TextSpan[], lan
     // In "won 20", the name is a verb.
     const isVerb =
       currency.kind === 'name' && findKeywords(text.slice(currency.start, currency.end), language).length > 0;
-    const precedesNumber = next && !isVerb && PREFIX_GAP_PATTERN.test(text.slice(currency.end, next.start));
+    const isLabel = next && LABEL_PATTERN.test(text.slice(currency.start, next.end));
+    const precedesNumber = next && !isVerb && !isLabel && PREFIX_GAP_PATTERN.test(text.slice(currency.end, next.start));
     if (precedesNumber && (!followsNumber || prefersNext(text, previous, currency, next))) {
       attached[nextIndex]?.push(currency);
     } else if (followsNumber) {

@@ -70,10 +70,16 @@ function extendNumber(
   return build(addValue(number.addends, part.value, connectors.length > 0, lexicon));
 }
 
+/** Applies the scale that a last part implies: "a grand and a half" is 1500, and 两百五 is 250. */
 function finishNumber({ addends, parts }: Accumulator, { omitsLastScale }: NumberLexicon): CombinedNumber {
-  const [scale, digit] = parts.slice(-2);
-  if (omitsLastScale && scale?.kind === 'scale' && digit?.value.lt(10)) {
-    return { value: sumValues([...addends.slice(0, -1), digit.value.times(scale.value).div(10)]), parts };
+  const [previous, last] = parts.slice(-2);
+  const scale = parts.findLast(({ kind }) => kind === 'scale' || kind === 'suffix');
+  const replaceLast = (value: Big): CombinedNumber => ({ value: sumValues([...addends.slice(0, -1), value]), parts });
+  if (scale && last?.kind === 'value' && last.value.lt(1)) {
+    return replaceLast(last.value.times(scale.value));
+  }
+  if (omitsLastScale && previous?.kind === 'scale' && last?.value.lt(10)) {
+    return replaceLast(last.value.times(previous.value).div(10));
   }
   return { value: sumValues(addends), parts };
 }

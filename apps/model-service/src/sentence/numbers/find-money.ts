@@ -8,6 +8,7 @@ import type { CurrencyMatch } from '../../readers/currencies';
 import { maskSpans, type TextSpan } from '../../readers/text-span';
 import { createToken, hasRole, MASK, type NumberReading, type Token } from '../tokens/token';
 import { findKeywords } from '../tokens/vocabulary';
+import { findSpans } from '../tokens/words';
 import { attachCurrencies } from './attach-currencies';
 import { type CombinedNumber, combineParts } from './combine-parts';
 import { findNumberWords, type NumberPart } from './number-words';
@@ -16,6 +17,8 @@ type WrittenNumber = TextSpan & CombinedNumber;
 
 // The " 4 120" of "dinner for 4 120" is two numbers, while " 1 150" and " 2 000" are one.
 const UNGROUPED_PAIR_PATTERN = /^ (?:[2-9]|1\d)(?= [1-9](?!00)\d{2}(?!\d))/;
+// The space of "PS5 499" does not group digits, unlike that of the rand's "R1 499".
+const SPACE_AFTER_MODEL_PATTERN = /(?<=\b(?:[a-z]{2}|[a-qs-z])\d{1,3}) (?=\d)/gi;
 const THREE_DECIMALS_PATTERN = /^\d{1,3}[.,]\d{3}$/;
 
 function findDigitParts(text: string, keywords: Token[]): NumberPart[] {
@@ -25,12 +28,14 @@ function findDigitParts(text: string, keywords: Token[]): NumberPart[] {
       const count = UNGROUPED_PAIR_PATTERN.exec(text.slice(end, end + ' 12 3456'.length))?.[0];
       return count ? [{ start: end + count.length, end: end + count.length + 1 }] : [];
     });
-  return findAmounts(maskSpans(text, separatingSpaces, MASK)).map(({ start, end, value }) => ({
-    start,
-    end,
-    kind: 'digits',
-    value: new Big(value),
-  }));
+  return findAmounts(maskSpans(text, [...separatingSpaces, ...findSpans(text, SPACE_AFTER_MODEL_PATTERN)], MASK)).map(
+    ({ start, end, value }) => ({
+      start,
+      end,
+      kind: 'digits',
+      value: new Big(value),
+    }),
+  );
 }
 
 function findNumbers(text: string, language: Language): WrittenNumber[] {

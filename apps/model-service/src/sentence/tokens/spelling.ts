@@ -1,41 +1,72 @@
 import { normalizeText } from '@expense-tracker/domain';
-import { groupBy, memoize } from 'es-toolkit';
+import { groupBy, memoize, minBy } from 'es-toolkit';
 import { distance } from 'fastest-levenshtein';
 
 import { WELL_KNOWN_BRANDS } from '../../lexicon/brands/well-known-brands';
 import { listKeywordEntries } from '../../lexicon/keyword-list';
 import type { Language } from '../../lexicon/sentence';
+import type { Role } from '../../lexicon/sentence/sentence-lexicon';
 import { addEnglishFallback, listKeywordLayers } from './vocabulary';
 
-// Short words have too many neighbours that are real words.
-const MIN_CATEGORY_WORD_LENGTH = 5;
-const MIN_OTHER_WORD_LENGTH = 6;
-const MIN_LENGTH_FOR_TWO_EDITS = 9;
+type KnownWord = { word: string; maxEditCount: number };
 
-const getWordsByInitial = memoize((language: Language): Partial<Record<string, string[]>> => {
+// A short word has many neighbors that are real words, and a wrong verb does more harm than a wrong category.
+const MIN_LENGTH = 4;
+const MIN_CATEGORY_LENGTH_FOR_ONE_EDIT = 5;
+const MIN_LENGTH_FOR_ONE_EDIT = 6;
+const MIN_LENGTH_FOR_TWO_EDITS = 9;
+// Other roles change an amount or a date too much to be guessed: "sundae" is not Sunday.
+const CORRECTED_ROLES = new Set<Role>([
+  'expense',
+  'today',
+  'yesterday',
+  'dayBeforeYesterday',
+  'including',
+  'tuesday',
+  'wednesday',
+  'thursday',
+  'saturday',
+]);
+
+function createKnownWord(keyword: string, isCategoryWord: boolean): KnownWord {
+  const word = normalizeText(keyword);
+  const minLengths = [
+    isCategoryWord ? MIN_CATEGORY_LENGTH_FOR_ONE_EDIT : MIN_LENGTH_FOR_ONE_EDIT,
+    MIN_LENGTH_FOR_TWO_EDITS,
+  ];
+  return { word, maxEditCount: minLengths.filter((length) => word.length >= length).length };
+}
+
+const getWordsByInitial = memoize((language: Language): Partial<Record<string, KnownWord[]>> => {
   const keywords = addEnglishFallback(language).flatMap(listKeywordLayers).flat();
-  const brands = listKeywordEntries(WELL_KNOWN_BRANDS).filter(([name]) => name.length >= MIN_OTHER_WORD_LENGTH);
-  const longKeywords = keywords.filter(
-    ([keyword, { hint }]) => keyword.length >= (hint ? MIN_CATEGORY_WORD_LENGTH : MIN_OTHER_WORD_LENGTH),
-  );
-  const words = [...longKeywords, ...brands]
-    .map(([word]) => normalizeText(word))
-    .filter((word) => /^[a-z]+$/.test(word));
-  return groupBy(words, (word) => word.charAt(0));
+  const knownWords = [
+    ...keywords
+      .filter(([, { role }]) => !role || CORRECTED_ROLES.has(role))
+      .map(([keyword, { hint }]) => createKnownWord(keyword.replaceAll('*', ''), hint !== undefined)),
+    ...listKeywordEntries(WELL_KNOWN_BRANDS).map(([name]) => createKnownWord(name, false)),
+  ].filter(({ word }) => word.length >= MIN_LENGTH && /^[a-z]+$/.test(word));
+  return groupBy(knownWords, ({ word }) => word.charAt(0));
 });
 
-function isTransposition(word: string, candidate: string): boolean {
-  const index = word.split('').findIndex((letter, letterIndex) => letter !== candidate[letterIndex]);
-  return candidate === word.slice(0, index) + word.charAt(index + 1) + word.charAt(index) + word.slice(index + 2);
+/** True for two swapped letters or a doubled one, which seldom give a real word: "rnet", "taxxi". */
+function isKeyboardError(text: string, word: string): boolean {
+  const index = text.split('').findIndex((letter, letterIndex) => letter !== word[letterIndex]);
+  const swapped = text.slice(0, index) + text.charAt(index + 1) + text.charAt(index) + text.slice(index + 2);
+  return word === swapped || word === text.replace(/(.)\1+/g, '$1');
+}
+
+function isMisspelling(text: string, { word, maxEditCount }: KnownWord): boolean {
+  if (Math.abs(text.length - word.length) > 2) {
+    return false;
+  }
+  // A short word with another letter is usually a real word: "fixed" is not "fined".
+  const isShortSubstitution = text.length === word.length && word.length < MIN_LENGTH_FOR_ONE_EDIT;
+  return isKeyboardError(text, word) || (!isShortSubstitution && distance(text, word) <= maxEditCount);
 }
 
 /** Returns the known word or brand that `text` probably misspells, or null. The first letter must be right. */
 export function correctSpelling(text: string, language: Language): string | null {
-  const word = normalizeText(text);
-  const candidates = getWordsByInitial(language)[word.charAt(0)] ?? [];
-  return (
-    candidates.find((candidate) => distance(word, candidate) === 1 || isTransposition(word, candidate)) ??
-    candidates.find((candidate) => candidate.length >= MIN_LENGTH_FOR_TWO_EDITS && distance(word, candidate) === 2) ??
-    null
-  );
+  const typed = normalizeText(text);
+  const candidates = getWordsByInitial(language)[typed.charAt(0)]?.filter((known) => isMisspelling(typed, known));
+  return minBy(candidates ?? [], ({ word }) => distance(typed, word))?.word ?? null;
 }

@@ -74,6 +74,11 @@ export function isTopic(token: Token | undefined): boolean {
   return token !== undefined && (token.hints.length > 0 || token.knownName !== undefined);
 }
 
+export function isJourneyWord({ hints, knownName }: Token): boolean {
+  const key = knownName?.categoryKey ?? hints[0]?.key;
+  return key === 'transport' || key === 'travel';
+}
+
 /** True for a word that can describe a purchase, as opposed to a function word. */
 export function isContentWord(token: Token | undefined): boolean {
   return isTopic(token) || (isWord(token) && token?.roles.length === 0);

@@ -12,6 +12,8 @@ import { type CategoryHint, createToken, type Token } from './token';
 type Meaning = { role?: Role; hint?: CategoryHint };
 type Keyword = readonly [keyword: string, meaning: Meaning];
 
+const REGULAR_SINGULAR_PATTERN = /[a-z]{3}[a-rt-z]$/;
+
 function listCategoryKeywords(lexicon: CategoryLexicon | undefined): Keyword[] {
   return [lexicon?.merchants, lexicon?.items].flatMap((lists, index) =>
     listKeywordEntries(lists ?? {}).map(([keyword, key]): Keyword => [
@@ -21,7 +23,7 @@ function listCategoryKeywords(lexicon: CategoryLexicon | undefined): Keyword[] {
   );
 }
 
-/** Returns the keywords of `language` in order of precedence: those of messages, then those of documents. */
+/** Returns the keywords of `language` in order of precedence: those of messages, those of documents, then plurals. */
 export function listKeywordLayers(language: Language): Keyword[][] {
   const { roles, categories } = SENTENCE_LEXICONS[language];
   const monthName = Info.months('long', { locale: language })
@@ -31,7 +33,14 @@ export function listKeywordLayers(language: Language): Keyword[][] {
     keyword,
     { role },
   ]);
-  return [[...roleKeywords, ...listCategoryKeywords(categories)], listCategoryKeywords(CATEGORY_LEXICONS[language])];
+  const [messageKeywords, documentKeywords] = [
+    listCategoryKeywords(categories),
+    listCategoryKeywords(CATEGORY_LEXICONS[language]),
+  ];
+  const plurals = [...messageKeywords, ...documentKeywords]
+    .filter(([keyword]) => REGULAR_SINGULAR_PATTERN.test(keyword))
+    .map(([keyword, meaning]): Keyword => [`${keyword}s`, meaning]);
+  return [[...roleKeywords, ...messageKeywords], documentKeywords, plurals];
 }
 
 /** English words are common in messages of every language. */
