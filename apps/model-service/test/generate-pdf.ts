@@ -5,7 +5,8 @@ import PdfDocument from 'pdfkit';
 
 import type { TextPage } from '../src/layout/text-page';
 import { withPdfDocument } from '../src/pdf/open-pdf';
-import { readTextLayer } from '../src/pdf/text-layer';
+import { renderJpeg } from '../src/pdf/render-page';
+import { readTextLayers } from '../src/pdf/text-layer';
 
 /** Coordinates are points from the top left of an A4 page (595 × 842). With `align: 'right'`, `x` is the right edge. */
 export type PdfText = { text: string; x: number; y: number; size?: number; align?: 'left' | 'right' };
@@ -15,6 +16,7 @@ export type PdfPage = PdfText[] | ((document: PDFKit.PDFDocument) => void);
 
 const FONT_PATH = createRequire(import.meta.url).resolve('dejavu-fonts-ttf/ttf/DejaVuSansCondensed.ttf');
 const DEFAULT_FONT_SIZE = 9;
+const SCAN_FORMAT = { pixelCount: 3_000_000, quality: 80 };
 
 export function generatePdf(pages: PdfPage[], { password }: { password?: string } = {}): Promise<Buffer> {
   const document = new PdfDocument({ autoFirstPage: false, font: FONT_PATH, userPassword: password });
@@ -39,11 +41,14 @@ export function drawTexts(document: PDFKit.PDFDocument, texts: PdfText[]): void 
 
 /** Reads the text layer of every page, without OCR. */
 export function readPdfText(bytes: Uint8Array, password?: string): Promise<TextPage[]> {
-  return withPdfDocument({ bytes, password }, async (document) => {
-    const pages = [];
-    for (let pageNumber = 1; pageNumber <= document.numPages; pageNumber++) {
-      pages.push(await readTextLayer(await document.getPage(pageNumber)));
-    }
-    return pages;
-  });
+  return withPdfDocument({ bytes, password }, readTextLayers);
+}
+
+/** Returns a page that shows `texts` as a picture, without a text layer. */
+export async function scanPage(texts: PdfText[]): Promise<(document: PDFKit.PDFDocument) => void> {
+  const bytes = await generatePdf([texts]);
+  const image = await withPdfDocument({ bytes }, async (document) =>
+    renderJpeg(await document.getPage(1), SCAN_FORMAT),
+  );
+  return (document) => document.image(image, 0, 0, { width: document.page.width });
 }

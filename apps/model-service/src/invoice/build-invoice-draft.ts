@@ -1,7 +1,8 @@
 import { type DraftFields, type ExtractionContext, getMerchantKey } from '@expense-tracker/domain';
 
-import { suggestCategory } from '../category/suggest-category';
+import { type CategoryQuery, type CategorySuggestion, suggestCategory } from '../category/suggest-category';
 import { toCurrencyAmount } from '../readers/currency-amount';
+import { hasLabel } from '../receipt/document-amounts';
 import { formatMerchantName, indexKnownNames } from '../receipt/merchant-name';
 import type { ParsedDocument } from '../receipt/read-document';
 import { CONFIDENCE } from '../receipt/selection';
@@ -10,8 +11,22 @@ import type { Field, Invoice } from './read-invoice';
 
 /** The rest of an invoice is about banks, taxes and deliveries, whatever was bought. */
 function describeItems({ amounts }: ParsedDocument): string {
-  const itemLines = new Set(amounts.filter(({ label }) => !label?.isClear).map(({ line }) => line));
+  const lastSumIndex = amounts.findLastIndex((amount) => hasLabel(amount, 'subtotal', 'net', 'total', 'payable'));
+  const items = amounts.slice(0, lastSumIndex).filter(({ label, isNegative }) => !label?.isClear && !isNegative);
+  const itemLines = new Set(items.map(({ line }) => line));
   return [...itemLines].map(({ text }) => `${text}\n`).join('');
+}
+
+/** Invoices describe services in words that no lexicon covers, so a category from the items alone is uncertain. */
+function selectCategory(
+  document: ParsedDocument,
+  query: CategoryQuery,
+  context: ExtractionContext,
+): CategorySuggestion | null {
+  const likelyKey = query.type === 'income' ? 'freelance' : undefined;
+  const suggestion = suggestCategory({ ...query, details: describeItems(document), likelyKey }, context);
+  const isFromMerchant = suggestion?.categoryId === suggestCategory(query, context)?.categoryId;
+  return suggestion && !isFromMerchant ? { ...suggestion, confidence: CONFIDENCE.uncertain } : suggestion;
 }
 
 /** An invoice whose seller is the user's business is income from the buyer. Any other is an expense. */
@@ -29,7 +44,7 @@ export function buildInvoiceDraft(invoice: Invoice, context: ExtractionContext):
   const merchant = formatName(counterparty);
   const amount = toCurrencyAmount(total.value, currency);
   const taxAmount = amount && tax && toCurrencyAmount(tax.value, currency);
-  const category = suggestCategory({ type, merchant, details: describeItems(document), country }, context);
+  const category = selectCategory(document, { type, merchant, country }, context);
 
   return {
     type,

@@ -1,8 +1,10 @@
 import { hasLabel } from '../receipt/document-amounts';
+import { THOUSANDTHS_PER_UNIT } from '../receipt/thousandths';
 import type { InvoiceAmount } from './invoice-amounts';
 import { hasKeyword } from './invoice-keywords';
 
 const MAX_COMPARED_TOTALS = 50;
+const MAX_ROUNDING = THOUSANDTHS_PER_UNIT;
 
 function collectValues(amounts: InvoiceAmount[], predicate: (amount: InvoiceAmount) => boolean): Set<number> {
   return new Set(amounts.filter(predicate).map(({ thousandths }) => thousandths));
@@ -34,10 +36,15 @@ export function excludeBalances(allAmounts: InvoiceAmount[]): InvoiceAmount[] {
   );
 
   const comparedTotals = [...totals].slice(-MAX_COMPARED_TOTALS);
+  const adjustments = collectValues(amounts, (amount) =>
+    hasLabel(amount, 'discount', 'service', 'tax', 'taxTotal', 'tip'),
+  );
+  const isAdjustment = (difference: number): boolean => difference < MAX_ROUNDING || adjustments.has(difference);
   const isBalanceOf = (due: number, total: number): boolean =>
     settlements.has(Math.abs(total - due)) ||
     possiblePayments.has(total - due) ||
-    (settlements.size > 0 && (grandTotals.has(total) || (total > due && !totals.has(due))));
+    (settlements.size > 0 && total > due && !totals.has(due)) ||
+    (grandTotals.has(total) && !isAdjustment(Math.abs(total - due)));
   const balances = collectValues(
     amounts,
     (amount) =>

@@ -66,11 +66,12 @@ function isDirectlyAbove(upper: Cell, lower: Cell): boolean {
   return overlapsHorizontally && gap <= MAX_VERTICAL_GAP * Math.max(upper.height, lower.height);
 }
 
-function linkNeighbours(row: Cell[], cellsAbove: Cell[]): void {
+function linkNeighbours(row: Cell[], rowsAbove: Cell[][]): void {
+  const cellsAbove = rowsAbove.toReversed().flat();
   row.forEach((cell, index) => {
     cell.previous = row[index - 1];
     cell.next = row[index + 1];
-    cell.above = cellsAbove.findLast((other) => isDirectlyAbove(other, cell));
+    cell.above = cellsAbove.find((other) => isDirectlyAbove(other, cell));
     if (cell.above) {
       cell.above.below ??= cell;
     }
@@ -82,7 +83,7 @@ export function readCellRows(page: TextPage, pageIndex: number): Cell[][] {
   const rows = page.lines.map((line) =>
     listInReadingOrder(line).map((segment) => createCell(segment, page, pageIndex)),
   );
-  rows.forEach((row, index) => linkNeighbours(row, rows.slice(Math.max(0, index - MAX_ROWS_SEARCHED), index).flat()));
+  rows.forEach((row, index) => linkNeighbours(row, rows.slice(Math.max(0, index - MAX_ROWS_SEARCHED), index)));
   return rows;
 }
 

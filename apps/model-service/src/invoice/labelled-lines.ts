@@ -45,17 +45,29 @@ function startsLabel({ box, height, keywords, previous, text }: Cell): boolean {
   return Boolean(isApart) && !isQualifier && hasKeyword(keywords, ...DATE_ROLES, ...AMOUNT_ROLES);
 }
 
+/** Prepends the first line of a wrapped label, such as "Invoice date" above "/ Delivery date". */
+function unwrapLabel(cell: Cell): CellGroup {
+  const { above, text } = cell;
+  const isFirstLine =
+    above &&
+    !above.hasDate &&
+    !above.hasPrice &&
+    above.next?.hasWords !== false &&
+    above.text.length <= MAX_HEADING_LENGTH;
+  return isFirstLine && (/^[/(]/.test(text) || above.text.endsWith('/')) ? [above, cell] : [cell];
+}
+
 function splitRow(row: Cell[]): CellGroup[] {
   const groups: CellGroup[] = [];
   let group: CellGroup | undefined;
   for (const cell of row) {
     const heading = findHeading(cell, group ?? [], row);
     if (heading) {
-      groups.push([heading, cell]);
+      groups.push([...unwrapLabel(heading), cell]);
     } else if (group && !startsLabel(cell)) {
       group.push(cell);
     } else {
-      group = [cell];
+      group = cell.hasWords ? unwrapLabel(cell) : [cell];
       groups.push(group);
     }
   }

@@ -5,7 +5,6 @@ import { hasLabel } from '../receipt/document-amounts';
 import { type ParsedDocument, readDocument } from '../receipt/read-document';
 import type { CurrencySelection } from '../receipt/select-currency';
 import { selectTax } from '../receipt/select-tax';
-import { selectTotal } from '../receipt/select-total';
 import { detectCreditNote } from './detect-credit-note';
 import { excludeBalances } from './exclude-balances';
 import { relabelAmounts } from './invoice-amounts';
@@ -13,6 +12,7 @@ import { type Cell, readCellRows } from './invoice-cells';
 import { hasKeyword } from './invoice-keywords';
 import { buildLabelledLines } from './labelled-lines';
 import { type Parties, selectParties } from './parties/select-parties';
+import { selectGrandTotal } from './select-grand-total';
 import { selectInvoiceCurrency } from './select-invoice-currency';
 import { selectIssueDate } from './select-issue-date';
 
@@ -44,7 +44,7 @@ export function readInvoice(pages: TextPage[], context: ExtractionContext): Invo
   const cells = rows.flat();
   const document = readDocument(buildLabelledLines(rows), context);
   const charges = { ...document, amounts: excludeBalances(relabelAmounts(document)) };
-  const total = isInvoice(charges, cells) ? selectTotal(charges) : null;
+  const total = isInvoice(charges, cells) ? selectGrandTotal(charges) : null;
   if (!total) {
     return null;
   }

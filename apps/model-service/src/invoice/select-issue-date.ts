@@ -8,7 +8,7 @@ import type { DocumentLine } from '../receipt/document-line';
 import type { ParsedDocument } from '../receipt/read-document';
 import { selectDate } from '../receipt/select-date';
 import { CONFIDENCE, rankCandidates, type Selection } from '../receipt/selection';
-import { findKeywords, hasKeyword, type Role } from './invoice-keywords';
+import { findKeywords, hasKeyword, isTitle, type Role } from './invoice-keywords';
 
 type LabelledDate = DateMatch & { text: string; score: number };
 
@@ -31,10 +31,9 @@ const MAX_PAYMENT_TERM_DAYS = 92;
 const RANGE_SEPARATOR_PATTERN = /^\s*(?:[-–—~]|\p{L}{1,3})\s*$/u;
 
 function scoreLabel(label: string): number {
-  const keywords = findKeywords(label.slice(-MAX_LABEL_LENGTH));
+  const keywords = findKeywords(label);
   const [, score] = LABEL_SCORES.find(([role]) => hasKeyword(keywords, role)) ?? [];
-  // "Invoice 12 of" is a title, while "refers to invoice 7 of" is not.
-  const isReference = score === SCORES.title && keywords[0]?.start !== 0;
+  const isReference = score === SCORES.title && !isTitle(label, keywords);
   if (score !== undefined && !isReference) {
     return score;
   }
@@ -48,7 +47,7 @@ function listLabelledDates({ text }: DocumentLine, order: DateOrder | null): Lab
     const separators = [previous && label, next && text.slice(match.end, next.start)];
     const isRange = separators.some((separator) => RANGE_SEPARATOR_PATTERN.test(separator ?? ''));
     const isPrintTime = label.trim() === '' && /^,? \d{1,2}:\d{2}/.test(text.slice(match.end));
-    const score = isRange || isPrintTime ? SCORES.range : scoreLabel(label);
+    const score = isRange || isPrintTime ? SCORES.range : scoreLabel(label.slice(-MAX_LABEL_LENGTH));
     return { ...match, text: text.slice(match.start, match.end), score };
   });
 }
@@ -76,13 +75,15 @@ export function selectIssueDate(
 ): Selection<CalendarDate> | null {
   const countryOrder = document.country && getCountryDateOrder(document.country.code);
   const provenOrder = countryOrder === 'yearFirst' ? null : inferOrderFromDates(rankDates(document, null));
-  const [best] = rankDates(document, provenOrder ?? countryOrder);
+  const [best, ...others] = rankDates(document, provenOrder ?? countryOrder);
   const date = best && [best.date, ...best.alternatives].find((reading) => reading <= addDays(context.today, 1));
   if (!date) {
     const fallback = selectDate(document, context);
     return fallback && { ...fallback, confidence: CONFIDENCE.weak };
   }
   const isOrderKnown = best.alternatives.length === 0 || provenOrder !== null || document.country?.isCertain === true;
-  const isLikely = best.score >= SCORES.date && isOrderKnown && date === best.date;
+  const isOnlyCandidate =
+    best.score > SCORES.other && others.every((other) => other.date === date || other.score < SCORES.other);
+  const isLikely = (best.score >= SCORES.date || isOnlyCandidate) && isOrderKnown && date === best.date;
   return { value: date, confidence: isLikely ? CONFIDENCE.likely : CONFIDENCE.uncertain, segments: [] };
 }

@@ -1,16 +1,14 @@
 import { fileURLToPath } from 'node:url';
 import { MessageChannel, type MessagePort, Worker } from 'node:worker_threads';
 
-import { BYTES_PER_MEGABYTE, ExtractionError, MAX_IMAGE_PIXELS, MAX_PDF_PAGES } from '@expense-tracker/domain';
+import { ExtractionError, MAX_IMAGE_PIXELS, MAX_PDF_PAGES } from '@expense-tracker/domain';
 import { getDocument, type PDFDocumentProxy, PDFWorker, VerbosityLevel } from 'pdfjs-dist/legacy/build/pdf.mjs';
+
+import { limitMemoryGrowth, MAX_DOCUMENT_MEMORY_BYTES, MAX_PARSING_MEMORY_BYTES } from './limit-memory';
 
 export type PdfFile = { bytes: Uint8Array; password?: string };
 
-const MAX_MEMORY_GROWTH_BYTES = 768 * BYTES_PER_MEGABYTE;
-const MEMORY_POLL_INTERVAL_MS = 25;
-
 const DAMAGED_MESSAGE = 'This PDF is damaged. Download or export it again.';
-const EXCESSIVE_MEMORY_MESSAGE = 'This PDF unpacks to more data than can be read. Print it to a new PDF and try that.';
 
 /**
  * Opens a PDF for the duration of `read`. Every failure is an `ExtractionError`.
@@ -29,7 +27,8 @@ export async function withPdfDocument<Result>(
     transferList: [threadPort],
   });
   try {
-    return await Promise.race([loadDocument(file, port).then(read), rejectOnThreadFailure(parserThread)]);
+    const reading = limitMemoryGrowth(loadDocument(file, port), MAX_PARSING_MEMORY_BYTES).then(read);
+    return await limitMemoryGrowth(Promise.race([reading, rejectOnCrash(parserThread)]), MAX_DOCUMENT_MEMORY_BYTES);
   } catch (error) {
     throw convertPdfError(error, file);
   } finally {
@@ -62,18 +61,8 @@ function resolveAssetDirectory(name: string): string {
   return `${fileURLToPath(new URL(name, import.meta.resolve('pdfjs-dist/package.json')))}/`;
 }
 
-/** Rejects when `thread` crashes or when the process has grown by more than MAX_MEMORY_GROWTH_BYTES. */
-function rejectOnThreadFailure(thread: Worker): Promise<never> {
-  const maxResidentBytes = process.memoryUsage.rss() + MAX_MEMORY_GROWTH_BYTES;
-  return new Promise((_resolve, reject) => {
-    const timer = setInterval(() => {
-      if (process.memoryUsage.rss() > maxResidentBytes) {
-        reject(new ExtractionError('limit_exceeded', EXCESSIVE_MEMORY_MESSAGE));
-      }
-    }, MEMORY_POLL_INTERVAL_MS);
-    thread.once('error', reject);
-    thread.once('exit', () => clearInterval(timer));
-  });
+function rejectOnCrash(thread: Worker): Promise<never> {
+  return new Promise((_resolve, reject) => thread.once('error', reject));
 }
 
 function convertPdfError(error: unknown, { password }: PdfFile): ExtractionError {

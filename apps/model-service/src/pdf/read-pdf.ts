@@ -1,12 +1,13 @@
 import { BYTES_PER_MEGABYTE, ExtractionError, MAX_PDF_OCR_PAGES } from '@expense-tracker/domain';
-import type { PDFDocumentProxy, PDFPageProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
+import type { PDFDocumentProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
 
 import type { TextPage } from '../layout/text-page';
 import type { OcrEngine, OcrHints } from '../ocr/ocr-engine';
+import { limitMemoryGrowth, MAX_PARSING_MEMORY_BYTES } from './limit-memory';
 import { type PdfFile, withPdfDocument } from './open-pdf';
-import { renderPage } from './render-page';
-import { readTextLayer } from './text-layer';
-import { isGarbled, isSparse, showsMoreThanText } from './text-quality';
+import { type JpegFormat, renderJpeg } from './render-page';
+import { readTextLayers } from './text-layer';
+import { needsOcr } from './text-quality';
 
 export type PdfContent = {
   pages: TextPage[];
@@ -23,47 +24,45 @@ type PageSource = TextPage | Buffer;
 type EmbeddedFiles = Record<string, { filename: string; content: Uint8Array | null }>;
 
 /** An A4 page at 200 dpi. */
-const OCR_PIXEL_COUNT = 3_900_000;
-const OCR_JPEG_QUALITY = 95;
+const OCR_FORMAT: JpegFormat = { pixelCount: 3_900_000, quality: 95 };
 /** An A4 page that is 600 pixels wide. */
-const THUMBNAIL_PIXEL_COUNT = 508_000;
-const THUMBNAIL_JPEG_QUALITY = 75;
+const THUMBNAIL_FORMAT: JpegFormat = { pixelCount: 508_000, quality: 75 };
 const MAX_XML_BYTES = 5 * BYTES_PER_MEGABYTE;
 
-const EMPTY_MESSAGE = 'This PDF is empty';
 const TOO_MANY_SCANS_MESSAGE = `This PDF has more than ${MAX_PDF_OCR_PAGES} scanned pages. Import it in parts.`;
 
-async function readPageSource(page: PDFPageProxy): Promise<PageSource> {
-  const textLayer = await readTextLayer(page);
-  const isUnusable = isGarbled(textLayer);
-  if (!isUnusable && !isSparse(textLayer)) {
-    return textLayer;
-  }
-  const rendering = await renderPage(page, OCR_PIXEL_COUNT);
-  return isUnusable || showsMoreThanText(rendering, textLayer) ? rendering.encode('jpeg', OCR_JPEG_QUALITY) : textLayer;
-}
-
 async function readPageSources(document: PDFDocumentProxy): Promise<PageSource[]> {
-  const sources: PageSource[] = [];
-  for (let pageNumber = 1; pageNumber <= document.numPages; pageNumber += 1) {
-    sources.push(await readPageSource(await document.getPage(pageNumber)));
-    if (sources.filter((source) => Buffer.isBuffer(source)).length > MAX_PDF_OCR_PAGES) {
-      throw new ExtractionError('limit_exceeded', TOO_MANY_SCANS_MESSAGE);
+  const textLayers = await readTextLayers(document);
+  const sources: PageSource[] = [...textLayers];
+  const textlessPageCount = textLayers.filter(({ lines }) => lines.length === 0).length;
+  let scanCount = 0;
+  for (const [index, textLayer] of textLayers.entries()) {
+    const page = await document.getPage(index + 1);
+    if (await needsOcr(page, textLayer)) {
+      scanCount += 1;
+      // Once one page is a scan, all pages without text count as scans, so the refusal needs no further decoding.
+      if (Math.max(scanCount, textlessPageCount) > MAX_PDF_OCR_PAGES) {
+        throw new ExtractionError('limit_exceeded', TOO_MANY_SCANS_MESSAGE);
+      }
+      sources[index] = await renderJpeg(page, OCR_FORMAT);
+    }
+    // Releases the decoded images. The thumbnail still needs those of the first page.
+    if (index > 0) {
+      page.cleanup();
     }
   }
-  if (sources.every((source) => !Buffer.isBuffer(source) && source.lines.length === 0)) {
-    throw new ExtractionError('invalid_file', EMPTY_MESSAGE);
+  if (scanCount === 0 && textlessPageCount === textLayers.length) {
+    throw new ExtractionError('invalid_file', 'This PDF is empty');
   }
   return sources;
 }
 
-async function renderFirstPage(document: PDFDocumentProxy, pixelCount: number, jpegQuality: number): Promise<Buffer> {
-  const rendering = await renderPage(await document.getPage(1), pixelCount);
-  return rendering.encode('jpeg', jpegQuality);
+async function renderFirstPage(document: PDFDocumentProxy, format: JpegFormat): Promise<Buffer> {
+  return renderJpeg(await document.getPage(1), format);
 }
 
 async function readXmlFiles(document: PDFDocumentProxy): Promise<string[]> {
-  const files = (await document.getAttachments()) as EmbeddedFiles | null;
+  const files = await limitMemoryGrowth<EmbeddedFiles | null>(document.getAttachments(), MAX_PARSING_MEMORY_BYTES);
   return Object.values(files ?? {}).flatMap(({ filename, content }) =>
     content && content.length <= MAX_XML_BYTES && /\.xml$/i.test(filename) ? new TextDecoder().decode(content) : [],
   );
@@ -73,7 +72,7 @@ async function readXmlFiles(document: PDFDocumentProxy): Promise<string[]> {
 export async function readPdf(file: PdfFile, ocrEngine: OcrEngine, hints: OcrHints): Promise<PdfContent> {
   const { sources, thumbnail, xmlFiles } = await withPdfDocument(file, async (document) => ({
     sources: await readPageSources(document),
-    thumbnail: await renderFirstPage(document, THUMBNAIL_PIXEL_COUNT, THUMBNAIL_JPEG_QUALITY),
+    thumbnail: await renderFirstPage(document, THUMBNAIL_FORMAT),
     xmlFiles: await readXmlFiles(document),
   }));
   const pages: TextPage[] = [];
@@ -81,9 +80,7 @@ export async function readPdf(file: PdfFile, ocrEngine: OcrEngine, hints: OcrHin
     pages.push(Buffer.isBuffer(source) ? await ocrEngine.recognizePage(source, hints) : source);
   }
   const recognizeFirstPage = async (): Promise<TextPage> => {
-    const image = await withPdfDocument(file, (document) =>
-      renderFirstPage(document, OCR_PIXEL_COUNT, OCR_JPEG_QUALITY),
-    );
+    const image = await withPdfDocument(file, (document) => renderFirstPage(document, OCR_FORMAT));
     return ocrEngine.recognizePage(image, hints);
   };
   return { pages, thumbnail, xmlFiles, recognizeFirstPage: Buffer.isBuffer(sources[0]) ? null : recognizeFirstPage };

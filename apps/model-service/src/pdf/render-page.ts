@@ -1,13 +1,21 @@
 import { type Canvas, createCanvas } from '@napi-rs/canvas';
 import type { PDFPageProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
 
-/** Draws `page` on white. The size is an area, so that neither a poster nor a till roll can exceed it. */
+export type JpegFormat = { pixelCount: number; quality: number };
+
+const MAX_SIDE_PIXELS = 16_000;
+
+/** Draws `page` on white. The size is an area, so that a till roll stays legible and a poster stays small. */
 export async function renderPage(page: PDFPageProxy, pixelCount: number): Promise<Canvas> {
   const { width, height } = page.getViewport({ scale: 1 });
-  const viewport = page.getViewport({ scale: Math.sqrt(pixelCount / (width * height)) });
+  const scale = Math.min(Math.sqrt(pixelCount / (width * height)), MAX_SIDE_PIXELS / Math.max(width, height));
+  const viewport = page.getViewport({ scale });
   const canvas = createCanvas(Math.ceil(viewport.width), Math.ceil(viewport.height));
   await page.render({ canvas, viewport }).promise;
-  // Releases the page's decoded images.
-  page.cleanup();
   return canvas;
+}
+
+export async function renderJpeg(page: PDFPageProxy, { pixelCount, quality }: JpegFormat): Promise<Buffer> {
+  const canvas = await renderPage(page, pixelCount);
+  return canvas.encode('jpeg', quality);
 }

@@ -1,8 +1,10 @@
-import { type PageViewport, type PDFPageProxy, Util } from 'pdfjs-dist/legacy/build/pdf.mjs';
+import { type PageViewport, type PDFDocumentProxy, type PDFPageProxy, Util } from 'pdfjs-dist/legacy/build/pdf.mjs';
+import type { TextContent } from 'pdfjs-dist/types/src/display/api';
 
 import { groupSegmentsIntoLines } from '../layout/group-segments';
 import type { TextPage } from '../layout/text-page';
 import { type PositionedText, readFormFields } from './form-fields';
+import { createExcessiveContentError, limitMemoryGrowth, MAX_PARSING_MEMORY_BYTES } from './limit-memory';
 import { mergeTextRuns, type TextRun } from './merge-text-runs';
 
 type Matrix = [scaleX: number, skewY: number, skewX: number, scaleY: number, x: number, y: number];
@@ -10,12 +12,39 @@ type Matrix = [scaleX: number, skewY: number, skewX: number, scaleY: number, x: 
 const PAGE_ROTATIONS_DEGREES = [0, 90, 180, 270];
 /** Text that is steeper than this on the upright page is a watermark, a stamp or a note in the margin. */
 const MAX_BASELINE_SLOPE = 0.1;
+/** A page of small print has about 20,000. */
+const MAX_PAGE_CHARACTERS = 100_000;
 
-/** Reads a page in the rotation that makes most of its text upright. The page has no lines without a text layer. */
-export async function readTextLayer(page: PDFPageProxy): Promise<TextPage> {
-  const content = await page.getTextContent();
-  const drawnItems = content.items.filter((item) => 'str' in item);
-  const items = [...drawnItems, ...(await readFormFields(page))].filter(({ str }) => str.trim() !== '');
+/** Returns the text layer of each page. A page without one has no lines. */
+export async function readTextLayers(document: PDFDocumentProxy): Promise<TextPage[]> {
+  const pages: TextPage[] = [];
+  for (let pageNumber = 1; pageNumber <= document.numPages; pageNumber += 1) {
+    pages.push(await limitMemoryGrowth(document.getPage(pageNumber).then(readTextLayer), MAX_PARSING_MEMORY_BYTES));
+  }
+  return pages;
+}
+
+async function readDrawnText(page: PDFPageProxy): Promise<PositionedText[]> {
+  const stream = page.streamTextContent() as ReadableStream<TextContent>;
+  const items: PositionedText[] = [];
+  let characterCount = 0;
+  // pdf.js throws on a chunk that arrives after a cancellation without a reason.
+  for await (const chunk of stream.values({ preventCancel: true })) {
+    const chunkItems = chunk.items.filter((item) => 'str' in item);
+    characterCount += chunkItems.reduce((sum, { str }) => sum + str.length, 0);
+    if (characterCount > MAX_PAGE_CHARACTERS) {
+      throw createExcessiveContentError();
+    }
+    items.push(...chunkItems);
+  }
+  return items;
+}
+
+/** Reads a page in the rotation that makes most of its text upright. */
+async function readTextLayer(page: PDFPageProxy): Promise<TextPage> {
+  const items = [...(await readDrawnText(page)), ...(await readFormFields(page))].filter(
+    ({ str }) => str.trim() !== '',
+  );
   const { viewport, runs } = PAGE_ROTATIONS_DEGREES.map((rotation) => {
     const viewport = page.getViewport({ scale: 1, rotation });
     return { viewport, runs: items.flatMap((item) => createUprightRun(item, viewport) ?? []) };

@@ -1,12 +1,15 @@
 import type { Canvas } from '@napi-rs/canvas';
+import type { PDFPageProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
 
 import type { TextPage } from '../layout/text-page';
+import { renderPage } from './render-page';
 
 /** A scanner app's stamp, or a browser's header and footer, is shorter than this. */
 const MIN_COMPLETE_LENGTH = 200;
 const MAX_UNMAPPED_SHARE = 0.05;
 const MAX_SCRAMBLED_SHARE = 0.4;
-const MAX_INK_BRIGHTNESS = 160;
+const PREVIEW_PIXEL_COUNT = 120_000;
+const MAX_INK_BRIGHTNESS = 215;
 /** The share of a page's height that a logo and ruled lines can fill. */
 const MAX_DECORATION_SHARE = 0.12;
 const BYTES_PER_PIXEL = 4;
@@ -20,7 +23,7 @@ function getText({ lines }: TextPage): string {
 }
 
 /** Detects a text layer whose characters are not those that the page shows. */
-export function isGarbled(page: TextPage): boolean {
+function isGarbled(page: TextPage): boolean {
   const text = getText(page);
   const unmappedCount = text.match(/\ufffd/g)?.length ?? 0;
   const scrambledWords = text
@@ -30,10 +33,6 @@ export function isGarbled(page: TextPage): boolean {
     unmappedCount > MAX_UNMAPPED_SHARE * text.length ||
     scrambledWords.join(' ').length > MAX_SCRAMBLED_SHARE * text.length
   );
-}
-
-export function isSparse(page: TextPage): boolean {
-  return getText(page).length < MIN_COMPLETE_LENGTH;
 }
 
 function measureInkedRowShare(canvas: Canvas): number {
@@ -49,8 +48,16 @@ function measureInkedRowShare(canvas: Canvas): number {
 }
 
 /** Distinguishes a scan, or text drawn as outlines, from a page that is as empty as its text layer. */
-export function showsMoreThanText(rendering: Canvas, page: TextPage): boolean {
+function showsMoreThanText(rendering: Canvas, page: TextPage): boolean {
   const textHeight = page.lines.reduce((sum, { box }) => sum + box.bottom - box.top, 0);
   const explainedShare = page.lines.length === 0 ? 0 : textHeight / page.height + MAX_DECORATION_SHARE;
   return measureInkedRowShare(rendering) > explainedShare;
+}
+
+export async function needsOcr(page: PDFPageProxy, textLayer: TextPage): Promise<boolean> {
+  if (isGarbled(textLayer)) {
+    return true;
+  }
+  const isSparse = getText(textLayer).length < MIN_COMPLETE_LENGTH;
+  return isSparse && showsMoreThanText(await renderPage(page, PREVIEW_PIXEL_COUNT), textLayer);
 }

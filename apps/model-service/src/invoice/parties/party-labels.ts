@@ -12,6 +12,8 @@ const LABEL_WORD_ROLES: Role[] = [...LABEL_ROLES, 'partyDetail'];
 const MAX_ADJACENT_GAP = 7;
 const MAX_NAME_LABEL_DISTANCE = 8;
 const MAX_CELLS_BELOW = 3;
+/** As a share of the page's height. */
+const PAYMENT_SLIP_TOP = 0.6;
 
 /** A label is a whole cell, ends in a colon, or has several words: "Sold by Acme" has one, "Customer Care" has none. */
 export function readLabel({ text, keywords }: Cell): Label | null {
@@ -53,13 +55,18 @@ function labelsNumber(cell: Cell, { end }: Label): boolean {
   return /^#?[A-Z]{0,3}[\d -]+$/.test(value ?? '');
 }
 
+/** On the payment slip at the foot of an invoice, "To" is the seller and "From" the buyer. */
+function isOnPaymentSlip({ box, page, text }: Cell, { end }: Label): boolean {
+  return end <= 'From:'.length && /^[a-z]/i.test(text) && box.top > PAYMENT_SLIP_TOP * page.height;
+}
+
 /** Returns the role of each of `nameCells` that a label introduces, directly or through a field "Name" beside it. */
 export function findPartyRoles(cells: Cell[], nameCells: ReadonlySet<Cell>): Map<Cell, PartyRole> {
   const nameLabels = cells.filter((cell) => readLabel(cell)?.role === 'nameLabel');
   const roles = new Map<Cell, PartyRole>();
   for (const cell of cells) {
     const label = readLabel(cell);
-    if (!label || label.role === 'nameLabel' || labelsNumber(cell, label)) {
+    if (!label || label.role === 'nameLabel' || labelsNumber(cell, label) || isOnPaymentSlip(cell, label)) {
       continue;
     }
     const nearbyNameLabels = nameLabels

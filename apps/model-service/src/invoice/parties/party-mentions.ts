@@ -29,7 +29,7 @@ function trimName(text: string): string {
   const fillers = filterKeywords(findKeywords(text), 'title', 'creditNote', 'salutation');
   const start = fillers.find((filler) => filler.start === 0 && hasKeyword([filler], 'salutation'))?.end ?? 0;
   const end = fillers.find((filler) => filler.start > start && filler.end === text.length)?.start;
-  return text.slice(start, end).replace(/^[^\p{L}\d]+|[^\p{L}\p{M}\d.)"»”!?]+$/gu, '');
+  return text.slice(start, end).replace(/^[^\p{L}\d("«“]+|[^\p{L}\p{M}\d.)"»”!?]+$/gu, '');
 }
 
 /** Returns the name that ends in a legal form, wherever it is in `text`. */
@@ -82,7 +82,8 @@ export function listMentions(cells: Cell[]): Mention[] {
   for (const [cell, name] of names) {
     const { above } = cell;
     const mentionAbove = above && mentions.get(above);
-    const parent = mentionAbove && !mentionAbove.isSenderLine && isInSameBlock(cell) ? mentionAbove : undefined;
+    const startsBlock = labelledRoles.has(cell) || mentionAbove?.isSenderLine === true || !isInSameBlock(cell);
+    const parent = startsBlock ? undefined : mentionAbove;
     const isBelowSenderLine = above && mentionAbove?.isSenderLine && above.height < cell.height;
     const hasSalutation = hasKeyword(
       [...cell.keywords, ...(mentionAbove ? [] : (above?.keywords ?? []))],

@@ -13,13 +13,22 @@ const MIN_CONTAINED_KEY_LENGTH = 8;
 // Lower-case "as", "limited" and "company" are ordinary words, unlike "s.r.o." and "ltd".
 const ORDINARY_WORD_PATTERN = /^(?:\p{Ll}{2}|\p{Ll}{5,})$/u;
 const CONTACT_PATTERN = /@|https?:|www\.|\d{4}|\d[ ./-]\d{3}/;
+// "D-28199", and "BA1 1AA" or "M5H 3T4".
+const POSTCODE_PATTERN = /(?:^|[ ,〒-])(?:\d{3,6}|[A-Z]{1,2}\d[A-Z\d]? ?\d[A-Z][A-Z\d])(?:$|[ ,-])/;
 // "12 Main", "Bahnstr. 42" and "Via Roma, 7/B".
 const HOUSE_NUMBER_PATTERN = /^\d+[a-z]?[ ,-]|[ .,]\d+(?:[/-]?\p{L}|[/-]\d+)?$/iu;
 
-/** Returns the legal forms that start or end `name`, such as "GmbH" and "KG" in "Nord GmbH & Co. KG". */
+/** "Calgary AB", "Adelaide SA 5000" and "LS6 2AB" have no legal form. */
+function isRegionCode(text: string, start: number, end: number): boolean {
+  const before = text.slice(0, start);
+  const followsPlace = findPlaces(before).length > 0 && countLettersOutside(before, findPlaces(before)) === 0;
+  return end - start === 2 && (followsPlace || /\d$/.test(before) || /^,? [A-Z]?\d/.test(text.slice(end)));
+}
+
+/** Returns the legal forms of `name`, such as "GmbH" and "KG" in "Nord GmbH & Co. KG". */
 export function findLegalForms(name: string): Keyword[] {
   return filterKeywords(findKeywords(name), 'legalForm').filter(
-    ({ start, end }) => !ORDINARY_WORD_PATTERN.test(name.slice(start, end)),
+    ({ start, end }) => !ORDINARY_WORD_PATTERN.test(name.slice(start, end)) && !isRegionCode(name, start, end),
   );
 }
 
@@ -51,7 +60,7 @@ export function isAddress(text: string): boolean {
     return places.length > 0 && countLettersOutside(text, places) <= MIN_OWN_LETTERS;
   }
   const keywords = findKeywords(text);
-  const hasPostcode = /(?:^|[ ,〒-])\d{3,6}(?:$|[ ,-])/.test(text) || HOUSE_NUMBER_PATTERN.test(text);
+  const hasPostcode = POSTCODE_PATTERN.test(text) || HOUSE_NUMBER_PATTERN.test(text);
   const isLabelledValue = /[:#]/.test(text) || keywords[0]?.start === 0 || findDates(text).length > 0;
   return (
     places.length > 0 ||

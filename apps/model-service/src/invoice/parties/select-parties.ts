@@ -3,7 +3,7 @@ import type { Cell } from '../invoice-cells';
 import type { Field } from '../read-invoice';
 import { listMentions } from './party-mentions';
 import { isSameParty } from './party-name';
-import { listSellerDomains, type Party, scoreParties } from './seller-features';
+import { listSellerDomains, type Party, scoreParties, startsAddress } from './seller-features';
 
 export type Parties = { seller: Field<string> | null; buyer: Field<string> | null };
 
@@ -28,9 +28,7 @@ function selectBuyer(candidates: Party[]): Field<string> | null {
   if (labelled) {
     return { value: labelled.name, confidence: CONFIDENCE.likely };
   }
-  const addressee = candidates.find(
-    ({ features }) => features.hasAddressBelow && !features.isSubordinate && !features.precedesValue,
-  );
+  const addressee = candidates.find(({ mentions, features }) => mentions.some(startsAddress) && !features.isThirdParty);
   return addressee ? { value: addressee.name, confidence: CONFIDENCE.uncertain } : null;
 }
 
@@ -55,8 +53,8 @@ export function selectParties(allCells: Cell[]): Parties {
   }
   const margin = best.score - (rankCandidates(others)[0]?.score ?? 0);
   const buyer = selectBuyer(others);
-  const isIdentified =
-    best.score >= LIKELY_SCORE || (buyer?.confidence === CONFIDENCE.likely && best.features.hasAddressBelow);
+  const isBusiness = Boolean(best.features.hasAddressBelow || best.features.hasLegalForm);
+  const isIdentified = best.score >= LIKELY_SCORE || (isBusiness && buyer?.confidence === CONFIDENCE.likely);
   const confidence = isIdentified && margin >= MIN_CLEAR_MARGIN ? CONFIDENCE.likely : CONFIDENCE.uncertain;
   return { seller: { value: best.name, confidence }, buyer };
 }

@@ -1,4 +1,4 @@
-import { getMerchantKey } from '@expense-tracker/domain';
+import { getMerchantKey, normalizeText } from '@expense-tracker/domain';
 
 import { findBrands } from '../../category/brands';
 import { splitKeywords } from '../../lexicon/keyword-list';
@@ -22,6 +22,8 @@ const FEATURE_WEIGHTS = {
   hasBuyerLabel: -9,
   hasLegalForm: 2.5,
   hasAddressBelow: 2,
+  /** Its address is the first of several, as a letterhead is. */
+  hasFirstAddress: 1.5,
   isSenderLine: 3,
   /** A phone number or a web address follows it. */
   hasContactBelow: 1.5,
@@ -47,7 +49,7 @@ const FOOTER_TOP = 0.8;
 const ADDRESS_LINE_COUNT = 3;
 const BLOCK_LINE_COUNT = 6;
 const MIN_CONTAINED_DOMAIN_LENGTH = 4;
-const CONTACT_PATTERN = /www\.|https?:|\+\d{2}|\d{3}[ )./-]+\d{3}[ .-]\d{4}|\b(?:tel|phone|fax)/i;
+const CONTACT_PATTERN = /www\.|https?:|\+\d{2}|\d{3}[ )./-]+\d{3}[ .-]\d{4}|\b(?:tel\b|telef|phone|fax)/;
 const SHARED_DOMAINS = new Set(
   splitKeywords('gmail, googlemail, hotmail, yahoo, outlook, icloud, mail, email, gmx, web, example, stripe, paypal'),
 );
@@ -100,6 +102,10 @@ function precedesValue({ cell }: Mention): boolean {
   return cell.hasPrice || isValue || (afterNext?.hasPrice === true && /^\d/.test(next?.text ?? ''));
 }
 
+export function startsAddress(mention: Mention): boolean {
+  return hasAddressBelow(mention) && !mention.parent && !precedesValue(mention);
+}
+
 /** Prefers the full legal name, then the first mention. */
 function selectSpelling([first, ...others]: [Mention, ...Mention[]]): string {
   return ([first, ...others].find(({ name }) => hasLegalForm(name)) ?? first).name;
@@ -109,6 +115,7 @@ export function scoreParties(cells: Cell[], allMentions: Mention[]): Party[] {
   const domainKeys = listSellerDomains(cells, allMentions).map(getMerchantKey);
   const heights = cells.map(({ height }) => height).sort((first, second) => first - second);
   const bodyHeight = heights[Math.floor(heights.length / 2)] ?? 1;
+  const [firstAddress, secondAddress] = allMentions.filter(startsAddress);
   const firstNameTop = allMentions[0]?.cell.box.top ?? 0;
 
   return groupItems(allMentions, ({ key }) => key).map((mentions) => {
@@ -120,8 +127,9 @@ export function scoreParties(cells: Cell[], allMentions: Mention[]): Party[] {
       hasBuyerLabel: isBuyer(mentions.find(({ role }) => role) ?? mentions[0]),
       hasLegalForm: hasLegalForm(name),
       hasAddressBelow: mentions.some(hasAddressBelow),
+      hasFirstAddress: secondAddress !== undefined && firstAddress?.key === mentions[0].key,
       isSenderLine: mentions.some(({ isSenderLine }) => isSenderLine),
-      hasContactBelow: mentions.flatMap(listBlock).some(({ text }) => CONTACT_PATTERN.test(text)),
+      hasContactBelow: mentions.flatMap(listBlock).some(({ text }) => CONTACT_PATTERN.test(normalizeText(text))),
       matchesDomain: domainKeys.some((domainKey) => matchesDomain(mentions[0], domainKey)),
       isBrand: findBrands(name).some(({ isWellKnown, start }) => isWellKnown && start === 0),
       isRepeated: mentions.length > 1,

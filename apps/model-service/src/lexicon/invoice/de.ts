@@ -21,7 +21,7 @@ export const GERMAN: InvoiceLexicon = {
     gesamt brutto, endbetrag, gutschriftsbetrag`,
   amountDue: 'zahlbetrag, zu zahlen*, restbetrag, offener betrag, ausstehender betrag, fälliger betrag, restforderung',
   settlement: `anzahlung*, abschlagszahlung*, vorauszahlung*, akonto*, bereits bezahlt, bereits gezahlt,
-    zahlungseingang, saldovortrag`,
+    zahlungseingang, saldovortrag, skonto`,
   netTotal: 'ohne ust, ohne steuer*, positionssumme',
   taxAmount: 'steuerbetrag, umsatzsteuerbetrag',
   currency: '*währung, beträge in, preise in',

@@ -16,7 +16,7 @@ export const FRENCH: InvoiceLexicon = {
   dueDate: 'échéance, date limite, avant le, livraison, période, prélèvement, prélevé*, prochaine facture',
   grandTotal: 'total ttc, montant ttc, total de la facture, total facture, total tvac',
   amountDue: 'à payer, à régler, solde, reste dû, restant dû, montant dû, total dû',
-  settlement: 'acompte, acomptes, déjà réglé, déjà payé, arrhes, solde précédent, solde antérieur',
+  settlement: 'acompte, acomptes, déjà réglé, déjà payé, arrhes, solde précédent, solde antérieur, escompte',
   netTotal: 'total ht, montant ht',
   taxAmount: 'montant tva',
   currency: 'devise, exprimés en, montants en',

@@ -6,7 +6,7 @@ export const PORTUGUESE: InvoiceLexicon = {
   seller: 'emitente, fornecedor, prestador, prestador de serviços, prestador do serviço',
   buyer: 'cliente, adquirente, destinatário, tomador, tomador de serviços, tomador do serviço, faturar a',
   shipTo: 'morada de entrega, endereço de entrega',
-  salutation: 'exmo, exmos, exma',
+  salutation: 'exmo, exmos, exma, senhor*',
   nameLabel: 'nome, razão social, nome empresarial',
   partyDetail: 'dados, do, morada, endereço, remetente',
   thirdParty: 'banco, transportador*, processado por, prefeitura, secretaria',
