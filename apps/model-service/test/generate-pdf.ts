@@ -45,7 +45,7 @@ export function readPdfText(bytes: Uint8Array, password?: string): Promise<TextP
 }
 
 /** Returns a page that shows `texts` as a picture, without a text layer. */
-export async function scanPage(texts: PdfText[]): Promise<(document: PDFKit.PDFDocument) => void> {
+export async function scanPage(texts: PdfText[]): Promise<(document: PDFKit.PDFDocument) => PDFKit.PDFDocument> {
   const bytes = await generatePdf([texts]);
   const image = await withPdfDocument({ bytes }, async (document) =>
     renderJpeg(await document.getPage(1), SCAN_FORMAT),

@@ -6,7 +6,7 @@ import { hasLabel } from '../receipt/document-amounts';
 import { formatMerchantName, indexKnownNames } from '../receipt/merchant-name';
 import type { ParsedDocument } from '../receipt/read-document';
 import { CONFIDENCE } from '../receipt/selection';
-import { isSameParty } from './parties/party-name';
+import { getPartyKey, isSameParty } from './parties/party-name';
 import type { Field, Invoice } from './read-invoice';
 
 /** The rest of an invoice is about banks, taxes and deliveries, whatever was bought. */
@@ -29,14 +29,19 @@ function selectCategory(
   return suggestion && !isFromMerchant ? { ...suggestion, confidence: CONFIDENCE.uncertain } : suggestion;
 }
 
+/** Users often save a merchant without the legal form that its invoices print. */
+function findKnownName(name: string, { merchants }: ExtractionContext): string | undefined {
+  const knownNames = indexKnownNames(merchants);
+  return knownNames.get(getMerchantKey(name)) ?? knownNames.get(getPartyKey(name));
+}
+
 /** An invoice whose seller is the user's business is income from the buyer. Any other is an expense. */
 export function buildInvoiceDraft(invoice: Invoice, context: ExtractionContext): DraftFields {
   const { document, total, tax, date, seller, buyer } = invoice;
   const { currency } = invoice.currency;
   const country = document.country?.code;
-  const knownNames = indexKnownNames(context.merchants);
   const formatName = (party: Field<string> | null): string | null =>
-    party && (knownNames.get(getMerchantKey(party.value)) ?? formatMerchantName(party.value, country));
+    party && (findKnownName(party.value, context) ?? formatMerchantName(party.value, country));
 
   const isIssued = seller !== null && isSameParty(seller.value, context.businessName);
   const type = isIssued ? 'income' : 'expense';

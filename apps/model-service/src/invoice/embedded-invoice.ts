@@ -46,6 +46,8 @@ const parser = new XMLParser({
   textNodeName: 'text',
   alwaysCreateTextNode: true,
   htmlEntities: true,
+  // A name may be wrapped over several lines.
+  tagValueProcessor: (_name, text) => text.replace(/[\s\p{Control}]+/gu, ' '),
   isArray: (_name, _path, _isLeaf, isAttribute) => !isAttribute,
 });
 

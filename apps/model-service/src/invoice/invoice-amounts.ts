@@ -6,7 +6,7 @@ import { type DocumentAmount, hasLabel } from '../receipt/document-amounts';
 import { getSegments } from '../receipt/document-line';
 import type { ParsedDocument } from '../receipt/read-document';
 import { groupItems } from '../receipt/selection';
-import { MAX_TAX_SHARE } from '../receipt/tax-components';
+import { MAX_TAX_SHARE } from '../receipt/tax/tax-components';
 import { isTaxAtRate } from '../receipt/tax-rate';
 import {
   countLettersOutside,

@@ -8,10 +8,13 @@ import { isPrintedName } from './parties/party-name';
 import type { Field, Invoice } from './read-invoice';
 
 /** Tools attach the wrong file, or an outdated one, and the user sees only the page. */
-function agreesWithPage({ total, currency }: EmbeddedInvoice, { document }: Invoice): boolean {
-  return document.amounts.some(
+function agreesWithPage({ total, currency }: EmbeddedInvoice, invoice: Invoice): boolean {
+  const occurrences = invoice.document.amounts.filter(
     (amount) => amount.thousandths === toThousandths(total) && (amount.currency?.currencies.includes(currency) ?? true),
   );
+  const hasOtherTotal =
+    toThousandths(invoice.total.value) !== toThousandths(total) && !isLowConfidence(invoice.total.confidence);
+  return occurrences.some((amount) => !hasOtherTotal || amount.label !== null);
 }
 
 /** A value that the page does not print replaces only a doubtful reading of the page. */

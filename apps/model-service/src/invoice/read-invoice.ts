@@ -42,8 +42,9 @@ function isInvoice({ amounts }: ParsedDocument, cells: Cell[]): boolean {
 export function readInvoice(pages: TextPage[], context: ExtractionContext): Invoice | null {
   const rows = pages.flatMap(readCellRows);
   const cells = rows.flat();
-  const document = readDocument(buildLabelledLines(rows), context);
-  const charges = { ...document, amounts: excludeBalances(relabelAmounts(document)) };
+  const receiptReading = readDocument(buildLabelledLines(rows), context);
+  const document = { ...receiptReading, amounts: relabelAmounts(receiptReading) };
+  const charges = { ...document, amounts: excludeBalances(document.amounts) };
   const total = isInvoice(charges, cells) ? selectGrandTotal(charges) : null;
   if (!total) {
     return null;

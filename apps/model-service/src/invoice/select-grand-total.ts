@@ -2,7 +2,7 @@ import { type DocumentAmount, hasLabel } from '../receipt/document-amounts';
 import type { ParsedDocument } from '../receipt/read-document';
 import type { TotalSelection } from '../receipt/select-total';
 import { CONFIDENCE, groupItems, rankCandidates, scoreFeatures } from '../receipt/selection';
-import { listTotalCandidates } from '../receipt/total-features';
+import { listTotalCandidates } from '../receipt/total/total-features';
 
 // The features of a receipt's total, without those of cash payments. On an invoice the label matters more than a sum.
 const FEATURE_WEIGHTS = {

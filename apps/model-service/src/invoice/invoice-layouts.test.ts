@@ -1,0 +1,45 @@
+import { expect, it } from 'vitest';
+
+import { extractSketch, readSketch } from '../../test/invoice-page';
+
+it.each([
+  ['ae-bilingual', 'Dune Facilities L.L.C', '5250.00', 'AED', '2026-02-15', '250.00'],
+  ['au-payment-advice', 'Wattle Bookkeeping', '715.00', 'AUD', '2026-02-03', '65.00'],
+  ['br-service', 'Ipê Sistemas Ltda', '2500.00', 'BRL', '2026-09-08', '125.00'],
+  ['ca-hotel', 'The Larchmont Hotel', '406.80', 'CAD', '2026-10-16', '46.80'],
+  ['ch-qr-bill', 'Gerber Treuhand AG', '1297.20', 'CHF', '2026-06-30', '97.20'],
+  ['cn-vat', '杭州云杉软件有限公司', '1060.00', 'CNY', '2026-05-18', '60.00'],
+  ['cz-side-by-side', 'Pekárna Vltava s.r.o.', '5600.00', 'CZK', '2026-03-02', '600.00'],
+  ['de-carry-over', 'Rechenwerk AG', '2879.80', 'EUR', '2026-05-12', '459.80'],
+  ['de-credit-note', 'Falkner Bürobedarf GmbH & Co. KG', '71.40', 'EUR', '2026-06-11', '11.40'],
+  ['de-final-invoice', 'Dachbau Lindner', '11900.00', 'EUR', '2026-09-22', '1900.00'],
+  ['de-letter', 'Kranich Webdesign', '1547.00', 'EUR', '2026-02-09', '247.00'],
+  ['en-negative-credit', 'Thornbury Print Limited', '144.00', 'GBP', '2026-04-03', '24.00'],
+  ['es-withholding', 'Lucía Ferrer Ortega', '968.00', 'EUR', '2026-07-01', '168.00'],
+  ['eu-marketplace', 'Riverbend EU S.à r.l.', '45.98', 'EUR', '2026-01-14', '7.34'],
+  ['fi-giro', 'Koivu Siivous Oy', '376.50', 'EUR', '2026-08-05', '76.50'],
+  ['fr-credit-note', 'Torréfaction Belin SARL', '162.60', 'EUR', '2026-11-23', '12.60'],
+  ['fr-deposit', 'Menuiserie Delorme', '2904.00', 'EUR', '2026-04-07', '264.00'],
+  ['freelancer-minimal', 'Dana Whitlock', '1800.00', 'USD', '2026-09-30', null],
+  ['header-table', 'Tamarack Freight', '4310.75', 'USD', '2026-06-18', null],
+  ['ie-two-pages', 'Cirrus Hosting EMEA Limited', '58.20', 'USD', '2026-07-31', '0.00'],
+  ['in-marketplace', 'Nilgiri Gadgets Private Limited', '1499.00', 'INR', '2026-08-03', '228.66'],
+  ['it-boxes', 'Officina Bellandi', '549.00', 'EUR', '2026-01-20', '99.00'],
+  ['jp-addressee', '青葉デザイン株式会社', '88000', 'JPY', '2026-03-31', '8000'],
+  ['kr-statement', '(주)한빛상사', '550000', 'KRW', '2026-06-15', '50000'],
+  ['law-firm', 'Hale & Okafor LLP', '3185.50', 'USD', '2026-10-01', null],
+  ['logo-only', 'Pinewire', '19.00', 'USD', '2026-08-21', null],
+  ['mx-cfdi', 'Papelería Del Bajío', '2320.00', 'MXN', '2026-05-12', '320.00'],
+  ['nl-webshop', 'Fietsplank B.V.', '84.95', 'EUR', '2026-09-12', '14.74'],
+  ['pl-vat-table', 'Drukarnia Wilga Jan Sowa', '1338.00', 'PLN', '2026-10-05', '238.00'],
+  ['pt-summary', 'Tejo Informática Lda', '184.50', 'EUR', '2026-04-06', '34.50'],
+  ['ru-bank-header', 'ООО "Северный Ветер"', '24000.00', 'RUB', '2026-02-12', '4000.00'],
+  ['se-rounding', 'Norrsken Tryck AB', '3119.00', 'SEK', '2026-04-14', '623.75'],
+  ['tr-addressee', 'Marmara Kırtasiye San. ve Tic. Ltd. Şti.', '1440.00', 'TRY', '2026-06-04', '240.00'],
+  ['uk-utility', 'Fenwick Energy Ltd', '96.60', 'GBP', '2026-11-02', '4.60'],
+  ['us-discount-shipping', 'Ironwood Tools', '231.75', 'USD', '2026-07-08', '15.75'],
+  ['us-previous-balance', 'Brightwell Plumbing', '329.40', 'USD', '2026-05-06', '24.40'],
+  ['us-subscription', 'Quillstack Inc.', '162.38', 'USD', '2026-03-04', '12.38'],
+])('reads the layout %s', (name, merchant, amount, currency, date, taxAmount) => {
+  expect(extractSketch(readSketch(name))).toMatchObject({ merchant, amount, currency, date, taxAmount });
+});
