@@ -36,6 +36,19 @@ async function queueWriteAfterRevocation() {
 }
 
 describe('a queued write', () => {
+  it('marks the transaction that a draft is attached to as pending', async () => {
+    const device = await createTestDevice(testServer);
+    const transactionId = device.createTransaction();
+    await device.runSync();
+    device.network.mode = 'losesRequests';
+
+    device
+      .getAccount()
+      .syncClient.enqueueMutations({ type: 'attachDraft', payload: { transactionId, draftId: randomUUID() } });
+
+    expect(device.getView().findTransaction(transactionId).isPending).toBe(true);
+  });
+
   it('is visible as pending while offline', async () => {
     const device = await createOfflineDevice();
 

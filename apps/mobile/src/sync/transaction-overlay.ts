@@ -128,6 +128,9 @@ export function buildTransactionOverlay(replica: Replica, entries: QueueEntry[])
     } else if (entry.status === 'rejected') {
       // Only a rejected change that the user can correct in the form stays applied to its row.
       continue;
+    } else if (type === 'attachDraft') {
+      // The attachment arrives with the next pull. Until then the row only shows as pending.
+      updateRow(entry, { id: payload.transactionId });
     } else if (type === 'deleteTransaction') {
       overlay.set(payload.id, null);
     } else if (type === 'deleteTransactions') {

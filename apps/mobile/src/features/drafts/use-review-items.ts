@@ -12,6 +12,7 @@ type ReviewItems = { drafts: Draft[]; unsentUploads: Upload[]; itemCount: number
 function listClosedDraftIds({ type, payload }: Mutation): (string | undefined)[] {
   switch (type) {
     case 'createTransaction':
+    case 'attachDraft':
       return [payload.draftId];
     case 'createTransactions':
       return payload.transactions.map(({ draftId }) => draftId);
