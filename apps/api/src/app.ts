@@ -1,3 +1,4 @@
+import compress from '@fastify/compress';
 import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
 import { fastify, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
@@ -24,6 +25,7 @@ export async function createApp(dependencies: Dependencies): Promise<FastifyInst
   const loggerInstance: FastifyBaseLogger = dependencies.logger;
   const app = fastify({ loggerInstance, requestTimeout: REQUEST_TIMEOUT_MS });
   await app.register(helmet);
+  await app.register(compress, { global: false });
   await app.register(multipart);
   registerErrorHandlers(app);
   registerAccessControl(app, dependencies);

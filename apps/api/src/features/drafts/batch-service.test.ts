@@ -1,3 +1,5 @@
+import { gunzipSync } from 'node:zlib';
+
 import { buildDraftFields } from '@expense-tracker/domain/test';
 import { describe, expect, it, vi } from 'vitest';
 
@@ -18,6 +20,16 @@ async function importThreeRows() {
   const drafts = await user.listDrafts(batchId);
   return { user, batchId, draftIds: drafts.map(({ id }) => id) };
 }
+
+describe('GET /drafts', () => {
+  it('is compressed for a client that accepts gzip', async () => {
+    const { user } = await importThreeRows();
+
+    const response = await user.sendRequest('GET', '/drafts', undefined, { 'accept-encoding': 'gzip' });
+
+    expect(JSON.parse(gunzipSync(response.rawPayload).toString()).drafts).toHaveLength(3);
+  });
+});
 
 describe('GET /batches', () => {
   it("describes a batch's open drafts", async () => {

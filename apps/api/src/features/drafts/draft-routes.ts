@@ -10,7 +10,8 @@ import { listOpenDrafts } from './draft-queries';
 const draftsQuerySchema = object({ batchId: idSchema });
 
 export function registerDraftRoutes(app: FastifyInstance, { database }: Dependencies): void {
-  app.get('/drafts', async ({ session, query }): Promise<DraftsResponse> => {
+  // The largest batch is 11 MB of repetitive JSON.
+  app.get('/drafts', { compress: { encodings: ['gzip'] } }, async ({ session, query }): Promise<DraftsResponse> => {
     const { batchId } = draftsQuerySchema.validateSync(query);
     if (batchId === undefined) {
       return { drafts: await runAsUser(database, session.userId, listOpenDrafts) };
