@@ -1,0 +1,66 @@
+import { subscribe } from 'node:diagnostics_channel';
+
+import { describe, expect, it, vi } from 'vitest';
+
+import { submitPurchase } from '../../../test/test-purchases';
+import { createTestServer } from '../../../test/test-server';
+import { createTestUser } from '../../../test/test-user';
+
+// Fastify publishes each new instance on this channel, before any route is registered.
+const routes = [];
+subscribe('fastify.initialization', ({ fastify }) => {
+  fastify.addHook('onRoute', (route) => {
+    route.handler = vi.fn(route.handler);
+    routes.push(route);
+  });
+});
+const testServer = await createTestServer();
+
+function listRoutes(...accessLevels) {
+  return routes.filter(({ method, config }) => method !== 'HEAD' && accessLevels.includes(config?.access));
+}
+
+async function createFreeUser() {
+  const user = await createTestUser(testServer);
+  await user.expireTrial();
+  return user;
+}
+
+it('enumerates the model routes', () => {
+  expect(listRoutes('model').map(({ url }) => url)).toEqual(
+    expect.arrayContaining(['/extract', '/extract/retry', '/transcribe']),
+  );
+});
+
+describe.each(listRoutes('model'))('$method $url', ({ method, url, handler }) => {
+  it('answers 402 to a free user', async () => {
+    const user = await createFreeUser();
+
+    expect(await user.sendRequest(method, url)).toMatchObject({ statusCode: 402 });
+  });
+
+  it('does not run its handler for a free user', async () => {
+    const user = await createFreeUser();
+    handler.mockClear();
+
+    await user.sendRequest(method, url);
+
+    expect(handler).not.toHaveBeenCalled();
+  });
+
+  it('runs its handler for a subscriber whose trial has ended', async () => {
+    const user = await createFreeUser();
+    await submitPurchase(user);
+    handler.mockClear();
+
+    await user.sendRequest(method, url);
+
+    expect(handler).toHaveBeenCalledOnce();
+  });
+});
+
+it('keeps manual tracking for a free user', async () => {
+  const user = await createFreeUser();
+
+  expect(await user.createTransaction({ amount: '12.00' })).toMatchObject({ amount: '12.00' });
+});
