@@ -1,19 +1,31 @@
 import type { Profile } from '@expense-tracker/domain';
+import type { StoreApi } from 'zustand/vanilla';
 
 import { type ApiClient, type ApiConnection, type ApiCredentials, createApiClient } from '../api/api-client';
 import type { KeyValueStorage, StorageProvider } from '../device/key-value-storage';
 import { openMutationQueue } from './mutation-queue';
+import { openPreferences, type Preferences } from './preferences';
 import { openReplica } from './replica';
 import { createSyncClient, type SyncClient } from './sync-client';
 import { openUploadQueue, type UploadQueue } from './upload-queue';
 
-export type AccountDependencies = ApiConnection & { generateId: () => string; storageProvider: StorageProvider };
+export type AccountDependencies = ApiConnection & {
+  deleteCachedFiles: () => Promise<void>;
+  generateId: () => string;
+  storageProvider: StorageProvider;
+};
 
 /** One profile's data and connection on this device. */
-export type Account = { profileId: string; api: ApiClient; syncClient: SyncClient; uploadQueue: UploadQueue };
+export type Account = {
+  profileId: string;
+  api: ApiClient;
+  preferences: StoreApi<Preferences>;
+  syncClient: SyncClient;
+  uploadQueue: UploadQueue;
+};
 
 // Separate instances, so that a corrupt replica cannot take the queues with it.
-const STORAGE_KINDS = ['replica', 'mutations', 'uploads'] as const;
+const STORAGE_KINDS = ['replica', 'mutations', 'uploads', 'preferences'] as const;
 
 type StorageKind = (typeof STORAGE_KINDS)[number];
 
@@ -32,7 +44,7 @@ export function openAccount(dependencies: AccountDependencies, profile: Profile,
   const replica = openReplica(openStorage('replica'), profile);
   const syncClient = createSyncClient(api, replica, openMutationQueue(openStorage('mutations'), generateId));
   const uploadQueue = openUploadQueue({ api, fileStorage, profileId, storage: openStorage('uploads'), syncClient });
-  return { profileId, api, syncClient, uploadQueue };
+  return { profileId, api, preferences: openPreferences(openStorage('preferences')), syncClient, uploadQueue };
 }
 
 export function closeAccount({ syncClient, uploadQueue }: Account): void {
@@ -41,9 +53,10 @@ export function closeAccount({ syncClient, uploadQueue }: Account): void {
 }
 
 export async function deleteAccountData(
-  { fileStorage, storageProvider }: AccountDependencies,
+  { deleteCachedFiles, fileStorage, storageProvider }: AccountDependencies,
   profileId: string,
 ): Promise<void> {
-  STORAGE_KINDS.forEach((kind) => storageProvider.deleteStorage(getStorageName(profileId, kind)));
+  await Promise.all(STORAGE_KINDS.map((kind) => storageProvider.deleteStorage(getStorageName(profileId, kind))));
   await fileStorage.deleteDirectory(profileId);
+  await deleteCachedFiles();
 }

@@ -2,8 +2,9 @@ import type { Profile, SignInResponse } from '@expense-tracker/domain';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { type ApiClient, createApiClient, type SessionEndReason } from '../api/api-client';
-import { readJson } from '../device/key-value-storage';
 import { type Account, type AccountDependencies, closeAccount, deleteAccountData, openAccount } from './account';
+import { renewSessionAfterSyncs } from './session-renewal';
+import { type ActiveSession, createSessionStorage, type StoredSession } from './session-storage';
 
 type SessionState = {
   account: Account | null;
@@ -16,83 +17,95 @@ export type SessionManager = {
   /** For the routes that need no session. */
   publicApi: ApiClient;
   startSession: (response: SignInResponse) => Promise<void>;
-  /** Ends the session on this device and deletes the profile's local data, unsent writes included. */
+  /**
+   * Ends the session on this device and deletes the profile's local data, unsent writes included. An interrupted
+   * deletion is completed at the next start.
+   */
   clearSession: () => Promise<void>;
 };
 
-/** `token` is null after the server has ended the session. */
-type StoredSession = { token: string | null; profile: Profile };
-
-const SESSION_KEY = 'session';
-
-/** This key holds the id of the profile whose data the device has for `email`. */
-function getProfileIdKey(email: string): string {
-  return `profileId/${email}`;
-}
-
 export function createSessionManager(dependencies: AccountDependencies): SessionManager {
-  const storage = dependencies.storageProvider.openStorage('session');
+  const storage = createSessionStorage(dependencies.storageProvider);
   const state = createStore<SessionState>(() => ({ account: null, expiredEmail: null }));
+  let runningDeletion: Promise<void> | null = null;
 
-  function readSession(): StoredSession | undefined {
-    return readJson(storage, SESSION_KEY) as StoredSession | undefined;
+  function openSessionAccount(initialSession: ActiveSession): Account {
+    let session = initialSession;
+    // A late response to a previous session's request must not change the current one.
+    const isCurrent = (): boolean => account === state.getState().account;
+
+    function handleSessionEnd(reason: SessionEndReason): void {
+      if (isCurrent() && reason === 'account_deleted') {
+        void clearSession();
+      } else if (isCurrent()) {
+        saveSession({ status: 'expired', profile: session.profile });
+      }
+    }
+
+    function saveToken(token: string): void {
+      if (isCurrent()) {
+        session = { ...session, token, renewedAt: Date.now() };
+        storage.writeSession(session);
+      }
+    }
+
+    const credentials = { getToken: () => session.token, onSessionEnd: handleSessionEnd };
+    const account = openAccount(dependencies, session.profile, credentials);
+    renewSessionAfterSyncs(account, { getRenewedAt: () => session.renewedAt, onRenewal: saveToken });
+    return account;
   }
 
-  function activateSession(session: StoredSession | undefined): void {
+  function activateSession(session: StoredSession): void {
     const previousAccount = state.getState().account;
     if (previousAccount) {
       closeAccount(previousAccount);
     }
-    if (!session?.token) {
-      state.setState({ account: null, expiredEmail: session?.profile.email ?? null });
-      return;
-    }
-    const { token, profile } = session;
-    const account: Account = openAccount(dependencies, profile, {
-      getToken: () => token,
-      onSessionEnd: (reason) => handleSessionEnd(account, profile, reason),
+    state.setState({
+      account: session.status === 'active' ? openSessionAccount(session) : null,
+      expiredEmail: session.status === 'expired' ? session.profile.email : null,
     });
-    state.setState({ account, expiredEmail: null });
   }
 
   function saveSession(session: StoredSession): void {
-    storage.set(SESSION_KEY, JSON.stringify(session));
+    storage.writeSession(session);
     activateSession(session);
   }
 
-  function handleSessionEnd(account: Account, profile: Profile, reason: SessionEndReason): void {
-    // A late response to a previous session's request must not end the current one.
-    if (account !== state.getState().account) {
-      return;
+  async function deleteLocalData(profile: Profile): Promise<void> {
+    try {
+      await deleteAccountData(dependencies, profile.id);
+      await storage.deleteSession(profile.email);
+    } finally {
+      runningDeletion = null;
     }
-    if (reason === 'account_deleted') {
-      void clearSession();
-    } else {
-      saveSession({ token: null, profile });
-    }
-  }
-
-  async function startSession({ token, profile }: SignInResponse): Promise<void> {
-    // Another id for the same address means that the earlier account was deleted.
-    const previousProfileId = storage.getString(getProfileIdKey(profile.email));
-    if (previousProfileId !== undefined && previousProfileId !== profile.id) {
-      await deleteAccountData(dependencies, previousProfileId);
-    }
-    storage.set(getProfileIdKey(profile.email), profile.id);
-    saveSession({ token, profile });
   }
 
   async function clearSession(): Promise<void> {
-    const profile = readSession()?.profile;
-    activateSession(undefined);
+    const profile = runningDeletion ? undefined : storage.readSession()?.profile;
     if (profile) {
-      // The session is removed last, so that data is never left behind without a reference to it.
-      await deleteAccountData(dependencies, profile.id);
-      storage.remove(getProfileIdKey(profile.email));
-      storage.remove(SESSION_KEY);
+      saveSession({ status: 'clearing', profile });
+      runningDeletion = deleteLocalData(profile);
     }
+    await runningDeletion;
   }
 
-  activateSession(readSession());
+  async function startSession({ token, profile }: SignInResponse): Promise<void> {
+    if (runningDeletion !== null || storage.readSession()?.status === 'clearing') {
+      await clearSession();
+    }
+    // Another id for the same address means that the earlier account was deleted.
+    const previousProfileId = storage.findProfileId(profile.email);
+    if (previousProfileId !== undefined && previousProfileId !== profile.id) {
+      await deleteAccountData(dependencies, previousProfileId);
+    }
+    saveSession({ status: 'active', profile, token, renewedAt: Date.now() });
+  }
+
+  const storedSession = storage.readSession();
+  if (storedSession?.status === 'clearing') {
+    void clearSession();
+  } else if (storedSession) {
+    activateSession(storedSession);
+  }
   return { state, publicApi: createApiClient(dependencies), startSession, clearSession };
 }

@@ -1,1 +1,1 @@
-export { OnboardingScreen as default } from '../../features/onboarding/onboarding-screen';
+export { CurrencyStepScreen as default } from '../../features/onboarding/currency-step-screen';

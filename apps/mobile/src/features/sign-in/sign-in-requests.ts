@@ -7,7 +7,8 @@ export function getSignInErrorMessage(error: Error | null): string | undefined {
   if (error === null) {
     return undefined;
   }
-  const isRefusal = error instanceof ApiError && API_ERROR_STATUSES[error.code] < 500;
+  const isRefusal =
+    error instanceof ApiError && (API_ERROR_STATUSES[error.code] < 500 || error.code === 'not_configured');
   return isRefusal ? error.message : 'Sign-in unavailable, retry';
 }
 

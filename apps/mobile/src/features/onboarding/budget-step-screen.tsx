@@ -1,18 +1,15 @@
-import { budgetSchema, type DecimalString } from '@expense-tracker/domain';
+import { budgetSchema } from '@expense-tracker/domain';
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 
 import { Button, Screen, ScreenHeader, ScreenIntro, TextField, useFormatters } from '../../ui';
 import { createAmountResolver } from '../entry/amount-resolver';
+import { useOnboardingCompletion } from './use-onboarding-completion';
 
-type BudgetStepProps = {
-  currency: string;
-  isSaving: boolean;
-  onBack: () => void;
-  onFinish: (monthlyAmount: DecimalString | null) => void;
-};
-
-export function BudgetStep({ currency, isSaving, onBack, onFinish }: BudgetStepProps): ReactNode {
+export function BudgetStepScreen(): ReactNode {
+  const { currency } = useLocalSearchParams<{ currency: string }>();
+  const { mutate: finishOnboarding, isPending: isSaving } = useOnboardingCompletion(currency);
   const { decimalSeparator } = useFormatters();
   const defaultValues = { monthlyAmount: '', currency };
   const { control, handleSubmit } = useForm({
@@ -24,16 +21,16 @@ export function BudgetStep({ currency, isSaving, onBack, onFinish }: BudgetStepP
     ),
   });
   const { field, fieldState } = useController({ control, name: 'monthlyAmount' });
-  const submitBudget = handleSubmit(({ monthlyAmount }) => onFinish(monthlyAmount));
+  const submitBudget = handleSubmit(({ monthlyAmount }) => finishOnboarding(monthlyAmount));
 
   const footer =
     field.value === '' ? (
-      <Button variant="secondary" label="Skip for now" isLoading={isSaving} onPress={() => onFinish(null)} />
+      <Button variant="secondary" label="Skip for now" isLoading={isSaving} onPress={() => finishOnboarding(null)} />
     ) : (
       <Button label="Set budget" isLoading={isSaving} onPress={() => void submitBudget()} />
     );
   return (
-    <Screen header={<ScreenHeader onExit={onBack} />} footer={footer}>
+    <Screen header={<ScreenHeader />} footer={footer}>
       <ScreenIntro
         title="A monthly budget?"
         message="Home will show how much of it is left. It's optional, and easy to change."

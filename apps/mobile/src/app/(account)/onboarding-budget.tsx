@@ -1,0 +1,1 @@
+export { BudgetStepScreen as default } from '../../features/onboarding/budget-step-screen';

@@ -1,0 +1,1 @@
+export { PasskeyOfferScreen as default } from '../../features/passkeys/passkey-offer-screen';

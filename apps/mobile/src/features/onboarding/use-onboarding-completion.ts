@@ -1,0 +1,26 @@
+import type { DecimalString } from '@expense-tracker/domain';
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
+
+import { getErrorMessage } from '../../api/network-error';
+import { useDeviceAdapters } from '../../device/device-adapters';
+import { showToast } from '../../ui';
+import { saveProfile } from '../account/save-profile';
+import { useAccount } from '../account/use-account';
+
+/** Saves the profile and an optional monthly budget. The layout leaves onboarding once the replica has the profile. */
+export function useOnboardingCompletion(homeCurrency: string): UseMutationResult<void, Error, DecimalString | null> {
+  const { passkeyAuthenticator } = useDeviceAdapters();
+  const account = useAccount();
+  return useMutation({
+    async mutationFn(monthlyAmount) {
+      account.preferences.setState({ isPasskeyOfferPending: passkeyAuthenticator.isSupported() });
+      await saveProfile(account, { homeCurrency });
+      if (monthlyAmount !== null) {
+        const budget = { id: randomUUID(), categoryId: null, monthlyAmount, currency: homeCurrency };
+        account.syncClient.enqueueMutations({ type: 'setBudget', payload: budget });
+      }
+    },
+    onError: (error) => showToast('error', getErrorMessage(error)),
+  });
+}
