@@ -5,6 +5,11 @@ import { inject } from 'vitest';
 import { createModelServiceExtractor } from '../../apps/api/src/features/extraction/extractor';
 import { createModelServiceClient } from '../../apps/api/src/model-service-client';
 
+/** Pass it as `baseURL` to use passkeys, because WebAuthn does not accept an IP address. */
+export function getPasskeyOrigin() {
+  return inject('previewUrl').replace('127.0.0.1', 'localhost');
+}
+
 /** Starts the real API and worker on their own database, with the real model service. One USD is EUR 0.92. */
 export async function startBackend() {
   const { url, token } = inject('modelService');
@@ -12,6 +17,7 @@ export async function startBackend() {
   const testServer = await createTestServer({
     extractor: createModelServiceExtractor(modelServiceClient),
     rateSource: createFakeRateSource({ EUR: 0.92 }),
+    relyingParty: { domain: 'localhost', origins: [getPasskeyOrigin()] },
   });
   await testServer.runScheduledJob('rates-sync');
   await testServer.startWorker();

@@ -13,9 +13,10 @@ import { PaletteContext } from './ui';
 /** Builds the app around the API address and the adapters that an entry point supplies. */
 export function createRootComponent(apiUrl: string, adapters: DeviceAdapters): ComponentType {
   void preventAutoHideAsync();
-  const { fileStorage, storageProvider } = adapters;
+  const { deleteCachedFiles, fileStorage, storageProvider } = adapters;
   const sessionManager = createSessionManager({
     apiUrl,
+    deleteCachedFiles,
     fetch,
     fileStorage,
     generateId: randomUUID,

@@ -1,5 +1,6 @@
 import { TextInput } from 'react-native';
 
+import { createFakeBilling } from '../dev/fake-billing';
 import { createFakeFileStorage, createFakeStorageProvider } from './fake-storage';
 
 function FakeDatePicker({ isOpen, onSelect, onClose }) {
@@ -10,12 +11,20 @@ function FakeDatePicker({ isOpen, onSelect, onClose }) {
   return isOpen && <TextInput aria-label="Selected date" onChangeText={selectDate} />;
 }
 
+export function createMockBilling(overrides = {}) {
+  return { ...createFakeBilling(), charge: jest.fn(), openSubscriptionSettings: jest.fn(), ...overrides };
+}
+
 export function createFakeAdapters(fetch) {
   return {
+    billing: createMockBilling(),
     compressPhoto: async ({ uri }) => uri,
     DatePicker: FakeDatePicker,
+    deleteCachedFiles: jest.fn(),
+    deviceSecurity: { verifyUser: jest.fn().mockResolvedValue('verified'), setPreviewHidden: jest.fn() },
     fileSharing: { shareText: jest.fn(), shareFile: jest.fn() },
     fileStorage: createFakeFileStorage(fetch),
+    passkeyAuthenticator: { isSupported: () => true, createCredential: jest.fn(), getCredential: jest.fn() },
     storageProvider: createFakeStorageProvider(),
   };
 }

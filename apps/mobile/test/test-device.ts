@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { buildImage } from '@expense-tracker/api/test/test-files';
 import { generateEmail, requestSignInCode } from '@expense-tracker/api/test/test-user';
-import { onTestFinished } from 'vitest';
+import { onTestFinished, vi } from 'vitest';
 
 import { closeAccount } from '../src/sync/account';
 import { createSessionManager } from '../src/sync/session-manager';
@@ -47,6 +47,7 @@ export async function createTestDevice(testServer, { email = generateEmail(), ti
   const fetch = createInjectingFetch(testServer, network, onRequest);
   const dependencies = {
     apiUrl: '',
+    deleteCachedFiles: vi.fn(),
     fetch,
     fileStorage: createFakeFileStorage(fetch, buildImage),
     generateId: randomUUID,

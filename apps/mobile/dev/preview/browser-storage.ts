@@ -18,5 +18,6 @@ export const browserStorageProvider: StorageProvider = {
   deleteStorage(name) {
     const storage = openStorage(name);
     storage.getAllKeys().forEach(storage.remove);
+    return Promise.resolve();
   },
 };

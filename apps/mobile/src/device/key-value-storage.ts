@@ -8,7 +8,7 @@ export type KeyValueStorage = {
 
 export type StorageProvider = {
   openStorage: (name: string) => KeyValueStorage;
-  deleteStorage: (name: string) => void;
+  deleteStorage: (name: string) => Promise<void>;
 };
 
 /** Returns the parsed value of `key`, or undefined when it is absent. */

@@ -3,8 +3,10 @@ import { type NativeStackNavigationOptions, Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
-import { AccountContext, useReplicaView } from '../account/use-account';
+import { AccountContext, useAccount, useReplicaView } from '../account/use-account';
 import { useSessionManager } from '../account/use-session';
+import { AppLockGate } from '../app-lock/app-lock-gate';
+import { usePurchaseRecovery } from '../paywall/use-purchase-recovery';
 import { FirstSyncScreen } from './first-sync-screen';
 import { QueryProvider } from './query-provider';
 import { useStackOptions } from './use-stack-options';
@@ -21,16 +23,23 @@ function FirstSyncGate({ children }: { children: ReactNode }): ReactNode {
 function AccountStack(): ReactNode {
   const stackOptions = useStackOptions();
   const { isOnboarded } = useReplicaView().profile;
+  const { isPasskeyOfferPending } = useStore(useAccount().preferences);
   useSyncTriggers();
+  usePurchaseRecovery();
   return (
     <Stack screenOptions={stackOptions} screenLayout={({ children }) => <FirstSyncGate>{children}</FirstSyncGate>}>
-      <Stack.Protected guard={isOnboarded}>
+      <Stack.Protected guard={isOnboarded && !isPasskeyOfferPending}>
         <Stack.Screen name="(tabs)" />
         <Stack.Screen name="entry" options={SLIDE_UP_OPTIONS} />
+        <Stack.Screen name="paywall" options={SLIDE_UP_OPTIONS} />
         <Stack.Screen name="scan" options={SLIDE_UP_OPTIONS} />
       </Stack.Protected>
       <Stack.Protected guard={!isOnboarded}>
         <Stack.Screen name="onboarding" />
+        <Stack.Screen name="onboarding-budget" />
+      </Stack.Protected>
+      <Stack.Protected guard={isOnboarded && isPasskeyOfferPending}>
+        <Stack.Screen name="passkey-offer" />
       </Stack.Protected>
     </Stack>
   );
@@ -44,9 +53,12 @@ export function AccountLayout(): ReactNode {
   return (
     <AccountContext key={account.profileId} value={account}>
       <QueryProvider>
-        <BottomSheetModalProvider>
-          <AccountStack />
-        </BottomSheetModalProvider>
+        <AppLockGate>
+          {' '}
+          <BottomSheetModalProvider>
+            <AccountStack />
+          </BottomSheetModalProvider>
+        </AppLockGate>
       </QueryProvider>
     </AccountContext>
   );

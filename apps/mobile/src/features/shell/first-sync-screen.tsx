@@ -5,14 +5,21 @@ import { useStore } from 'zustand';
 import { getErrorMessage } from '../../api/network-error';
 import { Button, Column, EmptyState, IconTile, Screen, Skeleton, TabHeader } from '../../ui';
 import { useAccount } from '../account/use-account';
+import { SignOutButton } from '../settings/sign-out-button';
 
 export function FirstSyncScreen(): ReactNode {
   const { syncClient } = useAccount();
   const error = useStore(syncClient.state, (state) => state.error);
 
   if (error !== null) {
+    const footer = (
+      <>
+        <Button label="Retry" onPress={() => void syncClient.runSync()} />
+        <SignOutButton />
+      </>
+    );
     return (
-      <Screen footer={<Button label="Retry" onPress={() => void syncClient.runSync()} />}>
+      <Screen footer={footer}>
         <EmptyState
           illustration={<IconTile icon={CloudOff} size={72} />}
           title="Couldn't load your history"
