@@ -6,11 +6,11 @@ import { useReplicaView } from '../account/use-account';
 import { BarChart } from '../charts/bar-chart';
 import { ChartCard, ChartNote, ExpandableRows } from '../charts/chart-card';
 import { formatPeriod } from '../charts/chart-formats';
+import { listCategoryLayers } from './category-layers';
 import { CategoryRow } from './category-row';
 import { formatChange } from './change-text';
 import type { PeriodReport } from './use-period-report';
 import { usePointFormatters } from './use-point-formatters';
-import { listCategoryLayers } from './category-layers';
 
 /** Stacked spending over time, and each category's change from the previous period. */
 export function CategoryTrendCard({ report }: { report: PeriodReport }): ReactNode {

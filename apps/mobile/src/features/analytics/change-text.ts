@@ -1,4 +1,4 @@
-import { type SpendingChange, getAbsoluteValue } from '@expense-tracker/domain';
+import { getAbsoluteValue, type SpendingChange } from '@expense-tracker/domain';
 
 import type { Formatters } from '../../ui/formatters';
 

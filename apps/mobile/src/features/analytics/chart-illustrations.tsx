@@ -5,12 +5,18 @@ import Svg, { Path, Rect } from 'react-native-svg';
 
 // Decorative sketches of the Pro charts, on a 140 × 52 canvas. They show none of the user's data.
 
+type BlockProps = { x?: number; y: number; width: number; height: number; fill: string; opacity?: number };
+
 const { blue, green, orange, pink, teal, violet } = CATEGORY_COLORS;
 
 const LINE_STYLE = { fill: 'none', strokeWidth: 2.5, strokeLinecap: 'round', strokeLinejoin: 'round' } as const;
 const RATE_LINE = 'M2 36 L29 24 L56 32 L84 12 L111 19 L138 5';
 const HEATMAP_OPACITIES = [0.15, 0.55, 0.15, 1, 0.3, 0.15, 0.75, 0.3, 0.55, 0.15, 0.3];
 const STACK_HEIGHTS = [9, 13, 7, 16, 11, 14];
+
+function Block({ x = 0, y, ...props }: BlockProps): ReactNode {
+  return <Rect transform={`translate(${x} ${y})`} rx={4} {...props} />;
+}
 
 const DRAWINGS = {
   rates: (
@@ -20,18 +26,17 @@ const DRAWINGS = {
     </>
   ),
   categories: STACK_HEIGHTS.flatMap((height, index) => [
-    <Rect key={`bottom-${index}`} x={index * 24.5} y={36} width={17} height={16} rx={3} fill={violet} />,
-    <Rect key={`middle-${index}`} x={index * 24.5} y={34 - height} width={17} height={height} rx={3} fill={green} />,
-    <Rect key={`top-${index}`} x={index * 24.5} y={32 - 2 * height} width={17} height={height} rx={3} fill={orange} />,
+    <Block key={`bottom-${index}`} x={index * 24.5} y={36} width={17} height={16} fill={violet} />,
+    <Block key={`middle-${index}`} x={index * 24.5} y={34 - height} width={17} height={height} fill={green} />,
+    <Block key={`top-${index}`} x={index * 24.5} y={32 - 2 * height} width={17} height={height} fill={orange} />,
   ]),
   activity: range(24).map((index) => (
-    <Rect
+    <Block
       key={index}
       x={(index % 8) * 17.8}
       y={Math.floor(index / 8) * 18}
       width={15}
       height={15}
-      rx={4}
       fill={green}
       opacity={HEATMAP_OPACITIES[index % HEATMAP_OPACITIES.length]}
     />
@@ -44,15 +49,15 @@ const DRAWINGS = {
     </>
   ),
   tags: [140, 96, 54].map((width, index) => (
-    <Rect key={width} y={3 + index * 18} width={width} height={10} rx={5} fill={pink} opacity={1 - index * 0.3} />
+    <Block key={width} y={3 + index * 18} width={width} height={10} fill={pink} opacity={1 - index * 0.3} />
   )),
   currencies: (
     <>
-      <Rect y={6} width={88} height={16} rx={5} fill={green} />
-      <Rect x={91} y={6} width={49} height={16} rx={5} fill={orange} />
-      <Rect y={30} width={64} height={16} rx={5} fill={green} />
-      <Rect x={67} y={30} width={44} height={16} rx={5} fill={blue} />
-      <Rect x={114} y={30} width={26} height={16} rx={5} fill={orange} />
+      <Block y={6} width={88} height={16} fill={green} />
+      <Block x={91} y={6} width={49} height={16} fill={orange} />
+      <Block y={30} width={64} height={16} fill={green} />
+      <Block x={67} y={30} width={44} height={16} fill={blue} />
+      <Block x={114} y={30} width={26} height={16} fill={orange} />
     </>
   ),
 };

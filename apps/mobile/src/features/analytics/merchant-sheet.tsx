@@ -1,4 +1,4 @@
-import { normalizeText, type MerchantTrend } from '@expense-tracker/domain';
+import { type MerchantTrend, normalizeText } from '@expense-tracker/domain';
 import { useBottomSheetScrollableCreator } from '@gorhom/bottom-sheet';
 import { FlashList } from '@shopify/flash-list';
 import { type ReactNode, useState } from 'react';

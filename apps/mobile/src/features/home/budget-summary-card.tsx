@@ -1,4 +1,5 @@
 import { calculateBudgetProgress, type CalendarMonth, resolveCategory } from '@expense-tracker/domain';
+import { maxBy } from 'es-toolkit';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactNode } from 'react';
 
@@ -7,7 +8,6 @@ import { useReplicaView } from '../account/use-account';
 import { BudgetBadge, BudgetMeter, SetBudgetRow, SplitRow } from '../budgets/budget-cards';
 import { openBudgets } from '../budgets/budget-routes';
 import { describeBudget } from '../budgets/budget-texts';
-import { maxBy } from 'es-toolkit';
 
 /** The overall budget or, without one, the most used category budget. It opens Budgets. */
 export function BudgetSummaryCard({ month }: { month: CalendarMonth }): ReactNode {
