@@ -1,7 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { ExpoRoot } from 'expo-router';
 import { preventAutoHideAsync } from 'expo-splash-screen';
-import type { ComponentType } from 'react';
+import type { ComponentType, ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 
 import { type DeviceAdapters, DeviceAdaptersContext } from './device/device-adapters';
@@ -9,6 +9,11 @@ import { getDeviceSettings } from './device/device-settings';
 import { SessionManagerContext } from './features/account/use-session';
 import { createSessionManager } from './sync/session-manager';
 import { PaletteContext } from './ui';
+
+/** A separate component, because `ExpoRoot` remounts every screen whenever its parent renders again. */
+function SystemPaletteProvider({ children }: { children: ReactNode }): ReactNode {
+  return <PaletteContext value={useColorScheme() === 'dark' ? 'dark' : 'light'}>{children}</PaletteContext>;
+}
 
 /** Builds the app around the API address and the adapters that an entry point supplies. */
 export function createRootComponent(apiUrl: string, adapters: DeviceAdapters): ComponentType {
@@ -26,13 +31,12 @@ export function createRootComponent(apiUrl: string, adapters: DeviceAdapters): C
   const routes = require.context('./app');
 
   return function Root() {
-    const paletteName = useColorScheme() === 'dark' ? 'dark' : 'light';
     return (
       <DeviceAdaptersContext value={adapters}>
         <SessionManagerContext value={sessionManager}>
-          <PaletteContext value={paletteName}>
+          <SystemPaletteProvider>
             <ExpoRoot context={routes} />
-          </PaletteContext>
+          </SystemPaletteProvider>
         </SessionManagerContext>
       </DeviceAdaptersContext>
     );
