@@ -54,7 +54,6 @@ export function AccountLayout(): ReactNode {
     <AccountContext key={account.profileId} value={account}>
       <QueryProvider>
         <AppLockGate>
-          {' '}
           <BottomSheetModalProvider>
             <AccountStack />
           </BottomSheetModalProvider>
