@@ -8,6 +8,7 @@ import type { ReactNode } from 'react';
 import { Banner, useFormatters } from '../../ui';
 import { useIsOffline, useReplicaView } from '../account/use-account';
 import { useReviewItems } from '../drafts/use-review-items';
+import { RejectionsBanner } from '../transactions/rejections/rejections-banner';
 import { TrialNotice } from './trial-notice';
 
 export function HomeNotices(): ReactNode {
@@ -17,6 +18,7 @@ export function HomeNotices(): ReactNode {
   const isOffline = useIsOffline();
   return (
     <>
+      <RejectionsBanner />
       {isOffline && <Banner tone="warning" icon={CloudOff} message="You're offline. New entries will sync later." />}
       {isSnapshotStale(rateSnapshot, today) && (
         <Banner
