@@ -92,6 +92,8 @@ export function openUploadQueue({
     try {
       await api.uploadFile(getUploadRoute(upload), getFilePath(profileId, upload), reportProgress);
       setStatus(upload.id, 'uploaded');
+      // The upload has created a draft or changed a transaction.
+      void syncClient.runSync();
     } catch (error) {
       if (!(error instanceof ApiError && PERMANENT_ERROR_CODES.includes(error.code))) {
         throw error;
@@ -112,7 +114,6 @@ export function openUploadQueue({
       await removeUpload(upload.id);
     } else if (upload.status === 'pending' && transaction && !transaction.isPending && !transaction.rejections) {
       await sendFile(upload);
-      await syncClient.runSync();
     }
   }
 
