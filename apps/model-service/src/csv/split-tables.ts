@@ -76,22 +76,22 @@ function findTableStart(records: CsvRecord[]): number {
 
 /** Splits the records of a file into its tables, each under its own header, and the lines around them. */
 export function splitTables(records: CsvRecord[]): StatementDocument {
-  const headerIndexes = records.flatMap((record, index) => (isHeader(record) ? [index] : []));
-  const startIndexes = headerIndexes.length > 0 ? headerIndexes : [findTableStart(records)];
-  const preamble = records.slice(0, startIndexes[0]).slice(-MAX_PREAMBLE_RECORD_COUNT).map(listFilledCells);
+  const headerIndex = records.slice(0, MAX_PREAMBLE_RECORD_COUNT).findIndex(isHeader);
+  const startIndex = headerIndex >= 0 ? headerIndex : findTableStart(records);
+  const preamble = records.slice(0, Math.min(startIndex, MAX_PREAMBLE_RECORD_COUNT)).map(listFilledCells);
 
-  // A header that is repeated, as on each page of a report, continues its table.
   const blocks: { header: string[]; records: CsvRecord[] }[] = [];
-  records.forEach((record, index) => {
-    const isStart = index === startIndexes[0] || (headerIndexes.length > 1 && isHeader(record));
-    if (!isStart) {
-      blocks.at(-1)?.records.push(record);
-    } else if (hasNumber(record)) {
-      blocks.push({ header: [], records: [record] });
-    } else if (blocks.at(-1)?.header.join() !== record.cells.join()) {
+  for (const record of records.slice(startIndex)) {
+    const block = blocks.at(-1);
+    if (!block) {
+      blocks.push(hasNumber(record) ? { header: [], records: [record] } : { header: record.cells, records: [] });
+    } else if (!isHeader(record)) {
+      block.records.push(record);
+    } else if (block.header.join() !== record.cells.join()) {
+      // The same header again, as on each page of a report, continues its table.
       blocks.push({ header: record.cells, records: [] });
     }
-  });
+  }
   const remarks = blocks.flatMap((block) => block.records.map(listFilledCells)).filter(({ length }) => length === 1);
   return {
     source: 'csv',

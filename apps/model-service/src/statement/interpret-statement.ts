@@ -7,17 +7,17 @@ import { reconcileEntries } from './entries/reconcile-entries';
 import { selectDecimalSeparator } from './formats/decimal-separator';
 import { findAccountCountry, findDocumentCurrency, findLocalDateOrder } from './formats/document-locale';
 import { readRowDates } from './formats/row-dates';
-import type { StatementDocument } from './statement-document';
+import type { StatementDocument, TextCells } from './statement-document';
 import type { TableContent, TransactionRow } from './table/transaction-rows';
 import { listPhraseLabels } from './vocabulary';
 
-export type InterpretedStatement = { drafts: DraftFields[]; balanceCheck?: BalanceCheck };
+type InterpretedStatement = { drafts: DraftFields[]; balanceCheck?: BalanceCheck };
 
 // The account, the period and the currency are named within this much of the text around the tables.
 const MAX_HEADING_LINE_COUNT = 120;
 const MAX_HEADING_LINE_LENGTH = 200;
 
-function listHeadingLines({ textLines }: StatementDocument): string[] {
+function listHeadingLines(textLines: TextCells[]): string[] {
   return textLines.slice(0, MAX_HEADING_LINE_COUNT).map((cells) => cells.join('  ').slice(0, MAX_HEADING_LINE_LENGTH));
 }
 
@@ -34,11 +34,11 @@ function detectCardStatement(heading: string, rows: TransactionRow[]): boolean {
  */
 export function interpretStatement(
   document: StatementDocument,
-  { rows, balances }: TableContent,
+  { rows, balances, summaryTexts }: TableContent,
   context: ExtractionContext,
   options: ExtractionOptions,
 ): InterpretedStatement {
-  const headingLines = listHeadingLines(document);
+  const headingLines = listHeadingLines([...document.textLines, ...summaryTexts.map((text) => [text])]);
   const heading = headingLines.join('\n');
   const titles = document.tables.flatMap((table) => table.titles);
   const country = findAccountCountry(headingLines);

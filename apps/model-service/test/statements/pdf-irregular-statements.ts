@@ -215,4 +215,48 @@ export const IRREGULAR_STATEMENTS = [
       Sep 03, 2026    Paid to Corner Cafe          DEBIT          ₹4.2
       08:10 am        Transaction ID T2609030001`,
   },
+  {
+    name: 'dates that OCR has joined to their neighbours',
+    text: `
+      Kontoauszug 2026
+      03.09.04.09.Kartenzahlung Eckcafe          4,20 S
+      15.09.15.09. Gutschrift Acme           2.500,00 H
+      21.09.22.09.Dauerauftrag               1.180,55 S`,
+  },
+  {
+    name: 'a footer and a payment slip under the table',
+    text: `
+      Credit card statement
+      Date          Description             Amount
+      03/09/2026    Corner Cafe               4.20
+      15/09/2026    Payment              -2,500.00
+      21/09/2026    Oak Furniture         1,180.55
+
+      Please detach this slip and pay by
+      22/10/2026                          1,684.75
+      30/09/2026    Larkfield Bank     Page 1 of 1`,
+  },
+  {
+    name: 'the year only in a balance row',
+    text: `
+      Relevé de compte
+      Date     Opération                          Débit       Crédit
+               Ancien solde au 28/12/2023                   1 000,00
+      30/12    Café du Coin                        4,20
+      15/01    Acme                                         2 500,00`,
+    expected: ['2023-12-30 -4.20', '2024-01-15 +2500.00'],
+  },
+  {
+    name: 'a header on the second page only',
+    text: `
+      Bank statement
+      03/09/2026    Oak            -1.00
+      04/09/2026    Elm            -2.00
+      05/09/2026    Ash            -3.00
+      15/09/2026    Fir             4.00
+      ---
+      Date          Details       Amount
+      21/09/2026    Yew            -5.00`,
+    expected: ['2026-09-03 -1.00', '2026-09-04 -2.00', '2026-09-05 -3.00', '2026-09-15 +4.00', '2026-09-21 -5.00'],
+  },
 ];

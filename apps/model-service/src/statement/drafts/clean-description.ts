@@ -1,3 +1,5 @@
+import { MAX_MERCHANT_LENGTH } from '@expense-tracker/domain';
+
 import { findBrands } from '../../category/brands';
 import { findPlaces } from '../../country/country-words';
 import { findDates } from '../../readers/dates';
@@ -6,7 +8,7 @@ import { formatMerchantName } from '../../receipt/merchant-name';
 import { END_OF_LEAP_YEAR } from '../formats/date-cell';
 import { findPrefixes } from '../vocabulary';
 
-const MAX_DESCRIPTION_LENGTH = 300;
+const MAX_DESCRIPTION_LENGTH = 160;
 const FIELD_BREAK = '  ';
 
 // A line that names the other party: "TO: Corner Shop".
@@ -80,7 +82,9 @@ export function cleanDescription(fullDescription: string): string | null {
   if (field === undefined) {
     return null;
   }
-  const name = trimPunctuation(removeLocation(trimPunctuation(field).replace(WEB_ADDRESS_PATTERN, '')));
+  const name = trimPunctuation(
+    removeLocation(trimPunctuation(field.slice(0, MAX_MERCHANT_LENGTH)).replace(WEB_ADDRESS_PATTERN, '')),
+  );
   const brand = findBrands(name).find(({ start, end }) => start === 0 && end === name.length);
   return brand && name === name.toUpperCase() ? brand.name : formatMerchantName(name) || null;
 }

@@ -11,6 +11,9 @@ export type Account = { entries: Entry[]; currency: string; showsDebt: boolean }
 /** Balances as the user's money, in minor units. */
 type Reconciliation = { opening: bigint; closing: bigint; difference: bigint };
 
+/** Each account is compared with every printed balance, so their number is bounded to keep the time linear. */
+const MAX_ACCOUNT_COUNT = 20;
+
 /** Derives the balances before and after `entries` from their running balances, unless those are mostly inconsistent. */
 function deriveBalances({ entries, currency, showsDebt }: Account): { openings: bigint[]; closings: bigint[] } {
   const firstIndex = entries.findIndex(({ balance }) => balance);
@@ -33,7 +36,8 @@ function deriveBalances({ entries, currency, showsDebt }: Account): { openings: 
 /** Prefers a pair of balances that adds up, because a document also prints those of single pages and other accounts. */
 function reconcile(entries: Entry[], openings: bigint[], closings: bigint[]): Reconciliation | null {
   const sum = sumEntries(entries);
-  const matchingOpening = openings.find((opening) => closings.includes(opening + sum));
+  const closingSet = new Set(closings);
+  const matchingOpening = openings.find((opening) => closingSet.has(opening + sum));
   if (matchingOpening !== undefined) {
     return { opening: matchingOpening, closing: matchingOpening + sum, difference: 0n };
   }
@@ -65,7 +69,7 @@ function checkCurrency(accounts: Account[], evidence: BalanceEvidence): BalanceC
   }
   // The accounts may be the pages of one account, each with its balance brought forward.
   const whole = reconcileAccount({ ...firstAccount, entries: accounts.flatMap(({ entries }) => entries) }, evidence);
-  const parts = accounts.flatMap((account) => reconcileAccount(account, evidence) ?? []);
+  const parts = accounts.slice(0, MAX_ACCOUNT_COUNT).flatMap((account) => reconcileAccount(account, evidence) ?? []);
   const addsUpInParts = parts.length === accounts.length && parts.every(({ difference }) => difference === 0n);
   const result = whole?.difference !== 0n && addsUpInParts ? sumReconciliations(parts) : whole;
   const { currency, showsDebt } = firstAccount;

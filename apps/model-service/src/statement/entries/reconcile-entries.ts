@@ -1,5 +1,5 @@
 import { type BalanceCheck, type DecimalSeparator, getAbsoluteValue } from '@expense-tracker/domain';
-import { groupBy, uniq } from 'es-toolkit';
+import { groupBy } from 'es-toolkit';
 
 import { CONFIDENCE } from '../confidence';
 import { type AmountCell, readAmountCell } from '../formats/amount-cell';
@@ -86,7 +86,7 @@ export function reconcileEntries(
     group.forEach((entry) =>
       correctedEntries.set(entry, applyCorrection(entry, corrections.get(entry) ?? defaultCorrection)),
     );
-    const [currency = ''] = uniq(group.map((entry) => entry.currency));
+    const currency = group[0]?.currency ?? '';
     return { entries: group.flatMap((entry) => correctedEntries.get(entry) ?? []), currency, showsDebt };
   });
   return {

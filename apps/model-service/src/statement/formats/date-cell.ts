@@ -16,6 +16,8 @@ const TIME_PATTERN = new RegExp(`(?: at)? ?${CLOCK_TIME}${TIME_ZONE}`);
 
 const SPREADSHEET_EPOCH = '1899-12-30';
 const SPREADSHEET_SERIAL_PATTERN = /^[345]\d{4}(?:[.,]\d+)?$/;
+// A date followed by a time in any notation: "2026-09-30-08.10.00".
+const TIMESTAMP_PATTERN = /^(\d{1,4}[./-]\d{1,2}[./-]\d{2,4})[ T,_-]+\d.*/;
 const UNIX_TIME_PATTERN = /^(1\d{9})(?:\d{3})?$/;
 
 function getLetters(text: string): string {
@@ -60,5 +62,5 @@ export function convertNumericDate(cell: string, timeZone: string): string {
   if (seconds) {
     return getCalendarDate(new Date(Number(seconds) * 1000), timeZone);
   }
-  return cell.replace(/^(\d{2})(\d{2})(\d{2})$/, '$1/$2/$3');
+  return cell.replace(TIMESTAMP_PATTERN, '$1').replace(/^(\d{2})(\d{2})(\d{2})$/, '$1/$2/$3');
 }

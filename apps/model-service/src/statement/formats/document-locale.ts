@@ -6,13 +6,16 @@ import { inferCountry, type InferredCountry } from '../../country/infer-country'
 import { findReceiptKeywords } from '../../lexicon/receipt-keywords';
 import { findCurrencies, resolveCurrency, type ResolvedCurrency } from '../../readers/currencies';
 import type { DateOrder } from '../../readers/date-formats';
+import { maskSpans } from '../../readers/text-span';
 import { CONFIDENCE } from '../confidence';
 import { findMostFrequent } from '../majority';
 import type { TextCells } from '../statement-document';
-import { findTitleLanguages, hasLabel, listPhraseLabels, readTitle } from '../vocabulary';
+import { findTitleLanguages, findTitleWords, hasLabel, listPhraseLabels, readTitle } from '../vocabulary';
 
 const IBAN_PATTERN = /\b([A-Z]{2})\d{2} ?[A-Z\d]{4}(?: ?\d{4}){2}/;
 const MAX_DECLARATION_LENGTH = 100;
+// Four words in lower case.
+const SENTENCE_PATTERN = /^(?:(?:(?! \p{Ll}).)* \p{Ll}){4}/u;
 
 /** Returns the country of the account, from its IBAN or else from the addresses and terms in `lines`. */
 export function findAccountCountry(lines: string[]): InferredCountry | null {
@@ -34,18 +37,28 @@ export function findAccountCountry(lines: string[]): InferredCountry | null {
 /** Returns the currencies that a line such as "Currency: GBP" or "USD savings account" can mean; empty for any other. */
 export function findDeclaredCurrencies(cells: TextCells): string[] {
   // The currency of an amount, such as a limit or an equivalent, need not be that of the account.
-  const text = cells.filter((cell) => !/\d[.,]\d{2,4}(?![\d./-])/.test(cell)).join('  ');
-  const [match] =
-    text.length <= MAX_DECLARATION_LENGTH ? findCurrencies(text).filter(({ kind }) => kind !== 'symbol') : [];
-  const isDeclaration =
-    match && (hasLabel(readTitle(text), 'currency', 'account', 'amount') || listPhraseLabels(text).has('statement'));
-  return isDeclaration ? match.currencies : [];
+  const labels = cells.filter((cell) => !/\d[.,]\d{2,4}(?![\d./-])/.test(cell) && !SENTENCE_PATTERN.test(cell));
+  const text = labels.join('  ');
+  const matches = text.length <= MAX_DECLARATION_LENGTH ? findCurrencies(text) : [];
+  const match = matches.find(({ kind }) => kind === 'code') ?? matches.find(({ kind }) => kind === 'name');
+  if (!match) {
+    return [];
+  }
+  const title = readTitle(text);
+  // A name in lower case can be an ordinary word: "real", "won".
+  const isCapitalized = !/^\p{Ll}/u.test(text.slice(match.start));
+  const namesAccount = hasLabel(title, 'account', 'amount') || listPhraseLabels(text).has('statement');
+  return hasLabel(title, 'currency') || (isCapitalized && namesAccount) ? match.currencies : [];
 }
 
 /** Returns the currencies that a title or a currency cell can mean: "Amount (SGD)", "eur" or "zł". */
 export function findLabelCurrencies(label: string): string[] {
+  // Some titles are also currencies, such as "Sum".
+  const text = maskSpans(label, findTitleWords(label))
+    .replace(/[()（）_[\]]/g, ' ')
+    .trim();
   // A lower-case code and a symbol made of letters are recognised only beside a number.
-  return label === '' ? [] : (findCurrencies(`${label.replace(/[()（）_[\]]/g, ' ').trim()} 1`)[0]?.currencies ?? []);
+  return text === '' ? [] : (findCurrencies(`${text} 1`)[0]?.currencies ?? []);
 }
 
 /** Returns the currency of the amounts around the tables, else that of `country`, else null. */
@@ -56,10 +69,13 @@ export function findDocumentCurrency(
 ): ResolvedCurrency | null {
   const matches = lines.flatMap((line) =>
     findCurrencies(line).filter(
-      ({ kind, isBesideNumber }) => kind === 'code' || (isBesideNumber && /\d[.,]\d/.test(line)),
+      ({ kind, isBesideNumber }) =>
+        (kind === 'code' && !SENTENCE_PATTERN.test(line)) || (isBesideNumber && /\d[.,]\d/.test(line)),
     ),
   );
-  const currencies = findMostFrequent(matches.map((match) => match.currencies.join()))?.split(',');
+  // A code on its own can come from the small print, so it does not outweigh a certain country.
+  const evidence = matches.filter(({ isBesideNumber }) => isBesideNumber || !country?.isCertain);
+  const currencies = findMostFrequent(evidence.map((match) => match.currencies.join()))?.split(',');
   if (currencies) {
     // A code explains a shared symbol: "$" beside "CAD".
     const code = matches.find(

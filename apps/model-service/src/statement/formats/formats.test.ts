@@ -96,8 +96,12 @@ describe('currency', () => {
     expect(importDates(['2026-09-21'], options)[0]).toMatchObject({ currency: expected, isCurrencyDefaulted: false });
   });
 
-  it('defaults to the home currency', () => {
-    expect(importDates(['2026-09-21'])[0]).toMatchObject({ currency: 'ZAR', isCurrencyDefaulted: true });
+  it.each([
+    ['no evidence', {}],
+    ['an advertisement', { heading: 'Open a USD account with us today' }],
+    ['a title that is also a currency', { header: 'Date,Description,Sum' }],
+  ])('defaults to the home currency with %s', (_, options) => {
+    expect(importDates(['2026-09-21'], options)[0]).toMatchObject({ currency: 'ZAR', isCurrencyDefaulted: true });
   });
 
   it('can differ from row to row', () => {

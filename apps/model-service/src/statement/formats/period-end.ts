@@ -44,7 +44,10 @@ export function findPeriodEnd(days: CalendarDate[], heading: string, order: Date
     const nearDateCount = countMatches(headingDates, (date) => date >= earliest && date <= latest);
     return HEADING_DATE_WEIGHT * nearDateCount + countMatches(years, (other) => other === year);
   };
-  const year = maxBy(uniq([...years, ...years.map((printedYear) => printedYear - 1)]), scoreYear);
+  const year = maxBy(
+    uniq([...years, ...years.flatMap((printedYear) => [printedYear - 1, printedYear + 1])]),
+    scoreYear,
+  );
   if (year !== undefined) {
     return { date: `${year}${monthAndDay}`, isCertain: true };
   }

@@ -1,4 +1,5 @@
 import { readAmountCell } from '../formats/amount-cell';
+import { isDateCell } from '../formats/date-cell';
 import { readSectionHeading } from '../table/sections';
 import { findSummaryLabel } from '../table/summary-label';
 import { listPhraseLabels } from '../vocabulary';
@@ -110,6 +111,16 @@ function addUndatedValue(assembly: Assembly, line: PlacedLine, gap: number): voi
   }
 }
 
+/** Away from the other rows, a row needs a valid date and a description, which a payment slip's due date lacks. */
+function addDatedValue(assembly: Assembly, line: PlacedLine): void {
+  const isDescribed = line.description !== '' || line.hasBalance || !assembly.layout.hasDescriptionsBesideDates;
+  if (assembly.isInsideTable || (isDescribed && isDateCell(line.date))) {
+    startRow(assembly, line);
+  } else {
+    addSeparateLine(assembly, line, false);
+  }
+}
+
 /** A date without an amount starts a wrapped row, is a row's second date, or is a notice. OCR can also miss an amount. */
 function addDateWithoutAmount(assembly: Assembly, line: PlacedLine, isAmountNext: boolean): void {
   const { row, layout, isInsideTable, isScanned } = assembly;
@@ -148,7 +159,7 @@ export function assembleRows(lines: PlacedLine[], isScanned: boolean): LineGroup
     }
     const hasValue = line.amount !== '' || line.hasBalance;
     if (line.date !== '' && hasValue) {
-      startRow(assembly, line);
+      addDatedValue(assembly, line);
     } else if (line.date !== '') {
       addDateWithoutAmount(assembly, line, linesBeforeUndatedAmount.has(line));
     } else if (hasValue) {

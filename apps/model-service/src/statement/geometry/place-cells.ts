@@ -1,5 +1,6 @@
 import { maxBy } from 'es-toolkit';
 
+import { countLetters } from '../../readers/text-span';
 import { type Cell, measureOverlap } from './cell-line';
 import type { BlockLine } from './find-blocks';
 import type { PageColumn } from './find-columns';
@@ -20,14 +21,15 @@ export type PlacedLine = BlockLine & {
 };
 
 // The second line of a date cell: a year or a time.
-const DATE_REMAINDER_PATTERN = /^(?:\d{4}|\d{1,2}:\d{2}(?::\d{2})?(?: ?[AP]M)?)$/i;
+const DATE_REMAINDER_PATTERN = /^(?:(?:19|20)\d{2}|\d{1,2}:\d{2}(?::\d{2})?(?: ?[AP]M)?)$/i;
 const MAX_DAMAGED_CELL_LENGTH = 14;
+const MAX_DAMAGED_LETTER_COUNT = 4;
 
-/** Text that lies in a date or amount column and has digits is a value that cannot be read, which must not be lost. */
-function isDamagedValue(cell: Cell, column: PageColumn, textHeight: number): boolean {
-  const isInside = cell.left >= column.left - 2 * textHeight && cell.right <= column.right + 2 * textHeight;
-  const digitCount = cell.text.replace(/\D/g, '').length;
-  return isInside && cell.text.length <= MAX_DAMAGED_CELL_LENGTH && digitCount >= 2 && !cell.text.includes('%');
+/** Digits in a date or amount column are a value that cannot be read, whose row must not be lost. */
+function isDamagedValue({ text, left, right }: Cell, column: PageColumn, textHeight: number): boolean {
+  const isInside = left >= column.left - 2 * textHeight && right <= column.right + 2 * textHeight;
+  const isNumeric = /\d.*\d/.test(text) && countLetters(text) <= MAX_DAMAGED_LETTER_COUNT && !text.includes('%');
+  return isInside && isNumeric && text.length <= MAX_DAMAGED_CELL_LENGTH;
 }
 
 function findValueColumn(cell: Cell, line: BlockLine, columns: PageColumn[]): PageColumn | undefined {

@@ -1,6 +1,7 @@
 import type { TextPage } from '../../layout/text-page';
-import { isMajority } from '../majority';
+import { countMatches, isMajority } from '../majority';
 import type { StatementDocument, StatementTable, TableRow, TextCells } from '../statement-document';
+import { findSummaryLabel } from '../table/summary-label';
 import { listPhraseLabels } from '../vocabulary';
 import { alignBlock } from './align-block';
 import { assembleRows } from './assemble-rows';
@@ -13,6 +14,8 @@ import { splitCells } from './split-cells';
 
 /** A value lies within this many text heights under its label. */
 const MAX_LABEL_GAP = 2.5;
+/** Above the first header, up to this many dated amounts belong to the statement's summary. */
+const MAX_SUMMARY_ROW_COUNT = 3;
 
 /** Rewrites each balance that is printed under its label, as in a summary box, as a line of label and value. */
 function listStackedBalances(lines: CellLine[]): TextCells[] {
@@ -39,6 +42,15 @@ function mergeLines(lines: PlacedLine[], columns: PageColumn[]): string[] {
   });
 }
 
+function isMostlyScanned(pages: TextPage[]): boolean {
+  const lines = pages.flatMap((page) => page.lines);
+  return isMajority(lines, ({ segments }) => segments.some(({ confidence }) => confidence < 1));
+}
+
+function isCompleteRow({ date, description, amount }: PlacedLine): boolean {
+  return date !== '' && description !== '' && amount !== '' && !findSummaryLabel(description);
+}
+
 /** Finds the tables of dated amounts on `pages` from the positions of their text. */
 export function readPages(pages: TextPage[]): StatementDocument {
   const lines = pages
@@ -49,19 +61,20 @@ export function readPages(pages: TextPage[]): StatementDocument {
     .map(unfoldBlock)
     .map(alignBlock)
     .map((block) => ({ ...block, columns: findColumns(block) }));
-  const hasTitledTable = blocks.some(({ titles, columns }) => titles.length > 0 && columns.length > 0);
+  const hasTitledTable = blocks.slice(1).some(({ columns }) => columns.length > 0);
 
   const tables: StatementTable[] = [];
   const textLines: TextCells[] = [];
   let captionStart = 0;
-  for (const { titles, columns, lines: blockLines } of blocks) {
-    // Above a table with a header, dated amounts belong to the summary.
-    if (columns.length === 0 || (titles.length === 0 && hasTitledTable)) {
+  for (const [blockIndex, { columns, lines: blockLines }] of blocks.entries()) {
+    const placedLines = raiseDates(blockLines.map((line) => placeCells(line, columns)));
+    const isSummary =
+      blockIndex === 0 && hasTitledTable && countMatches(placedLines, isCompleteRow) <= MAX_SUMMARY_ROW_COUNT;
+    if (columns.length === 0 || isSummary) {
       blockLines.forEach((line) => textLines.push(listTexts(line)));
       continue;
     }
     const rows: TableRow[] = [];
-    const placedLines = raiseDates(blockLines.map((line) => placeCells(line, columns)));
     for (const group of assembleRows(placedLines, isScanned)) {
       if (group.isRow && (isScanned || group.lines.some(({ amount, hasBalance }) => amount !== '' || hasBalance))) {
         const location = `page ${(group.lines[0]?.pageIndex ?? 0) + 1}`;
@@ -74,11 +87,4 @@ export function readPages(pages: TextPage[]): StatementDocument {
     tables.push({ titles: columns.map(({ title }) => title), rows });
   }
   return { source: isScanned ? 'scan' : 'textLayer', tables, textLines: [...textLines, ...listStackedBalances(lines)] };
-}
-
-function isMostlyScanned(pages: TextPage[]): boolean {
-  return isMajority(
-    pages.flatMap(({ lines }) => lines),
-    ({ segments }) => segments.some(({ confidence }) => confidence < 1),
-  );
 }

@@ -1,6 +1,6 @@
 import { median } from 'es-toolkit';
 
-import { countMatches } from '../majority';
+import { countMatches, isMajority } from '../majority';
 import { measureLineGap } from './cell-line';
 import type { PlacedLine } from './place-cells';
 
@@ -17,6 +17,7 @@ export type RowLayout = {
   /** True when a second date is printed under the first. */
   stacksDates: boolean;
   hasBalanceOnEveryRow: boolean;
+  hasDescriptionsBesideDates: boolean;
 };
 
 /** A gap that exceeds the others by this many text heights separates two rows. */
@@ -72,6 +73,7 @@ export function detectRowLayout(lines: PlacedLine[]): RowLayout {
         date === completeLines[index - 1]?.date && pageIndex === completeLines[index - 1]?.pageIndex,
     ),
     hasAmountLast: amountLastCount > 0 && amountLastCount * 4 >= completeLines.length,
+    hasDescriptionsBesideDates: isMajority(completeLines, ({ description }) => description !== ''),
     stacksDates: completeLines.length > 0 && stackedCount * 2 > completeLines.length,
     hasBalanceOnEveryRow:
       completeLines.length > 1 && amountLastCount === 0 && completeLines.every(({ hasBalance }) => hasBalance),

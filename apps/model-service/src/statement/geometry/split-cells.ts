@@ -17,8 +17,9 @@ const DATE_START_PATTERN = /^(?:\S+ ){0,2}\S*\p{Nd}/u;
 const DOTTED_DAY_PATTERN = /^(?:[0-2]\d|3[01])\.(?:0\d|1[0-2])(?= |$)/;
 const SPACED_DAY_PATTERN = /^([0-3]\d) ([0-3]\d)$/;
 const RULE_PATTERN = /[|│]|[._=─-]{4,}/g;
-// OCR can drop the space after a date: "25/02Interest".
-const GLUED_DATE_PATTERN = /^\d{1,4}[./-]\d{2}(?:[./-]\d{2,4})?(?=[^\d\s./,:T-])/;
+// OCR can drop the space after a date: "25/0226/02" and "25/02Interest".
+const GLUED_DATES_PATTERN = /^\d{2}([./-])\d{2}(?:\1\d{4}|\1\d{2}|\.(?=\d{2}\.\d{2}\.))?(?=\d{2}\1\d{2})/;
+const GLUED_WORD_PATTERN = /^(?:\d{1,4}[./-]\d{2}(?:[./-]\d{2,4}|\.)? ?){1,2}(?<! )(?=[^\d\s./,:-])(?!T\d)/;
 
 /** Corrects what OCR commonly does to a number: "1O.5O", "12. 50" and "1.234.56". */
 function repairNumber(text: string): string {
@@ -48,7 +49,10 @@ function normalizeDate(cell: Cell, index: number): Cell {
   const text = cell.text.replace(SPACED_DAY_PATTERN, '$1/$2');
   return {
     ...cell,
-    text: index === 0 ? text.replace(GLUED_DATE_PATTERN, '$& ').replace(DOTTED_DAY_PATTERN, '$&.') : text,
+    text:
+      index === 0
+        ? text.replace(GLUED_DATES_PATTERN, '$& ').replace(GLUED_WORD_PATTERN, '$& ').replace(DOTTED_DAY_PATTERN, '$&.')
+        : text,
   };
 }
 

@@ -1,5 +1,6 @@
 import { maxBy } from 'es-toolkit';
 
+import type { TitleLabel } from '../../lexicon/statement/statement-lexicon';
 import { isZeroCell, readAmountCell } from '../formats/amount-cell';
 import { countMatches, isMajority } from '../majority';
 import { getTitleDirection, hasLabel, type Title } from '../vocabulary';
@@ -10,6 +11,8 @@ type MoneyRole = 'amount' | 'debit' | 'credit' | 'balance' | 'fee' | 'net' | 'ta
 /** Has either `amount`, or one or both of `debit` and `credit`, or none of them when the table lists no amounts. */
 export type MoneyColumns = Partial<Record<MoneyRole, Column>>;
 
+/** Labels that say nothing against amounts: "Transaction", "In local currency". */
+const NEUTRAL_LABELS: TitleLabel[] = ['description', 'currency', 'secondary'];
 const BALANCE_SAMPLE_SIZE = 50;
 const MAX_ROUNDING_ERROR = 0.0001;
 const MIN_EXCLUSIVE_SHARE = 0.7;
@@ -96,7 +99,10 @@ export function selectMoneyColumns(columns: Column[]): MoneyColumns {
   const findByRole = (role: MoneyRole | 'payment'): Column | undefined =>
     numeric.find(({ title, content }) => getTitleRole(title) === role && (content === 'number' || title.isExact));
   const untitled = numeric.filter(
-    (column) => column.content === 'number' && column.title.labels.size === 0 && !holdsIdentifiers(column),
+    (column) =>
+      column.content === 'number' &&
+      [...column.title.labels].every((label) => NEUTRAL_LABELS.includes(label)) &&
+      !holdsIdentifiers(column),
   );
 
   const holdsBalances = (column: Column): boolean =>

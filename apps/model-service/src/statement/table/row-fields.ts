@@ -7,6 +7,8 @@ import type { ColumnRole, ColumnRoles } from './column-roles';
 /** The text of a row for each role; empty when the table has no such column. */
 export type RowFields = Record<ColumnRole, string>;
 
+/** Keyword search dominates the time for a row, and a long description continues with references. */
+const MAX_SEARCHED_LENGTH = 120;
 const JOINED_ROLES: ColumnRole[] = ['description', 'note', 'type'];
 
 export function readRowFields(cells: string[], roles: ColumnRoles, timeZone: string): RowFields {
@@ -22,7 +24,10 @@ export function readRowFields(cells: string[], roles: ColumnRoles, timeZone: str
 
 /** Returns the words that say what a row is. */
 export function getRowText({ merchant, description, type, note }: RowFields): string {
-  return [merchant, description, type, note].filter((text) => text !== '').join('\n');
+  return [merchant, description, type, note]
+    .filter((text) => text !== '')
+    .map((text) => text.slice(0, MAX_SEARCHED_LENGTH))
+    .join('\n');
 }
 
 export function isTrueCell(cell: string): boolean {

@@ -1,27 +1,18 @@
 import { memoize } from 'es-toolkit';
 
 import type { PhraseLabel } from '../../lexicon/statement/statement-lexicon';
-import { isBlankCell, isZeroCell, readAmountCell } from '../formats/amount-cell';
+import { isBlankCell, isZeroCell } from '../formats/amount-cell';
 import { isDateCell } from '../formats/date-cell';
-import { findDeclaredCurrencies, findLabelCurrencies } from '../formats/document-locale';
+import { findLabelCurrencies } from '../formats/document-locale';
 import { countMatches } from '../majority';
-import type { StatementDocument, StatementTable, TableRow, TextCells } from '../statement-document';
+import type { StatementDocument, StatementTable, TableRow } from '../statement-document';
 import { getTitleDirection, listPhraseLabels, readTitle } from '../vocabulary';
 import { assignColumnRoles, type ColumnRoles } from './column-roles';
 import { findPrintedBalances, type PrintedBalance } from './printed-balances';
 import { removeRepeatedTables } from './repeated-tables';
 import { getRowText, readRowFields, type RowFields } from './row-fields';
-import { readSectionHeading, type Section } from './sections';
+import { applyCaption, type RowScope } from './row-scope';
 import { findSummaryLabel, type SummaryLabel } from './summary-label';
-
-/** What the lines above a row say about it. */
-type RowScope = {
-  section: Section;
-  /** Increases at each opening balance and at each change of currency. */
-  accountIndex: number;
-  /** The currencies that the amount's title or the account's heading can mean; empty when they name none. */
-  accountCurrencies: string[];
-};
 
 export type TransactionRow = RowScope &
   Pick<TableRow, 'cells' | 'location' | 'isMisaligned'> & {
@@ -33,32 +24,25 @@ export type TransactionRow = RowScope &
     hasOwnDate: boolean;
   };
 
-export type TableContent = { rows: TransactionRow[]; balances: PrintedBalance[] };
+export type TableContent = {
+  rows: TransactionRow[];
+  balances: PrintedBalance[];
+  /** The labels of the balance and total rows, which can date the period: "Balance on 31/12/2025". */
+  summaryTexts: string[];
+};
 
-type ReaderState = { balances: PrintedBalance[]; scope: RowScope; previousDate: string };
+type ReaderState = Omit<TableContent, 'rows'> & { scope: RowScope; previousDate: string };
 
 /** A CSV file with this share of empty date cells writes each date only once. */
 const MIN_OMITTED_DATE_SHARE = 0.25;
 // Longer than a currency code or a marker.
 const WORD_PATTERN = /\p{L}{4}|\p{Lo}|\p{L}[ /]\p{L}/u;
 
-function applyCaption(scope: RowScope, caption: TextCells): RowScope {
-  const currencies = findDeclaredCurrencies(caption);
-  const changesCurrency = currencies.length > 0 && currencies.join() !== scope.accountCurrencies.join();
-  const startsAccount = changesCurrency || findPrintedBalances(caption).some(({ kind }) => kind === 'opening');
-  // A line with an amount belongs to a summary: "Deposits  1,200.00".
-  const hasAmount = caption.some((cell) => (readAmountCell(cell)?.decimalCount ?? 0) > 0);
-  return {
-    section: (hasAmount ? null : readSectionHeading(caption)) ?? (startsAccount ? { kind: 'mixed' } : scope.section),
-    accountIndex: scope.accountIndex + (startsAccount ? 1 : 0),
-    accountCurrencies: changesCurrency ? currencies : scope.accountCurrencies,
-  };
-}
-
 function applySummaryRow(state: ReaderState, label: SummaryLabel, text: string, row: TransactionRow): void {
   const { balance, amount, credit, debit } = row.fields;
   const cell = [balance, amount, credit, debit && `-${debit}`].find((candidate) => !isBlankCell(candidate));
   state.balances.push(...findPrintedBalances(cell === undefined ? row.cells : [text.replace(/\d/g, ''), cell]));
+  state.summaryTexts.push(text);
   if (label === 'opening') {
     state.scope = { ...state.scope, accountIndex: state.scope.accountIndex + 1 };
   } else if (label === 'total') {
@@ -139,9 +123,11 @@ function readTable(
 export function readTables({ tables, textLines, source }: StatementDocument, timeZone: string): TableContent {
   const state: ReaderState = {
     balances: textLines.flatMap(findPrintedBalances),
+    summaryTexts: [],
     scope: { section: { kind: 'mixed' }, accountIndex: 0, accountCurrencies: [] },
     previousDate: '',
   };
   const tableRows = tables.map((table) => readTable(state, table, source, timeZone));
-  return { rows: (source === 'csv' ? tableRows : removeRepeatedTables(tableRows)).flat(), balances: state.balances };
+  const rows = (source === 'csv' ? tableRows : removeRepeatedTables(tableRows)).flat();
+  return { rows, balances: state.balances, summaryTexts: state.summaryTexts };
 }
