@@ -1,4 +1,5 @@
 import { type CalendarDate, type DecimalString, isCurrencyCode } from '@expense-tracker/domain';
+import { decodeXML } from 'entities';
 import { XMLParser } from 'fast-xml-parser';
 import { DateTime } from 'luxon';
 
@@ -45,9 +46,10 @@ const parser = new XMLParser({
   attributeNamePrefix: '',
   textNodeName: 'text',
   alwaysCreateTextNode: true,
-  htmlEntities: true,
+  // Entities that the file defines itself can expand without bound. decodeXML knows only the standard ones.
+  processEntities: false,
   // A name may be wrapped over several lines.
-  tagValueProcessor: (_name, text) => text.replace(/[\s\p{Control}]+/gu, ' '),
+  tagValueProcessor: (_name, text) => decodeXML(text).replace(/[\s\p{Control}]+/gu, ' '),
   isArray: (_name, _path, _isLeaf, isAttribute) => !isAttribute,
 });
 

@@ -6,10 +6,13 @@ import {
   UNREADABLE_DOCUMENT_MESSAGE,
 } from '@expense-tracker/domain';
 
+import type { TextPage } from '../layout/text-page';
 import type { PdfContent } from '../pdf/read-pdf';
 import { buildInvoiceDraft } from './build-invoice-draft';
+import { readCellRows } from './invoice-cells';
 import { mergeEmbeddedInvoice } from './merge-embedded-invoice';
 import { isPrintedName } from './parties/party-name';
+import { selectParties } from './parties/select-parties';
 import { type Invoice, readInvoice } from './read-invoice';
 
 function isSellerDoubtful(invoice: Invoice | null): boolean {
@@ -17,12 +20,13 @@ function isSellerDoubtful(invoice: Invoice | null): boolean {
 }
 
 /** Takes from OCR only a seller that the text layer lacks, because the text layer spells everything else better. */
-function mergeLetterhead(invoice: Invoice, recognized: Invoice | null): Invoice {
+function mergeLetterhead(invoice: Invoice, recognizedPage: TextPage): Invoice {
+  const { seller, buyer } = selectParties(readCellRows(recognizedPage, 0).flat());
   const hasNewSeller =
-    recognized?.seller &&
-    recognized.seller.confidence >= (invoice.seller?.confidence ?? 0) &&
-    !isPrintedName(recognized.seller.value, invoice.document.lines);
-  return hasNewSeller ? { ...invoice, seller: recognized.seller, buyer: recognized.buyer } : invoice;
+    seller &&
+    seller.confidence >= (invoice.seller?.confidence ?? 0) &&
+    !isPrintedName(seller.value, invoice.document.lines);
+  return hasNewSeller ? { ...invoice, seller, buyer } : invoice;
 }
 
 /** Throws `ExtractionError` when `content` holds no invoice. */
@@ -34,8 +38,8 @@ export async function extractInvoice(
   let invoice = printedInvoice && mergeEmbeddedInvoice(printedInvoice, xmlFiles);
   // A letterhead, or a whole invoice pasted into an email, is a picture on a page that also has a text layer.
   if (recognizeFirstPage && isSellerDoubtful(invoice)) {
-    const recognized = readInvoice(pages.with(0, await recognizeFirstPage()), context);
-    invoice = invoice ? mergeLetterhead(invoice, recognized) : recognized;
+    const firstPage = await recognizeFirstPage();
+    invoice = invoice ? mergeLetterhead(invoice, firstPage) : readInvoice([firstPage], context);
   }
   if (!invoice) {
     throw new ExtractionError('unreadable', UNREADABLE_DOCUMENT_MESSAGE);

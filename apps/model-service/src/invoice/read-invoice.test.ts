@@ -46,6 +46,10 @@ describe('a credit note', () => {
     expect(extractSketch(readSketch(name))).toMatchObject({ type: 'expense', isRefund: true });
   });
 
+  it.each(['^C R E D I T N O T E', '^Credit\n\n^Note'])('is recognised by the title %j', (title) => {
+    expect(extractSketch(`${title}\n\nInvoice 12\n\nTotal    €50.00`).isRefund).toBe(true);
+  });
+
   it.each(['Credit note no.', 'Refund within 30 days'])('is not implied by the text "%s"', (text) => {
     expect(extractSketch(`${HEADER}${text}\n\nTotal    €50.00`).isRefund).toBe(false);
   });
@@ -76,6 +80,7 @@ describe('the date', () => {
     ['Date: 03/04/2026\nDue date: 10/04/2026', '2026-04-03'],
     ['Due date: 2026-06-01\nOrder date: 2026-04-28\nDate: 2026-05-02', '2026-05-02'],
     ['1 Apr 2026 - 30 Apr 2026\n\n2 May 2026', '2026-05-02'],
+    ['23.06.26,11:09\n\n2 May 2026', '2026-05-02'],
     ['', null],
   ])('of %j is %s', (dates, expectedDate) => {
     expect(extractSketch(`${HEADER}\n\n\n${dates}\n\nTotal    50.00`).date).toBe(expectedDate);

@@ -28,14 +28,14 @@ export type Invoice = Parties & {
   isCreditNote: boolean;
 };
 
-/** Contracts, reports and price lists have prices too. An invoice also has a labelled sum or a title. */
+/** Contracts, reports and price lists have prices too. An invoice also has a labelled sum, a title or an issue date. */
 function isInvoice({ amounts }: ParsedDocument, cells: Cell[]): boolean {
   const prices = amounts.filter(({ isMoney }) => isMoney);
   const sums = amounts.filter((amount) => amount.label?.isClear && hasLabel(amount, 'payable', 'total', 'paid'));
-  const hasTitle = cells.some(
-    ({ keywords, pageIndex }) => pageIndex === 0 && hasKeyword(keywords, 'title', 'creditNote', 'heading'),
+  const hasHeader = cells.some(
+    ({ keywords, pageIndex }) => pageIndex === 0 && hasKeyword(keywords, 'title', 'creditNote', 'heading', 'issueDate'),
   );
-  return hasTitle ? prices.length + sums.length > 0 : sums.some(({ isMoney }) => isMoney);
+  return hasHeader ? prices.length + sums.length > 0 : sums.some(({ isMoney }) => isMoney);
 }
 
 /** Returns null when `pages` hold no invoice. */

@@ -46,7 +46,7 @@ function listLabelledDates({ text }: DocumentLine, order: DateOrder | null): Lab
     const label = text.slice(previous?.end ?? 0, match.start);
     const separators = [previous && label, next && text.slice(match.end, next.start)];
     const isRange = separators.some((separator) => RANGE_SEPARATOR_PATTERN.test(separator ?? ''));
-    const isPrintTime = label.trim() === '' && /^,? \d{1,2}:\d{2}/.test(text.slice(match.end));
+    const isPrintTime = label.trim() === '' && /^,? ?\d{1,2}:\d{2}/.test(text.slice(match.end));
     const score = isRange || isPrintTime ? SCORES.range : scoreLabel(label.slice(-MAX_LABEL_LENGTH));
     return { ...match, text: text.slice(match.start, match.end), score };
   });

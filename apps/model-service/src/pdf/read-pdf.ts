@@ -29,6 +29,8 @@ const OCR_FORMAT: JpegFormat = { pixelCount: 3_900_000, quality: 95 };
 const THUMBNAIL_FORMAT: JpegFormat = { pixelCount: 508_000, quality: 75 };
 const MAX_XML_BYTES = 5 * BYTES_PER_MEGABYTE;
 
+// pdf.js draws a page whose content is corrupt as a blank one.
+const EMPTY_MESSAGE = "This PDF is empty. If it shouldn't be, download it again.";
 const TOO_MANY_SCANS_MESSAGE = `This PDF has more than ${MAX_PDF_OCR_PAGES} scanned pages. Import it in parts.`;
 
 async function readPageSources(document: PDFDocumentProxy): Promise<PageSource[]> {
@@ -52,7 +54,7 @@ async function readPageSources(document: PDFDocumentProxy): Promise<PageSource[]
     }
   }
   if (scanCount === 0 && textlessPageCount === textLayers.length) {
-    throw new ExtractionError('invalid_file', 'This PDF is empty');
+    throw new ExtractionError('invalid_file', EMPTY_MESSAGE);
   }
   return sources;
 }
@@ -62,7 +64,7 @@ async function renderFirstPage(document: PDFDocumentProxy, format: JpegFormat): 
 }
 
 async function readXmlFiles(document: PDFDocumentProxy): Promise<string[]> {
-  const files = await limitMemoryGrowth<EmbeddedFiles | null>(document.getAttachments(), MAX_PARSING_MEMORY_BYTES);
+  const files = (await limitMemoryGrowth(document.getAttachments(), MAX_PARSING_MEMORY_BYTES)) as EmbeddedFiles | null;
   return Object.values(files ?? {}).flatMap(({ filename, content }) =>
     content && content.length <= MAX_XML_BYTES && /\.xml$/i.test(filename) ? new TextDecoder().decode(content) : [],
   );

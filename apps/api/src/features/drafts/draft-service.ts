@@ -2,7 +2,7 @@ import { ApiError, type Draft, type DraftAttachment } from '@expense-tracker/dom
 import { DateTime } from 'luxon';
 
 import type { Database } from '../../database/database';
-import { runAsSystem, type UserScope, writeAsUser, type WriteScope } from '../../database/scope';
+import { runAsSystem, writeAsUser, type WriteScope } from '../../database/scope';
 import { releaseAttachments } from '../attachments/attachment-service';
 import { assertDeleted } from '../sync/tombstone-repository';
 import { findTransactions } from '../transactions/transaction-queries';
