@@ -1,12 +1,13 @@
 import { describe, expect, it } from 'vitest';
 
 import { ENGLISH_BANK_FILES } from '../../test/statements/csv-english-banks';
+import { IRREGULAR_FILES } from '../../test/statements/csv-irregular-files';
 import { TRACKER_FILES } from '../../test/statements/csv-trackers';
 import { WORLD_BANK_FILES } from '../../test/statements/csv-world-banks';
 import { importCsv, listCashFlows, STANDARD_CASH_FLOWS } from '../../test/statements/statement-helpers';
 
 describe('CSV layouts', () => {
-  it.each([...ENGLISH_BANK_FILES, ...WORLD_BANK_FILES, ...TRACKER_FILES])(
+  it.each([...ENGLISH_BANK_FILES, ...WORLD_BANK_FILES, ...TRACKER_FILES, ...IRREGULAR_FILES])(
     'reads $name',
     ({ text, expected = STANDARD_CASH_FLOWS }) => {
       expect(listCashFlows(importCsv(text)).toSorted()).toEqual(expected.toSorted());

@@ -9,7 +9,7 @@ import { type CategorySuggestion, suggestCategory } from '../../category/suggest
 import { CONFIDENCE } from '../confidence';
 import { truncateText } from './truncate-text';
 
-export type CategoryRequest = {
+type CategoryRequest = {
   type: TransactionType;
   merchant: string | null;
   description: string;

@@ -1,6 +1,7 @@
 import { CONFIDENCE } from '../confidence';
 import { isMajority } from '../majority';
 import { type Direction, reverseDirection } from '../statement-document';
+import { readDirectionCell } from '../table/column-roles';
 import { isTrueCell } from '../table/row-fields';
 import type { Section } from '../table/sections';
 import { getTitleDirection, hasLabel, readTitle } from '../vocabulary';
@@ -16,6 +17,8 @@ type Convention = {
   isNormallyNegative: Record<Direction, boolean>;
   /** What a minus means on an unlabelled row; null when the document has no negative amount. */
   negativeDirection: Direction | null;
+  /** True when most amounts have a minus, so that the signs outrank a type column. */
+  isMostlyNegative: boolean;
   /** What a row without a sign or label means when only one direction is marked, as with "CR" or "+". */
   unmarkedDirection: Direction | null;
 };
@@ -53,18 +56,20 @@ function detectConvention(rows: ParsedRow[], isCardStatement: boolean): Conventi
     isCardStatement,
     isNormallyNegative: { out: isOutNegative, in: !isOutNegative && isMajority(listLabelled('in'), isNegative) },
     negativeDirection: hasSigns || rows.some(({ fields }) => /^-\d/.test(fields.fee)) ? negativeDirection : null,
+    isMostlyNegative: isMajority(singleColumnRows, isNegative),
     unmarkedDirection: findUnmarkedDirection(rows),
   };
 }
 
-function decideFromWords({ phrases, fields }: ParsedRow, isCardStatement: boolean): Decision {
-  const typeDirection = getTitleDirection(readTitle(fields.direction || fields.type));
-  const isRepayment =
-    phrases.has('repaymentReceived') ||
-    (isCardStatement && hasLabel(readTitle(fields.direction || fields.type), 'payment'));
-  const isMoneyIn = isRepayment || phrases.has('income') || phrases.has('refund') || typeDirection === 'in';
+function decideFromWords({ phrases, fields, roles }: ParsedRow, isCardStatement: boolean): Decision {
+  const type = fields.direction || fields.type;
+  const typeTitle = readTitle(type);
+  const isRepayment = phrases.has('repaymentReceived') || (isCardStatement && hasLabel(typeTitle, 'payment'));
+  const hasIncomeType =
+    (readDirectionCell(type) ?? getTitleDirection(typeTitle)) === 'in' ||
+    (roles.paidFrom.length > 0 && fields.paidInto !== '' && fields.paidFrom === '');
   // A list without any sign is a list of expenses, so only the exceptions are highlighted.
-  return isMoneyIn
+  return isRepayment || hasIncomeType || phrases.has('income') || phrases.has('refund')
     ? { direction: 'in', directionConfidence: CONFIDENCE.uncertain }
     : { direction: 'out', directionConfidence: CONFIDENCE.inferred };
 }
@@ -72,7 +77,7 @@ function decideFromWords({ phrases, fields }: ParsedRow, isCardStatement: boolea
 function decideDirection(row: ParsedRow, convention: Convention): Decision {
   const { labelledDirection, sign, section, fields, roles } = row;
   const { isCardStatement, isNormallyNegative, negativeDirection, unmarkedDirection } = convention;
-  if (labelledDirection) {
+  if (labelledDirection && !(convention.isMostlyNegative && roles.direction.length > 0)) {
     const hasUnusualSign = row.amount !== null && (sign === '-') !== isNormallyNegative[labelledDirection];
     const isAssumed = roles.debit[0]?.title.labels.size === 0 && roles.credit[0]?.title.labels.size === 0;
     return {

@@ -23,7 +23,7 @@ export type ParsedRow = TransactionRow & {
 export type Entry = ParsedRow & { direction: Direction; directionConfidence: number; isFee?: boolean };
 
 /** Returns the effect on the account in minor units: positive for money in. */
-export function getSignedAmount({ amount, direction }: Entry): bigint {
+function getSignedAmount({ amount, direction }: Entry): bigint {
   return (amount ?? 0n) * (direction === 'in' ? 1n : -1n);
 }
 

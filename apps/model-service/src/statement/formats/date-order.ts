@@ -17,7 +17,7 @@ export type DateEvidence = {
   today: CalendarDate;
 };
 
-export type InferredDateOrder = { order: DateOrder; isCertain: boolean };
+type InferredDateOrder = { order: DateOrder; isCertain: boolean };
 
 /** The dates of the document when it is read in `order`. */
 type Candidate = { order: DateOrder; dates: CalendarDate[]; hasYear: boolean };

@@ -104,6 +104,12 @@ describe('currency', () => {
     expect(importDates(['2026-09-21'], options)[0]).toMatchObject({ currency: 'ZAR', isCurrencyDefaulted: true });
   });
 
+  it('comes from the column that holds the amount', () => {
+    const { drafts } = importCsv('Date,Description,CAD$,USD$\n2026-09-21,Oak,-4.20,\n2026-09-22,Elm,,-9.00');
+
+    expect(drafts.map(({ amount, currency }) => `${amount} ${currency}`)).toEqual(['4.20 CAD', '9.00 USD']);
+  });
+
   it('can differ from row to row', () => {
     const { drafts } = importCsv('Date,Name,Amount,Currency\n2026-09-21,Oak,-4.20,eur\n2026-09-22,Elm,-900,JPY');
 

@@ -5,7 +5,7 @@ import type { DateOrder } from '../../readers/date-formats';
 import { findDates } from '../../readers/dates';
 import { countMatches, isMajority } from '../majority';
 
-export type PeriodEnd = { date: CalendarDate; isCertain: boolean };
+type PeriodEnd = { date: CalendarDate; isCertain: boolean };
 
 const DAYS_PER_LEAP_YEAR = 366;
 const MIN_BOUNDARY_GAP_DAYS = 62;

@@ -8,7 +8,7 @@ import type { PlacedLine } from './place-cells';
 import { countUpperLines, detectRowLayout, MAX_LINE_SPACING, type RowLayout } from './row-layout';
 
 /** The lines of one table row, or one line of other text. */
-export type LineGroup = { isRow: boolean; lines: PlacedLine[] };
+type LineGroup = { isRow: boolean; lines: PlacedLine[] };
 
 type Assembly = {
   layout: RowLayout;

@@ -6,6 +6,7 @@ import { hasLabel, isDateTitle, isMoneyTitle, readTitle } from '../vocabulary';
 import { type Cell, type CellLine, listTexts, measureOverlap, type Span } from './cell-line';
 import { alignWithTitles, type Cluster, clusterCells } from './cluster-cells';
 import type { Block } from './find-blocks';
+import { isCurrencyTitle } from './read-header';
 
 /** A `rowDate` starts a row; a `date` is a second one, such as the value date. */
 export type PageColumn = Span & { title: string; kind: 'rowDate' | 'date' | 'amount' | 'balance' | 'text' };
@@ -60,7 +61,8 @@ function holdsMoney({ cells }: Cluster): boolean {
 
 function isAmountTitle(text: string): boolean {
   const title = readTitle(text);
-  return (isMoneyTitle(title) || hasLabel(title, 'fee', 'tax')) && (title.isExact || !hasLabel(title, 'type'));
+  const namesMoney = isMoneyTitle(title) || hasLabel(title, 'fee', 'tax') || isCurrencyTitle(text);
+  return namesMoney && (title.isExact || !hasLabel(title, 'type'));
 }
 
 /** Returns the clusters of numbers, without those that are part of the descriptions. */

@@ -43,7 +43,7 @@ function splitAdjacentTitles(cell: Cell): Cell[] {
     : [cell];
 }
 
-function isCurrencyTitle(text: string): boolean {
+export function isCurrencyTitle(text: string): boolean {
   return text.length <= '(in EUR)'.length && findLabelCurrencies(text).length > 0;
 }
 

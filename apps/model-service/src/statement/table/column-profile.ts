@@ -2,6 +2,7 @@ import { isCurrencyCode } from '@expense-tracker/domain';
 
 import { isBlankCell, readAmountCell } from '../formats/amount-cell';
 import { convertNumericDate, isDateCell } from '../formats/date-cell';
+import { findLabelCurrencies } from '../formats/document-locale';
 import { countMatches } from '../majority';
 import type { StatementTable } from '../statement-document';
 import { hasLabel, isDateTitle, isMoneyTitle, readTitle, type Title } from '../vocabulary';
@@ -9,6 +10,8 @@ import { hasLabel, isDateTitle, isMoneyTitle, readTitle, type Title } from '../v
 export type Column = {
   index: number;
   title: Title;
+  /** The currencies that the title can mean; empty when it names none. */
+  currencies: string[];
   content: 'empty' | 'date' | 'number' | 'currency' | 'text';
   /** The cell of every row. */
   cells: string[];
@@ -47,7 +50,14 @@ export function profileColumns({ titles, rows }: StatementTable): Column[] {
     const title = readTitle(text);
     const cells = rows.map((row) => row.cells[index] ?? '');
     const sample = cells.filter((cell) => !isBlankCell(cell)).slice(0, SAMPLE_SIZE);
-    return { index, title, content: detectContent(title, sample), cells, sample };
+    return {
+      index,
+      title,
+      currencies: findLabelCurrencies(text),
+      content: detectContent(title, sample),
+      cells,
+      sample,
+    };
   });
 }
 

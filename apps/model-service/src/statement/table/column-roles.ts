@@ -6,24 +6,33 @@ import { countMatches } from '../majority';
 import type { Direction, StatementTable } from '../statement-document';
 import { getTitleDirection, hasLabel, isDateTitle, readTitle } from '../vocabulary';
 import { type Column, profileColumns, sortByRank } from './column-profile';
-import { type MoneyColumns, selectMoneyColumns } from './money-columns';
+import { findOtherCurrencyColumns, type MoneyColumns, selectMoneyColumns } from './money-columns';
 import { selectTextColumns, type TextRole } from './text-columns';
 
 export type ColumnRole =
-  keyof MoneyColumns | TextRole | 'date' | 'currency' | 'direction' | 'isIncome' | 'isRefund' | 'isTransfer';
+  | keyof MoneyColumns
+  | TextRole
+  | 'date'
+  | 'currency'
+  | 'direction'
+  | 'paidFrom'
+  | 'paidInto'
+  | 'isIncome'
+  | 'isRefund'
+  | 'isTransfer';
 
 /** The columns of each role, the preferred one first. */
 export type ColumnRoles = Record<ColumnRole, Column[]>;
 
-const SIGN_DIRECTIONS: Partial<Record<string, Direction>> = { '+': 'in', '-': 'out' };
+const CHARACTER_DIRECTIONS: Partial<Record<string, Direction>> = { '+': 'in', '-': 'out', i: 'in', I: 'in' };
 const BOOLEAN_PATTERN = /^(?:true|false|yes|no|y|n|0|1)$/i;
 const DIRECTION_SAMPLE_SIZE = 200;
 
-/** Reads a cell that is nothing but a direction: "Debit", "Income", "CR" or "+". */
+/** Reads a cell that is nothing but a direction: "Debit", "Income", "CR", "+" or "I" for income. */
 export function readDirectionCell(cell: string): Direction | null {
   const title = readTitle(cell);
   return (
-    (cell.length === 1 ? SIGN_DIRECTIONS[cell] : null) ??
+    (cell.length === 1 ? CHARACTER_DIRECTIONS[cell] : null) ??
     readMarker(cell) ??
     (title.isExact ? getTitleDirection(title) : null)
   );
@@ -96,22 +105,26 @@ export function assignColumnRoles(table: StatementTable): ColumnRoles | null {
   const isIncome = findFlag('credit').filter(({ content }) => content === 'text');
   const columns = allColumns.filter((column) => !isIncome.includes(column));
 
+  // One date in every row is that of the statement.
   const date = sortBy(
     columns.filter(({ content }) => content === 'date'),
-    [rankDateColumn],
+    [({ sample }) => Number(sample.length > 2 && new Set(sample).size === 1), rankDateColumn],
   );
   const money = selectMoneyColumns(columns);
   const mainAmount = money.amount ?? money.debit ?? money.credit;
   if (date.length === 0 || !mainAmount) {
     return null;
   }
+  // Some trackers name the account in either an "Expense" or an "Income" column.
+  const findAccountColumns = (direction: Direction): Column[] =>
+    columns.filter(({ title, content }) => content === 'text' && getTitleDirection(title) === direction);
   const direction = money.amount && selectDirectionColumn(columns);
   return {
     ...selectTextColumns(
       columns.filter((column) => ['text', 'empty'].includes(column.content) && column !== direction),
     ),
     date,
-    amount: toList(money.amount),
+    amount: money.amount ? [money.amount, ...findOtherCurrencyColumns(money.amount, columns)] : [],
     debit: toList(money.debit),
     credit: toList(money.credit),
     balance: toList(money.balance),
@@ -120,6 +133,8 @@ export function assignColumnRoles(table: StatementTable): ColumnRoles | null {
     tax: toList(money.tax),
     currency: toList(selectCurrencyColumn(allColumns, mainAmount)),
     direction: toList(direction),
+    paidFrom: findAccountColumns('out'),
+    paidInto: findAccountColumns('in'),
     isIncome,
     isRefund: findFlag('refund'),
     isTransfer: findFlag('transfer'),

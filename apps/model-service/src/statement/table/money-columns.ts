@@ -38,7 +38,7 @@ function getTitleRole(title: Title): MoneyRole | 'payment' | undefined {
 }
 
 function hasFormattedNumbers({ sample }: Column): boolean {
-  return sample.some((cell) => /\D/.test(cell));
+  return sample.some((cell) => /\P{Nd}/u.test(cell));
 }
 
 /** True for account numbers, references and row numbers. */
@@ -84,11 +84,27 @@ function areExclusive(first: Column, second: Column): boolean {
   return first !== second && smallerCount > 0 && smallerCount - sharedCount >= MIN_EXCLUSIVE_SHARE * smallerCount;
 }
 
+function hasOtherCurrency({ currencies }: Column, other: Column): boolean {
+  return currencies.length > 0 && currencies.join() !== other.currencies.join();
+}
+
+/** Returns the columns that take the place of `amount` in the rows of another currency: "CAD" and "USD". */
+export function findOtherCurrencyColumns(amount: Column, columns: Column[]): Column[] {
+  return columns.filter(
+    (column) =>
+      column.content === 'number' &&
+      (getTitleRole(column.title) ?? 'amount') === 'amount' &&
+      hasOtherCurrency(column, amount) &&
+      areExclusive(amount, column),
+  );
+}
+
 function selectUntitledAmounts(columns: Column[]): MoneyColumns {
   const formattedColumns = columns.filter(hasFormattedNumbers);
   const candidates = formattedColumns.length > 0 ? formattedColumns : columns;
   const fullest = maxBy(candidates, countValues);
-  const counterpart = fullest && candidates.find((column) => areExclusive(fullest, column));
+  const counterpart =
+    fullest && candidates.find((column) => areExclusive(fullest, column) && !hasOtherCurrency(column, fullest));
   // Most rows of an account are money out. Running balances correct this assumption.
   return counterpart ? { debit: fullest, credit: counterpart } : { amount: fullest };
 }

@@ -1,6 +1,6 @@
 import { mapValues, uniq } from 'es-toolkit';
 
-import { isBlankCell } from '../formats/amount-cell';
+import { isBlankCell, isZeroCell } from '../formats/amount-cell';
 import { convertNumericDate, removeTime } from '../formats/date-cell';
 import type { ColumnRole, ColumnRoles } from './column-roles';
 
@@ -17,7 +17,7 @@ export function readRowFields(cells: string[], roles: ColumnRoles, timeZone: str
     if (JOINED_ROLES.includes(role)) {
       return uniq(values).join('\n');
     }
-    const value = values.find((cell) => !isBlankCell(cell));
+    const value = values.find((cell) => !(role === 'amount' ? isZeroCell(cell) : isBlankCell(cell)));
     return role === 'date' ? removeTime(convertNumericDate(value ?? '', timeZone)) : (value ?? values[0] ?? '');
   });
 }

@@ -3,7 +3,6 @@ import { memoize } from 'es-toolkit';
 import type { PhraseLabel } from '../../lexicon/statement/statement-lexicon';
 import { isBlankCell, isZeroCell } from '../formats/amount-cell';
 import { isDateCell } from '../formats/date-cell';
-import { findLabelCurrencies } from '../formats/document-locale';
 import { countMatches } from '../majority';
 import type { StatementDocument, StatementTable, TableRow } from '../statement-document';
 import { getTitleDirection, listPhraseLabels, readTitle } from '../vocabulary';
@@ -65,6 +64,12 @@ function findRowSummaryLabel(
     : null;
 }
 
+function findTitleCurrencies({ amount, debit, credit, balance }: ColumnRoles, cells: string[]): string[] | undefined {
+  const filledAmounts = amount.filter(({ index }) => amount.length === 1 || !isZeroCell(cells[index] ?? ''));
+  return [...filledAmounts, ...debit, ...credit, ...balance].find(({ currencies }) => currencies.length > 0)
+    ?.currencies;
+}
+
 function omitsRepeatedDates({ date }: ColumnRoles, source: StatementDocument['source']): boolean {
   const cells = date[0]?.cells ?? [];
   const omittedCount = countMatches(cells.slice(0, -1), (cell) => cell === '');
@@ -82,9 +87,7 @@ function readTable(
     state.balances.push(...table.rows.flatMap(({ cells }) => findPrintedBalances(cells)));
     return [];
   }
-  const titleCurrencies = [...roles.amount, ...roles.debit, ...roles.credit, ...roles.balance]
-    .map(({ index }) => findLabelCurrencies(table.titles[index] ?? ''))
-    .find((currencies) => currencies.length > 0);
+
   const inheritsDates = omitsRepeatedDates(roles, source);
   const isDate = memoize(isDateCell);
   const rows: TransactionRow[] = [];
@@ -98,6 +101,7 @@ function readTable(
       (hasOwnDate && getRowText(fields)) || tableRow.cells.filter((cell) => WORD_PATTERN.test(cell)).join(' ');
     const phrases = listPhraseLabels(`${text}\n${fields.category}`);
     const row = { ...tableRow, ...state.scope, fields, roles, phrases, hasOwnDate };
+    const titleCurrencies = findTitleCurrencies(roles, tableRow.cells);
     // A heading can narrow a title's "$" to one dollar.
     if (titleCurrencies && !row.accountCurrencies.some((currency) => titleCurrencies.includes(currency))) {
       row.accountCurrencies = titleCurrencies;
