@@ -3,28 +3,36 @@ import { readFileSync, writeFileSync } from 'node:fs';
 
 import { MAX_MERCHANT_LENGTH } from '@expense-tracker/domain';
 
-import { getShopTypeCategory } from '../src/lexicon/brands/shop-types';
+import { findBusinessWords } from '../src/category/category-words';
+import { findPlaces } from '../src/country/country-words';
+import { countLetters } from '../src/readers/text-span';
+import { getShopTypeCategories } from '../src/lexicon/brands/shop-types';
 
 type SourceItem = { locationSet: { include?: unknown[] }; tags: Record<string, string> };
 type SourceIndex = { nsi: Record<string, { items: SourceItem[] }> };
 
 const OUTPUT_URL = new URL('../src/lexicon/brands/shop-brands.tsv', import.meta.url);
 const SOURCE_PATH_PATTERN =
-  /^brands\/|^transit\/route\/(?:train|subway|tram)$|^operators\/amenity\/(?:parking|post_office)$/;
+  /^brands\/|^transit\/route\/(?:train|subway|tram|bus|ferry)$|^operators\/amenity\/(?:parking|post_office)$/;
 const NAME_TAGS_BY_TREE: Record<string, string[]> = {
-  brands: ['brand', 'name', 'brand:en'],
+  brands: ['brand', 'name', 'brand:en', 'short_name', 'official_name'],
   transit: ['network', 'network:short', 'operator'],
-  operators: ['operator'],
+  operators: ['operator', 'operator:short'],
 };
 // A brand with several shop types is mainly the earliest of these. "*" stands for every other type.
 const SHOP_TYPE_PRECEDENCE = [
   'supermarket',
+  'wholesale',
   'furniture',
   'doityourself',
+  'car_rental',
   'fuel',
   'convenience',
+  'pharmacy',
   '*',
   'cafe',
+  'car',
+  'bus',
   'charging_station',
 ];
 
@@ -43,15 +51,24 @@ function listCountries({ locationSet }: SourceItem): string[] {
   return [...new Set(countries.map((country) => (country === 'fx' ? 'FR' : country.toUpperCase())))];
 }
 
+function isUsableName(name: string, shopType: string): boolean {
+  const isGeneric = [...findPlaces(name), ...findBusinessWords(name)].some(
+    ({ start, end }) => end - start === name.length,
+  );
+  // A bus network of one word is usually named after its town, unless the word is an acronym.
+  const mayBeTown = shopType === 'bus' && !/ |^\p{Lu}{3,}$|\p{Lo}{4}/u.test(name);
+  return countLetters(name) > 0 && !isGeneric && name.length <= MAX_MERCHANT_LENGTH && !mayBeTown;
+}
+
 function listRows(path: string, items: SourceItem[]): string[] {
   const [tree = '', , shopType = ''] = path.split('/');
-  if (!SOURCE_PATH_PATTERN.test(path) || !getShopTypeCategory(shopType)) {
+  if (!SOURCE_PATH_PATTERN.test(path) || getShopTypeCategories(shopType).length === 0) {
     return [];
   }
   return items.flatMap((item) => {
     const names = (NAME_TAGS_BY_TREE[tree] ?? []).flatMap((tag) => item.tags[tag]?.split(';') ?? []);
     return names
-      .filter((name) => /\p{L}/u.test(name) && name.length <= MAX_MERCHANT_LENGTH)
+      .filter((name) => isUsableName(name, shopType))
       .map((name) => [name.trim(), shopType, ...listCountries(item)].join('\t'));
   });
 }

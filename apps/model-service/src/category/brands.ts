@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 import { type CategoryKey, getMerchantKey, MAX_NOTE_LENGTH } from '@expense-tracker/domain';
 import { distance } from 'fastest-levenshtein';
 
-import { getShopTypeCategory } from '../lexicon/brands/shop-types';
+import { getShopTypeCategories } from '../lexicon/brands/shop-types';
 import { WELL_KNOWN_BRANDS } from '../lexicon/brands/well-known-brands';
 import { listKeywordEntries } from '../lexicon/keyword-list';
 import { createKeywordMatcher } from '../lexicon/keyword-matcher';
@@ -34,8 +34,7 @@ function readShopBrands(): BrandEntry[] {
   const rows = readFileSync(new URL('../lexicon/brands/shop-brands.tsv', import.meta.url), 'utf8').split(/\r?\n/);
   return rows.flatMap((row) => {
     const [name = '', shopType = '', ...countries] = row.split('\t');
-    const categoryKey = getShopTypeCategory(shopType);
-    return categoryKey ? [{ name, categoryKey, shopType, countries }] : [];
+    return getShopTypeCategories(shopType).map((categoryKey) => ({ name, categoryKey, shopType, countries }));
   });
 }
 

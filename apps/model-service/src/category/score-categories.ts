@@ -11,7 +11,7 @@ const WEIGHTS = {
   /** A brand that only starts the merchant's name may be a coincidence: "Star Dental". */
   leadingBrand: 7,
   shortLeadingBrand: 3.5,
-  innerBrand: 1.5,
+  innerBrand: 0.8,
   businessInMerchant: 8,
   itemInMerchant: 3,
   /** A franchise prints its own company name above the brand. */
@@ -21,8 +21,8 @@ const WEIGHTS = {
 };
 /** The share of a brand's weight that its side businesses get, so that the items can select one. */
 const SIDE_BUSINESS_FACTOR = 0.75;
-/** The details alone approach this score, which is below that of a brand or a kind of business. */
-const MAX_DETAILS_SCORE = 7.5;
+/** The details alone approach this score, which is below that of a brand. */
+const MAX_DETAILS_SCORE = 9;
 const MIN_PARTIAL_BRAND_LENGTH = 4;
 const SHORT_BRAND_PATTERN = /^\P{Lo}{1,6}$/u;
 

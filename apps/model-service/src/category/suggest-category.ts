@@ -13,8 +13,8 @@ export type CategoryQuery = {
   details?: string;
   /** The ISO 3166 code of the merchant's country, which excludes the brands of other countries. */
   country?: string;
-  /** The default category that the form of a document suggests. It only breaks ties and fills in for missing words. */
-  likelyKey?: CategoryKey;
+  /** Scores from the form of a document, which are added to those of its words. */
+  formScores?: ReadonlyMap<CategoryKey, number>;
 };
 
 export type CategorySuggestion = { categoryId: string; confidence: number };
@@ -22,10 +22,12 @@ export type CategorySuggestion = { categoryId: string; confidence: number };
 const HISTORY_CONFIDENCE = 0.98;
 const CLEAR_CONFIDENCE = 0.9;
 const UNCLEAR_CONFIDENCE = 0.6;
+const MIN_CLEAR_SCORE = 1;
+/** The many words of a document match by chance more often than the few of a sentence. */
+const MIN_CLEAR_DOCUMENT_SCORE = 2.5;
 const CLEAR_SCORE_RATIO = 1.4;
 /** The score that a default category gains when the text names it, which matters after it was renamed. */
 const NAMED_CATEGORY_SCORE = 4;
-const LIKELY_CATEGORY_SCORE = 0.9;
 
 function suggestFromHistory({ type, merchant }: CategoryQuery, context: CategoryContext): CategorySuggestion | null {
   const savedIds = merchant ? getUserIndex(context).categoryIdsByMerchantKey.get(getMerchantKey(merchant)) : [];
@@ -63,14 +65,15 @@ function suggestFromText(query: CategoryQuery, context: CategoryContext): Catego
     .map((category) => {
       const textScore = (category.key && scores.get(category.key)) ?? 0;
       const nameScore = namedCategories.includes(category) ? NAMED_CATEGORY_SCORE : 0;
-      const formScore = category.key === query.likelyKey ? LIKELY_CATEGORY_SCORE : 0;
+      const formScore = (category.key && query.formScores?.get(category.key)) ?? 0;
       return { id: category.id, score: textScore + nameScore + formScore };
     })
     .sort((first, second) => second.score - first.score);
   if (!best || best.score === 0) {
     return null;
   }
-  const isClear = best.score > LIKELY_CATEGORY_SCORE && best.score >= CLEAR_SCORE_RATIO * (runnerUp?.score ?? 0);
+  const minScore = query.formScores ? MIN_CLEAR_DOCUMENT_SCORE : MIN_CLEAR_SCORE;
+  const isClear = best.score >= minScore && best.score >= CLEAR_SCORE_RATIO * (runnerUp?.score ?? 0);
   return { categoryId: best.id, confidence: isClear ? CLEAR_CONFIDENCE : UNCLEAR_CONFIDENCE };
 }
 

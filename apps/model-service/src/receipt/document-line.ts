@@ -37,7 +37,7 @@ function isPrintedCurrency({ kind, start, end, isBesideNumber }: CurrencyMatch, 
   return kind === 'name' ? isBesideNumber : !/^[a-z]$/i.test(text.slice(start, end));
 }
 
-export function readLine({ segments }: TextLine, index: number): DocumentLine {
+export function readLine({ segments }: Pick<TextLine, 'segments'>, index: number): DocumentLine {
   const { text, cells } = joinSegments(segments);
   const currencies = findCurrencies(text).filter((match) => isPrintedCurrency(match, text));
   const keywords = findReceiptKeywords(text);

@@ -35,8 +35,17 @@ describe('extractReceipt', () => {
     expect(extractReceiptText('Marlow Yard\n12 College Road\nMilk  1.20\nTotal  1.20').categoryId).toBe('groceries');
   });
 
+  it.each([
+    ['0,845 kg x 2,99  2,53', 'groceries'],
+    ['40063813 Xqz  2,53', 'shopping'],
+    ['1 x Xqz  2,53', 'dining'],
+    ['1,749 EUR/l  2,53', 'transport'],
+  ])('takes the category from the form of the line "%s"', (line, expected) => {
+    expect(extractReceiptText(`Marlow Yard\n${line}\nTotal  2,53`).categoryId).toBe(expected);
+  });
+
   it('gives low confidence to a category that only the form of the receipt suggests', () => {
-    const fields = extractReceiptText('Marlow Yard\n4006381333931  1.20\nTotal  1.20');
+    const fields = extractReceiptText('Marlow Yard\nXqz 500g  1.20\nTotal  1.20');
 
     expect(fields).toMatchObject({ categoryId: 'groceries', confidence: { categoryId: 0.6 } });
   });

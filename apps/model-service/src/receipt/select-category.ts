@@ -1,25 +1,12 @@
-import { type CategoryKey, getMerchantKey } from '@expense-tracker/domain';
+import { getMerchantKey } from '@expense-tracker/domain';
 
 import { type CategorySuggestion, suggestCategory } from '../category/suggest-category';
 import type { CategoryContext } from '../category/user-categories';
-import { countLetters, maskSpans } from '../readers/text-span';
-import { findPriceLines, hasLabel } from './document-amounts';
+import { maskSpans } from '../readers/text-span';
+import { findPriceLines } from './document-amounts';
 import { type DocumentLine, hasRole } from './document-line';
+import { scoreReceiptForm } from './form-scores';
 import type { ParsedDocument } from './read-document';
-
-const MIN_GROCERY_ITEM_COUNT = 10;
-const MIN_ITEM_LETTER_COUNT = 3;
-// An EAN-13 or UPC code.
-const BARCODE_PATTERN = /(?:^| )\d{12,13}(?: |$)/;
-
-/** Most till receipts are from restaurants or food shops, and those of shops are long or list barcodes. */
-function getLikelyCategory({ lines, amounts }: ParsedDocument): CategoryKey {
-  const items = amounts.filter(({ label, line }) => !label && countLetters(line.text) >= MIN_ITEM_LETTER_COUNT);
-  const isLong = new Set(items.map(({ line }) => line)).size >= MIN_GROCERY_ITEM_COUNT;
-  const hasBarcodes = lines.some(({ text, keywords }) => keywords.length === 0 && BARCODE_PATTERN.test(text));
-  const hasTableService = amounts.some((amount) => hasLabel(amount, 'tip', 'service'));
-  return (isLong || hasBarcodes) && !hasTableService ? 'groceries' : 'dining';
-}
 
 /** Removes what says nothing about the purchase: "Thank you for shopping", or the address "12 College Road". */
 function describePurchase(line: DocumentLine, priceLines: ReadonlySet<DocumentLine>): string {
@@ -38,7 +25,7 @@ export function selectCategory(
   const otherLines = document.lines.filter(({ text }) => getMerchantKey(text) !== merchantKey);
   const details = otherLines.map((line) => describePurchase(line, priceLines)).join('\n');
   return suggestCategory(
-    { type: 'expense', merchant, details, country: document.country?.code, likelyKey: getLikelyCategory(document) },
+    { type: 'expense', merchant, details, country: document.country?.code, formScores: scoreReceiptForm(document) },
     context,
   );
 }

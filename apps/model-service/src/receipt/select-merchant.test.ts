@@ -17,6 +17,8 @@ describe('the merchant', () => {
     ['continues on a line with its kind of business', 'MARLOW\nPHARMACY', 'Marlow Pharmacy'],
     ["has its brand's spelling", 'MCDONALDS HIGH STREET', "McDonald's"],
     ['is not a brand that starts the name of another business', 'SHELL BEACH CAFE', 'Shell Beach Cafe'],
+    ['is the quoted name beside a legal form', 'UAB "Sodas", parduotuvė', 'Sodas'],
+    ['is separated from an address in its row', '12 Mill Road        Marlow Yard', 'Marlow Yard'],
     ['is a brand with one misread letter', 'STARBUGKS', 'Starbucks'],
     ['has no digit misread inside a word', 'MARL0W YARD', 'Marlow Yard'],
     ['regains spaces around its kind of business', 'MARLOWHARDWARE', 'Marlow Hardware'],

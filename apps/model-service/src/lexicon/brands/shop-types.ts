@@ -5,10 +5,10 @@ import { listKeywordEntries } from '../keyword-list';
 const CATEGORY_KEYS_BY_SHOP_TYPE = new Map(
   listKeywordEntries<CategoryKey>({
     groceries: `supermarket, convenience, wholesale, greengrocer, butcher, seafood, dairy, cheese, deli, frozen_food,
-      health_food, alcohol, wine, beverages, confectionery, chocolate, tea, kiosk, bakery`,
-    dining: 'restaurant, fast_food, cafe, pub, bar, ice_cream, pastry, coffee',
+      health_food, alcohol, wine, beverages, confectionery, chocolate, tea, kiosk`,
+    dining: 'restaurant, fast_food, cafe, pub, bar, ice_cream, pastry, coffee, bakery',
     transport: `fuel, charging_station, parking, car_wash, car_repair, car_parts, tyres, car, car_sharing, motorcycle,
-      vehicle_inspection, train, subway, tram`,
+      vehicle_inspection, train, subway, tram, bus, ferry`,
     travel: 'hotel, motel, hostel, caravan_site, travel_agency, car_rental',
     shopping: `clothes, shoes, bag, fashion_accessories, jewelry, watches, department_store, variety_store, general,
       catalogue, second_hand, charity, electronics, electrical, computer, hifi, camera, appliance, mobile_phone,
@@ -27,7 +27,16 @@ const CATEGORY_KEYS_BY_SHOP_TYPE = new Map(
   }),
 );
 
-/** Maps an OpenStreetMap tag value, such as "fast_food", to a default category. */
-export function getShopTypeCategory(shopType: string): CategoryKey | undefined {
-  return CATEGORY_KEYS_BY_SHOP_TYPE.get(shopType);
+// The items decide whether a purchase at these shops belongs to another category.
+const SIDE_CATEGORY_KEYS: Partial<Record<string, CategoryKey[]>> = {
+  bakery: ['groceries'],
+  chemist: ['health', 'groceries'],
+  department_store: ['groceries'],
+  variety_store: ['groceries'],
+};
+
+/** Maps an OpenStreetMap tag value, such as "fast_food", to its default categories, the usual one first. */
+export function getShopTypeCategories(shopType: string): CategoryKey[] {
+  const key = CATEGORY_KEYS_BY_SHOP_TYPE.get(shopType);
+  return key ? [key, ...(SIDE_CATEGORY_KEYS[shopType] ?? [])] : [];
 }

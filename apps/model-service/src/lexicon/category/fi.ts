@@ -9,12 +9,16 @@ export const FINNISH: CategoryLexicon = {
     shopping: 'kirjakauppa, rautakauppa, tavaratalo',
     health: '*apteekki',
     housing: 'vuokra',
+    entertainment: 'elokuva*, *museo',
+    office: 'posti, toimistotarv*',
     insurance: '*vakuutus',
     salary: 'palkka',
   },
   items: {
-    groceries: '*maito, *leipä, *juusto, banaani, kurkku, pantti, muovikassi',
+    groceries: `*maito, *leipä, *juusto, banaani, kurkku, pantti, muovikassi, voi, kerma, *jogurtti, rahka, kananmuna*,
+      omena, tomaatti, peruna, sipuli, porkkana, jauheliha, broileri*, *makkara, kinkku, *suklaa, *mehu`,
     dining: 'pöytä, kahvi, olut, *ateria',
-    transport: 'bensiini',
+    transport: 'bensiini, *lippu, matka, juna',
+    shopping: 'paita, housut, kengät, sukat, takki, kirja, lelu*, paristo*, takuu, palautusoikeus, vaihto oikeus',
   },
 };

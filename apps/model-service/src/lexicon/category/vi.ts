@@ -11,8 +11,9 @@ export const VIETNAMESE: CategoryLexicon = {
     office: 'văn phòng phẩm, bưu điện',
   },
   items: {
-    groceries: 'sữa, trứng, rau, thịt',
-    dining: 'phở, bún, lẩu, bia, bánh mì, nướng',
+    groceries: 'sữa, trứng, rau, thịt, sữa chua, mì gói, nước mắm, dầu ăn, gạo, kẹo, cà chua, bột giặt',
+    dining: 'phở, bún, lẩu, bia, bánh mì, nướng, cơm, trà, gỏi, chiên, xào, khăn lạnh, sinh tố, bàn số',
     transport: 'xăng',
+    shopping: 'áo, giày, sách, đổi trả, bảo hành',
   },
 };

@@ -53,7 +53,7 @@ export const ENGLISH: ReceiptLexicon = {
     manager, operator, customer, time, dine in, take out, take away, auth, approved, description, price, survey,
     feedback, hours, powered by, store no, transaction, merchant id, owned by, formerly known as, valid, please, keep,
     retain, returnable, refundable, exchange, visit, follow us, scan, download, available, wifi, mid, tid, aid,
-    licensee, open, item, number, careline, hotline, helpline, customer service, contact, driver`,
+    licensee, open, item, number, careline, hotline, helpline, customer service, contact, driver, seat`,
   legalForm: `ltd, limited, llc, llp, inc, incorporated, corp, corporation, plc, pty ltd, pte ltd, pvt ltd,
     private limited, company, enterprise, enterprises, trading`,
 };

@@ -24,6 +24,6 @@ export const JAPANESE: ReceiptLexicon = {
   greeting: 'ありがとう, いらっしゃいませ, 毎度, ご来店',
   merchantLabel: '加盟店名, 店舗名, 事業者名',
   address: '丁目, 番地',
-  metadata: '電話, レジ, 担当, 営業時間, テーブル, 伝票',
+  metadata: '電話, レジ, 担当, 営業時間, テーブル, 伝票, 番号',
   legalForm: '株式会社, 有限会社, 合同会社',
 };

@@ -9,6 +9,7 @@ const MIN_DOMINANT_SHARE = 0.65;
 const WEAK_ADDRESS_STRENGTH = 0.3;
 const POSTAL_NUMBER_PATTERN = /^\d{2,}[ ,-]|\d{4}/; // 12 Mill Road, D-10115 Berlin
 const HOUSE_NUMBER_PATTERN = /\p{L}[ ,.]{0,2}\d{1,3}[a-z]?$/iu; // Am Markt 4a
+const REFERENCE_NUMBER_PATTERN = /[\d-]{11,}/g; // A tax or phone number
 const PRICE_OR_TIME_PATTERN = /\d[.,:]\d{2}/;
 
 /** Returns how much a line looks like an address, from 0 to 1. */
@@ -21,7 +22,7 @@ export function getAddressStrength({ name, line, hasLegalForm }: MerchantCandida
   if (
     POSTAL_NUMBER_PATTERN.test(name) ||
     placeShare > MIN_DOMINANT_SHARE ||
-    (/\d/.test(line.text) && (hasAddressWord || placeShare > 0))
+    (/\d/.test(line.text.replace(REFERENCE_NUMBER_PATTERN, '')) && (hasAddressWord || placeShare > 0))
   ) {
     return 1;
   }

@@ -1,7 +1,7 @@
 import { findBusinessWords } from '../../category/category-words';
 import type { TextSegment } from '../../layout/text-page';
 import { countLetters, maskSpans, type TextSpan } from '../../readers/text-span';
-import { type DocumentLine, getSegments, getTextHeight, hasRole } from '../document-line';
+import { type DocumentLine, getSegments, getTextHeight, hasRole, readLine } from '../document-line';
 
 /** The part of a line, or of two consecutive lines, that can be a merchant's name. */
 export type MerchantCandidate = {
@@ -13,6 +13,13 @@ export type MerchantCandidate = {
 };
 
 const MAX_LINE_LENGTH = 120;
+const HEADER_LINE_COUNT = 6;
+/** In text heights. */
+const MIN_GAP_RATIO = 2;
+// A branch or registration number: "#12", "No. 4", "(04512)".
+const TRAILING_NUMBER_PATTERN = /(?:#|\bn[or]\b\.?) ?\d.*$|\(?(?<!\d)\d{3}\P{L}*$/iu;
+// Much of Europe puts the trade name in quotation marks beside the legal form: UAB "Sodas".
+const QUOTED_NAME_PATTERN = /["«„“]([^"«»„“”]{3,40})["»“”]/;
 const MIN_LETTER_COUNT = 2;
 const MIN_LOGO_HEIGHT_RATIO = 1.35;
 const MAX_LOGO_LINE_LENGTH = 8;
@@ -42,10 +49,9 @@ function findNameSpan(line: DocumentLine): TextSpan {
 }
 
 function trimDecoration(text: string): string {
-  return text
-    .replace(/(?:#|\bn[or]\b\.?) ?\d.*$|\(?\d{3,}[^\p{L}]*$/iu, '')
-    .replace(/^[^\p{L}\d("]+|[^\p{L}\p{M}\d)"]+$/gu, '')
-    .replace(/\s+/g, ' ');
+  const name = text.replace(TRAILING_NUMBER_PATTERN, '').replace(/\s+/g, ' ');
+  const closedName = name.includes('(') ? name : name.replaceAll(')', '');
+  return closedName.replace(/^[^\p{L}\d("]+|[^\p{L}\p{M}\d)"]+$/gu, '');
 }
 
 function isLogoLine({ text, cells }: DocumentLine, medianTextHeight: number): boolean {
@@ -74,10 +80,27 @@ function isContinuation(line: DocumentLine, nextLine: DocumentLine, medianTextHe
   );
 }
 
+/** A logo or name can share its row with an address. A row with a label stays whole, so that its value is no name. */
+function splitAtWideGaps(line: DocumentLine): DocumentLine[] {
+  if (line.index >= HEADER_LINE_COUNT || line.keywords.some((keyword) => !hasRole(keyword, 'address', 'legalForm'))) {
+    return [line];
+  }
+  const segments = line.cells.map(({ segment }) => segment);
+  const minGap = MIN_GAP_RATIO * getTextHeight(segments);
+  const starts = segments.flatMap(({ box }, index) =>
+    box.left - (segments[index - 1]?.box.right ?? -Infinity) >= minGap ? [index] : [],
+  );
+  return starts.length === 1
+    ? [line]
+    : starts.map((start, index) => readLine({ segments: segments.slice(start, starts[index + 1]) }, line.index));
+}
+
 function readCandidate(line: DocumentLine): MerchantCandidate {
   const span = findNameSpan(line);
-  const name = line.text.slice(span.start, span.end);
-  return { name, line, span, segments: getSegments(line, span), hasLegalForm: listLegalForms(line).length > 0 };
+  const hasLegalForm = listLegalForms(line).length > 0;
+  const quotedName = hasLegalForm ? QUOTED_NAME_PATTERN.exec(line.text)?.[1] : undefined;
+  const name = quotedName ?? line.text.slice(span.start, span.end);
+  return { name, line, span, segments: getSegments(line, span), hasLegalForm };
 }
 
 function hasOwnWords({ line, span }: MerchantCandidate): boolean {
@@ -85,7 +108,10 @@ function hasOwnWords({ line, span }: MerchantCandidate): boolean {
 }
 
 export function listMerchantCandidates(lines: DocumentLine[], medianTextHeight: number): MerchantCandidate[] {
-  const candidates = lines.filter(({ text }) => text.length <= MAX_LINE_LENGTH).map(readCandidate);
+  const candidates = lines
+    .filter(({ text }) => text.length <= MAX_LINE_LENGTH)
+    .flatMap(splitAtWideGaps)
+    .map(readCandidate);
   return candidates
     .map((candidate, index) => {
       const next = candidates[index + 1];

@@ -1,6 +1,6 @@
 import { getMerchantKey } from '@expense-tracker/domain';
 
-import { findBrands, findSimilarBrand } from '../../category/brands';
+import { type BrandMatch, findBrands, findSimilarBrand } from '../../category/brands';
 import { findBusinessWords } from '../../category/category-words';
 import { getLetterShare, maskSpans } from '../../readers/text-span';
 import { findPriceLines } from '../document-amounts';
@@ -47,6 +47,7 @@ const NAME_DECAY = 0.8;
 const LINE_DECAY = 0.95;
 const ILLEGIBLE_CONFIDENCE = 0.6;
 const MIN_KEY_LENGTH = 4;
+const MIN_DISTINCTIVE_BRAND_LENGTH = 7;
 const VERY_SHORT_KEY_PATTERN = /^\P{Lo}{1,3}$/u;
 const MIN_HEADER_LINE_COUNT = 3;
 const LOGO_LINE_COUNT = 8;
@@ -63,16 +64,24 @@ function sharesName(key: string, otherKey: string): boolean {
   );
 }
 
+/** "Shell Mill Road" is a branch of Shell, while "Shell Beach Cafe" is another business. */
+function isBranchName(name: string, brand: BrandMatch, country: string | undefined): boolean {
+  const businessWords = findBusinessWords(maskSpans(name, [brand]), country);
+  const isSameBusiness = businessWords.every(({ categoryKeys }) =>
+    categoryKeys.some((key) => brand.categoryKeys.includes(key)),
+  );
+  return brand.isWellKnown && brand.start === 0 && isSameBusiness;
+}
+
 function findBrandName(candidate: MerchantCandidate, country: string | undefined): string | undefined {
   const { name, line } = candidate;
   const exactBrand = findBrands(name, country).find((brand) => {
-    // "Shell Mill Road" is a branch of Shell, while "Shell Beach Cafe" is another business.
-    const isOtherBusiness = findBusinessWords(maskSpans(name, [brand]), country).some(
-      ({ categoryKeys }) => !categoryKeys.some((key) => brand.categoryKeys.includes(key)),
-    );
-    return (
-      (brand.isWholeName && !isMetadata(candidate)) || (brand.isWellKnown && brand.start === 0 && !isOtherBusiness)
-    );
+    // Below the logo, a short international name such as "Mini" or "Next" is an ordinary word.
+    const isDistinctive =
+      brand.name.length >= MIN_DISTINCTIVE_BRAND_LENGTH ||
+      line.index < MIN_HEADER_LINE_COUNT ||
+      brand.countries.includes(country ?? '');
+    return (brand.isWholeName && isDistinctive && !isMetadata(candidate)) || isBranchName(name, brand, country);
   });
   return exactBrand?.name ?? (line.index < LOGO_LINE_COUNT ? findSimilarBrand(name, country) : undefined);
 }

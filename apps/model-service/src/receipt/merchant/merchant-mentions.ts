@@ -14,6 +14,7 @@ export type MerchantMention = { name: string; isBrand: boolean; segments: TextSe
 
 const SCORES = {
   brandDomain: 6.5,
+  brandInDomain: 4,
   domain: 3.4,
   wellKnownBrand: 5,
   localBrand: 3.5,
@@ -21,6 +22,7 @@ const SCORES = {
   repetition: 2,
 };
 const MIN_BRAND_LENGTH = 4;
+const MIN_SUFFIX_LENGTH = 6;
 const THIRD_PARTY_NAMES = new Set(
   splitKeywords(`gmail, hotmail, yahoo, outlook, icloud, mail, gmx, web, naver, yandex, google, facebook, instagram, twitter,
     youtube, tiktok, tripadvisor, yelp, payone, sumup, squareup, clover, toasttab, zettle, stripe, paypal, nalog, ofd,
@@ -34,22 +36,26 @@ export function listOwnDomains({ text }: DocumentLine): string[] {
     .filter((name) => !THIRD_PARTY_NAMES.has(name));
 }
 
-/** A domain such as "tellexample.com" confirms one of `printedBrands`. */
-function listDomainMentions(
-  line: DocumentLine,
-  printedBrands: string[],
-  country: string | undefined,
-): MerchantMention[] {
+/** Finds the brand that a domain names or ends with, as a survey's domain does: "tellexample". */
+function findDomainBrand(domain: string, country: string | undefined): string | undefined {
+  const suffixCount = Math.max(1, domain.length - MIN_SUFFIX_LENGTH + 1);
+  const suffixes = Array.from({ length: suffixCount }, (_, start) => domain.slice(start));
+  return suffixes.flatMap((suffix) => findBrands(suffix, country)).find(({ isWholeName }) => isWholeName)?.name;
+}
+
+function listDomainMentions(line: DocumentLine, country: string | undefined): MerchantMention[] {
   return listOwnDomains(line).map((domain) => {
-    const brandName =
-      findBrands(domain, country).find(({ isWholeName }) => isWholeName)?.name ??
-      printedBrands.find((name) => domain.includes(getMerchantKey(name)));
+    const brandName = findDomainBrand(domain, country);
     const segments = line.cells.map(({ segment }) => segment).filter(({ text }) => text.toLowerCase().includes(domain));
+    if (!brandName) {
+      return { name: domain.replaceAll('-', ' '), isBrand: false, segments, score: SCORES.domain };
+    }
+    const isWholeDomain = getMerchantKey(brandName) === getMerchantKey(domain);
     return {
-      name: brandName ?? domain.replaceAll('-', ' '),
-      isBrand: brandName !== undefined,
+      name: brandName,
+      isBrand: true,
       segments,
-      score: brandName ? SCORES.brandDomain : SCORES.domain,
+      score: isWholeDomain ? SCORES.brandDomain : SCORES.brandInDomain,
     };
   });
 }
@@ -58,7 +64,8 @@ function listBrandMentions(line: DocumentLine, country: string | undefined): Mer
   return findBrands(line.text, country)
     .filter(
       ({ name }) =>
-        (name.length >= MIN_BRAND_LENGTH || /\p{Lo}{3}/u.test(name)) && !THIRD_PARTY_NAMES.has(getMerchantKey(name)),
+        (getMerchantKey(name).length >= MIN_BRAND_LENGTH || /\p{Lo}{3}/u.test(name)) &&
+        !THIRD_PARTY_NAMES.has(getMerchantKey(name)),
     )
     .filter((brand) => !line.keywords.some(({ start, end }) => start <= brand.start && end >= brand.end))
     .map((brand) => {
@@ -76,15 +83,15 @@ function listBrandMentions(line: DocumentLine, country: string | undefined): Mer
 /** Finds brands and domains anywhere but in the items, which name the brands of goods. */
 export function listMerchantMentions({ lines, amounts, country }: ParsedDocument): MerchantMention[] {
   const priceLines = findPriceLines(amounts);
-  const otherLines = lines.filter((line) => !priceLines.has(line));
-  const brandMentions = otherLines.flatMap((line) =>
-    listBrandMentions(line, country?.code).map((mention) => ({ ...mention, line })),
-  );
-  const printedBrands = [...new Set(brandMentions.map(({ name }) => name))];
-  const domainMentions = otherLines.flatMap((line) =>
-    listDomainMentions(line, printedBrands, country?.code).map((mention) => ({ ...mention, line })),
-  );
-  return groupItems([...brandMentions, ...domainMentions], ({ name }) => getMerchantKey(name)).map((group) => {
+  const mentions = lines
+    .filter((line) => !priceLines.has(line))
+    .flatMap((line) =>
+      [...listDomainMentions(line, country?.code), ...listBrandMentions(line, country?.code)].map((mention) => ({
+        ...mention,
+        line,
+      })),
+    );
+  return groupItems(mentions, ({ name }) => getMerchantKey(name)).map((group) => {
     const [{ line, ...first }] = group;
     const bestScore = group.reduce((best, { score }) => Math.max(best, score), 0);
     return { ...first, score: bestScore + (group.some((other) => other.line !== line) ? SCORES.repetition : 0) };
