@@ -3,7 +3,7 @@ import { createHash } from 'node:crypto';
 /** One line of a labels file. Each evaluator narrows it to its own shape. */
 export type Label = Record<string, unknown>;
 
-export type DataSet = {
+type DataSet = {
   /** The absolute directory of the labels file, which also holds the documents. */
   directory: string;
   /** The name of the labels file, such as "labels.jsonl". */

@@ -5,8 +5,8 @@ import { MAX_MERCHANT_LENGTH } from '@expense-tracker/domain';
 
 import { findBusinessWords } from '../src/category/category-words';
 import { findPlaces } from '../src/country/country-words';
-import { countLetters } from '../src/readers/text-span';
 import { getShopTypeCategories } from '../src/lexicon/brands/shop-types';
+import { countLetters } from '../src/readers/text-span';
 
 type SourceItem = { locationSet: { include?: unknown[] }; tags: Record<string, string> };
 type SourceIndex = { nsi: Record<string, { items: SourceItem[] }> };
@@ -75,7 +75,7 @@ function listRows(path: string, items: SourceItem[]): string[] {
 
 const [sourcePath] = process.argv.slice(2);
 if (!sourcePath) {
-  throw new Error('Usage: npx tsx scripts/build-brand-index.ts <path of nsi.json>');
+  throw new Error('Usage: npm run build-brand-index -- <absolute path of nsi.json>');
 }
 const { nsi } = JSON.parse(readFileSync(sourcePath, 'utf8')) as SourceIndex;
 const rows = new Set(Object.entries(nsi).flatMap(([path, { items }]) => listRows(path, items)));

@@ -9,6 +9,9 @@ import { CONFIDENCE } from '../receipt/selection';
 import { getPartyKey, isSameParty } from './parties/party-name';
 import type { Field, Invoice } from './read-invoice';
 
+/** An invoice that the user issued is freelance income unless a word, which scores at least 1, says otherwise. */
+const ISSUED_INVOICE_SCORES = new Map([['freelance', 0.9] as const]);
+
 /** The rest of an invoice is about banks, taxes and deliveries, whatever was bought. */
 function describeItems({ amounts }: ParsedDocument): string {
   const lastSumIndex = amounts.findLastIndex((amount) => hasLabel(amount, 'subtotal', 'net', 'total', 'payable'));
@@ -23,8 +26,8 @@ function selectCategory(
   query: CategoryQuery,
   context: ExtractionContext,
 ): CategorySuggestion | null {
-  const likelyKey = query.type === 'income' ? 'freelance' : undefined;
-  const suggestion = suggestCategory({ ...query, details: describeItems(document), likelyKey }, context);
+  const formScores = query.type === 'income' ? ISSUED_INVOICE_SCORES : undefined;
+  const suggestion = suggestCategory({ ...query, details: describeItems(document), formScores }, context);
   const isFromMerchant = suggestion?.categoryId === suggestCategory(query, context)?.categoryId;
   return suggestion && !isFromMerchant ? { ...suggestion, confidence: CONFIDENCE.uncertain } : suggestion;
 }

@@ -8,7 +8,7 @@ import {
   listKeyLengths,
 } from './keyword-index';
 
-export type KeywordMatch<Label> = TextSpan & {
+type KeywordMatch<Label> = TextSpan & {
   /** The labels of all entries with this keyword, in the order of the entries. */
   labels: Label[];
   /** False when the match needed an edit or a missing space. */
