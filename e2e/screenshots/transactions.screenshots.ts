@@ -28,13 +28,13 @@ it('captures a filled list', async () => {
   await captureState(page, 'no-match');
   await tapControl(page, 'Show all transactions');
 
-  for (const [filterName, option] of [
-    ['date', 'Last month'],
-    ['type', 'Expenses'],
+  for (const [filterName, option, role] of [
+    ['date', 'Last month', 'button'],
+    ['type', 'Expenses', 'radio'],
   ]) {
     await tapControl(page, `Filter by ${filterName}`);
     await captureState(page, `${filterName}-filter`);
-    await tapControl(page, option, 'radio');
+    await tapControl(page, option, role);
   }
   for (const [filterName, option] of [
     ['category', 'Travel'],

@@ -71,9 +71,15 @@ export function ChipBar({ children }: { children: ReactNode }): ReactNode {
   );
 }
 
+/** Chips that wrap onto further lines. */
+export function ChipGroup({ children }: { children: ReactNode }): ReactNode {
+  return <Row style={styles.group}>{children}</Row>;
+}
+
 const styles = StyleSheet.create({
   touchTarget: { minHeight: SIZES.touchTarget, maxWidth: '100%', justifyContent: 'center' },
   chip: { minHeight: 36, gap: 6, paddingHorizontal: 13, borderRadius: RADII.pill },
+  group: { flexWrap: 'wrap', columnGap: SPACING.small },
   bar: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SPACING.margin },
   barContent: { gap: SPACING.small, paddingHorizontal: SPACING.margin },
 });

@@ -2,9 +2,8 @@ import { getNameKey, MAX_TAG_NAME_LENGTH, normalizeText } from '@expense-tracker
 import { compact, uniqBy, xorBy } from 'es-toolkit';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
-import { StyleSheet } from 'react-native';
 
-import { Button, Chip, Icon, Row, TextField } from '../../ui';
+import { Button, Chip, ChipGroup, Icon, TextField } from '../../ui';
 import { useReplicaView } from '../account/use-account';
 
 type TagPickerProps = {
@@ -51,7 +50,7 @@ export function TagPicker({ selectedNames, doneLabel = 'Done', onChange, onDone 
         maxLength={MAX_TAG_NAME_LENGTH}
         enterKeyHint="done"
       />
-      <Row style={styles.chips}>
+      <ChipGroup>
         {matchingNames.map((name) => (
           <Chip
             key={name}
@@ -67,10 +66,8 @@ export function TagPicker({ selectedNames, doneLabel = 'Done', onChange, onDone 
             onPress={addTypedName}
           />
         )}
-      </Row>
+      </ChipGroup>
       <Button label={doneLabel} onPress={finishSelection} />
     </>
   );
 }
-
-const styles = StyleSheet.create({ chips: { flexWrap: 'wrap', columnGap: 8 } });

@@ -3,7 +3,7 @@ import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import type { ReactNode } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 
-import { Button, Chip, Column, FieldError, Icon, RowGroup, Sheet, useSheet } from '../../ui';
+import { Button, Chip, Column, Icon, RowGroup, Sheet, useSheet } from '../../ui';
 import { PickerRow } from './fields/field-row';
 import { NoteField } from './fields/note-field';
 import { TagsField } from './fields/tags-field';
@@ -30,13 +30,12 @@ export function DetailsField({ form, isCompact }: ResponsiveFieldProps): ReactNo
       {isCompact ? (
         <Column isFlexible align="flex-start">
           <Chip
-            label={summary || LABEL}
-            accessibilityLabel={`${LABEL}: ${summary}`}
+            label={error ?? (summary || LABEL)}
+            accessibilityLabel={`${LABEL}: ${error ?? summary}`}
             variant={error ? 'danger' : 'surface'}
             leading={<Icon icon={SlidersHorizontal} color="textSecondary" size={16} />}
             onPress={openSheet}
           />
-          <FieldError message={error} />
         </Column>
       ) : (
         <PickerRow label={LABEL} value={summary} error={error} onPress={openSheet} />

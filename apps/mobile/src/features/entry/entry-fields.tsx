@@ -1,9 +1,9 @@
 import type { Transaction } from '@expense-tracker/domain';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { Column, Row, RowGroup } from '../../ui';
+import { Card, Divider, SPACING } from '../../ui';
 import { AmountDisplay } from './amount-display';
 import { DetailsField } from './details-field';
 import { CategoryChips } from './fields/category-field';
@@ -12,47 +12,49 @@ import { DateField } from './fields/date-field';
 import { MerchantField } from './fields/merchant-field';
 import type { TransactionForm } from './transaction-form';
 
-type EntryFieldsProps = { form: TransactionForm; stored?: Transaction };
+type EntryFieldsProps = { form: TransactionForm; stored?: Transaction; isCompact: boolean };
 
-export function RegularEntryFields({ form, stored }: EntryFieldsProps): ReactNode {
+/** Both layouts have the same tree, so that resizing the window keeps the focus and any open sheet. */
+export function EntryFields({ form, stored, isCompact }: EntryFieldsProps): ReactNode {
   const type = useWatch({ control: form.control, name: 'type' });
+  const styles = isCompact ? compactStyles : regularStyles;
   return (
-    <>
-      <Column align="center" justify="center" style={styles.growing}>
+    <View style={styles.fields}>
+      <View style={styles.currencyAndAmount}>
         <CurrencyField form={form} />
-        <AmountDisplay form={form} stored={stored} />
-      </Column>
+        <View style={styles.amount}>
+          <AmountDisplay form={form} stored={stored} isCompact={isCompact} />
+        </View>
+      </View>
       <CategoryChips key={type} form={form} />
-      <RowGroup>
+      <Card style={regularStyles.card}>
         <MerchantField form={form} />
-        <DateField form={form} />
-        <DetailsField form={form} />
-      </RowGroup>
-    </>
+        <View style={isCompact && compactStyles.dateAndDetails}>
+          {!isCompact && <Divider isInset />}
+          <DateField form={form} isCompact={isCompact} />
+          {!isCompact && <Divider isInset />}
+          <DetailsField form={form} isCompact={isCompact} />
+        </View>
+      </Card>
+    </View>
   );
 }
 
-/** For a short screen: the currency sits beside the amount, and date and details share one line. */
-export function CompactEntryFields({ form, stored }: EntryFieldsProps): ReactNode {
-  const type = useWatch({ control: form.control, name: 'type' });
-  return (
-    <Column style={styles.growing}>
-      <Row gap="small" style={styles.growing}>
-        <Column isFlexible>
-          <AmountDisplay isCompact form={form} stored={stored} />
-        </Column>
-        <CurrencyField form={form} />
-      </Row>
-      <CategoryChips key={type} form={form} />
-      <RowGroup>
-        <MerchantField form={form} />
-      </RowGroup>
-      <Row gap="small" align="flex-start">
-        <DateField isCompact form={form} />
-        <DetailsField isCompact form={form} />
-      </Row>
-    </Column>
-  );
-}
+const regularStyles = StyleSheet.create({
+  fields: { flexGrow: 1, gap: SPACING.gap },
+  currencyAndAmount: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
+  amount: { alignSelf: 'stretch', alignItems: 'center' },
+  card: { gap: 0, padding: 0, overflow: 'hidden' },
+});
 
-const styles = StyleSheet.create({ growing: { flexGrow: 1 } });
+const compactStyles = StyleSheet.create({
+  fields: { flexGrow: 1 },
+  currencyAndAmount: { flexGrow: 1, flexDirection: 'row-reverse', alignItems: 'center', gap: SPACING.small },
+  amount: { flex: 1 },
+  dateAndDetails: {
+    flexDirection: 'row',
+    gap: SPACING.small,
+    paddingHorizontal: SPACING.small,
+    paddingBottom: SPACING.tight,
+  },
+});

@@ -15,7 +15,7 @@ import {
   showToast,
   UnsavedChangesGuard,
 } from '../../ui';
-import { CompactEntryFields, RegularEntryFields } from './entry-fields';
+import { EntryFields } from './entry-fields';
 import { TypeField } from './fields/type-fields';
 import { Keypad } from './keypad';
 import { type EntryPhoto, PhotoField } from './photo-field';
@@ -45,7 +45,6 @@ export function EntryForm({ initialValues, initialPhoto, stored, onSave }: Entry
   const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible);
   const { isLeaving, leaveScreen } = useLeaveScreen();
   const isCompact = useIsCompactLayout();
-  const EntryFields = isCompact ? CompactEntryFields : RegularEntryFields;
 
   async function saveEntry(fields: SubmittedFields): Promise<void> {
     try {
@@ -81,7 +80,7 @@ export function EntryForm({ initialValues, initialPhoto, stored, onSave }: Entry
   );
   return (
     <Screen header={header} footer={footer}>
-      <EntryFields form={form} stored={stored} />
+      <EntryFields form={form} stored={stored} isCompact={isCompact} />
       <UnsavedChangesGuard hasChanges={(isDirty || changedPhoto !== undefined) && !isLeaving} />
     </Screen>
   );

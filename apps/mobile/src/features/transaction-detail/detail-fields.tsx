@@ -27,7 +27,7 @@ function RateRow({ transaction }: DetailFieldsProps): ReactNode {
     <DetailRow
       label={`Rate on ${formatters.formatDate(rateDate, 'short')}`}
       value={formatRate(transaction, homeCurrency, formatters)}
-      annotation={isRateEstimated ? estimateNotice : undefined}
+      notice={isRateEstimated ? estimateNotice : undefined}
     />
   );
 }

@@ -8,11 +8,13 @@ type DetailRowProps = {
   value?: string;
   /** Secondary text after `value`. */
   annotation?: string;
+  /** A warning on its own line. */
+  notice?: string;
   children?: ReactNode;
 };
 
 /** A read-only field. A value that does not fit beside its label moves below it. */
-export function DetailRow({ label, value, annotation, children }: DetailRowProps): ReactNode {
+export function DetailRow({ label, value, annotation, notice, children }: DetailRowProps): ReactNode {
   return (
     <Row accessible justify="space-between" style={styles.row}>
       <Text variant="secondary" color="textSecondary">
@@ -31,6 +33,11 @@ export function DetailRow({ label, value, annotation, children }: DetailRowProps
         )}
         {children}
       </Row>
+      {notice !== undefined && (
+        <Text variant="caption" color="warning" style={styles.notice}>
+          {notice}
+        </Text>
+      )}
     </Row>
   );
 }
@@ -45,5 +52,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.margin,
     paddingVertical: SPACING.gap,
   },
+  notice: { width: '100%' },
   values: { flexShrink: 1, flexWrap: 'wrap', columnGap: SPACING.small, rowGap: SPACING.tight },
 });

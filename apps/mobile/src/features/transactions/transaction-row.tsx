@@ -5,10 +5,10 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Paperclip from 'lucide-react-native/icons/paperclip';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { LocalTransaction } from '../../sync/transaction-overlay';
-import { Badge, CategoryIcon, Checkbox, Column, Icon, ListRow, Row, Text, useFormatters } from '../../ui';
+import { Badge, CategoryIcon, Checkbox, Column, Icon, ListRow, Row, SPACING, Text, useFormatters } from '../../ui';
 import { useReplicaView } from '../account/use-account';
 import { useIsSyncDelayed } from './use-is-sync-delayed';
 
@@ -31,12 +31,12 @@ function RowSubtitle({ transaction, text }: { transaction: LocalTransaction; tex
     isPending && isSyncDelayed && <Badge icon={RefreshCw} label="Pending sync" />
   );
   return (
-    <Row gap="tight">
+    <Row style={[styles.subtitle, badge && styles.wrapping]}>
       <Text variant="caption" color="textSecondary" numberOfLines={1}>
         {text}
       </Text>
       {attachmentId !== null && <Icon icon={Paperclip} color="textSecondary" size={13} />}
-      {badge && <View style={styles.badge}>{badge}</View>}
+      {badge}
     </Row>
   );
 }
@@ -92,4 +92,8 @@ export function TransactionRow({
   );
 }
 
-const styles = StyleSheet.create({ leading: { width: 40 }, badge: { maxWidth: '100%' } });
+const styles = StyleSheet.create({
+  leading: { width: 40 },
+  subtitle: { columnGap: SPACING.tight },
+  wrapping: { flexWrap: 'wrap' },
+});

@@ -83,7 +83,7 @@ describe('the list', () => {
   });
 
   it.each([
-    ['date', 'Last month', 'radio', 'Nordlicht'],
+    ['date', 'Last month', 'button', 'Nordlicht'],
     ['type', 'Income', 'radio', 'Nordlicht'],
     ['category', /^Dining$/, 'button', 'Café Linden'],
     ['tag', 'Business', 'button', 'Café Linden'],

@@ -46,7 +46,7 @@ function TransactionsView({ title, initialFilter, isTab = false }: TransactionsV
         {!isHistoryEmpty && (
           <>
             <SearchField
-              label="Search merchant, note or amount"
+              label="Search name, note or amount"
               value={filter.searchText ?? ''}
               onChangeText={(searchText) => updateFilter({ searchText })}
             />

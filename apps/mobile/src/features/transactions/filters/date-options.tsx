@@ -11,7 +11,7 @@ import type { ReactNode } from 'react';
 
 import { useDeviceAdapters } from '../../../device/device-adapters';
 import type { DatePickerProps } from '../../../device/native-date-picker';
-import { Button, OptionRow, RowGroup, useFormatters, useSheet } from '../../../ui';
+import { Button, Chip, ChipGroup, RowGroup, useFormatters, useSheet } from '../../../ui';
 import { PickerRow } from '../../entry/fields/field-row';
 import type { FilterOptionsProps } from './filter-options';
 
@@ -57,16 +57,16 @@ export function DateOptions({ filter: { from, to }, onChange, onDone }: FilterOp
 
   return (
     <>
-      <RowGroup>
+      <ChipGroup>
         {listPresets(today).map(({ title, period }) => (
-          <OptionRow
+          <Chip
             key={title}
-            title={title}
-            isSelected={period.from === from && period.to === to}
+            label={title}
+            variant={period.from === from && period.to === to ? 'selected' : 'surface'}
             onPress={() => selectPreset(period)}
           />
         ))}
-      </RowGroup>
+      </ChipGroup>
       <RowGroup>
         <BoundaryRow
           title="From"

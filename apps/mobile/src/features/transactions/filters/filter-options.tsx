@@ -1,9 +1,9 @@
 import { TRANSACTION_TYPES } from '@expense-tracker/domain';
 import { uniq, xor } from 'es-toolkit';
 import { type ReactNode, useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import { Button, CategoryGlyph, Chip, OptionRow, Row, RowGroup, SPACING, Text } from '../../../ui';
+import { Button, CategoryGlyph, Chip, ChipGroup, OptionRow, RowGroup, Text } from '../../../ui';
 import { useReplicaView } from '../../account/use-account';
 import { useTransactionQuery } from '../use-transaction-query';
 import { type FilterProps, type ListField, TYPE_PLURAL_LABELS } from './filter-chips';
@@ -18,7 +18,7 @@ type OptionChipsProps = FilterProps & {
 function OptionChips({ field, options, filter, onChange }: OptionChipsProps): ReactNode {
   const selectedValues = filter[field] ?? [];
   return (
-    <Row style={styles.chips}>
+    <ChipGroup>
       {options.map(({ value, label, leading }) => (
         <Chip
           key={value}
@@ -28,7 +28,7 @@ function OptionChips({ field, options, filter, onChange }: OptionChipsProps): Re
           onPress={() => onChange({ [field]: xor(selectedValues, [value]) })}
         />
       ))}
-    </Row>
+    </ChipGroup>
   );
 }
 
@@ -96,5 +96,3 @@ export function CurrencyOptions({ onDone, ...props }: FilterOptionsProps): React
     </>
   );
 }
-
-const styles = StyleSheet.create({ chips: { flexWrap: 'wrap', columnGap: SPACING.small } });
