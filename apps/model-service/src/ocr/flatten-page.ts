@@ -9,7 +9,7 @@ type SlopeField = { samples: SlopeSample[]; lineHeight: number };
 /** A shorter region was fitted at the page's angle, so it says nothing about its own row. */
 const MIN_ELONGATION = 3.5;
 /** The distances, in line heights, at which a sample's influence falls to a quarter. */
-const INFLUENCE_RADIUS = { x: 6, y: 3 };
+const INFLUENCE_RADIUS = { x: 3, y: 4 };
 const INTEGRATION_STEP_COUNT = 4;
 
 /**
@@ -41,7 +41,8 @@ function sampleSlopes({ center, width, height, angle, curvature }: TextRegion, p
     x: x + offset,
     y,
     slope: Math.tan(angle - pageAngle) + 2 * curvature * offset,
-    weight: elongation ** 2,
+    // The variance of a fitted slope falls with the cube of the line's length.
+    weight: elongation ** 3,
   }));
 }
 

@@ -35,7 +35,9 @@ export async function startTesseractPool(workerCount: number): Promise<Tesseract
       const poolWorker = await acquireWorker();
       try {
         await selectLanguage(poolWorker, language);
-        return await recognizeWords(poolWorker.worker, line);
+        const words = await recognizeWords(poolWorker.worker, line, Tesseract.PSM.SINGLE_LINE);
+        // Line finding improves accuracy, but it discards some lines as noise.
+        return words.length > 0 ? words : await recognizeWords(poolWorker.worker, line, Tesseract.PSM.RAW_LINE);
       } finally {
         releaseWorker(poolWorker);
       }
@@ -49,16 +51,17 @@ export async function startTesseractPool(workerCount: number): Promise<Tesseract
 async function selectLanguage(poolWorker: PoolWorker, language: TesseractLanguage): Promise<void> {
   if (poolWorker.language !== language) {
     await poolWorker.worker.reinitialize(language);
-    // Without `debug_file`, Tesseract prints diagnostics to stderr.
-    await poolWorker.worker.setParameters({
-      tessedit_pageseg_mode: Tesseract.PSM.SINGLE_LINE,
-      debug_file: '/dev/null',
-    });
     poolWorker.language = language;
   }
 }
 
-async function recognizeWords(worker: Tesseract.Worker, line: GrayImage): Promise<Tesseract.Word[]> {
+async function recognizeWords(
+  worker: Tesseract.Worker,
+  line: GrayImage,
+  mode: Tesseract.PSM,
+): Promise<Tesseract.Word[]> {
+  // Without `debug_file`, Tesseract prints diagnostics to stderr.
+  await worker.setParameters({ tessedit_pageseg_mode: mode, debug_file: '/dev/null' });
   const { data } = await worker.recognize(encodePortableGraymap(line), {}, { text: false, blocks: true });
   const paragraphs = (data.blocks ?? []).flatMap((block) => block.paragraphs);
   return paragraphs.flatMap(({ lines }) => lines).flatMap(({ words }) => words);

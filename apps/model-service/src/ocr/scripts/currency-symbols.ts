@@ -1,11 +1,14 @@
 import { calculatePitch, type Glyph, isReliable, type Recognition, removeSpaces } from '../recognition/recognition';
 import type { TokenReader } from './tesseract-tokens';
 
+type Edge = { position: number; minRoom: number };
+
 /** Enough to identify the currency; each region adds about 30 ms. */
 const MAX_REGION_COUNT = 4;
 const MIN_SYMBOL_CONFIDENCE = 0.4;
-/** In pitches from the centre of an amount's outer digit: to the edge of the region, and to another character. */
-const MIN_ROOM_AT_EDGE = 1.7;
+// In pitches from an amount's outer digit. PaddleOCR places a character left of its centre.
+const LEFT_EDGE: Edge = { position: 0, minRoom: 1.1 };
+const RIGHT_EDGE: Edge = { position: 1, minRoom: 1.6 };
 const MIN_ROOM_BETWEEN_GLYPHS = 2.7;
 
 const AMOUNT_PATTERN = /\d[\d.,]*[.,]\d\d(?![\d.,])/g;
@@ -33,17 +36,17 @@ function hasRoomForSymbol({ glyphs }: Recognition): boolean {
   const text = glyphs.map((glyph) => glyph.text.charAt(0)).join('');
   return [...text.matchAll(AMOUNT_PATTERN)].some(
     ({ 0: amount, index }) =>
-      hasRoomOutward(glyphs.slice(0, index + 1).reverse(), 0, pitch) ||
-      hasRoomOutward(glyphs.slice(index + amount.length - 1), 1, pitch),
+      hasRoomOutward(glyphs.slice(0, index + 1).reverse(), LEFT_EDGE, pitch) ||
+      hasRoomOutward(glyphs.slice(index + amount.length - 1), RIGHT_EDGE, pitch),
   );
 }
 
-/** `glyphs` run from an amount's outer digit towards the region's edge at `edgePosition`. */
-function hasRoomOutward(glyphs: Glyph[], edgePosition: number, pitch: number): boolean {
+/** `glyphs` run from an amount's outer digit towards the region's `edge`. */
+function hasRoomOutward(glyphs: Glyph[], edge: Edge, pitch: number): boolean {
   const [digit, neighbor, secondNeighbor] = removeSpaces(glyphs);
-  const distance = Math.abs((neighbor?.position ?? edgePosition) - (digit?.position ?? 0)) / pitch;
+  const distance = Math.abs((neighbor?.position ?? edge.position) - (digit?.position ?? 0)) / pitch;
   if (!neighbor) {
-    return distance >= MIN_ROOM_AT_EDGE;
+    return distance >= edge.minRoom;
   }
   const isLoneLookalike = LOOKALIKE_PATTERN.test(neighbor.text) && !/\p{L}/u.test(secondNeighbor?.text ?? '');
   return isLoneLookalike || distance >= MIN_ROOM_BETWEEN_GLYPHS;

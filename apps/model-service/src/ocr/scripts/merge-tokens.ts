@@ -107,7 +107,9 @@ function joinTokens(tokens: ScoredToken[], minSpaceWidth: number, script: Script
       confidence: isTesseract ? 0.4 + 0.6 * token.confidence : token.confidence,
     };
     const startsWord = token.startsWord && !(isTesseract && script.isUnspaced);
-    const followsSpace = previous && (startsWord || measureGap(previous, token) > minSpaceWidth);
+    // A narrow kana leaves a gap in its square cell.
+    const minGap = script.language === 'jpn' ? 2 * minSpaceWidth : minSpaceWidth;
+    const followsSpace = previous && (startsWord || measureGap(previous, token) > minGap);
     return followsSpace ? [{ text: ' ', position, confidence: 1 }, glyph] : [glyph];
   });
 }

@@ -7,6 +7,7 @@ import type { TesseractLanguage } from '../models/tesseract-worker';
 import { getCharacterAspectRatio, getText, type Recognition } from '../recognition/recognition';
 import { calculateMedian, clampValue } from '../statistics';
 import type { TextRegion } from '../text-region';
+import { correctJapaneseWords } from './japanese-words';
 import { splitIntoTokens, type Token } from './token';
 
 export type TokenReader = (region: TextRegion, language: TesseractLanguage) => Promise<Token[]>;
@@ -40,7 +41,8 @@ export function createTokenReader(
     const crop = stretchContrast(cropRegion(image, region, width, CROP_HEIGHT));
     const line = padImage(crop, { left: MARGIN, top: MARGIN, right: MARGIN, bottom: MARGIN }, WHITE);
     const words = await tesseract.recognizeLine(line, language);
-    return words.flatMap((word) => splitWord(word, width, language));
+    const correctedWords = language === 'jpn' ? correctJapaneseWords(words, stretch * CROP_HEIGHT) : words;
+    return correctedWords.flatMap((word) => splitWord(word, width));
   }
 
   return (region, language) => {
@@ -67,11 +69,10 @@ function stretchContrast(image: GrayImage): GrayImage {
   return { ...image, pixels: image.pixels.map((value) => clampValue(WHITE - (paper - value) * gain, 0, WHITE)) };
 }
 
-function splitWord({ symbols, confidence }: Tesseract.Word, cropWidth: number, language: TesseractLanguage): Token[] {
+function splitWord({ symbols, confidence }: Tesseract.Word, cropWidth: number): Token[] {
   return splitIntoTokens(
     symbols.map(({ text, bbox }) => ({
-      // Japanese fonts draw the backslash as a yen sign.
-      text: language === 'jpn' && text === '\\' ? '¥' : text,
+      text,
       left: (bbox.x0 - MARGIN) / cropWidth,
       right: (bbox.x1 - MARGIN) / cropWidth,
       confidence: confidence / 100,
