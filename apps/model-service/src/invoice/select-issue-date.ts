@@ -33,7 +33,8 @@ const RANGE_SEPARATOR_PATTERN = /^\s*(?:[-–—~]|\p{L}{1,3})\s*$/u;
 function scoreLabel(label: string): number {
   const keywords = findKeywords(label);
   const [, score] = LABEL_SCORES.find(([role]) => hasKeyword(keywords, role)) ?? [];
-  const isReference = score === SCORES.title && !isTitle(label, keywords);
+  const isInParentheses = label.lastIndexOf('(') > label.lastIndexOf(')');
+  const isReference = isInParentheses || (score === SCORES.title && !isTitle(label, keywords));
   if (score !== undefined && !isReference) {
     return score;
   }

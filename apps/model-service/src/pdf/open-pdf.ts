@@ -2,9 +2,10 @@ import { fileURLToPath } from 'node:url';
 import { MessageChannel, type MessagePort, Worker } from 'node:worker_threads';
 
 import { ExtractionError, MAX_IMAGE_PIXELS, MAX_PDF_PAGES } from '@expense-tracker/domain';
-import { getDocument, type PDFDocumentProxy, PDFWorker, VerbosityLevel } from 'pdfjs-dist/legacy/build/pdf.mjs';
+import type { PDFDocumentProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
 
 import { limitMemoryGrowth, MAX_DOCUMENT_MEMORY_BYTES, MAX_PARSING_MEMORY_BYTES } from './limit-memory';
+import { getDocument, PDFWorker, VerbosityLevel } from './pdfjs';
 
 export type PdfFile = { bytes: Uint8Array; password?: string };
 

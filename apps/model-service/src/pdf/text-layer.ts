@@ -1,4 +1,4 @@
-import { type PageViewport, type PDFDocumentProxy, type PDFPageProxy, Util } from 'pdfjs-dist/legacy/build/pdf.mjs';
+import type { PageViewport, PDFDocumentProxy, PDFPageProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
 import type { TextContent } from 'pdfjs-dist/types/src/display/api';
 
 import { groupSegmentsIntoLines } from '../layout/group-segments';
@@ -6,6 +6,7 @@ import type { TextPage } from '../layout/text-page';
 import { type PositionedText, readFormFields } from './form-fields';
 import { createExcessiveContentError, limitMemoryGrowth, MAX_PARSING_MEMORY_BYTES } from './limit-memory';
 import { mergeTextRuns, type TextRun } from './merge-text-runs';
+import { Util } from './pdfjs';
 
 type Matrix = [scaleX: number, skewY: number, skewX: number, scaleY: number, x: number, y: number];
 
