@@ -2,10 +2,31 @@ import { Worker } from 'node:worker_threads';
 
 import workerpool from 'workerpool';
 
+type Task = (request: never) => unknown;
+
+/**
+ * workerpool sends an error through `JSON.stringify`. PDF.js replaces that function with a polyfill that omits
+ * non-enumerable properties, so the error states its own JSON form.
+ */
+function preserveErrorFields(task: Task): Task {
+  return async (request) => {
+    try {
+      return await task(request);
+    } catch (error) {
+      if (error instanceof Error) {
+        const { name, message, stack } = error;
+        const code = 'code' in error ? error.code : undefined;
+        Object.assign(error, { toJSON: () => ({ name, message, stack, code }) });
+      }
+      throw error;
+    }
+  };
+}
+
 /** Makes this process a worker of the inference pool, and ties its lifetime to that of its parent. */
-export function registerTasks(tasks: Record<string, (request: never) => unknown>): void {
+export function registerTasks(tasks: Record<string, Task>): void {
   // A terminal sends SIGINT to the whole process group. The parent stops this process after its requests finish.
   process.on('SIGINT', () => undefined);
   new Worker(new URL('parent-watchdog.js', import.meta.url), { execArgv: [], workerData: process.ppid }).unref();
-  workerpool.worker(tasks);
+  workerpool.worker(Object.fromEntries(Object.entries(tasks).map(([name, task]) => [name, preserveErrorFields(task)])));
 }
