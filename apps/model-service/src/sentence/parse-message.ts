@@ -20,7 +20,7 @@ function buildDraft(entry: Entry, shared: SharedFields, text: string, context: E
   const statedCurrency = shared.currencies && resolveCurrency(shared.currencies, context);
   const currency = statedCurrency?.currency ?? context.homeCurrency;
   const { amount, taxAmount, confidence: amountConfidence } = readAmounts(entry, currency);
-  const { merchant, tokens } = entry;
+  const { merchant, tokens } = shared.description;
   const category = readCategory(tokens, shared.direction.type, merchant?.value ?? null, context);
   return {
     ...shared.direction,

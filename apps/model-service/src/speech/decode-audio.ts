@@ -15,19 +15,8 @@ const CHUNK_BYTES = 32 * 1024;
 const TARGET_PEAK = 0.5;
 /** A recording whose peak is below this share of full scale (−60 dB) is silence, and is not amplified. */
 const MIN_PEAK = 0.001;
-const DECODER_FORMATS: Partial<Record<string, Parameters<typeof decodeChunked>[1]>> = {
-  aac: 'aac',
-  amr: 'amr',
-  caf: 'caf',
-  flac: 'flac',
-  m4a: 'm4a',
-  mp3: 'mp3',
-  mp4: 'm4a',
-  oga: 'oga',
-  opus: 'opus',
-  wav: 'wav',
-  webm: 'webm',
-};
+// "m4a" stands for every MP4 and 3GP container.
+const FORMATS = ['aac', 'flac', 'm4a', 'mp3', 'oga', 'opus', 'wav', 'webm'] as const;
 
 function assertDuration(seconds: number): void {
   if (seconds > MAX_AUDIO_SECONDS + DURATION_TOLERANCE_SECONDS) {
@@ -42,7 +31,7 @@ function mixChannels({ channelData }: AudioData): Float32Array {
 
 /** Decodes in chunks and stops at the limit, because a streamed WebM file has no duration in its header. */
 async function decodeMono(bytes: Uint8Array): Promise<{ samples: Float32Array; sampleRate: number }> {
-  const format = DECODER_FORMATS[getAudioType(bytes) ?? ''];
+  const format = FORMATS.find((name) => name === getAudioType(bytes));
   if (!format) {
     throw new TypeError('bytes must start with the signature of a supported audio format');
   }

@@ -27,9 +27,9 @@ const OPENINGS = splitKeywords(
   transferred, bought, the price is, the balance is`,
 );
 const PURCHASES = splitKeywords(
-  `groceries, groceries, lunch, dinner, breakfast, coffee, drinks, food, snacks, gas, fuel, petrol, parking, taxi, train,
-  bus, tickets, flight, hotel, clothes, shoes, gifts, medicine, rent, electricity, internet, phone bill, insurance,
-  software, subscription, books, movie, office supplies, tax, salary, interest, dividends`,
+  `groceries, groceries, lunch, dinner, breakfast, coffee, drinks, food, snacks, gas, fuel, petrol, parking, taxi,
+  train, bus, tickets, flight, hotel, clothes, shoes, gifts, medicine, rent, electricity, internet, phone bill,
+  insurance, software, subscription, books, movie, office supplies, tax, salary, interest, dividends`,
 );
 const VENUES = splitKeywords(
   'supermarket, restaurant, cafe, bar, pharmacy, gas station, grocery store, airport, gym, dentist, market',

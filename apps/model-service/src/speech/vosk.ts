@@ -32,7 +32,7 @@ type VoskLibrary = {
 
 export const SAMPLE_RATE = 16_000;
 
-/** A recognizer caches each part of the decoding graph that it visits. Replacing it after this much audio bounds that. */
+/** A recognizer's cache of the decoding graph only grows, so it is replaced after this much audio. */
 const MAX_RECOGNIZER_AGE_SECONDS = 180;
 const MAX_INT16 = 2 ** 15 - 1;
 // Warnings can quote the words of a phrase list, which include the user's merchants.

@@ -20,8 +20,8 @@ export const DUTCH: SentenceLexicon = {
     combineIrregular: combineUnitsBeforeTens,
   },
   roles: {
-    stopWord: `ik, we, hij, me, heb, heeft, hebben, is, was, net, nog, slechts, ongeveer, gedaan, nieuwe, nieuw, contant,
-      werk, huis, bedrag`,
+    stopWord: `ik, we, hij, me, heb, heeft, hebben, is, was, net, nog, slechts, ongeveer, gedaan, nieuwe, nieuw,
+      contant, werk, huis, bedrag`,
     article: 'de, het, een, mijn, je, uw, deze',
     conjunction: 'en, daarna, ook',
     venue: 'bij, bij de',

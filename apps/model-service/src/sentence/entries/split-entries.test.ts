@@ -56,6 +56,10 @@ describe('several transactions in a message', () => {
     ]);
   });
 
+  it('repeats the description for an amount that has none', () => {
+    expect(parseDrafts('uber 11 yesterday and 14 today').map(({ merchant }) => merchant)).toEqual(['Uber', 'Uber']);
+  });
+
   it('does not read a price as the count of the next item', () => {
     expect(parseDrafts('burger 9 fries 4').map(({ amount }) => amount)).toEqual(['9.00', '4.00']);
   });

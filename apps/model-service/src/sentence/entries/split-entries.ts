@@ -76,6 +76,10 @@ function hasDescription({ tokens, price }: Entry, isFirst: boolean): boolean {
   if (IDENTIFIER_PATTERN.test(price.text)) {
     return isTerse && nearby.some(isTopic);
   }
+  // "and 14 today"
+  if (isTerse && hasRole(tokens[0], 'conjunction') && tokens.some(({ date }) => date)) {
+    return true;
+  }
   if (isFirst || isSeparator(tokens[0]) || priceIndex === 0) {
     return nearby.some(isTopic) || ((isTerse || isPreposition(tokens[priceIndex + 1])) && nearby.some(isContentWord));
   }

@@ -25,7 +25,7 @@ function getQuantity({ tokens, price }: Entry): Big {
   return factors.find((token) => token?.usage === 'count')?.number?.value ?? new Big(1);
 }
 
-/** Reads the tax or the surcharge of `base`. A tax is included and a tip is added, unless the message says otherwise. */
+/** Reads the tax or the surcharge of `base`. By default a tax is included and a tip is added. */
 function readCharge(tokens: Token[], role: 'tax' | 'surcharge', base: Big): Charge | null {
   const isRate = (token: Token, index: number): boolean =>
     token.percentage !== undefined &&

@@ -70,7 +70,7 @@ function selectCurrencies(number: TextSpan, matches: CurrencyMatch[]): string[] 
   return sharedCurrencies.length > 0 ? sharedCurrencies : nearer?.currencies;
 }
 
-/** "a", "un" and "half" are numbers only before the name of a currency: "a dollar", but not "a coffee" or "a $5 tip". */
+/** "a", "un" and "half" are numbers only before a currency name: "a dollar", but not "a coffee" or "a $5 tip". */
 function isDeterminer(text: string, number: WrittenNumber, matches: CurrencyMatch[], language: Language): boolean {
   if (number.parts[0]?.kind === 'digits' || number.value.gt(1)) {
     return false;

@@ -65,6 +65,8 @@ describe('written dates', () => {
 
   it.each([
     ['night out 20', '20.00'],
+    ['gym for March 25 euros', '25.00'],
+    ['salaire de mars 2 850', '2850.00'],
     ['rent 1 March 1950', '1950.00'],
   ])('keeps the amount of "%s" out of a date', (message, expected) => {
     expect(parseDraft(message).amount).toBe(expected);

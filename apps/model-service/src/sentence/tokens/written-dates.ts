@@ -5,6 +5,7 @@ import { Info } from 'luxon';
 import { getCountryDateOrder } from '../../country/date-order';
 import { getTimeZoneCountry } from '../../country/time-zone-country';
 import { type Language, SENTENCE_LEXICONS } from '../../lexicon/sentence';
+import { findCurrencies } from '../../readers/currencies';
 import type { DateOrder } from '../../readers/date-formats';
 import { type DateMatch, type DateOptions, findDates } from '../../readers/dates';
 import { maskSpans, type TextSpan } from '../../readers/text-span';
@@ -30,21 +31,30 @@ function findOtherWords(text: string, language: Language): TextSpan[] {
   });
 }
 
+// When these patterns run, the only long words that remain are month names.
 const MONTH = String.raw`\p{sc=Latin}{3,10}\.?`;
-/** Numbers beside a month name that are amounts. Every other long word is masked when these patterns run. */
+const DAY = String.raw`(?<![\d.,])\d{1,2}\p{L}{0,2}`;
+const DAY_AND_MONTH = String.raw`${DAY}\.? (?:of |de )?${MONTH}`;
+/** Numbers that the date reader would take for a day or a year. */
 const AMOUNT_PATTERNS = [
   // $20 March 3
   /(?<=\p{Sc})\d+/gu,
-  // taxi 20 March 3rd; but not "on 20 March 30", "20 March 30" or "20 March 3.50"
-  new RegExp(String.raw`(?<=${MASK} )\d+(?= ${MONTH} (?:[12]?\d|3[01])(?![.,:]?\d| ?\p{Sc}))`, 'gu'),
+  // taxi 20 March 3rd; but not "on 20 March 30" or "taxi 20 March 3.50"
+  new RegExp(String.raw`(?<=${MASK} )\d+(?= ${MONTH} (?:[12]?\d|3[01])(?![.,:]?\d))`, 'gu'),
   // 12 March 45; March 12, 45
-  new RegExp(
-    String.raw`(?<=(?<![\d.,])\d{1,2}\p{L}{0,2}\.? (?:of |de )?${MONTH}[ ,-]{1,3}|${MONTH} \d{1,2}\p{L}{0,2} ?[,-] ?)\d{1,3}(?!\d)`,
-    'gu',
-  ),
+  new RegExp(String.raw`(?<=${DAY_AND_MONTH}[ ,-]{1,3}|${MONTH} ${DAY} ?[,-] ?)\d{1,3}(?!\d)`, 'gu'),
   // 7-11, 10-15
   /(?<![\d-])\d{1,2}-\d{1,2}(?![\d-])/g,
 ];
+/** A language that writes the day first has an amount after a month: "salaire de mars 2 850". */
+const DAY_FIRST_AMOUNT_PATTERN = new RegExp(String.raw`(?<=${MONTH} )\d{1,3}(?!\d)`, 'gu');
+
+/** Finds the numbers that a currency follows: "gym for March 25 euros". */
+function findPrices(text: string): TextSpan[] {
+  const currencies = findCurrencies(text).filter(({ end }) => !/^\.? ?\d/.test(text.slice(end, end + 3)));
+  const currencyStarts = new Set(currencies.map(({ start }) => start));
+  return findSpans(text, /(?<= )\d+/g).filter(({ end }) => currencyStarts.has(end) || currencyStarts.has(end + 1));
+}
 
 function getDateOrder(language: Language, { locale, timeZone }: ExtractionContext): DateOrder {
   const country = /-([A-Z]{2})\b/.exec(locale)?.[1] ?? getTimeZoneCountry(timeZone);
@@ -66,8 +76,9 @@ export function findWrittenDates(text: string, language: Language, context: Extr
   const distantYears = findSpans(text, /(?<=\s)\d{4}(?![\d年]|[./-]\d+[./-])/g).filter(
     ({ start, end }) => Math.abs(Number(text.slice(start, end)) - currentYear) > MAX_YEAR_DISTANCE,
   );
-  let dateText = maskSpans(text, [...findOtherWords(text, language), ...distantYears], MASK);
-  for (const pattern of AMOUNT_PATTERNS) {
+  let dateText = maskSpans(text, [...findOtherWords(text, language), ...findPrices(text), ...distantYears], MASK);
+  const isDayFirst = SENTENCE_LEXICONS[language].dateOrder === 'dayFirst';
+  for (const pattern of isDayFirst ? [DAY_FIRST_AMOUNT_PATTERN, ...AMOUNT_PATTERNS] : AMOUNT_PATTERNS) {
     dateText = maskSpans(dateText, findSpans(dateText, pattern), MASK);
   }
   const options: DateOptions = { order: getDateOrder(language, context), latestYearlessDate: context.today };
