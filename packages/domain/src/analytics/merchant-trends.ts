@@ -6,7 +6,7 @@ import type { SpendingSeries } from './spending';
 export const MERCHANT_TREND_MONTH_COUNT = 12;
 
 /** `filter` selects the expenses of all 12 months. `name` is the shortest spelling, which has no branch number. */
-export type MerchantTrend = SpendingSeries & ChartPoint & { name: string };
+export type MerchantTrend = SpendingSeries & ChartPoint & { name: string; transactionCount: number };
 
 /** Returns each merchant's spending in the 12 months that end with `lastMonth`, largest total first. */
 export function calculateMerchantTrends(reader: TransactionReader, lastMonth: CalendarMonth): MerchantTrend[] {
@@ -21,6 +21,7 @@ export function calculateMerchantTrends(reader: TransactionReader, lastMonth: Ca
       key,
       name,
       amount: 0n,
+      transactionCount: 0,
       filter: { from: firstDate, to: lastDate, type: 'expense', merchantKeys },
       points: periods.map(({ from, to }) => ({ amount: 0n, filter: { from, to, type: 'expense', merchantKeys } })),
     };
@@ -34,8 +35,9 @@ export function calculateMerchantTrends(reader: TransactionReader, lastMonth: Ca
       const point = trend.points[index];
       if (point) {
         point.amount += homeMinorUnits;
-        trend.amount += homeMinorUnits;
       }
+      trend.amount += homeMinorUnits;
+      trend.transactionCount += 1;
       if (merchant.length < trend.name.length) {
         trend.name = merchant;
       }

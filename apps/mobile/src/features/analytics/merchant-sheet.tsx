@@ -4,7 +4,7 @@ import { FlashList } from '@shopify/flash-list';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Button, Card, ListRow, ListSheet, OptionRow, SearchField, type SheetControl } from '../../ui';
+import { Button, Card, Checkbox, ListRow, ListSheet, SearchField, type SheetControl } from '../../ui';
 import { ChartNote } from '../charts/chart-card';
 import { usePointFormatters } from './use-point-formatters';
 
@@ -36,11 +36,12 @@ function MerchantList({ merchants, selectedKeys, maxSelectedCount, onToggle }: M
           renderScrollComponent={renderScrollComponent}
           ListEmptyComponent={<ListRow title="No merchant matches your search." titleColor="textSecondary" />}
           renderItem={({ item: { key, name, amount } }) => (
-            <OptionRow
+            <ListRow
               role="checkbox"
               title={name}
               subtitle={formatAmount(amount)}
-              isSelected={selectedKeys.includes(key)}
+              aria-checked={selectedKeys.includes(key)}
+              trailing={<Checkbox isChecked={selectedKeys.includes(key)} />}
               onPress={() => onToggle(key)}
             />
           )}

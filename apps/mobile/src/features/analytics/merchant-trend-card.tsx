@@ -5,7 +5,7 @@ import {
   listTrailingMonths,
   MERCHANT_TREND_MONTH_COUNT,
 } from '@expense-tracker/domain';
-import { xor } from 'es-toolkit';
+import { orderBy, xor } from 'es-toolkit';
 import { memo, type ReactNode, useMemo, useState } from 'react';
 
 import { Button, Column, playSelectionHaptic, showToast, useFormatters, useSheet } from '../../ui';
@@ -37,9 +37,10 @@ export const MerchantTrendCard = memo(function MerchantTrendCard(): ReactNode {
   const merchants = useMemo(() => calculateMerchantTrends(view, currentMonth), [view, currentMonth]);
   const months = listTrailingMonths(currentMonth, MERCHANT_TREND_MONTH_COUNT);
 
+  // The most visited merchants are the default. The largest are often fixed costs, whose lines are flat.
   const shownMerchants =
     chosenKeys?.flatMap((chosenKey) => merchants.filter(({ key }) => key === chosenKey)) ??
-    merchants.slice(0, DEFAULT_LINE_COUNT);
+    orderBy(merchants, ['transactionCount'], ['desc']).slice(0, DEFAULT_LINE_COUNT);
   const shownKeys = shownMerchants.map(({ key }) => key);
   const lines = shownMerchants.map((merchant, index) => {
     const color = LINE_COLORS[index] ?? CATEGORY_COLORS.grey;

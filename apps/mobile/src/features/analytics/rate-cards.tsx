@@ -65,7 +65,8 @@ export function RateCards({ report }: { report: PeriodReport }): ReactNode {
   const colors = useColors();
   const { formatAmount } = usePointFormatters();
   const { income, expenses, net, expenseTax } = report.totals;
-  const savingsText = `${formatAmount(getAbsoluteValue(net))} ${net < 0n ? 'more spent than earned' : 'of your income kept'}`;
+  const noSpendingText = expenses < 0n ? 'More refunded than spent' : 'No spending in this period';
+  const savingsText = `${formatAmount(getAbsoluteValue(net))} ${net < 0n ? 'more spent than earned' : 'more earned than spent'}`;
   return (
     <Row gap="gap" align="stretch">
       <RateCard
@@ -78,9 +79,7 @@ export function RateCards({ report }: { report: PeriodReport }): ReactNode {
       />
       <RateCard
         title="Effective tax rate"
-        explanation={
-          expenses > 0n ? `${formatAmount(expenseTax)} tax included in spending` : 'No spending in this period'
-        }
+        explanation={expenses > 0n ? `${formatAmount(expenseTax)} tax included in spending` : noSpendingText}
         color={CATEGORY_COLORS.violet}
         fractionDigits={1}
         report={report}

@@ -1,4 +1,4 @@
-import { minBy } from 'es-toolkit';
+import { clamp, minBy } from 'es-toolkit';
 import { type ReactNode, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BarChart as GiftedBarChart, type stackDataItem } from 'react-native-gifted-charts';
@@ -11,11 +11,11 @@ import {
   type BarLayout,
   layoutBars,
   listBarTargets,
-  MIN_SEGMENT_LENGTH,
+  MIN_BAR_LENGTH,
   VALUE_LABEL_HEIGHT,
 } from './bar-layout';
 import { BARE_CHART_PROPS } from './bare-chart-props';
-import { ChartAxis, ChartLabel, HorizontalRule } from './chart-marks';
+import { ChartAxis, ChartLabel, HorizontalRule, PLACEHOLDER_FRACTIONS } from './chart-marks';
 import { InteractivePlot } from './interactive-plot';
 import { isLabelVisible } from './label-spacing';
 import { useChartWidth } from './use-chart-width';
@@ -32,9 +32,6 @@ type BarChartProps = {
 const MUTED_OPACITY = 0.45;
 const MAX_BAR_RADIUS = 5;
 
-// Heights of the grey bars of a chart without data, as fractions of the plot.
-const PLACEHOLDER_FRACTIONS = [0.35, 0.55, 0.42, 0.7, 0.5, 0.62, 0.3];
-
 function buildStackData({ columns, columnWidth, barWidth, baselineY }: BarLayout, emptyColor: string): stackDataItem[] {
   const isEmpty = columns.every(({ bars }) => bars.flat().length === 0);
   return columns.flatMap(({ bars, isMuted }, columnIndex) =>
@@ -42,12 +39,13 @@ function buildStackData({ columns, columnWidth, barWidth, baselineY }: BarLayout
       const segments = bar.map(({ length, color }) => ({
         value: length,
         color: isMuted ? applyOpacity(color, MUTED_OPACITY) : color,
-        marginBottom: length > 0 ? BAR_GAP : 0,
+        // The gap is taken out of the segment, so a thin one gets a smaller gap.
+        marginBottom: clamp(length / 3, 0, BAR_GAP),
       }));
       const fraction =
         PLACEHOLDER_FRACTIONS[(columnIndex * bars.length + barIndex) % PLACEHOLDER_FRACTIONS.length] ?? 0;
       const placeholder = {
-        value: isEmpty ? fraction * baselineY : MIN_SEGMENT_LENGTH,
+        value: isEmpty ? fraction * baselineY : MIN_BAR_LENGTH,
         color: emptyColor,
         marginBottom: BAR_GAP,
       };
@@ -115,6 +113,7 @@ export function BarChart({ summary, columns, height = 140, budgetValue }: BarCha
             color={colors.warningFill}
           />
         )}
+        {filledColumns.length === 0 && <ChartLabel text="No data" centerX={width / 2} top={0} />}
         {valueColumns.map(({ left, top, peakX, valueLabel, isMuted }) => (
           <ChartLabel
             key={left}

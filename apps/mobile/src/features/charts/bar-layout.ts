@@ -31,7 +31,7 @@ export type BarLayout = {
 };
 
 export const BAR_GAP = 2;
-export const MIN_SEGMENT_LENGTH = 5;
+export const MIN_BAR_LENGTH = 5;
 export const VALUE_LABEL_HEIGHT = 18;
 
 const MAX_GROUP_WIDTH = 38;
@@ -41,25 +41,26 @@ function sumPositive(values: number[]): number {
   return sumBy(values, (value) => Math.max(value, 0));
 }
 
-/** Scales `columns` to fit, along with `referenceValue`. A non-zero segment stays visible beside any outlier. */
+/** Stretches a bar to `MIN_BAR_LENGTH`, so that it stays visible beside an outlier. */
+function sizeBar(bar: BarSegment[], pointsPerUnit: number): SizedSegment[] {
+  const scale = Math.max(pointsPerUnit, MIN_BAR_LENGTH / sumBy(bar, ({ value }) => Math.abs(value)));
+  return bar.filter(({ value }) => value !== 0).map((segment) => ({ ...segment, length: segment.value * scale }));
+}
+
+/** Scales `columns` so that they and `referenceValue` fit into `size`. */
 export function layoutBars(
   columns: readonly BarColumn[],
   size: { width: number; height: number },
   referenceValue = 0,
 ): BarLayout {
+  const sumAbove = (bar: BarSegment[]): number => sumPositive(bar.map(({ value }) => value));
+  const sumBelow = (bar: BarSegment[]): number => sumPositive(bar.map(({ value }) => -value));
   const allBars = columns.flatMap(({ bars }) => bars);
-  const maxAbove = Math.max(referenceValue, ...allBars.map((bar) => sumPositive(bar.map(({ value }) => value))));
-  const maxBelow = Math.max(0, ...allBars.map((bar) => sumPositive(bar.map(({ value }) => -value))));
-  const maxSegmentCount = Math.max(1, ...allBars.map((bar) => bar.length));
-  const scalableHeight = size.height - VALUE_LABEL_HEIGHT - (maxSegmentCount * MIN_SEGMENT_LENGTH) / 2;
-  const pointsPerUnit = scalableHeight / (maxAbove + maxBelow || 1);
+  const maxAbove = Math.max(referenceValue, ...allBars.map(sumAbove));
+  const maxBelow = Math.max(0, ...allBars.map(sumBelow));
+  const pointsPerUnit = (size.height - VALUE_LABEL_HEIGHT) / (maxAbove + maxBelow || 1);
+  const baselineY = maxBelow === 0 ? size.height : size.height - Math.max(maxBelow * pointsPerUnit, MIN_BAR_LENGTH);
 
-  function getLength({ value }: BarSegment): number {
-    return Math.sign(value) * Math.max(Math.abs(value) * pointsPerUnit, MIN_SEGMENT_LENGTH);
-  }
-
-  const depths = allBars.map((bar) => sumPositive(bar.map((segment) => -getLength(segment))));
-  const baselineY = size.height - Math.max(0, ...depths);
   const columnWidth = size.width / columns.length;
   const barCount = allBars.length / columns.length;
   const groupWidth = Math.min(columnWidth * GROUP_WIDTH_RATIO, MAX_GROUP_WIDTH);
@@ -67,16 +68,14 @@ export function layoutBars(
 
   function sizeColumn(column: BarColumn, index: number): SizedColumn {
     const left = index * columnWidth;
-    const barHeights = column.bars.map((bar) => sumPositive(bar.map(getLength)));
-    const tallestIndex = barHeights.indexOf(Math.max(...barHeights));
+    const barValues = column.bars.map(sumAbove);
+    const peakValue = Math.max(...barValues);
     return {
       ...column,
-      bars: column.bars.map((bar) =>
-        bar.filter(({ value }) => value !== 0).map((segment) => ({ ...segment, length: getLength(segment) })),
-      ),
+      bars: column.bars.map((bar) => sizeBar(bar, pointsPerUnit)),
       left,
-      top: baselineY - Math.max(MIN_SEGMENT_LENGTH, ...barHeights),
-      peakX: left + (columnWidth - groupWidth + barWidth) / 2 + tallestIndex * (barWidth + BAR_GAP),
+      top: baselineY - Math.max(peakValue * pointsPerUnit, MIN_BAR_LENGTH),
+      peakX: left + (columnWidth - groupWidth + barWidth) / 2 + barValues.indexOf(peakValue) * (barWidth + BAR_GAP),
     };
   }
 

@@ -25,6 +25,7 @@ describe('formatPeriod', () => {
     ['2026-10-01', '2026-12-31', 'Q4 2026'],
     ['2026-01-01', '2026-12-31', '2026'],
     ['2027-02-01', '2027-02-24', 'Feb 1 – Feb 24'],
+    ['2026-12-01', '2026-12-09', 'Dec 1 – Dec 9, 2026'],
     ['2027-02-01', '2027-02-01', 'Feb 1'],
   ])('names %s to %s as "%s"', (from, to, expected) => {
     expect(formatPeriod(createFormatters('en-US', TODAY), { from, to })).toBe(expected);

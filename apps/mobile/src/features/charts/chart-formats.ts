@@ -39,8 +39,17 @@ export function formatCompactMoney({ locale, formatNumber }: Formatters, minorUn
   return sign + zeroParts.integerPart.replace('0', numberText) + zeroParts.suffix;
 }
 
+function formatDateRange({ formatDate, formatDateFields }: Formatters, { from, to }: Period): string {
+  if (from === to) {
+    return formatDate(to, 'short');
+  }
+  const isOneYear = toDateTime(from).year === toDateTime(to).year;
+  const startText = isOneYear ? formatDateFields(from, { day: 'numeric', month: 'short' }) : formatDate(from, 'short');
+  return `${startText} – ${formatDate(to, 'short')}`;
+}
+
 /** Names a period in the shortest exact way: "March", "Q1 2027", "2027", "Mar 24" or "Mar 1 – Mar 24". */
-export function formatPeriod({ formatDate, formatMonth }: Formatters, { from, to }: Period): string {
+export function formatPeriod(formatters: Formatters, { from, to }: Period): string {
   const { quarter, year } = toDateTime(from);
   const unit = (['month', 'quarter', 'year'] as const).find((candidate) => {
     const calendarPeriod = getPeriod(from, candidate);
@@ -48,13 +57,13 @@ export function formatPeriod({ formatDate, formatMonth }: Formatters, { from, to
   });
   switch (unit) {
     case 'month':
-      return formatMonth(getMonth(from));
+      return formatters.formatMonth(getMonth(from));
     case 'quarter':
       return `Q${quarter} ${year}`;
     case 'year':
       return String(year);
     case undefined:
-      return from === to ? formatDate(from, 'short') : `${formatDate(from, 'short')} – ${formatDate(to, 'short')}`;
+      return formatDateRange(formatters, { from, to });
   }
 }
 

@@ -9,6 +9,9 @@ type ChartLabelProps = { text: string; centerX: number; top?: number; color?: Co
 
 type HorizontalRuleProps = { y: number; width: number; color: string; isDashed?: boolean };
 
+/** The grey shape of a chart without data, as fractions of the plot's height. */
+export const PLACEHOLDER_FRACTIONS = [0.35, 0.55, 0.42, 0.7, 0.5, 0.62, 0.45];
+
 const LABEL_WIDTH = 72;
 const AXIS_HEIGHT = 22;
 const MARKER_SIZE = 12;

@@ -1,13 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { LineChart as GiftedLineChart } from 'react-native-gifted-charts';
 
 import { useColors } from '../../ui';
-import { BARE_CHART_PROPS } from './bare-chart-props';
-import { ChartAxis, ChartLabel, HorizontalRule, PointMarker } from './chart-marks';
+import { ChartAxis, ChartLabel, HorizontalRule } from './chart-marks';
 import { InteractivePlot } from './interactive-plot';
 import { isLabelVisible } from './label-spacing';
-import { type ChartLine, layoutLines, type LineLayout, listLineTargets } from './line-layout';
+import { Area, Lines } from './line-drawing';
+import { type ChartLine, layoutLines, type LineLayout, listLineTargets, listRuleValues } from './line-layout';
 import { useChartWidth } from './use-chart-width';
 
 type LineChartProps = {
@@ -19,50 +18,9 @@ type LineChartProps = {
   formatValue: (value: number) => string;
 };
 
-type LinesProps = { layout: LineLayout; width: number; height: number; isFilled?: boolean };
-
 const CHART_HEIGHT = 132;
 const SPARKLINE_HEIGHT = 52;
 const VALUE_AXIS_WIDTH = 38;
-
-function Lines({ layout, width, height, isFilled = false }: LinesProps): ReactNode {
-  const drawableLines = layout.lines.filter(({ points }) => points.length > 1);
-  const dataSet = drawableLines.map(({ color, points }) => ({
-    color,
-    startFillColor: color,
-    endFillColor: color,
-    data: points.map(({ x, y }, index) => ({ value: height - y, spacing: (points[index + 1]?.x ?? x) - x })),
-  }));
-  return (
-    <>
-      <View style={[StyleSheet.absoluteFill, styles.lines]}>
-        {dataSet.length > 0 && (
-          <GiftedLineChart
-            {...BARE_CHART_PROPS}
-            // The library sizes its state by the number of lines when it mounts.
-            key={dataSet.length}
-            dataSet={dataSet}
-            width={width}
-            height={height}
-            maxValue={height}
-            initialSpacing={drawableLines[0]?.points[0]?.x}
-            thickness={2.25}
-            strokeLinecap="round"
-            hideDataPoints
-            areaChart={isFilled}
-            startOpacity={0.24}
-            endOpacity={0.02}
-          />
-        )}
-      </View>
-      {layout.lines
-        .flatMap(({ points }) => points.slice(-1))
-        .map(({ x, y, color }) => (
-          <PointMarker key={color} x={x} y={y} color={color} />
-        ))}
-    </>
-  );
-}
 
 /** Several lines on one labelled scale. Without lines it keeps its rules and labels. */
 export function LineChart({ summary, lines, labels, formatValue }: LineChartProps): ReactNode {
@@ -70,8 +28,8 @@ export function LineChart({ summary, lines, labels, formatValue }: LineChartProp
   const { width, onLayout } = useChartWidth();
   const plotWidth = width - VALUE_AXIS_WIDTH;
   const layout = layoutLines(lines, labels.length, { width: plotWidth, height: CHART_HEIGHT });
-  const { maxValue, getX, getY } = layout;
-  const ruleValues = [0, 0.5, 1].map((fraction) => fraction * (maxValue || 1)).filter((value) => getY(value) >= 0);
+  const { getX, getY } = layout;
+  const ruleValues = listRuleValues(layout);
 
   return (
     <View onLayout={onLayout}>
@@ -84,16 +42,14 @@ export function LineChart({ summary, lines, labels, formatValue }: LineChartProp
         {ruleValues.map((value) => (
           <HorizontalRule key={value} y={getY(value)} width={plotWidth} color={colors.border} />
         ))}
-        {ruleValues
-          .filter((value) => value <= maxValue)
-          .map((value) => (
-            <ChartLabel
-              key={value}
-              text={formatValue(value)}
-              centerX={width - VALUE_AXIS_WIDTH / 2 + 3}
-              top={getY(value) - 8}
-            />
-          ))}
+        {ruleValues.map((value) => (
+          <ChartLabel
+            key={value}
+            text={formatValue(value)}
+            centerX={width - VALUE_AXIS_WIDTH / 2 + 3}
+            top={getY(value) - 8}
+          />
+        ))}
         <Lines layout={layout} width={plotWidth} height={CHART_HEIGHT} />
       </InteractivePlot>
       <ChartAxis>
@@ -123,7 +79,8 @@ export function Sparkline({ summary, line }: { summary: string; line: ChartLine 
       >
         <View style={[StyleSheet.absoluteFill, styles.lines]}>
           <HorizontalRule y={layout.getY(0)} width={width} color={colors.border} />
-          <Lines isFilled layout={layout} width={width} height={SPARKLINE_HEIGHT} />
+          <Area layout={layout} width={width} height={SPARKLINE_HEIGHT} />
+          <Lines layout={layout} width={width} height={SPARKLINE_HEIGHT} />
         </View>
       </InteractivePlot>
     </View>

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { layoutLines, listLineTargets } from './line-layout';
+import { layoutLines, listLineTargets, listRuleValues } from './line-layout';
 
 const SIZE = { width: 300, height: 116 };
 
@@ -19,6 +19,22 @@ describe('layoutLines', () => {
 
   it('keeps the other points in their columns when one is missing', () => {
     expect(layoutValues([1, null, 2]).lines[0].points.map(({ x }) => x)).toEqual([50, 250]);
+  });
+});
+
+describe('listRuleValues', () => {
+  it.each([
+    [
+      [120, 575],
+      [0, 200, 400],
+    ],
+    [
+      [-540, 820],
+      [-500, 0, 500],
+    ],
+    [[0, 0], [0]],
+  ])('places the rules of %j at %j', (values, expected) => {
+    expect(listRuleValues(layoutValues(values))).toEqual(expected);
   });
 });
 

@@ -1,4 +1,4 @@
-import { groupBy, sortBy } from 'es-toolkit';
+import { groupBy, range, sortBy } from 'es-toolkit';
 
 import type { ChartTarget, PointDetails, Position } from './chart-target';
 
@@ -9,6 +9,7 @@ type PlottedPoint = Position & { color: string; details: PointDetails };
 
 export type LineLayout = {
   lines: { color: string; points: PlottedPoint[] }[];
+  minValue: number;
   maxValue: number;
   columnWidth: number;
   getX: (index: number) => number;
@@ -17,6 +18,7 @@ export type LineLayout = {
 
 // Keeps the markers of the highest and lowest points inside the plot.
 const VERTICAL_INSET = 8;
+const MAX_RULE_INTERVALS = 4;
 
 /** Centres each point in its column. The scale always includes 0, so that a small change looks small. */
 export function layoutLines(
@@ -38,11 +40,20 @@ export function layoutLines(
         value === null ? [] : { x: getX(index), y: getY(value), color, details },
       ),
     })),
+    minValue,
     maxValue,
     columnWidth,
     getX,
     getY,
   };
+}
+
+/** Returns round values within the scale: the multiples of a step of 1, 2 or 5 times a power of ten. */
+export function listRuleValues({ minValue, maxValue }: LineLayout): number[] {
+  const minStep = Math.max((maxValue - minValue) / MAX_RULE_INTERVALS, 1);
+  const powerOfTen = 10 ** Math.floor(Math.log10(minStep));
+  const step = powerOfTen * ([1, 2, 5].find((factor) => factor * powerOfTen >= minStep) ?? 10);
+  return range(Math.ceil(minValue / step), Math.floor(maxValue / step) + 1).map((multiple) => multiple * step);
 }
 
 /** Divides each column among its points, halfway between neighbours. */

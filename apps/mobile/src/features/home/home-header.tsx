@@ -24,12 +24,13 @@ type HomeHeaderProps = { month: CalendarMonth; onSelectMonth: (month: CalendarMo
 
 /** The month picker. Any month but the current one adds a banner that leads back and does not scroll away. */
 export function HomeHeader({ month, onSelectMonth }: HomeHeaderProps): ReactNode {
-  const { currentMonth, formatMonth } = useFormatters();
+  const { currentMonth, formatDateFields, formatMonth } = useFormatters();
   const { openSheet, control } = useSheet();
+  const isCurrentYear = month.startsWith(currentMonth.slice(0, 'YYYY'.length));
   const monthButton = (
     <Touchable aria-label={`Month: ${formatMonth(month)}`} onPress={openSheet} style={styles.monthButton}>
       <Text variant="title" numberOfLines={1} adjustsFontSizeToFit>
-        {formatMonth(month)}
+        {isCurrentYear ? formatMonth(month) : formatDateFields(`${month}-01`, { month: 'short', year: 'numeric' })}
       </Text>
       <Icon icon={ChevronDown} color="textSecondary" />
     </Touchable>

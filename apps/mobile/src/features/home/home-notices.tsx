@@ -24,7 +24,7 @@ export function HomeNotices(): ReactNode {
         <Banner
           tone="warning"
           icon={Clock}
-          message={`Exchange rates were last updated on ${formatDate(rateSnapshot.date)}.`}
+          message={`Exchange rates were last updated on ${formatDate(rateSnapshot.date, 'short')}.`}
         />
       )}
       {itemCount > 0 && (

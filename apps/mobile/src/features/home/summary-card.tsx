@@ -21,7 +21,7 @@ type SummaryCardProps = { month: CalendarMonth; totals: PeriodTotals; currency: 
 type Statistic = { label: string; value: string; color?: ColorName };
 
 // The label "Savings rate" and the gaps between the three figures, at the default text size.
-const RESERVED_WIDTH = 96;
+const RESERVED_WIDTH = 104;
 const MIN_FIGURE_FONT_SIZE = 14;
 
 /** A separator is half as wide as a digit. */
