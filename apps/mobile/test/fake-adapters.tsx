@@ -24,6 +24,7 @@ export function createFakeAdapters(fetch) {
     deviceSecurity: { verifyUser: jest.fn().mockResolvedValue('verified'), setPreviewHidden: jest.fn() },
     fileSharing: { shareText: jest.fn(), shareFile: jest.fn() },
     fileStorage: createFakeFileStorage(fetch),
+    openPdf: jest.fn(),
     passkeyAuthenticator: { isSupported: () => true, createCredential: jest.fn(), getCredential: jest.fn() },
     storageProvider: createFakeStorageProvider(),
   };

@@ -22,6 +22,7 @@ const Root = createRootComponent(apiUrl, {
   deviceSecurity: fakeDeviceSecurity,
   fileSharing: browserFileSharing,
   fileStorage: browserFileStorage,
+  openPdf: (uri) => browserFileSharing.shareFile('document.pdf', uri),
   passkeyAuthenticator: browserPasskeyAuthenticator,
   storageProvider: browserStorageProvider,
 });

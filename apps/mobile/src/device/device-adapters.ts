@@ -8,6 +8,7 @@ import type { FileStorage } from './file-storage';
 import type { StorageProvider } from './key-value-storage';
 import type { DatePickerProps } from './native-date-picker';
 import type { PasskeyAuthenticator } from './passkey-authenticator';
+import type { PdfViewer } from './pdf-viewer';
 import type { PhotoCompressor } from './photo-compressor';
 
 /** The native capabilities that an entry point passes in. Every other Expo module is used directly. */
@@ -19,6 +20,7 @@ export type DeviceAdapters = {
   deviceSecurity: DeviceSecurity;
   fileSharing: FileSharing;
   fileStorage: FileStorage;
+  openPdf: PdfViewer;
   passkeyAuthenticator: PasskeyAuthenticator;
   storageProvider: StorageProvider;
 };

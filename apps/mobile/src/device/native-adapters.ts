@@ -7,6 +7,7 @@ import { createIapBilling } from './iap-billing';
 import { createMmkvStorageProvider } from './mmkv-storage';
 import { NativeDatePicker } from './native-date-picker';
 import { nativePasskeyAuthenticator } from './passkey-authenticator';
+import { openPdf } from './pdf-viewer';
 import { compressPhoto } from './photo-compressor';
 
 export function createNativeAdapters(): DeviceAdapters {
@@ -18,6 +19,7 @@ export function createNativeAdapters(): DeviceAdapters {
     deviceSecurity: nativeDeviceSecurity,
     fileSharing: nativeFileSharing,
     fileStorage: expoFileStorage,
+    openPdf,
     passkeyAuthenticator: nativePasskeyAuthenticator,
     storageProvider: createMmkvStorageProvider(),
   };

@@ -8,11 +8,11 @@ import { Banner, Column, Icon, PaletteContext, RADII, Skeleton, SPACING, Touchab
 import { OutlinedPhoto } from './outlined-photo';
 import { calculatePhotoLayout } from './photo-framing';
 import { PhotoViewer } from './photo-viewer';
-import { type PhotoReference, usePhotoUri } from './use-photo-uri';
+import { type FileReference, useFileUri } from './use-file-uri';
 
 /** `regions` are outlined, most important first. */
 type PhotoCardProps = { uri: string; regions?: ImagePoint[][] };
-type StoredPhotoCardProps = Omit<PhotoCardProps, 'uri'> & { reference: PhotoReference };
+type StoredPhotoCardProps = Omit<PhotoCardProps, 'uri'> & { reference: FileReference };
 
 const CARD_HEIGHT = 186;
 
@@ -53,7 +53,7 @@ export function PhotoCard({ uri, regions = [] }: PhotoCardProps): ReactNode {
 }
 
 export function StoredPhotoCard({ reference, regions }: StoredPhotoCardProps): ReactNode {
-  const { data: uri, isError, refetch } = usePhotoUri(reference);
+  const { data: uri, isError, refetch } = useFileUri(reference, 'photo');
   if (isError) {
     return (
       <Banner

@@ -8,10 +8,10 @@ import type { Photo } from '../../device/photo-compressor';
 import { Icon, IconButton, ListRow, RowGroup, Sheet, useSheet } from '../../ui';
 import { PhotoCard, StoredPhotoCard } from '../attachments/photo-card';
 import { pickPhotos, takePhoto } from '../attachments/pick-photos';
-import type { PhotoReference } from '../attachments/use-photo-uri';
+import type { FileReference } from '../attachments/use-file-uri';
 
 /** A photo that was just picked, one that the device or the server already has, or a stored PDF. */
-export type EntryPhoto = ({ kind: 'new' } & Photo) | ({ kind: 'stored' } & PhotoReference) | { kind: 'pdf' };
+export type EntryPhoto = ({ kind: 'new' } & Photo) | ({ kind: 'stored' } & FileReference) | { kind: 'pdf' };
 
 type PhotoFieldProps = { photo: EntryPhoto | null; onChange: (photo: EntryPhoto | null) => void };
 

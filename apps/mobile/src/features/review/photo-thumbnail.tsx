@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Column, Icon, RADII, useColors } from '../../ui';
-import { usePhotoUri } from '../attachments/use-photo-uri';
+import { useFileUri } from '../attachments/use-file-uri';
 import { useReviewRoute } from './review-route';
 
 export const THUMBNAIL_HEIGHT = 220;
@@ -18,7 +18,7 @@ export function PhotoThumbnail({
   children: ReactNode;
 }): ReactNode {
   const colors = useColors();
-  const { data: uri } = usePhotoUri({ uploadId: useReviewRoute().batchId, attachmentId });
+  const { data: uri } = useFileUri({ uploadId: useReviewRoute().batchId, attachmentId }, 'photo');
   return (
     <View aria-hidden>
       <Column align="center" justify="center" style={[styles.photo, { backgroundColor: colors.surface }]}>

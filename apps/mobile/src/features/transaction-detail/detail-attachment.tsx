@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import type { Upload } from '../../sync/upload';
 import { Banner } from '../../ui';
 import { useAccount } from '../account/use-account';
+import { PdfCard } from '../attachments/pdf-card';
 import { StoredPhotoCard } from '../attachments/photo-card';
 import { usePendingPhoto } from '../attachments/use-photo-uploads';
 import { RejectionCard } from '../transactions/rejections/rejection-card';
@@ -36,5 +37,8 @@ export function DetailAttachment({ transaction }: { transaction: Transaction }):
   if (attachmentId === null) {
     return null;
   }
-  return documentType === 'receipt' && <StoredPhotoCard reference={{ attachmentId }} />;
+  if (documentType === 'receipt') {
+    return <StoredPhotoCard reference={{ attachmentId }} />;
+  }
+  return <PdfCard reference={{ attachmentId }} title={documentType === 'statement' ? 'Statement' : 'Invoice'} />;
 }
