@@ -16,31 +16,15 @@ const LETTERS = String.raw`(?:(?!${UNSPACED_LETTER})[\p{L}\p{M}])+`;
 // A 0, 1 or 5 between letters belongs to the word: "T0TAL".
 const WORD_PATTERN = new RegExp(String.raw`${UNSPACED_LETTER}[ﾞﾟ]?|${LETTERS}(?:[015]${LETTERS})*|\p{Nd}+`, 'gu');
 
-// Each key stands for the digits and the Latin, Cyrillic and Greek letters that OCR confuses with it in either case.
-const LOOKALIKES = {
-  a: 'аα',
-  b: 'вβ',
-  c: 'с',
-  e: 'еε',
-  h: 'нη',
-  k: 'кκ',
-  l: '1iіι',
-  m: 'мμ',
-  n: 'ν',
-  o: '0оο',
-  p: 'рρ',
-  s: '5',
-  t: 'тτ',
-  x: 'хχ',
-  y: 'уυ',
-  z: 'ζ',
-};
+// In each group, the first character stands for the others: digits and Latin, Cyrillic and Greek letters that look
+// alike in either case, and the simplified, traditional and Japanese forms of a Han character.
+const LOOKALIKE_GROUPS = `aаα bвβ cс eеε hнη kкκ l1iіι mмμ nν o0оο pрρ s5 tтτ xхχ yуυ zζ
+  计計 总總総 额額 应應 实實実 现現 费費 税稅 对對対 预預 钓釣 领領 收収 发發発
+  号號 数數 价價 单單 证證証 书書 银銀 请請 务務 优優 余餘 点點`.split(/\s+/);
 const LOOKALIKE_REPLACEMENTS = new Map(
-  Object.entries(LOOKALIKES).flatMap(([letter, lookalikes]) =>
-    lookalikes.split('').map((lookalike) => [lookalike, letter]),
-  ),
+  LOOKALIKE_GROUPS.flatMap((group) => group.split('').map((lookalike) => [lookalike, group.charAt(0)])),
 );
-const LOOKALIKE_PATTERN = new RegExp(`[${Object.values(LOOKALIKES).join('')}]`, 'g');
+const LOOKALIKE_PATTERN = new RegExp(`[${LOOKALIKE_GROUPS.map((group) => group.slice(1)).join('')}]`, 'g');
 
 function replaceLookalikes(word: string): string {
   return /^\d/.test(word)

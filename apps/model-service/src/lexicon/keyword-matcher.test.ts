@@ -34,6 +34,7 @@ describe('createKeywordMatcher', () => {
     ['T0TAI', 'total'],
     ['ИTOГO', 'total'],
     ['YHTEENSX', 'total'],
+    ['合计', 'total'],
     ['TOTALAMOUNT', 'total'],
   ])('labels the misread "%s" as %s with toleratesOcrErrors', (text, expected) => {
     expect(findLabels(text, { toleratesOcrErrors: true })).toEqual([expected]);

@@ -25,7 +25,8 @@ const NEXT_WORD = String.raw`(?= ?(?<nextWord>\p{L}{0,14}))`;
 const SEPARATOR = ' ?[./-] ?';
 
 function readFixedOrder({ era, year, month, day }: Groups): DateReading[] {
-  const eraOffset = ERA_OFFSETS[era?.toUpperCase() ?? ''];
+  // Only the current Japanese era has years of one digit, so its name may be missing or misread.
+  const eraOffset = ERA_OFFSETS[era?.toUpperCase() ?? (year?.length === 1 ? '令和' : '')];
   const eraYear = year === '元' ? 1 : Number(year);
   return [{ yearText: eraOffset ? String(eraOffset + eraYear) : year, month: Number(month), day: Number(day) }];
 }

@@ -31,23 +31,29 @@ function restoreSpaces(name: string): string {
   }, name);
 }
 
-/** OCR drops accents, so the kinds of business in the country's languages restore them: "cafe" becomes "café". */
-function listAccentedWords(country: string | undefined): Map<string, string> {
-  const languages = COUNTRY_PROFILES[country ?? '']?.languages.slice(0, 1) ?? [];
-  const keywords = languages.flatMap((language) => listKeywordEntries(CATEGORY_LEXICONS[language]?.merchants ?? {}));
-  return new Map(keywords.map(([keyword]) => keyword.replaceAll('*', '')).map((word) => [normalizeText(word), word]));
+function capitalizeWord(word: string): string {
+  return word.charAt(0).toUpperCase() + word.slice(1);
 }
 
-function toTitleCase(name: string, country: string | undefined): string {
-  const accentedWords = listAccentedWords(country);
+/** OCR drops accents, so the kinds of business in the country's main language restore them: "Cafe" becomes "Café". */
+function restoreAccents(name: string, country: string | undefined): string {
+  const language = COUNTRY_PROFILES[country ?? '']?.languages[0] ?? '';
+  const keywords = listKeywordEntries(CATEGORY_LEXICONS[language]?.merchants ?? {}).map(([keyword]) =>
+    keyword.replaceAll('*', ''),
+  );
+  return name.replace(WORD_PATTERN, (word) => {
+    const accentedWord = keywords.find(
+      (keyword) => keyword !== word.toLowerCase() && normalizeText(keyword) === word.toLowerCase(),
+    );
+    return accentedWord ? capitalizeWord(accentedWord) : word;
+  });
+}
+
+function toTitleCase(name: string): string {
   return name.replace(WORD_PATTERN, (word) => {
     const lowerCase = word.replaceAll('İ', 'i').toLowerCase();
     const legalForm = LEGAL_FORM_SPELLINGS.find((spelling) => spelling.toLowerCase() === lowerCase);
-    if (legalForm || ABBREVIATION_PATTERN.test(word)) {
-      return legalForm ?? word;
-    }
-    const spelling = accentedWords.get(lowerCase) ?? word.charAt(0) + lowerCase.slice(1);
-    return spelling.charAt(0).toUpperCase() + spelling.slice(1);
+    return legalForm ?? (ABBREVIATION_PATTERN.test(word) ? word : capitalizeWord(word.charAt(0) + lowerCase.slice(1)));
   });
 }
 
@@ -56,11 +62,9 @@ export function formatMerchantName(printedName: string, country?: string): strin
   const upperCaseCount = printedName.match(/\p{Lu}/gu)?.length ?? 0;
   const lowerCaseCount = printedName.match(/\p{Ll}/gu)?.length ?? 0;
   const isReadable = upperCaseCount > 0 && lowerCaseCount >= upperCaseCount;
-  const name = isReadable
-    ? printedName
-    : toTitleCase(restoreSpaces(printedName.replace(MISREAD_LETTER_PATTERN, 'O')), country);
+  const name = isReadable ? printedName : toTitleCase(restoreSpaces(printedName.replace(MISREAD_LETTER_PATTERN, 'O')));
   // The cut must not leave half of a surrogate pair.
-  return name
+  return restoreAccents(name, country)
     .slice(0, MAX_MERCHANT_LENGTH)
     .replace(/\p{Cs}/gu, '')
     .trim();

@@ -8,6 +8,7 @@ import { CONFIDENCE, rankCandidates, type Selection } from './selection';
 
 const MIN_SCORE = 0.5;
 const LIKELY_SCORE = 6;
+const MIN_LEGIBLE_CONFIDENCE = 0.9;
 
 /** Selects the merchant's name, spelled as the user last saved it or as the brand spells it. */
 export function selectMerchant(
@@ -23,9 +24,11 @@ export function selectMerchant(
     return null;
   }
   const name = best.isBrand ? best.name : formatMerchantName(best.name, document.country?.code);
+  const isSpellingReliable =
+    best.isBrand || best.segments.every(({ confidence }) => confidence >= MIN_LEGIBLE_CONFIDENCE);
   return {
     value: knownNames.get(getMerchantKey(name)) ?? name,
-    confidence: best.score >= LIKELY_SCORE ? CONFIDENCE.likely : CONFIDENCE.uncertain,
+    confidence: best.score >= LIKELY_SCORE && isSpellingReliable ? CONFIDENCE.likely : CONFIDENCE.uncertain,
     segments: best.segments,
   };
 }

@@ -26,5 +26,5 @@ export const GERMAN: ReceiptLexicon = {
   merchantLabel: 'willkommen bei, willkommen im, herzlich willkommen bei, herzlich willkommen im',
   address: '*straße, *strabe, *str, *platz, *allee, *gasse, *weg',
   metadata: 'telefon, tisch, kasse, bediener, uhrzeit, uhr, öffnungszeiten, filiale, inh, inhaber',
-  legalForm: 'gmbh, ag, kg, ohg, gbr, mbh',
+  legalForm: 'gmbh, ag, kg, ohg, gbr, mbh, co kg',
 };

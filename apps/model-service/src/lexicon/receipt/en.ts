@@ -43,7 +43,7 @@ export const ENGLISH: ReceiptLexicon = {
     tax reg, tin, abn, reg no, co no, company no, co reg, sst id`,
   heading: `receipt, invoice, tax invoice, simplified tax invoice, tax receipt, vat receipt, vat invoice,
     sales receipt, official receipt, cash receipt, cash bill, cash sale, cash sales, cash memo, bill, guest check,
-    customer copy, merchant copy, cardholder copy, duplicate, reprint, copy, original`,
+    customer copy, merchant copy, cardholder copy, duplicate, reprint, copy`,
   greeting: 'welcome, thank you, thanks, thank you for shopping, please come again',
   merchantLabel: `welcome to, thank you for shopping at, thanks for shopping at, thank you for visiting,
     thank you for choosing, thank you for dining at, merchant name, store name, trading as`,
@@ -53,7 +53,7 @@ export const ENGLISH: ReceiptLexicon = {
     manager, operator, customer, time, dine in, take out, take away, auth, approved, description, price, survey,
     feedback, hours, powered by, store no, transaction, merchant id, owned by, formerly known as, valid, please, keep,
     retain, returnable, refundable, exchange, visit, follow us, scan, download, available, wifi, mid, tid, aid,
-    licensee, open, item, number, careline, hotline, helpline, customer service, contact, driver, seat`,
+    licensee, open, item, number, careline, hotline, helpline, customer service, contact, driver, seat, original`,
   legalForm: `ltd, limited, llc, llp, inc, incorporated, corp, corporation, plc, pty ltd, pte ltd, pvt ltd,
-    private limited, company, enterprise, enterprises, trading`,
+    private limited, company, enterprise, enterprises, trading, co ltd`,
 };

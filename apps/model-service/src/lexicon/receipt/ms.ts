@@ -19,5 +19,5 @@ export const MALAY: ReceiptLexicon = {
   greeting: 'terima kasih, sila datang lagi',
   address: 'jalan, jln, taman, tmn, lorong, persiaran, bandar, seksyen, kawasan, lebuh',
   metadata: 'juruwang',
-  legalForm: 'sdn bhd, sdn, bhd, berhad, s/b, perniagaan, syarikat',
+  legalForm: 'sdn bhd, sdn, bhd, berhad, s/b, perniagaan, syarikat, m sdn bhd',
 };

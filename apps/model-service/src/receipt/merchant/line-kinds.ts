@@ -1,3 +1,4 @@
+import { findBusinessWords } from '../../category/category-words';
 import { findPlaces } from '../../country/country-words';
 import { findDates } from '../../readers/dates';
 import { findDomains } from '../../readers/domains';
@@ -20,7 +21,7 @@ export function getAddressStrength({ name, line, hasLegalForm }: MerchantCandida
   const placeShare = getLetterShare(name, findPlaces(name));
   const hasAddressWord = hasRole(line, 'address');
   if (
-    POSTAL_NUMBER_PATTERN.test(name) ||
+    (POSTAL_NUMBER_PATTERN.test(name) && findBusinessWords(name).length === 0) ||
     placeShare > MIN_DOMINANT_SHARE ||
     (/\d/.test(line.text.replace(REFERENCE_NUMBER_PATTERN, '')) && (hasAddressWord || placeShare > 0))
   ) {
@@ -36,7 +37,7 @@ export function isMetadata({ name, line, span }: MerchantCandidate): boolean {
     (keyword) => hasOverlap(keyword, span) && !hasRole(keyword, 'legalForm', 'address'),
   );
   const hasLabelledValue =
-    (hasRole({ keywords }, 'metadata', 'taxId', 'date') && /\d/.test(line.text)) || /\p{L} ?:/u.test(name);
+    (hasRole({ keywords }, 'metadata', 'taxId', 'date', 'heading') && /\d/.test(line.text)) || /\p{L} ?:/u.test(name);
   return (
     hasLabelledValue ||
     getLetterShare(line.text, keywords) > MIN_DOMINANT_SHARE ||

@@ -1,5 +1,6 @@
 import { findBusinessWords } from '../../category/category-words';
 import type { TextSegment } from '../../layout/text-page';
+import type { ReceiptKeyword } from '../../lexicon/receipt-keywords';
 import { countLetters, maskSpans, type TextSpan } from '../../readers/text-span';
 import { type DocumentLine, getSegments, getTextHeight, hasRole, readLine } from '../document-line';
 
@@ -20,6 +21,7 @@ const MIN_GAP_RATIO = 2;
 const TRAILING_NUMBER_PATTERN = /(?:#|\bn[or]\b\.?) ?\d.*$|\(?(?<!\d)\d{3}\P{L}*$/iu;
 // Much of Europe puts the trade name in quotation marks beside the legal form: UAB "Sodas".
 const QUOTED_NAME_PATTERN = /["«„“]([^"«»„“”]{3,40})["»“”]/;
+const SHORT_WORD_PATTERN = /^\P{Lo}{1,5}$/u;
 const MIN_LETTER_COUNT = 2;
 const MIN_LOGO_HEIGHT_RATIO = 1.35;
 const MAX_LOGO_LINE_LENGTH = 8;
@@ -28,14 +30,19 @@ function listLegalForms({ keywords }: DocumentLine): TextSpan[] {
   return keywords.filter(({ roles }) => roles.includes('legalForm'));
 }
 
+/** A short greeting or heading can be part of a name: "Bill's Diner". */
+function isFillerKeyword(keyword: ReceiptKeyword, text: string): boolean {
+  const isLong = !SHORT_WORD_PATTERN.test(text.slice(keyword.start, keyword.end));
+  return hasRole(keyword, 'merchantLabel') || (keyword.isExact && isLong && hasRole(keyword, 'greeting', 'heading'));
+}
+
 /** Drops a leading greeting ("Welcome to"), a trailing one, and whatever follows a legal form or starts a contact. */
 function findNameSpan(line: DocumentLine): TextSpan {
   const ownText = maskSpans(line.text, listLegalForms(line));
   const span = { start: 0, end: line.text.length };
   for (const keyword of line.keywords) {
     const isLeading = countLetters(ownText.slice(span.start, keyword.start)) < MIN_LETTER_COUNT;
-    const isFiller =
-      keyword.roles.includes('merchantLabel') || (keyword.isExact && hasRole(keyword, 'greeting', 'heading'));
+    const isFiller = isFillerKeyword(keyword, line.text);
     const startsContact = keyword.isExact && hasRole(keyword, 'taxId');
     if (isFiller && isLeading) {
       span.start = keyword.end;
