@@ -43,6 +43,28 @@ describe('an ambiguous statement', () => {
   });
 });
 
+describe('a scanned row', () => {
+  function importWithDate(date) {
+    const text = `
+      Bank statement
+      Date          Description     Amount
+      01/09/2026    Oak             -10.00
+      ${date}    Elm            -100.00
+      15/09/2026    Ash             -30.00
+      22/09/2026    Fir             -40.00
+      29/09/2026    Yew             -50.00`;
+    return importStatement(text, { confidence: 0.9 }).drafts[1];
+  }
+
+  it('has a blank date when its date is damaged', () => {
+    expect(importWithDate('08109/2026')).toMatchObject({ date: null, amount: '100.00' });
+  });
+
+  it('has the highlighted date of the row above when its date is missing', () => {
+    expect(importWithDate('          ')).toMatchObject({ date: '2026-09-01', confidence: { date: 0.6 } });
+  });
+});
+
 describe('the samples', () => {
   async function extractSampleStatement() {
     return extractStatement(await readPdfText(await readSample('statement-september-2026.pdf')), STATEMENT_CONTEXT);

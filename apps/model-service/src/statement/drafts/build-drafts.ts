@@ -8,7 +8,9 @@ import {
 import { CONFIDENCE } from '../confidence';
 import type { Entry } from '../entries/entry';
 import type { RowDate } from '../formats/row-dates';
+import { countMatches } from '../majority';
 import { getRowText, isTrueCell } from '../table/row-fields';
+import { MIN_OMITTED_DATE_SHARE } from '../table/transaction-rows';
 import { type CategorySelector, createCategorySelector, type RowCategory } from './row-category';
 import { createTextReader, isOwnExport, type RowTexts } from './row-texts';
 import { findTransferKind } from './transfer-kind';
@@ -18,6 +20,8 @@ type DocumentFacts = { dates: Map<string, RowDate>; isCardStatement: boolean };
 type DraftContext = DocumentFacts & {
   categories: CategorySelector;
   feeCategoryName: string;
+  /** False when nearly every row has a date, so that a row without one may have lost it. */
+  groupsRowsByDate: boolean;
   /** The largest amount paid to each merchant in the document. */
   largestPayments: Map<string | null, bigint>;
 };
@@ -76,7 +80,7 @@ function buildDraft(entry: Entry, texts: RowTexts, context: DraftContext): Draft
       type: entry.directionConfidence,
       amount: amount === null ? 0 : entry.amountConfidence,
       currency: currencyConfidence ?? CONFIDENCE.uncertain,
-      date: date?.confidence ?? 0,
+      date: Math.min(date?.confidence ?? 0, entry.hasOwnDate || context.groupsRowsByDate ? 1 : CONFIDENCE.uncertain),
       merchant: texts.merchant === null ? 0 : CONFIDENCE.inferred,
       taxAmount: taxAmount === null ? 0 : CONFIDENCE.stated,
       categoryId: suggestion?.confidence ?? 0,
@@ -100,6 +104,14 @@ export function buildDrafts(entries: Entry[], facts: DocumentFacts, context: Ext
     }
   }
   const feeCategoryName = context.categories.find(({ key }) => key === 'fees')?.name ?? '';
-  const draftContext = { ...facts, categories: createCategorySelector(context), feeCategoryName, largestPayments };
+  const groupsRowsByDate =
+    countMatches(entries, ({ hasOwnDate }) => !hasOwnDate) >= MIN_OMITTED_DATE_SHARE * entries.length;
+  const draftContext = {
+    ...facts,
+    groupsRowsByDate,
+    categories: createCategorySelector(context),
+    feeCategoryName,
+    largestPayments,
+  };
   return rows.map(({ entry, texts }) => buildDraft(entry, texts, draftContext));
 }

@@ -42,7 +42,7 @@ function findValueColumn(cell: Cell, line: BlockLine, columns: PageColumn[]): Pa
   }
   const expectedKind = column.kind === 'rowDate' || column.kind === 'date' ? 'date' : 'amount';
   const hasOtherValue = line.cells.some(
-    ({ kind }) => kind === (expectedKind === 'date' ? 'amount' : 'date') && cell.kind !== kind,
+    (other) => other !== cell && other.kind === (expectedKind === 'date' ? 'amount' : 'date'),
   );
   return cell.kind === expectedKind || (hasOtherValue && isDamagedValue(cell, column, line.textHeight))
     ? column

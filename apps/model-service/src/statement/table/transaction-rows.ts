@@ -32,8 +32,8 @@ export type TableContent = {
 
 type ReaderState = Omit<TableContent, 'rows'> & { scope: RowScope; previousDate: string };
 
-/** A CSV file with this share of empty date cells writes each date only once. */
-const MIN_OMITTED_DATE_SHARE = 0.25;
+/** A table with this share of empty date cells writes each date only once. */
+export const MIN_OMITTED_DATE_SHARE = 0.25;
 // Longer than a currency code or a marker.
 const WORD_PATTERN = /\p{L}{4}|\p{Lo}|\p{L}[ /]\p{L}/u;
 
