@@ -79,7 +79,7 @@ function isContinuation(line: DocumentLine, nextLine: DocumentLine, medianTextHe
   const followsGenericLine =
     line.index === 0 &&
     listLegalForms(nextLine).length === 0 &&
-    countLetters(maskSpans(line.text, findBusinessWords(line.text))) === 0;
+    !/[\p{L}\d]/u.test(maskSpans(line.text, findBusinessWords(line.text)));
   const isLogo = isLogoLine(line, medianTextHeight) && isLogoLine(nextLine, medianTextHeight);
   return (
     listLegalForms(line).length === 0 &&

@@ -99,7 +99,7 @@ function describeName(candidate: MerchantCandidate, isBrand: boolean, country: s
     hasLegalForm,
     isIntroduced: hasRole(line, 'merchantLabel'),
     namesBusiness: businessShare > 0,
-    isGeneric: !isBrand && businessShare === 1,
+    isGeneric: !isBrand && businessShare === 1 && !/\d/.test(name),
     addressStrength: isBrand ? 0 : getAddressStrength(candidate),
     isMetadata: isMetadata(candidate),
     isVeryShort: !isBrand && VERY_SHORT_KEY_PATTERN.test(getMerchantKey(name)),
