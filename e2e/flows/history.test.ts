@@ -1,3 +1,5 @@
+import { buildTransactionPayload } from '@expense-tracker/api/test/test-user';
+import { addDays } from '@expense-tracker/domain';
 import { expect, it } from 'vitest';
 
 import {
@@ -6,6 +8,7 @@ import {
   findInput,
   openAddOption,
   openAppAsUser,
+  readScreen,
   tapControl,
   typeOnKeypad,
 } from '../support/actions';
@@ -55,4 +58,22 @@ it('bulk edit tags every transaction that matches the search', async () => {
     return transactions.flatMap(({ merchant, tagIds }) => (tagIds.length > 0 ? merchant : [])).sort();
   }
   await expect.poll(listTaggedMerchants).toEqual(['Taxi Nord', 'Taxi Süd']);
+});
+
+it('scrolls through several pages to the oldest transaction', async () => {
+  const transactions = Array.from({ length: 700 }, (_, index) =>
+    buildTransactionPayload({ merchant: `Shop ${index + 1}`, date: addDays('2026-03-02', -Math.floor(index / 5)) }),
+  );
+  const { page } = await openAppAsUser(backend, {
+    seedData: (user) => user.pushMutation('createTransactions', { transactions }),
+  });
+  await tapControl(page, 'Transactions', 'tab');
+  await findControl(page, /^Shop 1 /).hover();
+
+  async function scrollDown() {
+    await page.mouse.wheel(0, 10_000);
+    return readScreen(page);
+  }
+
+  await expect.poll(scrollDown).toMatch('Shop 700');
 });

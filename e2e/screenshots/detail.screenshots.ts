@@ -3,7 +3,7 @@ import { readFile } from 'node:fs/promises';
 
 import { it } from 'vitest';
 
-import { findControl, getSamplePath, getToday, openAppAsUser, tapControl } from '../support/actions';
+import { chooseFiles, findControl, getSamplePath, getToday, openAppAsUser, tapControl } from '../support/actions';
 import { startBackend } from '../support/backend';
 import { createStateRecorder } from './capture';
 
@@ -65,4 +65,12 @@ it('captures the detail of a transaction', async () => {
   await tapControl(page, 'Done');
   await tapControl(page, 'Save expense');
   await captureState(page, 'estimated-rate');
+
+  await tapControl(page, 'Edit');
+  await tapControl(page, 'Attach a photo');
+  await chooseFiles(page, 'Choose from gallery', getSamplePath('receipt-cafe-linden.jpg'));
+  await findControl(page, 'Change attachment').waitFor();
+  await tapControl(page, 'Save expense');
+  await findControl(page, 'View photo').scrollIntoViewIfNeeded();
+  await captureState(page, 'photo-waiting');
 });

@@ -58,6 +58,7 @@ it('captures an edit', async () => {
   await tapControl(page, 'Done');
   await tapControl(page, 'Save refund');
   await captureState(page, 'refund-with-tax-error');
+  await tapControl(page, 'Done');
 
   await tapControl(page, /^Currency/);
   await tapControl(page, /Japanese Yen/, 'radio');

@@ -1,6 +1,6 @@
 import { compact } from 'es-toolkit';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 
 import { Button, Chip, Column, Icon, RowGroup, Sheet, useSheet } from '../../ui';
@@ -16,7 +16,7 @@ const LABEL = 'Tax, tags and note';
 /** One control for the fields that a usual expense does not need. */
 export function DetailsField({ form, isCompact }: ResponsiveFieldProps): ReactNode {
   const { openSheet, control } = useSheet();
-  const { errors } = useFormState({ control: form.control });
+  const { errors, submitCount } = useFormState({ control: form.control });
   const [currency, isRefund, taxAmount, tagNames, note] = useWatch({
     control: form.control,
     name: ['currency', 'isRefund', 'taxAmount', 'tagNames', 'note'],
@@ -25,6 +25,16 @@ export function DetailsField({ form, isCompact }: ResponsiveFieldProps): ReactNo
   const summary = compact([isRefund && 'Refund', taxAmount && `Tax ${currency} ${taxAmount}`, ...tagNames, note]).join(
     ' · ',
   );
+
+  // A Save that fails on one of these fields opens the sheet, where the error stands beside its input.
+  const [handledSubmitCount, setHandledSubmitCount] = useState(submitCount);
+  if (submitCount !== handledSubmitCount) {
+    setHandledSubmitCount(submitCount);
+    if (error !== undefined) {
+      openSheet();
+    }
+  }
+
   return (
     <>
       {isCompact ? (
@@ -32,13 +42,13 @@ export function DetailsField({ form, isCompact }: ResponsiveFieldProps): ReactNo
           <Chip
             label={error ?? (summary || LABEL)}
             accessibilityLabel={`${LABEL}: ${error ?? summary}`}
-            variant={error ? 'danger' : 'surface'}
+            variant={error ? 'danger' : 'muted'}
             leading={<Icon icon={SlidersHorizontal} color="textSecondary" size={16} />}
             onPress={openSheet}
           />
         </Column>
       ) : (
-        <PickerRow label={LABEL} value={summary} error={error} onPress={openSheet} />
+        <PickerRow label={LABEL} value={summary} mark={error ? 'missing' : undefined} onPress={openSheet} />
       )}
       <Sheet title="Details" {...control}>
         <RowGroup>

@@ -21,7 +21,7 @@ export function DateField({ form, mark, isCompact }: ResponsiveFieldProps): Reac
         <Chip
           label={error ?? value}
           accessibilityLabel={`Date: ${error ?? value}`}
-          variant={error ? 'danger' : 'surface'}
+          variant={error ? 'danger' : 'muted'}
           leading={<Icon icon={Calendar} color="textSecondary" size={16} />}
           onPress={openSheet}
         />
