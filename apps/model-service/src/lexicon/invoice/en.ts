@@ -30,7 +30,7 @@ export const ENGLISH: InvoiceLexicon = {
     check in, check out, arrival, departure`,
   grandTotal: `grand total, invoice total, total invoice, total invoice amount, total invoice value, invoice amount,
     total for this invoice, total this invoice, total incl, total including, total inclusive, total inc, total with tax,
-    gross total, total gross, current charges, new charges, total credit, credit total`,
+    gross total, total gross, current charges, new charges, total credit, credit total, adjustment total`,
   amountDue: `amount due, total due, balance due, total amount due, total balance due, due payable, amount payable,
     total payable, to pay, please pay, outstanding, amount remaining, remaining amount, remaining balance, open balance,
     balance`,
