@@ -3,10 +3,9 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { type ReactNode, useState } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { NetworkError } from '../../api/network-error';
-import { Banner, Button, Column, Screen, ScreenHeader, SPACING, Text } from '../../ui';
+import { Banner, Button, Column, Screen, ScreenHeader, Text } from '../../ui';
 import { PaywallIntro } from './paywall-intro';
 import { PaywallLink, PaywallLinks } from './paywall-links';
 import { PlanOptions, PlanOptionsSkeleton } from './plan-options';
@@ -24,6 +23,8 @@ export function OfferView(): ReactNode {
   const footer = (
     <>
       {notice && <Banner icon={CircleAlert} {...notice} />}
+      {prices.isPending && <PlanOptionsSkeleton />}
+      {prices.isSuccess && <PlanOptions prices={prices.data} selectedPeriod={period} onSelect={setPeriod} />}
       {prices.isError ? (
         <>
           <Banner icon={CloudOff} tone="neutral" message={priceErrorMessage} />
@@ -55,12 +56,6 @@ export function OfferView(): ReactNode {
   return (
     <Screen header={<ScreenHeader exit="close" />} footer={footer}>
       <PaywallIntro firstLine="Let Pro do" secondLine="the typing." />
-      <Column justify="flex-end" style={styles.options}>
-        {prices.isPending && <PlanOptionsSkeleton />}
-        {prices.isSuccess && <PlanOptions prices={prices.data} selectedPeriod={period} onSelect={setPeriod} />}
-      </Column>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ options: { flexGrow: 1, paddingTop: SPACING.tight } });
