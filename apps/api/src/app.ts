@@ -21,9 +21,10 @@ import { registerErrorHandlers } from './http/error-handlers';
 // Long enough to receive the largest upload over a slow mobile connection.
 const REQUEST_TIMEOUT_MS = 180_000;
 
-export async function createApp(dependencies: Dependencies): Promise<FastifyInstance> {
+/** `trustedProxies` lists the addresses whose X-Forwarded-For header names the client, separated by commas. */
+export async function createApp(dependencies: Dependencies, trustedProxies?: string): Promise<FastifyInstance> {
   const loggerInstance: FastifyBaseLogger = dependencies.logger;
-  const app = fastify({ loggerInstance, requestTimeout: REQUEST_TIMEOUT_MS });
+  const app = fastify({ loggerInstance, requestTimeout: REQUEST_TIMEOUT_MS, trustProxy: trustedProxies });
   await app.register(helmet);
   await app.register(compress, { global: false });
   await app.register(multipart);

@@ -22,6 +22,7 @@ export const configSchema = object({
   MAIL_FROM: string().required(),
   API_HOST: string().default('127.0.0.1'),
   API_PORT: number().integer().min(0).default(3000),
+  TRUSTED_PROXIES: string(),
   LOG_LEVEL: string().oneOf(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 });
 

@@ -5,6 +5,7 @@ import { describe, expect, it } from 'vitest';
 import { advanceClock } from '../../../test/test-clock';
 import { createTestServer } from '../../../test/test-server';
 import { createTestUser } from '../../../test/test-user';
+import { createApp } from '../../app';
 import { runAsSystem } from '../../database/scope';
 import { signSessionToken, verifySessionToken } from './session-token';
 
@@ -68,6 +69,25 @@ describe('access control', () => {
     await testServer.database.updateTable('databaseEpoch').set({ epoch: randomUUID() }).execute();
 
     expect(await user.getJson('/profile')).toMatchObject({ code: 'unauthorized' });
+  });
+
+  it.each([
+    ['a trusted proxy', '192.0.2.10', '198.51.100.1'],
+    ['another sender', '192.0.2.11', '192.0.2.11'],
+  ])('counts a sign-in forwarded by %s at %s against %s', async (_description, remoteAddress, subject) => {
+    const app = await createApp(testServer, '192.0.2.10');
+
+    await app.inject({
+      method: 'POST',
+      url: '/auth/email/request',
+      remoteAddress,
+      headers: { 'x-forwarded-for': '198.51.100.1' },
+    });
+
+    const windows = await runAsSystem(testServer.database, ({ databaseTransaction }) =>
+      databaseTransaction.selectFrom('rateLimitWindows').select('subject').execute(),
+    );
+    expect(windows).toContainEqual({ subject });
   });
 
   it('hides the dev routes from a client that is not on loopback', async () => {
