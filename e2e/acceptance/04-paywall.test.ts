@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 
-import { expectText, openAddOption, openAppAsUser, tapControl } from '../support/actions';
+import { expectText, openAppAsUser, tapControl } from '../support/actions';
 import { startBackend } from '../support/backend';
 
 const backend = await startBackend();
@@ -9,8 +9,13 @@ function openAppAsFreeUser() {
   return openAppAsUser(backend, { seedData: (user) => user.expireTrial() });
 }
 
+async function tapVoice(page) {
+  await tapControl(page, 'Add');
+  await tapControl(page, /Voice/);
+}
+
 async function runCheckout(page, storeResponse) {
-  await openAddOption(page, 'Voice');
+  await tapVoice(page);
   await tapControl(page, 'Continue with yearly');
   await tapControl(page, storeResponse);
 }
@@ -18,7 +23,7 @@ async function runCheckout(page, storeResponse) {
 it('acceptance check 4: Voice opens Paywall for a free user', async () => {
   const { page } = await openAppAsFreeUser();
 
-  await openAddOption(page, 'Voice');
+  await tapVoice(page);
 
   await expectText(page, 'Your trial has ended');
   await expectText(page, 'Continue with yearly');

@@ -13,6 +13,8 @@ export type ApiClient = {
   uploadFile: (path: string, filePath: string, onProgress: ProgressListener) => Promise<void>;
   /** Saves the response at `filePath` and returns its URI. */
   downloadFile: (path: string, filePath: string) => Promise<string>;
+  /** Makes the downloads in progress fail, so that they write no file. */
+  abortDownloads: () => void;
 };
 
 export type ApiConnection = {
@@ -37,6 +39,7 @@ function parseResponse(status: number, text: string): HttpResponse {
 
 export function createApiClient(connection: ApiConnection, credentials?: ApiCredentials): ApiClient {
   const { apiUrl, fetch, fileStorage, getDeviceSettings } = connection;
+  const downloadControllers = new Set<AbortController>();
 
   function buildHeaders(): Record<string, string> {
     const { locale, timeZone } = getDeviceSettings();
@@ -48,8 +51,8 @@ export function createApiClient(connection: ApiConnection, credentials?: ApiCred
     path: string,
     timeoutMs: number,
     transfer: (request: FileRequest) => Promise<Result>,
+    controller = new AbortController(),
   ): Promise<Result> {
-    const controller = new AbortController();
     const timeout = setTimeout(() => controller.abort(), timeoutMs);
     try {
       return await transfer({ url: apiUrl + path, headers: buildHeaders(), signal: controller.signal });
@@ -93,7 +96,21 @@ export function createApiClient(connection: ApiConnection, credentials?: ApiCred
       assertSuccess(response);
     },
 
-    downloadFile: (path, filePath) =>
-      sendRequest(path, FILE_TIMEOUT_MS, (request) => fileStorage.downloadFile(filePath, request)),
+    async downloadFile(path, filePath) {
+      const controller = new AbortController();
+      downloadControllers.add(controller);
+      try {
+        return await sendRequest(
+          path,
+          FILE_TIMEOUT_MS,
+          (request) => fileStorage.downloadFile(filePath, request),
+          controller,
+        );
+      } finally {
+        downloadControllers.delete(controller);
+      }
+    },
+
+    abortDownloads: () => downloadControllers.forEach((controller) => controller.abort()),
   };
 }

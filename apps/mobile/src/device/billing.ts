@@ -12,7 +12,8 @@ export type StorePurchase = {
 };
 
 export type ChargeResult =
-  { status: 'purchased'; purchase: StorePurchase } | { status: 'alreadyOwned' | 'canceled' | 'declined' | 'pending' };
+  | { status: 'purchased'; purchase: StorePurchase }
+  | { status: 'alreadyOwned' | 'canceled' | 'declined' | 'pending' | 'storeUnavailable' };
 
 /** The device's store. Calls reject when it cannot be reached. */
 export type Billing = {

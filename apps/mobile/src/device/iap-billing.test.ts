@@ -73,6 +73,7 @@ describe('createIapBilling', () => {
     ['user-cancelled', 'canceled'],
     ['deferred-payment', 'pending'],
     ['already-owned', 'alreadyOwned'],
+    ['network-error', 'storeUnavailable'],
     ['purchase-error', 'declined'],
   ])('maps the error %s to %s', async (code, status) => {
     emitOnCheckout(Iap.purchaseErrorListener, { code });

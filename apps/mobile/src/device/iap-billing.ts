@@ -15,7 +15,10 @@ const SUBSCRIPTION_SETTINGS_URLS = {
 const RESULTS_BY_ERROR_CODE = new Map<unknown, ChargeResult>([
   [Iap.ErrorCode.AlreadyOwned, { status: 'alreadyOwned' }],
   [Iap.ErrorCode.DeferredPayment, { status: 'pending' }],
+  [Iap.ErrorCode.NetworkError, { status: 'storeUnavailable' }],
   [Iap.ErrorCode.Pending, { status: 'pending' }],
+  [Iap.ErrorCode.ServiceDisconnected, { status: 'storeUnavailable' }],
+  [Iap.ErrorCode.ServiceTimeout, { status: 'storeUnavailable' }],
   [Iap.ErrorCode.UserCancelled, { status: 'canceled' }],
 ]);
 

@@ -47,7 +47,8 @@ export function openAccount(dependencies: AccountDependencies, profile: Profile,
   return { profileId, api, preferences: openPreferences(openStorage('preferences')), syncClient, uploadQueue };
 }
 
-export function closeAccount({ syncClient, uploadQueue }: Account): void {
+export function closeAccount({ api, syncClient, uploadQueue }: Account): void {
+  api.abortDownloads();
   syncClient.stopSync();
   uploadQueue.stopUploads();
 }

@@ -59,6 +59,18 @@ describe('deletion of local data', () => {
     expect(device.fileStorage.files.size).toBe(0);
   });
 
+  it('aborts a download in progress', async () => {
+    const device = await createTestDevice(testServer);
+    vi.spyOn(device.fileStorage, 'downloadFile').mockImplementation(async (_filePath, { signal }) => {
+      await device.getSessionManager().clearSession();
+      signal.throwIfAborted();
+    });
+
+    const download = device.getAccount().api.downloadFile('/attachments/id', 'receipt.jpg');
+
+    await expect(download).rejects.toMatchObject({ cause: { name: 'AbortError' } });
+  });
+
   it('clears a second phone, queued writes included', async () => {
     const firstPhone = await createTestDevice(testServer);
     const secondPhone = await createTestDevice(testServer, { email: firstPhone.email });

@@ -1,6 +1,7 @@
-import { API_ERROR_STATUSES, ApiError, type BillingPeriod } from '@expense-tracker/domain';
+import type { BillingPeriod } from '@expense-tracker/domain';
 import { useMutation } from '@tanstack/react-query';
 
+import { isRefusal } from '../../api/network-error';
 import type { StorePurchase } from '../../device/billing';
 import { useDeviceAdapters } from '../../device/device-adapters';
 import { playSuccessHaptic, showToast, type Tone } from '../../ui';
@@ -18,7 +19,7 @@ type Checkout = {
 };
 
 const NOTICES = {
-  declined: { tone: 'danger', message: "Payment declined. You weren't charged, and your plan is unchanged." },
+  declined: { tone: 'danger', message: 'Payment declined. Your plan is unchanged.' },
   pending: { tone: 'warning', message: "Your payment is pending. Pro starts as soon as it's confirmed." },
   unconfirmed: {
     tone: 'warning',
@@ -39,8 +40,7 @@ export function useCheckout(): Checkout {
         return noticeWithoutPro;
       }
     } catch (error) {
-      const isRefusal = error instanceof ApiError && API_ERROR_STATUSES[error.code] < 500;
-      return isRefusal ? { tone: 'danger', message: error.message } : NOTICES.unconfirmed;
+      return isRefusal(error) ? { tone: 'danger', message: error.message } : NOTICES.unconfirmed;
     }
     playSuccessHaptic();
     return null;

@@ -1,15 +1,14 @@
-import { API_ERROR_STATUSES, ApiError, type SignInResponse } from '@expense-tracker/domain';
+import type { SignInResponse } from '@expense-tracker/domain';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
+import { isRefusal } from '../../api/network-error';
 import { useSessionManager } from '../account/use-session';
 
 export function getSignInErrorMessage(error: Error | null): string | undefined {
   if (error === null) {
     return undefined;
   }
-  const isRefusal =
-    error instanceof ApiError && (API_ERROR_STATUSES[error.code] < 500 || error.code === 'not_configured');
-  return isRefusal ? error.message : 'Sign-in unavailable, retry';
+  return isRefusal(error) ? error.message : 'Sign-in unavailable, retry';
 }
 
 export function useCodeRequest(): UseMutationResult<undefined, Error, { email: string }> {
