@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 
-import { it } from 'vitest';
+import { expect, it } from 'vitest';
 
 import { chooseFiles, findControl, getSamplePath, getToday, openAppAsUser, tapControl } from '../support/actions';
 import { startBackend } from '../support/backend';
@@ -73,4 +73,19 @@ it('captures the detail of a transaction', async () => {
   await tapControl(page, 'Save expense');
   await findControl(page, 'View photo').scrollIntoViewIfNeeded();
   await captureState(page, 'photo-waiting');
+});
+
+async function seedInvoice(user) {
+  const batchId = randomUUID();
+  await user.uploadFile(`/extract?batchId=${batchId}`, await readFile(getSamplePath('invoice-hosting.pdf')));
+  await expect.poll(() => user.listDrafts(batchId)).toMatchObject([{ status: 'ready' }]);
+  const [draft] = await user.listDrafts(batchId);
+  await user.createTransaction({ ...draft.fields, merchant: 'Cloud hosting', draftId: draft.id });
+}
+
+it('captures a transaction with a PDF', async () => {
+  const { page } = await openAppAsUser(backend, { homeCurrency: 'EUR', seedData: seedInvoice });
+  await tapControl(page, 'Transactions', 'tab');
+  await tapControl(page, /^Cloud hosting/);
+  await captureState(page, 'pdf');
 });

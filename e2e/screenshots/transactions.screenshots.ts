@@ -82,3 +82,18 @@ it('captures the sync states', async () => {
   await tapControl(page, 'Open');
   await captureState(page, 'rejected-detail');
 });
+
+it('captures the list that a chart opens', async () => {
+  const { page } = await openAppWithDemoData(backend);
+  await tapControl(page, /^Housing/);
+  await expectText(page, 'Remove filter: Housing');
+  await captureState(page, 'from-chart');
+  await tapControl(page, 'Select');
+  await tapControl(page, 'Select all');
+  await tapControl(page, 'Categorise selected');
+  await captureState(page, 'bulk-category');
+  await tapControl(page, 'Office', 'radio');
+  await captureState(page, 'after-bulk-edit');
+  await tapControl(page, 'Back');
+  await expectText(page, 'Net this month');
+});

@@ -39,6 +39,12 @@ describe('the detail screen', () => {
     expect(screen.getByText('Estimated until the rate of March 22 is available')).toBeOnTheScreen();
   });
 
+  it('offers an attached invoice', async () => {
+    await renderDetail({ data: { transactions: [{ ...HOTEL, attachmentId: 'pdf-id', documentType: 'invoice' }] } });
+
+    expect(screen.getByRole('button', { name: 'Open Invoice' })).toBeOnTheScreen();
+  });
+
   it('deletes nothing before the confirmation', async () => {
     const { listMutations } = await renderDetail();
 

@@ -107,6 +107,18 @@ describe('the list', () => {
     expect(listMerchants()).toEqual(['Café Linden', 'Hotel Sakura']);
   });
 
+  it('exports only the matches', async () => {
+    const shareText = jest.fn();
+    await renderList({ adapters: { fileSharing: { shareText } } });
+    await fillInput(/^Search/, 'sakura');
+
+    await tapControl('Export as CSV');
+    await advanceTimers(10);
+
+    const [, csv] = shareText.mock.lastCall;
+    expect(csv.match(/Café Linden|Hotel Sakura|Nordlicht/g)).toEqual(['Hotel Sakura']);
+  });
+
   it('recovers from a search without a match', async () => {
     await renderList();
     await fillInput(/^Search/, 'zeppelin');
