@@ -9,15 +9,21 @@ export type GrayImage = { pixels: Uint8Array; width: number; height: number };
 /** A limit on the area, not on a side, so that a long receipt keeps a legible width. */
 const MAX_DECODED_PIXELS = 8_000_000;
 
+const SUPPORTED_FORMATS = ['jpeg', 'png', 'webp'];
+
 const INVALID_IMAGE_MESSAGE = "This image is damaged or isn't a JPEG, PNG or WebP file";
 const OVERSIZED_IMAGE_MESSAGE = `This image is larger than ${MAX_IMAGE_PIXELS / 1_000_000} megapixels`;
 
+// Each image is decoded once, so libvips's cache would only hold memory.
+sharp.cache(false);
+
 /** Throws `ExtractionError` for a corrupt image, and for an oversized one before any pixel is decoded. */
 export async function decodeGrayImage(bytes: Uint8Array): Promise<GrayImage> {
-  const { width, height } = await rejectInvalidImage(async () => {
-    const metadata = await sharp(bytes, { limitInputPixels: false }).metadata();
-    return metadata.autoOrient;
-  });
+  const metadata = await rejectInvalidImage(() => sharp(bytes, { limitInputPixels: false }).metadata());
+  if (!SUPPORTED_FORMATS.includes(metadata.format)) {
+    throw new ExtractionError('invalid_file', INVALID_IMAGE_MESSAGE);
+  }
+  const { width, height } = metadata.autoOrient;
   if (width * height > MAX_IMAGE_PIXELS) {
     throw new ExtractionError('limit_exceeded', OVERSIZED_IMAGE_MESSAGE);
   }

@@ -27,6 +27,8 @@ type InferencePoolOptions = {
 };
 
 const WORKER_TERMINATE_TIMEOUT_MS = 250;
+/** With glibc's defaults, a worker's threads keep about 300 MB that they have freed. Other allocators ignore these. */
+const ALLOCATOR_SETTINGS = { MALLOC_ARENA_MAX: '2', MALLOC_MMAP_THRESHOLD_: '262144' };
 const TIMEOUT_MESSAGE = 'Reading this took too long';
 
 /** Starts the child processes and resolves when each has loaded its models. */
@@ -37,7 +39,11 @@ export async function startInferencePool(options: InferencePoolOptions): Promise
     minWorkers: workerCount,
     maxWorkers: workerCount,
     workerTerminateTimeout: WORKER_TERMINATE_TIMEOUT_MS,
-    forkOpts: { execArgv: ['--import', import.meta.resolve('tsx')], serialization: 'advanced' },
+    forkOpts: {
+      execArgv: ['--import', import.meta.resolve('tsx')],
+      env: { ...ALLOCATOR_SETTINGS, ...process.env },
+      serialization: 'advanced',
+    },
   });
   // `proxy` asks a worker for its task names, which it can answer only after its start-up.
   await Promise.all(Array.from({ length: workerCount }, async () => pool.proxy()));

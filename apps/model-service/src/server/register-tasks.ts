@@ -28,5 +28,12 @@ export function registerTasks(tasks: Record<string, Task>): void {
   // A terminal sends SIGINT to the whole process group. The parent stops this process after its requests finish.
   process.on('SIGINT', () => undefined);
   new Worker(new URL('parent-watchdog.js', import.meta.url), { execArgv: [], workerData: process.ppid }).unref();
-  workerpool.worker(Object.fromEntries(Object.entries(tasks).map(([name, task]) => [name, preserveErrorFields(task)])));
+  process.prependListener('disconnect', killProcess);
+  const entries = Object.entries(tasks).map(([name, task]) => [name, preserveErrorFields(task)] as const);
+  workerpool.worker(Object.fromEntries(entries), { onTerminate: killProcess });
+}
+
+/** `process.exit` would abort with a core dump while a thread is inside ONNX Runtime. */
+function killProcess(): void {
+  process.kill(process.pid, 'SIGKILL');
 }

@@ -5,10 +5,11 @@ import { calculateMedian } from '../statistics';
 import { fitRegion, getPageAngle, getRegionCorners, rotatePoint, type TextRegion } from '../text-region';
 import { findComponentOutlines } from './connected-components';
 import { fitTextRegions } from './fit-text-regions';
+import { DETECTOR_STRIDE, runDetectorInStrips } from './run-in-strips';
 
 const FIRST_PASS_PIXELS = 450_000;
-/** Bounds the detector's time and memory. */
-const MAX_PASS_PIXELS = 1_500_000;
+/** Bounds the detector's time. */
+const MAX_PASS_PIXELS = 2_000_000;
 const MAX_PASS_SIDE = 6400;
 const MAX_SCALE = 2.5;
 /** Line heights in detector pixels. Below the minimum, neighbouring lines merge and short ones are missed. */
@@ -17,8 +18,6 @@ const TARGET_LINE_HEIGHT = 24;
 const MIN_SECOND_PASS_MAGNIFICATION = 1.2;
 const MAX_LEVEL_ANGLE = Math.PI / 15;
 const TEXT_AREA_MARGIN_IN_LINES = 4;
-/** The detector requires each side of its input to be a multiple of this. */
-const DETECTOR_STRIDE = 32;
 
 /** Detects at a low resolution, which suffices for most receipts. Small or rotated text gets a second pass. */
 export async function detectTextRegions(detector: ImageModel, image: GrayImage): Promise<TextRegion[]> {
@@ -48,7 +47,7 @@ async function detectInArea(
 ): Promise<TextRegion[]> {
   const width = roundToStride(area.width * scale);
   const height = roundToStride(area.height * scale);
-  const probabilities = await detector.runInference(cropRegion(image, area, width, height));
+  const probabilities = await runDetectorInStrips(detector, cropRegion(image, area, width, height));
   const outlines = findComponentOutlines({ probabilities, width }).map((outline) =>
     outline.map(({ x, y }) => {
       const offset = { x: ((x + 0.5) / width - 0.5) * area.width, y: ((y + 0.5) / height - 0.5) * area.height };

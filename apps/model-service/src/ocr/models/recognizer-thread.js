@@ -1,10 +1,10 @@
 // One thread of the recognizer. It is JavaScript, because a thread cannot load TypeScript on Node 20.
-import { workerData as modelBytes } from 'node:worker_threads';
+import { workerData as modelPath } from 'node:worker_threads';
 
 import { InferenceSession, Tensor } from 'onnxruntime-node';
 import workerpool from 'workerpool';
 
-const session = await InferenceSession.create(modelBytes, { intraOpNumThreads: 1, enableMemPattern: false });
+const session = await InferenceSession.create(modelPath, { intraOpNumThreads: 1, enableMemPattern: false });
 
 workerpool.worker({
   async runInference({ values, dimensions }) {

@@ -1,10 +1,13 @@
+import { writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 
-import workerpool from 'workerpool';
+import workerpool, { type Pool } from 'workerpool';
 
 import type { GrayImage } from '../gray-image';
 import { CANDIDATE_COUNT } from './adapt-recognizer';
 import { createInputTensor } from './input-tensor';
+import { runInTemporaryDirectory } from './temporary-directory';
 
 /** `text` is one character, or empty for the blank symbol of connectionist temporal classification (CTC). */
 export type Candidate = { text: string; probability: number };
@@ -24,12 +27,7 @@ export async function loadRecognizer(
   threadCount: number,
 ): Promise<Recognizer> {
   const alphabet = ['', ...dictionary.split('\n'), ' '];
-  const pool = workerpool.pool(fileURLToPath(new URL('recognizer-thread.js', import.meta.url)), {
-    workerType: 'thread',
-    maxWorkers: threadCount,
-    workerThreadOpts: { workerData: modelBytes, execArgv: [] },
-  });
-  await Promise.all(Array.from({ length: threadCount }, async () => pool.proxy()));
+  const pool = await startThreads(modelBytes, threadCount);
 
   return {
     async runInference(line) {
@@ -47,4 +45,20 @@ export async function loadRecognizer(
       await pool.terminate();
     },
   };
+}
+
+/** The threads load the model from a file, because each would keep a copy of bytes that were passed to it. */
+function startThreads(modelBytes: Uint8Array, threadCount: number): Promise<Pool> {
+  return runInTemporaryDirectory(async (directory) => {
+    const modelPath = join(directory, 'recognizer.onnx');
+    await writeFile(modelPath, modelBytes);
+    const pool = workerpool.pool(fileURLToPath(new URL('recognizer-thread.js', import.meta.url)), {
+      workerType: 'thread',
+      maxWorkers: threadCount,
+      // A small young generation is collected often, which frees the input tensors sooner.
+      workerThreadOpts: { workerData: modelPath, execArgv: [], resourceLimits: { maxYoungGenerationSizeMb: 1 } },
+    });
+    await Promise.all(Array.from({ length: threadCount }, async () => pool.proxy()));
+    return pool;
+  });
 }

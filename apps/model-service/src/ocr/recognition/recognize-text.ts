@@ -1,3 +1,5 @@
+import { ExtractionError } from '@expense-tracker/domain';
+
 import { calculateMedian, calculateSum, clampValue, sampleEvenly } from '../statistics';
 import { getPageAngle, rotatePoint, type TextRegion } from '../text-region';
 import {
@@ -30,8 +32,15 @@ const MIN_ACCEPTED_CONFIDENCE = 0.8;
 /** Below this width in pixels, the recognizer drops narrow and repeated characters without losing confidence. */
 const MIN_CHARACTER_WIDTH = 13;
 
+/** Bounds the time for one image. It is the sum of width divided by height, and about 15,000 characters. */
+const MAX_TOTAL_ELONGATION = 6000;
+const EXCESS_TEXT_MESSAGE = 'This page has too much text. Scan one receipt at a time.';
+
 /** Reads `regions` whichever way up the page is, and returns them from top to bottom. */
 export async function recognizeText(readRegion: RegionReader, regions: TextRegion[]): Promise<Recognition[]> {
+  if (calculateSum(regions.map(({ width, height }) => width / height)) > MAX_TOTAL_ELONGATION) {
+    throw new ExtractionError('limit_exceeded', EXCESS_TEXT_MESSAGE);
+  }
   const sampleRegions = sampleEvenly(
     regions.filter(({ width, height }) => width >= MIN_SAMPLE_ELONGATION * height),
     SAMPLE_SIZE,

@@ -5,7 +5,7 @@ import { getText, isReliable, type Recognition } from '../recognition/recognitio
 import { recoverCurrencySymbols } from './currency-symbols';
 import { mergeTokens } from './merge-tokens';
 import { classifyScriptFamily } from './page-evidence';
-import { canContainWords } from './relevant-regions';
+import { selectForScript } from './relevant-regions';
 import type { Script } from './scripts';
 import { selectScript } from './select-script';
 import type { TokenReader } from './tesseract-tokens';
@@ -25,16 +25,18 @@ export async function completeRecognitions(
   const family = classifyScriptFamily(recognitions);
   const script = await selectScript(readTokens, recognitions, family, locale);
   if (script) {
-    return Promise.all(recognitions.map((recognition) => readInScript(readTokens, recognition, script)));
+    const selected = selectForScript(recognitions);
+    return Promise.all(
+      recognitions.map(async (recognition) =>
+        selected.includes(recognition) ? readInScript(readTokens, recognition, script) : recognition,
+      ),
+    );
   }
   const isLatin = family === 'latin' || family === 'other';
   return isLatin ? recoverCurrencySymbols(readTokens, recognitions.map(removeUnreliableHan)) : recognitions;
 }
 
 async function readInScript(readTokens: TokenReader, recognition: Recognition, script: Script): Promise<Recognition> {
-  if (!canContainWords(recognition)) {
-    return recognition;
-  }
   const merged = mergeTokens(recognition, await readTokens(recognition.region, script.language), script);
   // PaddleOCR is better at the bold, double-width "合計" of a Japanese receipt.
   return containsHanKeyword(recognition) && !containsHanKeyword(merged) ? recognition : merged;

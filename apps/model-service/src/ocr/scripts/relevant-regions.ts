@@ -9,8 +9,19 @@ const MIN_UNREAD_WIDTH = 0.5;
 const MIN_RELIABLE_LETTER_SHARE = 0.6;
 const AMOUNT_PATTERN = /\d[.,]\d{2,3}(?![\d.,])/;
 
+const HEADER_REGION_COUNT = 30;
+const FOOTER_REGION_COUNT = 70;
+
+/** Returns the regions to read in the page's script. On a very long receipt, it skips the middle of the item list. */
+export function selectForScript(recognitions: Recognition[]): Recognition[] {
+  const candidates = recognitions.filter(canContainWords);
+  return candidates.filter(
+    (_, index) => index < HEADER_REGION_COUNT || index >= candidates.length - FOOTER_REGION_COUNT,
+  );
+}
+
 /** False for a region that PaddleOCR has read completely, and that holds only numbers and punctuation. */
-export function canContainWords(recognition: Recognition): boolean {
+function canContainWords(recognition: Recognition): boolean {
   const { glyphs } = recognition;
   return !/^\P{L}+$/u.test(getText(glyphs)) || !glyphs.every(isReliable) || measureUnreadWidth(recognition) > 0;
 }
