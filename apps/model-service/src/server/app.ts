@@ -28,6 +28,12 @@ const MAX_BODY_BYTES = Math.ceil(MAX_IMAGE_BYTES / 3) * 4 + 2 * BYTES_PER_MEGABY
 export async function createApp({ token, logLevel, pool, speechPool }: AppDependencies): Promise<FastifyInstance> {
   const app = Fastify({ logger: { level: logLevel }, bodyLimit: MAX_BODY_BYTES });
   app.setErrorHandler(handleError);
+  // Shutdown would otherwise wait for the keep-alive timeout of each connection that was busy when it began.
+  app.addHook('onSend', async (_request, reply) => {
+    if (!app.server.listening) {
+      reply.header('connection', 'close');
+    }
+  });
   app.get('/health', { logLevel: 'silent' }, () => ({ status: 'ok' }));
 
   await app.register(async (routes) => {
