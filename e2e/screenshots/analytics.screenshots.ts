@@ -1,6 +1,6 @@
 import { it } from 'vitest';
 
-import { openAppAsUser, tapControl } from '../support/actions';
+import { findControl, openAppAsUser, tapControl } from '../support/actions';
 import { startBackend } from '../support/backend';
 import { holdChartPoint, scrollToCard } from '../support/chart-actions';
 import { openAppWithDemoData } from '../support/demo-user';
@@ -12,6 +12,7 @@ const captureState = createStateRecorder('analytics');
 
 async function captureCharts(page, dataName) {
   await tapControl(page, 'Analytics', 'tab');
+  await findControl(page, 'Merchant trends', 'heading').waitFor();
   await captureState(page, `${dataName}-cash-flow`);
   await scrollToCard(page, 'Categories by month');
   await captureState(page, `${dataName}-categories`);

@@ -2,7 +2,7 @@ import { addDays, type CalendarDate } from '../dates/calendar-date';
 import type { ChartPoint, TransactionReader } from './chart-point';
 
 export const ACTIVITY_DAY_COUNT = 90;
-export const MAX_ACTIVITY_LEVEL = 4;
+const MAX_ACTIVITY_LEVEL = 4;
 
 export type ActivityDay = ChartPoint & {
   date: CalendarDate;

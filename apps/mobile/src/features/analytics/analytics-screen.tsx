@@ -1,7 +1,7 @@
 import { hasProAccess, type PeriodSelection, selectPeriod } from '@expense-tracker/domain';
 import { memo, type ReactNode, useDeferredValue, useMemo, useState } from 'react';
 
-import { Screen, TabHeader, useFormatters } from '../../ui';
+import { Screen, Skeleton, TabHeader, useFormatters } from '../../ui';
 import { SyncRefreshControl } from '../account/sync-refresh-control';
 import { usePlan } from '../account/use-account';
 import { DeferredContent } from '../charts/deferred-content';
@@ -17,6 +17,8 @@ import { PeriodPreloader } from './period-preloader';
 import { RateCards } from './rate-cards';
 import { TagCard } from './tag-card';
 import { usePeriodReport } from './use-period-report';
+
+const SKELETON_HEIGHTS = [176, 276, 300];
 
 const PeriodCharts = memo(function PeriodCharts({ selection }: { selection: PeriodSelection }): ReactNode {
   const report = usePeriodReport(selection);
@@ -44,9 +46,13 @@ function ProAnalytics(): ReactNode {
   return (
     <Screen header={header} refreshControl={<SyncRefreshControl />}>
       <PeriodUnitPicker selection={selection} onChange={setChosenSelection} />
-      <PeriodPreloader selection={chartedSelection} />
-      <PeriodCharts selection={chartedSelection} />
-      <DeferredContent>
+      <DeferredContent
+        fallback={SKELETON_HEIGHTS.map((height) => (
+          <Skeleton key={height} height={height} />
+        ))}
+      >
+        <PeriodPreloader selection={chartedSelection} />
+        <PeriodCharts selection={chartedSelection} />
         <DailyActivityCard />
         <MerchantTrendCard />
       </DeferredContent>

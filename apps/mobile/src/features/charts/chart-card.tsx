@@ -16,7 +16,7 @@ type ExpandableRowsProps<Item> = {
   renderItem: (item: Item) => ReactNode;
 };
 
-export const COLLAPSED_ROW_COUNT = 5;
+const COLLAPSED_ROW_COUNT = 5;
 
 export function ChartCard({ title, accessory, children }: ChartCardProps): ReactNode {
   return (

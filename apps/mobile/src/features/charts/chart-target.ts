@@ -6,7 +6,7 @@ export type PointDetails = { title: string; valueText: string; filter: Transacti
 
 export type Position = { x: number; y: number };
 
-export type Rectangle = { left: number; top: number; width: number; height: number };
+type Rectangle = { left: number; top: number; width: number; height: number };
 
 /** The touch area of a point, relative to the plot. `marker` is the dot that a line shows for the point. */
 export type ChartTarget = { details: PointDetails; area: Rectangle; marker?: Position & { color: string } };

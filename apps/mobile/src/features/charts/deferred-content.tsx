@@ -1,7 +1,7 @@
 import { type ReactNode, useDeferredValue } from 'react';
 
-/** Mounts cards that start off screen in a later, interruptible render, so that the visible ones appear first. */
-export function DeferredContent({ children }: { children: ReactNode }): ReactNode {
+/** Mounts `children` in a later, interruptible render, so that the tap that opens a screen is answered at once. */
+export function DeferredContent({ fallback, children }: { fallback?: ReactNode; children: ReactNode }): ReactNode {
   const isReady = useDeferredValue(true, false);
-  return isReady && children;
+  return isReady ? children : fallback;
 }

@@ -1,7 +1,7 @@
-import { hasProAccess, selectPeriod } from '@expense-tracker/domain';
+import { type CalendarMonth, hasProAccess, selectPeriod } from '@expense-tracker/domain';
 import { router } from 'expo-router';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode, useDeferredValue } from 'react';
 
 import { Chevron, IconTile, ListRow, RowGroup, Screen } from '../../ui';
 import { SyncRefreshControl } from '../account/sync-refresh-control';
@@ -42,15 +42,12 @@ function ProChartCards({ report }: { report: PeriodReport }): ReactNode {
   );
 }
 
-export function HomeScreen(): ReactNode {
+const MonthCards = memo(function MonthCards({ month }: { month: CalendarMonth }): ReactNode {
   const view = useReplicaView();
-  const [month, selectMonth] = useHomeMonth();
   const report = usePeriodReport(selectPeriod(`${month}-01`, 'month'));
   const hasHistory = view.months.some((storedMonth) => view.getMonthTransactions(storedMonth).length > 0);
-
   return (
-    <Screen header={<HomeHeader month={month} onSelectMonth={selectMonth} />} refreshControl={<SyncRefreshControl />}>
-      <HomeNotices />
+    <>
       <SummaryCard month={month} totals={report.totals} currency={view.profile.homeCurrency} />
       {!hasHistory && <NoTransactionsCard />}
       <BudgetSummaryCard month={month} />
@@ -64,6 +61,18 @@ export function HomeScreen(): ReactNode {
           </DeferredContent>
         </>
       )}
+    </>
+  );
+});
+
+export function HomeScreen(): ReactNode {
+  const [month, selectMonth] = useHomeMonth();
+  // The picker responds first, because the cards may have months to read from storage.
+  const chartedMonth = useDeferredValue(month);
+  return (
+    <Screen header={<HomeHeader month={month} onSelectMonth={selectMonth} />} refreshControl={<SyncRefreshControl />}>
+      <HomeNotices />
+      <MonthCards month={chartedMonth} />
     </Screen>
   );
 }
