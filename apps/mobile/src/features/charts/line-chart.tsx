@@ -6,7 +6,7 @@ import { ChartAxis, ChartLabel, HorizontalRule } from './chart-marks';
 import { InteractivePlot } from './interactive-plot';
 import { isLabelVisible } from './label-spacing';
 import { Area, Lines } from './line-drawing';
-import { type ChartLine, layoutLines, type LineLayout, listLineTargets, listRuleValues } from './line-layout';
+import { type ChartLine, layoutLines, listLineTargets, listRuleValues } from './line-layout';
 import { useChartWidth } from './use-chart-width';
 
 type LineChartProps = {
