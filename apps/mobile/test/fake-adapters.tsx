@@ -18,6 +18,7 @@ export function createMockBilling(overrides = {}) {
 export function createFakeAdapters(fetch) {
   return {
     billing: createMockBilling(),
+    compressAudio: async (uri) => uri,
     compressPhoto: async ({ uri }) => uri,
     DatePicker: FakeDatePicker,
     deleteCachedFiles: jest.fn(),

@@ -30,6 +30,7 @@ export function createFakeFileStorage(fetch, readSource = (uri) => uri) {
     async importFile(sourceUri, filePath) {
       files.set(filePath, await readSource(sourceUri));
     },
+    deleteCachedFile() {},
     findFileUri: async (filePath) => (files.has(filePath) ? `file:///${filePath}` : null),
     async uploadFile(filePath, { url, headers }) {
       const body = new FormData();

@@ -6,6 +6,13 @@ configure({ asyncUtilTimeout: 5000 });
 
 jest.mock('react-native-keyboard-controller', () => jest.requireActual('react-native-keyboard-controller/jest'));
 jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('./bottom-sheet-mock'));
+jest.mock('expo-audio', () => ({
+  RecordingPresets: {},
+  getRecordingPermissionsAsync: jest.fn(),
+  requestRecordingPermissionsAsync: jest.fn(),
+  setAudioModeAsync: jest.fn(),
+  useAudioRecorder: jest.fn(),
+}));
 jest.mock('expo-crypto', () => ({
   randomUUID: () => crypto.randomUUID(),
   getRandomBytes: (byteCount) => crypto.getRandomValues(new Uint8Array(byteCount)),

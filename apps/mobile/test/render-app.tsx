@@ -28,7 +28,7 @@ export async function renderApp({
     'GET /sync/pull': ({ query }) => buildPullResponse({ resetReason: query.cursor ? null : 'firstSync', ...data }),
     'POST /sync/push': holdRequest,
     'GET /rates/latest': () => TEST_RATE_SNAPSHOT,
-    'GET /drafts': () => ({ drafts: [] }),
+    'GET /batches': () => ({ batches: [] }),
     ...routes,
   });
   const adapters = { ...createFakeAdapters(fetch), ...adapterOverrides };

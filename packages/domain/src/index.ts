@@ -15,6 +15,7 @@ export * from './catalog/tag';
 export * from './dates/calendar-date';
 export * from './dates/period';
 export * from './drafts/draft';
+export * from './drafts/duplicates';
 export * from './drafts/extraction';
 export * from './drafts/extraction-schemas';
 export * from './export/csv-cells';

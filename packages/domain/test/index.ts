@@ -74,3 +74,20 @@ export function buildDraftFields(overrides = {}) {
     },
   };
 }
+
+/** Builds the extracted draft of a receipt. */
+export function buildDraft(overrides = {}) {
+  return {
+    id: crypto.randomUUID(),
+    batchId: 'batch-id',
+    source: 'receipt',
+    status: 'ready',
+    fields: buildDraftFields(),
+    error: null,
+    errorCode: null,
+    attachmentId: 'attachment-id',
+    documentType: 'receipt',
+    createdAt: '2027-03-24T10:00:00.000Z',
+    ...overrides,
+  };
+}

@@ -29,6 +29,8 @@ export const browserFileStorage: FileStorage = {
     await saveResponse(filePath, await fetch(sourceUri));
   },
 
+  deleteCachedFile: (uri) => URL.revokeObjectURL(uri),
+
   async findFileUri(filePath) {
     const blob = await readFile(filePath);
     return blob ? URL.createObjectURL(blob) : null;

@@ -16,6 +16,7 @@ const apiUrl = localStorage.getItem('preview-api-url') ?? getDevApiUrl(location.
 
 const Root = createRootComponent(apiUrl, {
   billing: createFakeBilling(),
+  compressAudio: (uri) => Promise.resolve(uri),
   compressPhoto: ({ uri }) => Promise.resolve(uri),
   DatePicker: BrowserDatePicker,
   deleteCachedFiles: () => Promise.resolve(),

@@ -1,6 +1,7 @@
 import { invariant } from 'es-toolkit';
 import { type ComponentType, createContext, use } from 'react';
 
+import type { AudioCompressor } from './audio-compressor';
 import type { Billing } from './billing';
 import type { DeviceSecurity } from './device-security';
 import type { FileSharing } from './file-sharing';
@@ -14,6 +15,7 @@ import type { PhotoCompressor } from './photo-compressor';
 /** The native capabilities that an entry point passes in. Every other Expo module is used directly. */
 export type DeviceAdapters = {
   billing: Billing;
+  compressAudio: AudioCompressor;
   compressPhoto: PhotoCompressor;
   DatePicker: ComponentType<DatePickerProps>;
   deleteCachedFiles: () => Promise<void>;

@@ -18,6 +18,13 @@ export const expoFileStorage: FileStorage = {
     await new File(sourceUri).copy(prepareDestination(filePath));
   },
 
+  deleteCachedFile(uri) {
+    const file = new File(uri);
+    if (uri.startsWith(Paths.cache.uri) && file.exists) {
+      file.delete();
+    }
+  },
+
   findFileUri(filePath) {
     const file = getFile(filePath);
     return Promise.resolve(file.exists ? file.uri : null);

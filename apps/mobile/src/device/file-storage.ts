@@ -10,6 +10,8 @@ export type ProgressListener = (fraction: number) => void;
 export type FileStorage = {
   /** Copies a camera or picker file, which the system may purge, to `filePath`. */
   importFile: (sourceUri: string, filePath: string) => Promise<void>;
+  /** Deletes the copy that a picker, camera or recorder left in the app's cache. Any other `uri` is left alone. */
+  deleteCachedFile: (uri: string) => void;
   /** Returns a URI for display, or null when there is no such file. */
   findFileUri: (filePath: string) => Promise<string | null>;
   /** POSTs the file as the multipart part `file`. Rejects only when no response arrives. */

@@ -1,3 +1,4 @@
+import { compressAudio } from './audio-compressor';
 import { deleteCachedFiles } from './cached-files';
 import type { DeviceAdapters } from './device-adapters';
 import { nativeDeviceSecurity } from './device-security';
@@ -13,6 +14,7 @@ import { compressPhoto } from './photo-compressor';
 export function createNativeAdapters(): DeviceAdapters {
   return {
     billing: createIapBilling(),
+    compressAudio,
     compressPhoto,
     DatePicker: NativeDatePicker,
     deleteCachedFiles,

@@ -3,6 +3,8 @@ import type { StoreApi } from 'zustand/vanilla';
 
 import { type ApiClient, type ApiConnection, type ApiCredentials, createApiClient } from '../api/api-client';
 import type { KeyValueStorage, StorageProvider } from '../device/key-value-storage';
+import { type DownloadCache, openDownloadCache } from './download-cache';
+import { startFileCleanup } from './file-cleanup';
 import { openMutationQueue } from './mutation-queue';
 import { openPreferences, type Preferences } from './preferences';
 import { openReplica } from './replica';
@@ -19,13 +21,15 @@ export type AccountDependencies = ApiConnection & {
 export type Account = {
   profileId: string;
   api: ApiClient;
+  downloadCache: DownloadCache;
   preferences: StoreApi<Preferences>;
+  stopFileCleanup: () => void;
   syncClient: SyncClient;
   uploadQueue: UploadQueue;
 };
 
 // Separate instances, so that a corrupt replica cannot take the queues with it.
-const STORAGE_KINDS = ['replica', 'mutations', 'uploads', 'preferences'] as const;
+const STORAGE_KINDS = ['replica', 'mutations', 'uploads', 'downloads', 'preferences'] as const;
 
 type StorageKind = (typeof STORAGE_KINDS)[number];
 
@@ -44,11 +48,15 @@ export function openAccount(dependencies: AccountDependencies, profile: Profile,
   const replica = openReplica(openStorage('replica'), profile);
   const syncClient = createSyncClient(api, replica, openMutationQueue(openStorage('mutations'), generateId));
   const uploadQueue = openUploadQueue({ api, fileStorage, profileId, storage: openStorage('uploads'), syncClient });
-  return { profileId, api, preferences: openPreferences(openStorage('preferences')), syncClient, uploadQueue };
+  const downloadCache = openDownloadCache({ api, fileStorage, profileId, storage: openStorage('downloads') });
+  const stopFileCleanup = startFileCleanup({ api, downloadCache, syncClient, uploadQueue });
+  const preferences = openPreferences(openStorage('preferences'));
+  return { profileId, api, downloadCache, preferences, stopFileCleanup, syncClient, uploadQueue };
 }
 
-export function closeAccount({ api, syncClient, uploadQueue }: Account): void {
+export function closeAccount({ api, stopFileCleanup, syncClient, uploadQueue }: Account): void {
   api.abortDownloads();
+  stopFileCleanup();
   syncClient.stopSync();
   uploadQueue.stopUploads();
 }

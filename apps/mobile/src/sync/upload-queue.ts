@@ -92,6 +92,10 @@ export function openUploadQueue({
     try {
       await api.uploadFile(getUploadRoute(upload), getFilePath(profileId, upload), reportProgress);
       setStatus(upload.id, 'uploaded');
+      // No screen shows a recording or a CSV file, and a retry uses the server's copy.
+      if (upload.kind === 'voice' || upload.kind === 'csv') {
+        await fileStorage.deleteDirectory(getFileDirectory(profileId, upload.id));
+      }
       // The upload has created a draft or changed a transaction.
       void syncClient.runSync();
     } catch (error) {

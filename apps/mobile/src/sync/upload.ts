@@ -1,22 +1,37 @@
-/** `id` is the batch id of a receipt, and the attachment id of a photo for an existing transaction. */
+import type { DraftSource } from '@expense-tracker/domain';
+
+type BatchUploadKind = Exclude<DraftSource, 'chat'>;
+
+/** `id` is the batch id of a file to extract, and the attachment id of a photo for an existing transaction. */
 export type UploadRequest = { id: string; fileName: string } & (
-  { kind: 'receipt' } | { kind: 'attachment'; transactionId: string }
+  { kind: BatchUploadKind } | { kind: 'attachment'; transactionId: string }
 );
 
 export type Upload = UploadRequest & {
   createdAt: string;
-  /** An uploaded receipt stays listed, with its file, until its draft is saved or discarded. */
+  /** An uploaded batch stays listed until each of its drafts is saved or discarded. */
   status: 'pending' | 'uploaded' | 'rejected';
   /** The reason for the status `rejected`, written for the user. */
   error?: string;
 };
 
+export type BatchUpload = Extract<Upload, { kind: BatchUploadKind }>;
+
 export const PHOTO_FILE_NAME = 'receipt.jpg';
+
+export function isBatchUpload(upload: Upload): upload is BatchUpload {
+  return upload.kind !== 'attachment';
+}
 
 export function getUploadRoute(upload: UploadRequest): string {
   switch (upload.kind) {
     case 'receipt':
+    case 'pdf':
       return `/extract?batchId=${upload.id}`;
+    case 'csv':
+      return `/import-csv?batchId=${upload.id}`;
+    case 'voice':
+      return `/transcribe?batchId=${upload.id}`;
     case 'attachment':
       return `/attachments/${upload.id}?transactionId=${upload.transactionId}`;
   }

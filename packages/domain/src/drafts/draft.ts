@@ -1,4 +1,5 @@
 import type { CalendarDate } from '../dates/calendar-date';
+import type { Period } from '../dates/period';
 import type { DecimalString } from '../money/minor-units';
 import type { DocumentType, TransactionSource, TransactionType } from '../transactions/transaction';
 
@@ -68,6 +69,9 @@ export type Draft = {
   createdAt: string;
 };
 
+/** A draft that was extracted and awaits review. */
+export type ReadyDraft = Draft & { fields: DraftFields };
+
 /** Whether opening balance + rows = closing balance. `difference` is zero when the statement adds up. */
 export type BalanceCheck = {
   currency: string;
@@ -96,4 +100,20 @@ const LOW_CONFIDENCE_THRESHOLD = 0.8;
 /** Review highlights a field with low confidence. */
 export function isLowConfidence(confidence: number): boolean {
   return confidence < LOW_CONFIDENCE_THRESHOLD;
+}
+
+export function isReadyDraft(draft: Draft): draft is ReadyDraft {
+  return draft.status === 'ready';
+}
+
+/** True for income and for the refund of an expense. */
+export function isMoneyIn({ type, isRefund }: Pick<DraftFields, 'type' | 'isRefund'>): boolean {
+  return (type === 'income') !== isRefund;
+}
+
+/** Returns the period from the earliest to the latest date of `drafts`, or null when none has a date. */
+export function findDraftPeriod(drafts: Draft[]): Period | null {
+  const dates = drafts.flatMap(({ fields }) => fields?.date ?? []).sort();
+  const [from, to] = [dates.at(0), dates.at(-1)];
+  return from && to ? { from, to } : null;
 }

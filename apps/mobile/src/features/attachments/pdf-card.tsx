@@ -6,7 +6,8 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { getErrorMessage, NetworkError } from '../../api/network-error';
 import { useDeviceAdapters } from '../../device/device-adapters';
-import { Card, Chevron, Column, Icon, Row, showToast, Text, Touchable, useColors } from '../../ui';
+import { Card, Chevron, Column, Icon, showToast, Touchable, useColors } from '../../ui';
+import { FileRow } from './file-row';
 import { type FileReference, useFileLoader, useFileUri } from './use-file-uri';
 
 /** `children` are shown below the file. */
@@ -44,18 +45,12 @@ export function PdfCard({ reference, title, subtitle = 'Tap to open the PDF', ch
   return (
     <Card>
       <Touchable aria-label={`Open ${title}`} disabled={viewing.isPending} onPress={() => viewing.mutate()}>
-        <Row gap="gap">
-          <PdfThumbnail reference={reference} />
-          <Column isFlexible>
-            <Text weight="semibold" numberOfLines={1} ellipsizeMode="middle">
-              {title}
-            </Text>
-            <Text variant="caption" color="textSecondary">
-              {subtitle}
-            </Text>
-          </Column>
-          {viewing.isPending ? <ActivityIndicator color={colors.textSecondary} /> : <Chevron />}
-        </Row>
+        <FileRow
+          leading={<PdfThumbnail reference={reference} />}
+          title={title}
+          subtitle={subtitle}
+          trailing={viewing.isPending ? <ActivityIndicator color={colors.textSecondary} /> : <Chevron />}
+        />
       </Touchable>
       {children}
     </Card>

@@ -1,39 +1,36 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { useDeviceAdapters } from '../../device/device-adapters';
-import { getFilePath, PHOTO_FILE_NAME } from '../../sync/upload';
+import type { FileVariant } from '../../sync/download-cache';
+import { getFilePath } from '../../sync/upload';
 import { useAccount } from '../account/use-account';
 
-/** A file that this device has under `uploadId`, that the server has under `attachmentId`, or both. */
-export type FileReference = { uploadId?: string; attachmentId?: string | null };
+/**
+ * A file that this device has under `uploadId`, that the server has under `attachmentId`, or both. A download is
+ * deleted with `transactionId`, or else with the batch whose id is `uploadId`.
+ */
+export type FileReference = { uploadId?: string; attachmentId?: string | null; transactionId?: string };
 
-const FILE_VARIANTS = {
-  photo: { fileName: PHOTO_FILE_NAME, routeSuffix: '' },
-  pdf: { fileName: 'Document.pdf', routeSuffix: '' },
-  thumbnail: { fileName: 'thumbnail.jpg', routeSuffix: '/thumbnail' },
-};
-
-type FileVariant = keyof typeof FILE_VARIANTS;
-
-/** The loader resolves to a local URI. A file is downloaded once, and is then available offline. */
-export function useFileLoader({ uploadId, attachmentId }: FileReference, variant: FileVariant): () => Promise<string> {
-  const { api, profileId, uploadQueue } = useAccount();
+/** The loader resolves to a local URI. */
+export function useFileLoader(reference: FileReference, variant: FileVariant): () => Promise<string> {
+  const { downloadCache, profileId, uploadQueue } = useAccount();
   const { fileStorage } = useDeviceAdapters();
-  const { fileName, routeSuffix } = FILE_VARIANTS[variant];
+  const { uploadId, attachmentId, transactionId } = reference;
+
+  async function findUploadUri(): Promise<string | null> {
+    const upload = uploadQueue.state.getState().uploads.find(({ id }) => id === uploadId);
+    return upload && variant !== 'thumbnail' ? fileStorage.findFileUri(getFilePath(profileId, upload)) : null;
+  }
 
   return async () => {
-    const upload = uploadQueue.state.getState().uploads.find(({ id }) => id === uploadId);
-    const uploadUri =
-      upload && variant !== 'thumbnail' && (await fileStorage.findFileUri(getFilePath(profileId, upload)));
-    if (uploadUri) {
+    const uploadUri = await findUploadUri();
+    if (uploadUri !== null) {
       return uploadUri;
     }
     if (!attachmentId) {
       throw new Error(`No file exists for uploadId ${uploadId ?? 'undefined'}`);
     }
-    const filePath = getFilePath(profileId, { id: attachmentId, fileName });
-    const downloadedUri = await fileStorage.findFileUri(filePath);
-    return downloadedUri ?? api.downloadFile(`/attachments/${attachmentId}${routeSuffix}`, filePath);
+    return downloadCache.loadFile({ attachmentId, transactionId, batchId: uploadId }, variant);
   };
 }
 

@@ -5,6 +5,7 @@ import { useDeviceAdapters } from '../../device/device-adapters';
 import type { Photo } from '../../device/photo-compressor';
 import { getFilePath, PHOTO_FILE_NAME, type Upload } from '../../sync/upload';
 import { useAccount } from '../account/use-account';
+import { useBatchUploader } from '../drafts/use-batch-uploader';
 
 type PhotoUploads = {
   /** Queues `photo` for extraction and returns its batch id. */
@@ -17,6 +18,7 @@ type PhotoUploads = {
 export function usePhotoUploads(): PhotoUploads {
   const { profileId, uploadQueue } = useAccount();
   const { compressPhoto, fileStorage } = useDeviceAdapters();
+  const uploadBatch = useBatchUploader();
 
   function addAttachment(transactionId: string, uri: string): Promise<void> {
     return uploadQueue.addUpload(
@@ -27,12 +29,8 @@ export function usePhotoUploads(): PhotoUploads {
 
   return {
     async scanPhoto(photo) {
-      const batchId = randomUUID();
-      await uploadQueue.addUpload(
-        { kind: 'receipt', id: batchId, fileName: PHOTO_FILE_NAME },
-        await compressPhoto(photo),
-      );
-      return batchId;
+      const uri = await compressPhoto(photo);
+      return uploadBatch({ kind: 'receipt', fileName: PHOTO_FILE_NAME, uri, originalUri: photo.uri });
     },
     attachPhoto: async (transactionId, photo) => addAttachment(transactionId, await compressPhoto(photo)),
     async attachScannedPhoto(transactionId, batchId) {

@@ -1,5 +1,5 @@
-import type { Draft, DraftsResponse } from '@expense-tracker/domain';
-import { keepPreviousData, type Query, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import type { BatchesResponse, Draft, DraftsResponse } from '@expense-tracker/domain';
+import { keepPreviousData, type QueryStatus, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 
 import { useAccount, useReplicaView } from '../account/use-account';
@@ -12,8 +12,8 @@ export function isOpenDraft({ status }: Draft): boolean {
 }
 
 /** A failed request ends polling, so that the screen can offer Retry. */
-function isProcessing({ state }: Query<DraftsResponse>): boolean {
-  return state.status === 'success' && state.data?.drafts.some(({ status }) => status === 'processing') === true;
+function shouldPoll(queryStatus: QueryStatus, items: Pick<Draft, 'status'>[] = []): boolean {
+  return queryStatus === 'success' && items.some(({ status }) => status === 'processing');
 }
 
 /** Loads the drafts of one batch, and polls while it is being extracted. */
@@ -22,19 +22,22 @@ export function useBatchDrafts(batchId: string): UseQueryResult<DraftsResponse> 
   return useQuery<DraftsResponse>({
     queryKey: ['batchDrafts', batchId],
     queryFn: () => api.requestJson('GET', `/drafts?batchId=${encodeURIComponent(batchId)}`),
-    refetchInterval: (query) => isProcessing(query) && BATCH_POLL_INTERVAL_MS,
+    refetchInterval: ({ state }) => shouldPoll(state.status, state.data?.drafts) && BATCH_POLL_INTERVAL_MS,
+    // A response can have 20,000 drafts, and a cached one would still list those that have been saved since.
+    refetchOnWindowFocus: ({ state }) => state.status === 'error',
+    gcTime: 0,
   });
 }
 
-/** Loads the open drafts from all of the user's devices. */
-export function useOpenDrafts(): UseQueryResult<DraftsResponse> {
+/** Loads the open batches from all of the user's devices. */
+export function useOpenBatches(): UseQueryResult<BatchesResponse> {
   const { api } = useAccount();
-  return useQuery<DraftsResponse>({
+  return useQuery<BatchesResponse>({
     // Every write on the server advances the cursor, so each sync that finds a change reloads the list.
-    queryKey: ['openDrafts', useReplicaView().cursor],
+    queryKey: ['openBatches', useReplicaView().cursor],
     placeholderData: keepPreviousData,
-    queryFn: () => api.requestJson('GET', '/drafts'),
-    refetchInterval: (query) => isProcessing(query) && LIST_POLL_INTERVAL_MS,
+    queryFn: () => api.requestJson('GET', '/batches'),
+    refetchInterval: ({ state }) => shouldPoll(state.status, state.data?.batches) && LIST_POLL_INTERVAL_MS,
     // Subscribing again on focus refetches, so the list is current after a visit to Review.
     subscribed: useIsFocused(),
   });

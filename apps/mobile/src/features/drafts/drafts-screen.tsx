@@ -1,15 +1,14 @@
-import { type Draft, getCalendarDate } from '@expense-tracker/domain';
+import { getCalendarDate, type OpenBatch } from '@expense-tracker/domain';
 import { router } from 'expo-router';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
-import ScanLine from 'lucide-react-native/icons/scan-line';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 
 import {
   Button,
   Chevron,
   EmptyState,
+  type Formatters,
   IconTile,
   ListRow,
   navigateBack,
@@ -20,47 +19,64 @@ import {
   useFormatters,
 } from '../../ui';
 import { getReviewHref } from '../review/review-route';
+import { DRAFT_SOURCES } from './draft-sources';
 import { useReviewItems } from './use-review-items';
 
-function DraftRow({ draft: { id, batchId, fields, error, createdAt } }: { draft: Draft }): ReactNode {
+function getBatchTitle({ source, openDraftCount, firstDraft }: OpenBatch): string {
+  const sourceName = firstDraft.documentType === 'statement' ? 'Statement' : DRAFT_SOURCES[source].name;
+  return openDraftCount > 1 ? sourceName : (firstDraft.fields?.merchant ?? sourceName);
+}
+
+function describeBatch({ source, openDraftCount, firstDraft, createdAt }: OpenBatch, formatters: Formatters): string {
+  const { formatCount, formatOriginalAmount, formatRelativeDate } = formatters;
+  const { fields, error } = firstDraft;
+  if (fields === null) {
+    return error ?? DRAFT_SOURCES[source].progressMessage;
+  }
+  const uploadDate = getCalendarDate(new Date(createdAt));
+  if (openDraftCount > 1) {
+    return `${formatCount(openDraftCount, 'row')} · ${formatRelativeDate(uploadDate, 'short')}`;
+  }
+  const amount = fields.amount === null ? 'No amount yet' : formatOriginalAmount(fields.amount, fields.currency);
+  return `${amount} · ${formatRelativeDate(fields.date ?? uploadDate, 'short')}`;
+}
+
+function BatchRow({ batch }: { batch: OpenBatch }): ReactNode {
   const colors = useColors();
-  const { formatOriginalAmount, formatRelativeDate } = useFormatters();
-  const date = formatRelativeDate(fields?.date ?? getCalendarDate(new Date(createdAt)), 'short');
-  const amount = fields?.amount ? formatOriginalAmount(fields.amount, fields.currency) : 'No amount yet';
+  const formatters = useFormatters();
+  const iconColor = batch.status === 'failed' ? colors.warningFill : undefined;
   return (
     <ListRow
-      leading={
-        error === null ? <IconTile icon={ScanLine} /> : <IconTile icon={TriangleAlert} color={colors.warningFill} />
-      }
-      title={fields?.merchant ?? 'Receipt'}
-      subtitle={error ?? `${amount} · ${date}`}
+      leading={<IconTile icon={DRAFT_SOURCES[batch.source].icon} color={iconColor} />}
+      title={getBatchTitle(batch)}
+      subtitle={describeBatch(batch, formatters)}
       trailing={<Chevron />}
-      onPress={() => router.push(getReviewHref(batchId, { draftId: id }))}
+      onPress={() => router.push(getReviewHref(batch.id))}
     />
   );
 }
 
 export function DraftsScreen(): ReactNode {
-  const { drafts, unsentUploads, itemCount } = useReviewItems();
+  const { batches, unsentUploads, itemCount } = useReviewItems();
   return (
     <Screen header={<ScreenHeader title="To review" />}>
       {itemCount === 0 ? (
         <EmptyState
           illustration={<IconTile icon={CheckCheck} size={72} />}
           title="All reviewed"
-          message="Anything you scan waits here until you save or discard it."
+          message="Anything you scan, import or say waits here until you save or discard it."
           action={<Button label="Done" onPress={navigateBack} />}
         />
       ) : (
         <RowGroup>
-          {drafts.map((draft) => (
-            <DraftRow key={draft.id} draft={draft} />
+          {batches.map((batch) => (
+            <BatchRow key={batch.id} batch={batch} />
           ))}
-          {unsentUploads.map(({ id, error }) => (
+          {unsentUploads.map(({ id, kind, error }) => (
             <ListRow
               key={id}
               leading={<IconTile icon={CloudUpload} />}
-              title="Receipt"
+              title={DRAFT_SOURCES[kind].name}
               subtitle={error ?? 'Waiting to upload'}
               trailing={<Chevron />}
               onPress={() => router.push(getReviewHref(id))}

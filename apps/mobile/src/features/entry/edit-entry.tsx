@@ -12,7 +12,7 @@ import { resolveTags } from './resolve-tags';
 import { type SubmittedFields, toFormValues } from './transaction-form';
 
 function getEntryPhoto(
-  { attachmentId, documentType }: LocalTransaction,
+  { id, attachmentId, documentType }: LocalTransaction,
   uploadId: string | undefined,
 ): EntryPhoto | null {
   if (uploadId !== undefined) {
@@ -21,7 +21,7 @@ function getEntryPhoto(
   if (attachmentId === null) {
     return null;
   }
-  return documentType === 'receipt' ? { kind: 'stored', attachmentId } : { kind: 'pdf' };
+  return documentType === 'receipt' ? { kind: 'stored', attachmentId, transactionId: id } : { kind: 'pdf' };
 }
 
 export function EditEntry({ transactionId }: { transactionId: string }): ReactNode {

@@ -19,6 +19,8 @@ export type NewEntryParameters = {
   /** The failed draft of that scan and its photo, when the scan reached the server. */
   draftId?: string;
   attachmentId?: string;
+  /** With `pdf`, the file of that draft is a PDF instead of a photo. */
+  source?: string;
 };
 
 function createBlankValues(currency: string, date: CalendarDate): TransactionFormValues {
@@ -36,7 +38,7 @@ function createBlankValues(currency: string, date: CalendarDate): TransactionFor
   };
 }
 
-export function NewEntry({ duplicateId, batchId, draftId, attachmentId }: NewEntryParameters): ReactNode {
+export function NewEntry({ duplicateId, batchId, draftId, attachmentId, source }: NewEntryParameters): ReactNode {
   const { syncClient, uploadQueue } = useAccount();
   const view = useReplicaView();
   const { decimalSeparator, today } = useFormatters();
@@ -51,7 +53,7 @@ export function NewEntry({ duplicateId, batchId, draftId, attachmentId }: NewEnt
   });
 
   async function saveEntry(fields: SubmittedFields, photo: EntryPhoto | null): Promise<void> {
-    const keepsScan = photo?.kind === 'stored';
+    const keepsScan = photo !== null && photo.kind !== 'new';
     const payload = { ...resolveTags(syncClient, fields), id, draftId: keepsScan ? draftId : undefined };
     syncClient.enqueueMutations({ type: 'createTransaction', payload });
     if (draftId !== undefined && !keepsScan) {
@@ -70,7 +72,8 @@ export function NewEntry({ duplicateId, batchId, draftId, attachmentId }: NewEnt
     }
   }
 
-  const initialPhoto: EntryPhoto | null =
-    batchId === undefined ? null : { kind: 'stored', uploadId: batchId, attachmentId };
+  const batchFile: EntryPhoto =
+    source === 'pdf' ? { kind: 'pdf' } : { kind: 'stored', uploadId: batchId, attachmentId };
+  const initialPhoto = batchId === undefined ? null : batchFile;
   return <EntryForm initialValues={initialValues} initialPhoto={initialPhoto} onSave={saveEntry} />;
 }

@@ -1,49 +1,41 @@
-import type { Draft } from '@expense-tracker/domain';
-import { useMutation } from '@tanstack/react-query';
+import { type DraftSource, isReadyDraft } from '@expense-tracker/domain';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import { getErrorMessage } from '../../api/network-error';
-import { Button, EmptyState, IconTile, Screen, showToast } from '../../ui';
-import { useAccount } from '../account/use-account';
+import { Button, EmptyState, IconTile, Screen } from '../../ui';
+import { useReplicaView } from '../account/use-account';
+import { listClosedDraftIds } from '../drafts/closed-drafts';
 import { isOpenDraft, useBatchDrafts } from '../drafts/draft-queries';
-import { DraftForm } from './draft-form';
-import { FailureView } from './failure-view';
+import { DraftReview } from './draft-review';
+import { ExtractionFailure } from './failure/extraction-failure';
 import { ProgressView } from './progress-view';
 import { ReviewHeader } from './review-header';
 import { useReviewRoute } from './review-route';
+import { RowsReview } from './rows/rows-review';
 
-function getFailureAdvice({ errorCode }: Draft): string {
-  const advice = errorCode === 'unreadable' ? 'A sharper photo in good light usually helps.' : 'Try again in a moment.';
-  return `${advice} We'll keep this one for 24 hours.`;
-}
-
-/** Shows the state of a batch that the server has received. */
-export function BatchReview(): ReactNode {
-  const { api } = useAccount();
+/** Shows the state of a batch that the server has received. `uploadSource` is known before its drafts have loaded. */
+export function BatchReview({ uploadSource }: { uploadSource: DraftSource | undefined }): ReactNode {
+  const view = useReplicaView();
   const { batchId, draftId, finishReview } = useReviewRoute();
-  const { data, error, isFetching, refetch } = useBatchDrafts(batchId);
-  const draft = data?.drafts.filter(isOpenDraft).find(({ id }) => draftId === undefined || id === draftId);
-  const retry = useMutation({
-    mutationFn: () => api.requestJson('POST', `/extract/retry?batchId=${encodeURIComponent(batchId)}`),
-    onSuccess: () => refetch(),
-    onError: (retryError) => showToast('error', getErrorMessage(retryError)),
-  });
+  const { data: batch, error, isFetching, refetch } = useBatchDrafts(batchId);
+  // Fixed at the first render, so that the form stays while the screen closes after Save.
+  const [closedDraftIds] = useState(() => new Set(listClosedDraftIds(view)));
+  const drafts = (batch?.drafts ?? [])
+    .filter(isOpenDraft)
+    .filter(({ id }) => !closedDraftIds.has(id) && (draftId === undefined || id === draftId));
+  const [draft] = drafts;
 
-  if (draft?.fields) {
-    return <DraftForm key={draft.id} draft={draft} fields={draft.fields} />;
-  }
-  if (draft?.error) {
-    return (
-      <FailureView
-        draft={draft}
-        title={draft.error}
-        message={getFailureAdvice(draft)}
-        isRetrying={retry.isPending}
-        onRetry={() => retry.mutate()}
-      />
+  if (batch && draft && isReadyDraft(draft)) {
+    return batch.drafts.length > 1 && draftId === undefined ? (
+      <RowsReview batch={batch} drafts={drafts.filter(isReadyDraft)} />
+    ) : (
+      <DraftReview key={draft.id} batch={batch} draft={draft} />
     );
+  }
+  if (draft?.status === 'failed') {
+    return <ExtractionFailure draft={draft} transcript={batch?.transcript} onRetried={refetch} />;
   }
   if (error) {
     return (
@@ -59,7 +51,7 @@ export function BatchReview(): ReactNode {
       </Screen>
     );
   }
-  if (data && !draft) {
+  if (batch && !draft) {
     return (
       <Screen header={<ReviewHeader />} footer={<Button label="Done" onPress={finishReview} />}>
         <EmptyState
@@ -70,5 +62,11 @@ export function BatchReview(): ReactNode {
       </Screen>
     );
   }
-  return <ProgressView message="Reading your receipt…" attachmentId={draft?.attachmentId} />;
+  return (
+    <ProgressView
+      source={draft?.source ?? uploadSource}
+      attachmentId={draft?.attachmentId}
+      transcript={batch?.transcript}
+    />
+  );
 }

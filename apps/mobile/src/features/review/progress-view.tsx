@@ -1,14 +1,18 @@
+import type { DraftSource } from '@expense-tracker/domain';
 import { type ReactNode, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useSharedValue, withRepeat, withTiming } from 'react-native-reanimated';
 
 import { EmptyState, ProgressBar, RADII, Screen, useColors } from '../../ui';
-import { PhotoThumbnail, THUMBNAIL_HEIGHT } from './photo-thumbnail';
+import { DRAFT_SOURCES } from '../drafts/draft-sources';
+import { BatchIllustration, ILLUSTRATION_HEIGHT } from './batch-illustration';
 import { ReviewHeader } from './review-header';
 
 type ProgressViewProps = {
-  message: string;
+  /** Undefined while a batch from another device is loading. */
+  source: DraftSource | undefined;
   attachmentId?: string | null;
+  transcript?: string;
   /** From 0 to 1 during the upload; undefined during extraction. */
   uploadProgress?: number;
 };
@@ -19,21 +23,26 @@ function SweepLine(): ReactNode {
   const colors = useColors();
   const translateY = useSharedValue(0);
   useEffect(() => {
-    translateY.set(withRepeat(withTiming(THUMBNAIL_HEIGHT, { duration: SWEEP_DURATION_MS }), -1, true));
+    translateY.set(withRepeat(withTiming(ILLUSTRATION_HEIGHT, { duration: SWEEP_DURATION_MS }), -1, true));
   }, [translateY]);
   return (
     <Animated.View style={[styles.sweepLine, { backgroundColor: colors.incomeFill, transform: [{ translateY }] }]} />
   );
 }
 
-export function ProgressView({ message, attachmentId, uploadProgress }: ProgressViewProps): ReactNode {
+export function ProgressView({ source, attachmentId, transcript, uploadProgress }: ProgressViewProps): ReactNode {
   const isUploading = uploadProgress !== undefined;
+  const extractionTitle = source ? DRAFT_SOURCES[source].progressMessage : 'Loading…';
   return (
     <Screen header={<ReviewHeader />}>
       <EmptyState
-        illustration={<PhotoThumbnail attachmentId={attachmentId}>{!isUploading && <SweepLine />}</PhotoThumbnail>}
-        title={message}
-        message="You can leave. It will wait for you on Home."
+        illustration={
+          <BatchIllustration source={source} attachmentId={attachmentId}>
+            {!isUploading && <SweepLine />}
+          </BatchIllustration>
+        }
+        title={isUploading ? 'Uploading…' : extractionTitle}
+        message={transcript === undefined ? 'You can leave. It will wait for you on Home.' : `“${transcript}”`}
         action={
           <View style={styles.progress}>{isUploading && <ProgressBar label="Upload" fraction={uploadProgress} />}</View>
         }

@@ -1,31 +1,25 @@
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
+import { isBatchUpload } from '../../sync/upload';
 import { useAccount } from '../account/use-account';
 import { BatchReview } from './batch-review';
-import { FailureView } from './failure-view';
+import { UploadFailure } from './failure/upload-failure';
 import { ProgressView } from './progress-view';
 import { useReviewRoute } from './review-route';
 
-/** Follows a batch from its upload, through extraction, to the form. */
+/** Follows a batch from its upload, through extraction, to the form or the list of rows. */
 export function ReviewScreen(): ReactNode {
   const { batchId } = useReviewRoute();
-  const { uploadQueue } = useAccount();
-  const { uploads, transfer, error } = useStore(uploadQueue.state);
-  const upload = uploads.find(({ id }) => id === batchId);
+  const { uploads, transfer, error } = useStore(useAccount().uploadQueue.state);
+  const upload = uploads.filter(isBatchUpload).find(({ id }) => id === batchId);
+  const isTransferring = transfer?.uploadId === batchId;
 
   if (!upload || upload.status === 'uploaded') {
-    return <BatchReview key={batchId} />;
+    return <BatchReview key={batchId} uploadSource={upload?.kind} />;
   }
   if (upload.status === 'rejected' || error !== null) {
-    return (
-      <FailureView
-        title="Couldn't upload"
-        message={upload.error ?? "It's safe on this phone, and we'll keep trying."}
-        isRetrying={transfer?.uploadId === batchId}
-        onRetry={() => uploadQueue.retryUpload(batchId)}
-      />
-    );
+    return <UploadFailure upload={upload} isRetrying={isTransferring} />;
   }
-  return <ProgressView message="Uploading…" uploadProgress={transfer?.uploadId === batchId ? transfer.progress : 0} />;
+  return <ProgressView source={upload.kind} uploadProgress={isTransferring ? transfer.progress : 0} />;
 }

@@ -6,6 +6,7 @@ import { AppState } from 'react-native';
 
 import type { Photo } from '../../device/photo-compressor';
 import { PaletteContext, ScreenFrame, ScreenHeader, showToast } from '../../ui';
+import { ModelAccessGate } from '../add/model-access-gate';
 import { pickPhotos } from '../attachments/pick-photos';
 import { usePhotoUploads } from '../attachments/use-photo-uploads';
 import { getReviewHref } from '../review/review-route';
@@ -75,7 +76,12 @@ function ScanContent(): ReactNode {
 export function ScanScreen(): ReactNode {
   return (
     <PaletteContext value="dark">
-      <ScanContent />
+      <ModelAccessGate
+        title="Scan receipt"
+        description="Photograph a receipt, and the merchant, total and tax are filled in for you."
+      >
+        <ScanContent />
+      </ModelAccessGate>
     </PaletteContext>
   );
 }

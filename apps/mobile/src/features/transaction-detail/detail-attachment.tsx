@@ -37,8 +37,9 @@ export function DetailAttachment({ transaction }: { transaction: Transaction }):
   if (attachmentId === null) {
     return null;
   }
+  const reference = { attachmentId, transactionId: id };
   if (documentType === 'receipt') {
-    return <StoredPhotoCard reference={{ attachmentId }} />;
+    return <StoredPhotoCard reference={reference} />;
   }
-  return <PdfCard reference={{ attachmentId }} title={documentType === 'statement' ? 'Statement' : 'Invoice'} />;
+  return <PdfCard reference={reference} title={documentType === 'statement' ? 'Statement' : 'Invoice'} />;
 }

@@ -29,7 +29,11 @@ function useCategoryChoice(form: TransactionForm): CategoryChoice {
   };
 }
 
-export function CategoryField({ form, mark }: FieldProps): ReactNode {
+export function CategoryField({
+  form,
+  mark,
+  placeholder = 'Choose one',
+}: FieldProps & { placeholder?: string }): ReactNode {
   const { options, selected, selectCategory } = useCategoryChoice(form);
   const { openSheet, control } = useSheet();
 
@@ -37,7 +41,7 @@ export function CategoryField({ form, mark }: FieldProps): ReactNode {
     <>
       <PickerRow
         label="Category"
-        value={selected?.name ?? 'Choose one'}
+        value={selected?.name ?? placeholder}
         leading={selected && <CategoryGlyph category={selected} />}
         mark={mark}
         onPress={openSheet}

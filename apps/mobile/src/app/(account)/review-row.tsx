@@ -1,0 +1,1 @@
+export { RowEditorScreen as default } from '../../features/review/rows/row-editor-screen';

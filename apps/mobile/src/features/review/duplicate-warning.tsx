@@ -1,0 +1,86 @@
+import {
+  type DraftFields,
+  type DraftsResponse,
+  findAmountError,
+  parseAmountInput,
+  type ReadyDraft,
+  type Transaction,
+} from '@expense-tracker/domain';
+import Copy from 'lucide-react-native/icons/copy';
+import { type ReactNode, useMemo } from 'react';
+import { useWatch } from 'react-hook-form';
+
+import { Banner, Button, Text, useFormatters, useSheet } from '../../ui';
+import { useReplicaView } from '../account/use-account';
+import type { TransactionForm } from '../entry/transaction-form';
+import { hasOwnDocument } from './draft-values';
+import { DuplicateSheet } from './duplicate-sheet';
+import { findDuplicates } from './find-duplicates';
+
+type DuplicateWarningProps = {
+  form: TransactionForm;
+  batch: DraftsResponse;
+  draft: ReadyDraft;
+  onAttach: (transaction: Transaction) => void;
+};
+
+/** Applies the form's type, amount, currency and date to `fields`, so that a correction updates the warning. */
+function useCorrectedFields({ control }: TransactionForm, fields: DraftFields): DraftFields {
+  const { decimalSeparator } = useFormatters();
+  const [type, isRefund, amountText, currency, date] = useWatch({
+    control,
+    name: ['type', 'isRefund', 'amount', 'currency', 'date'],
+  });
+  const parsedAmount = parseAmountInput(amountText, decimalSeparator) ?? '';
+  const amount = findAmountError(parsedAmount, currency) === null ? parsedAmount : null;
+  return useMemo(
+    () => ({ ...fields, type, isRefund, amount, currency, date: date || null }),
+    [fields, type, isRefund, amount, currency, date],
+  );
+}
+
+export function DuplicateWarning({ form, batch, draft, onAttach }: DuplicateWarningProps): ReactNode {
+  const view = useReplicaView();
+  const { formatDate } = useFormatters();
+  const { openSheet, control } = useSheet();
+  const fields = useCorrectedFields(form, draft.fields);
+  const match = useMemo(
+    () => findDuplicates(view, batch, [{ ...draft, fields }]).get(draft.id),
+    [view, batch, draft, fields],
+  );
+  if (!match) {
+    return null;
+  }
+
+  const { transaction } = match;
+  const attachDocument = (): void => {
+    // The button can be tapped again while the sheet slides away.
+    if (control.isOpen) {
+      control.onClose();
+      onAttach(transaction);
+    }
+  };
+  return (
+    <>
+      <Banner
+        tone="warning"
+        icon={Copy}
+        message={`Possible duplicate of ${transaction.merchant || 'a transaction'} on ${formatDate(transaction.date, 'short')}`}
+        onPress={openSheet}
+      />
+      <DuplicateSheet fields={fields} match={match} {...control}>
+        {hasOwnDocument(draft) && (
+          <>
+            <Text variant="caption" color="textSecondary" align="center">
+              {transaction.attachmentId === null
+                ? 'Adding gives the saved one this file and its tax.'
+                : 'Adding gives the saved one this tax, and replaces its file.'}
+            </Text>
+            <Button label="Add to the saved one" onPress={attachDocument} />
+          </>
+        )}
+        <Button variant="secondary" label="Keep them separate" onPress={control.onClose} />
+      </DuplicateSheet>
+    </>
+  );
+}

@@ -1,0 +1,75 @@
+import { type Category, TRANSACTION_TYPES } from '@expense-tracker/domain';
+import Shapes from 'lucide-react-native/icons/shapes';
+import Tag from 'lucide-react-native/icons/tag';
+import { type ReactNode, useState } from 'react';
+
+import { Chip, Icon, Sheet, useFormatters, useSheet } from '../../../ui';
+import { useReplicaView } from '../../account/use-account';
+import { CategorySheet } from '../../categories/category-sheet';
+import { TagPicker } from '../../categories/tag-picker';
+import { applyCategory, applyTags, type ReviewRow } from './review-row';
+import type { RowActions } from './use-review-rows';
+
+type BulkEditProps = { selectedRows: ReviewRow[]; actions: RowActions };
+
+function isRowSelected({ isSelected }: ReviewRow): boolean {
+  return isSelected;
+}
+
+function listSharedTagNames(rows: ReviewRow[]): string[] {
+  return (rows[0]?.fields.tagNames ?? []).filter((name) => rows.every(({ fields }) => fields.tagNames.includes(name)));
+}
+
+function RowTagPicker({ selectedRows, actions, onClose }: BulkEditProps & { onClose: () => void }): ReactNode {
+  const [sharedNames] = useState(() => listSharedTagNames(selectedRows));
+  const [selectedNames, setSelectedNames] = useState(sharedNames);
+
+  function tagRows(names: string[]): void {
+    onClose();
+    actions.editRows(isRowSelected, (fields) => applyTags(fields, names, sharedNames));
+  }
+
+  return (
+    <TagPicker selectedNames={selectedNames} doneLabel="Apply tags" onChange={setSelectedNames} onDone={tagRows} />
+  );
+}
+
+/** Sets a category or tags for the selected rows. */
+export function BulkEditChips({ selectedRows, actions }: BulkEditProps): ReactNode {
+  const { categories } = useReplicaView();
+  const countLabel = useFormatters().formatCount(selectedRows.length, 'row');
+  const categorySheet = useSheet();
+  const tagSheet = useSheet();
+  const selectedTypes = TRANSACTION_TYPES.filter((type) => selectedRows.some(({ fields }) => fields.type === type));
+
+  function categorizeRows(category: Category): void {
+    actions.editRows(isRowSelected, (fields) => applyCategory(fields, category));
+  }
+
+  return (
+    <>
+      <Chip
+        label="Category"
+        accessibilityLabel="Categorise selected"
+        leading={<Icon icon={Shapes} size={15} />}
+        onPress={categorySheet.openSheet}
+      />
+      <Chip
+        label="Tag"
+        accessibilityLabel="Tag selected"
+        leading={<Icon icon={Tag} size={15} />}
+        onPress={tagSheet.openSheet}
+      />
+      <CategorySheet
+        {...categorySheet.control}
+        title={`Category for ${countLabel}`}
+        message={selectedTypes.length > 1 ? 'A category changes only the selected rows of its kind.' : undefined}
+        categories={categories.filter(({ kind }) => selectedTypes.includes(kind))}
+        onSelect={categorizeRows}
+      />
+      <Sheet title={`Tag ${countLabel}`} {...tagSheet.control}>
+        <RowTagPicker selectedRows={selectedRows} actions={actions} onClose={tagSheet.control.onClose} />
+      </Sheet>
+    </>
+  );
+}

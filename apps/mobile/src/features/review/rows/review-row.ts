@@ -1,0 +1,103 @@
+import {
+  type CalendarDate,
+  type Category,
+  type DraftFields,
+  type DuplicateMatch,
+  findAmountError,
+  getNameKey,
+  isLowConfidence,
+  MIN_TRANSACTION_DATE,
+  type ReadyDraft,
+} from '@expense-tracker/domain';
+import { differenceBy, mapValues, pick, uniqBy } from 'es-toolkit';
+
+import type { ReviewedDraft, ReviewedFields } from '../../drafts/resolve-draft';
+
+/** A draft with the user's edits, which stay on the device until it is saved. */
+export type ReviewRow = ReadyDraft & {
+  /** Never true together with `missingField`. */
+  isSelected: boolean;
+  /** The first field that keeps the row from being saved. */
+  missingField: CheckedField | null;
+  duplicate: DuplicateMatch | undefined;
+};
+
+type CheckedField = (typeof CHECKED_FIELDS)[number];
+type RowFlag = { label: string; tone: 'danger' | 'warning' | 'neutral' };
+
+const CHECKED_FIELDS = ['amount', 'date', 'type'] as const;
+const MISSING_FIELD_LABELS = { amount: 'Needs an amount', date: 'Needs a date', type: 'Needs a type' };
+const TRANSFER_LABELS = {
+  cardRepayment: 'Card repayment',
+  ownAccount: 'Looks like a transfer',
+  currencyExchange: 'Currency exchange',
+  cashWithdrawal: 'Cash withdrawal',
+};
+
+/** Checks only what extraction can leave invalid, because the whole schema is too slow for thousands of rows. */
+export function findMissingField(
+  { amount, currency, date, type }: DraftFields,
+  maxDate: CalendarDate,
+): CheckedField | null {
+  if (amount === null || Number(amount) === 0 || findAmountError(amount, currency)) {
+    return 'amount';
+  }
+  if (date === null || date < MIN_TRANSACTION_DATE || date > maxDate) {
+    return 'date';
+  }
+  return type === null ? 'type' : null;
+}
+
+/** Probable duplicates and transfers start unselected. */
+export function isSuggested({ duplicate, fields, missingField }: Omit<ReviewRow, 'isSelected'>): boolean {
+  return !missingField && !duplicate && !fields.transferKind;
+}
+
+/** Returns the most important reason for the user to look at a row. */
+export function getRowFlag({ duplicate, fields, missingField }: ReviewRow): RowFlag | null {
+  if (missingField) {
+    return { label: MISSING_FIELD_LABELS[missingField], tone: 'danger' };
+  }
+  if (duplicate) {
+    return { label: 'Possible duplicate', tone: 'warning' };
+  }
+  if (fields.transferKind) {
+    return { label: TRANSFER_LABELS[fields.transferKind], tone: 'neutral' };
+  }
+  const uncertainField = CHECKED_FIELDS.find((name) => isLowConfidence(fields.confidence[name]));
+  return uncertainField ? { label: `Check the ${uncertainField}`, tone: 'warning' } : null;
+}
+
+export function hasUncertainCurrency({ fields }: ReviewRow): boolean {
+  return fields.isCurrencyDefaulted || isLowConfidence(fields.confidence.currency);
+}
+
+/** The user has seen every field in the editor, so none stays uncertain. */
+export function applyEdit(fields: DraftFields, edited: ReviewedFields): DraftFields {
+  return { ...fields, ...edited, isCurrencyDefaulted: false, confidence: mapValues(fields.confidence, () => 1) };
+}
+
+export function applyCurrency(fields: DraftFields, currency: string): DraftFields {
+  return { ...fields, currency, isCurrencyDefaulted: false, confidence: { ...fields.confidence, currency: 1 } };
+}
+
+/** A category applies only to a row of its kind. */
+export function applyCategory(fields: DraftFields, { id, kind }: Category): DraftFields {
+  const confidence = { ...fields.confidence, categoryId: 1 };
+  return fields.type === kind ? { ...fields, categoryId: id, newCategoryName: undefined, confidence } : fields;
+}
+
+/** Replaces `previousNames` with `names`, and keeps the row's other tags. */
+export function applyTags(fields: DraftFields, names: string[], previousNames: string[]): DraftFields {
+  const otherNames = differenceBy(fields.tagNames, previousNames, getNameKey);
+  return { ...fields, tagNames: uniqBy([...otherNames, ...names], getNameKey) };
+}
+
+export function toReviewedDraft({ id, fields }: ReviewRow): ReviewedDraft {
+  const { type, amount, date } = fields;
+  if (type === null || amount === null || date === null) {
+    throw new RangeError(`Row ${id} must have a type, an amount and a date`);
+  }
+  const values = pick(fields, ['isRefund', 'currency', 'taxAmount', 'categoryId', 'newCategoryName', 'tagNames']);
+  return { id, fields: { ...values, type, amount, date, merchant: fields.merchant ?? '', note: fields.note ?? '' } };
+}
