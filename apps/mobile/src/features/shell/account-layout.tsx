@@ -30,9 +30,12 @@ function AccountStack(): ReactNode {
     <Stack screenOptions={stackOptions} screenLayout={({ children }) => <FirstSyncGate>{children}</FirstSyncGate>}>
       <Stack.Protected guard={isOnboarded && !isPasskeyOfferPending}>
         <Stack.Screen name="(tabs)" />
+        <Stack.Screen name="chat" options={SLIDE_UP_OPTIONS} />
         <Stack.Screen name="entry" options={SLIDE_UP_OPTIONS} />
+        <Stack.Screen name="import" options={SLIDE_UP_OPTIONS} />
         <Stack.Screen name="paywall" options={SLIDE_UP_OPTIONS} />
         <Stack.Screen name="scan" options={SLIDE_UP_OPTIONS} />
+        <Stack.Screen name="voice" options={SLIDE_UP_OPTIONS} />
       </Stack.Protected>
       <Stack.Protected guard={!isOnboarded}>
         <Stack.Screen name="onboarding" />
