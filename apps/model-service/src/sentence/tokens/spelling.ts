@@ -49,7 +49,7 @@ const getWordsByInitial = memoize((language: Language): Partial<Record<string, K
 });
 
 /** True for two swapped letters or a doubled one, which seldom give a real word: "rnet", "taxxi". */
-function isKeyboardError(text: string, word: string): boolean {
+export function isKeyboardError(text: string, word: string): boolean {
   const index = text.split('').findIndex((letter, letterIndex) => letter !== word[letterIndex]);
   const swapped = text.slice(0, index) + text.charAt(index + 1) + text.charAt(index) + text.slice(index + 2);
   return word === swapped || word === text.replace(/(.)\1+/g, '$1');

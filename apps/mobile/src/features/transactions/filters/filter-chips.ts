@@ -1,4 +1,12 @@
-import type { TransactionFilter, TransactionType } from '@expense-tracker/domain';
+import {
+  AMOUNT_OPERATOR_LABELS,
+  EXCLUSION_FIELDS,
+  type ExcludableField,
+  getCurrency,
+  getWeekdayName,
+  type TransactionFilter,
+  type TransactionType,
+} from '@expense-tracker/domain';
 import { compact, without } from 'es-toolkit';
 
 import type { ReplicaView } from '../../../sync/replica-view';
@@ -16,7 +24,9 @@ type FilterChip = { key: string; label: string; removal: TransactionFilter };
 export const TYPE_PLURAL_LABELS: Record<TransactionType, string> = { expense: 'Expenses', income: 'Income' };
 
 export function isFilterEmpty(filter: TransactionFilter): boolean {
-  return Object.values<unknown>(filter).every((value) => (Array.isArray(value) ? value.length === 0 : !value));
+  return Object.values<unknown>(filter).every((value) =>
+    Array.isArray(value) ? value.length === 0 : value === undefined || value === '',
+  );
 }
 
 function findMerchantName(view: ReplicaView, merchantKey: string): string {
@@ -40,24 +50,48 @@ function formatDateCondition({ from, to }: TransactionFilter, formatters: Format
   return to ? `Until ${formatDate(to, 'short')}` : null;
 }
 
+function listEntryChips<Entry>(
+  field: keyof TransactionFilter,
+  entries: Entry[] | undefined = [],
+  getLabel: (entry: Entry) => string,
+): FilterChip[] {
+  return entries.map((entry) => ({
+    key: `${field}/${JSON.stringify(entry)}`,
+    label: getLabel(entry),
+    removal: { [field]: without(entries, entry) },
+  }));
+}
+
 /** Lists every condition of `filter` except `searchText`, which the search field shows. */
 export function listFilterChips(filter: TransactionFilter, view: ReplicaView, formatters: Formatters): FilterChip[] {
-  function listValueChips(field: ListField, getLabel: (value: string) => string): FilterChip[] {
-    const values = filter[field] ?? [];
-    return values.map((value) => ({
-      key: `${field}/${value}`,
-      label: getLabel(value),
-      removal: { [field]: without(values, value) },
-    }));
+  function listValueChips(field: ExcludableField, getLabel: (value: string) => string): FilterChip[] {
+    const excludedField = EXCLUSION_FIELDS[field];
+    return [
+      ...listEntryChips(field, filter[field], getLabel),
+      ...listEntryChips(excludedField, filter[excludedField], (value) => `Not ${getLabel(value)}`),
+    ];
   }
 
+  const { ids = [], isRefund } = filter;
   const dateLabel = formatDateCondition(filter, formatters);
   return compact([
+    ids.length > 0 && { key: 'ids', label: formatters.formatCount(ids.length, 'transaction'), removal: { ids: [] } },
     dateLabel !== null && { key: 'date', label: dateLabel, removal: { from: undefined, to: undefined } },
     filter.type && { key: 'type', label: TYPE_PLURAL_LABELS[filter.type], removal: { type: undefined } },
     ...listValueChips('merchantKeys', (key) => findMerchantName(view, key) || 'No merchant'),
     ...listValueChips('categoryIds', (id) => view.categories.find((row) => row.id === id)?.name ?? 'Deleted category'),
     ...listValueChips('tagIds', (id) => view.tags.find((row) => row.id === id)?.name ?? 'Deleted tag'),
     ...listValueChips('currencies', (code) => code),
+    ...listValueChips('keywords', (keyword) => `“${keyword}”`),
+    ...listEntryChips('weekdays', filter.weekdays, (weekday) => `${getWeekdayName(weekday)}s`),
+    ...listEntryChips('amountConditions', filter.amountConditions, ({ operator, amount }) => {
+      const amountText = formatters.formatNumber(Number(amount), getCurrency(view.profile.homeCurrency).minorDigits);
+      return `${AMOUNT_OPERATOR_LABELS[operator]} ${view.profile.homeCurrency} ${amountText}`;
+    }),
+    isRefund !== undefined && {
+      key: 'isRefund',
+      label: isRefund ? 'Refunds' : 'No refunds',
+      removal: { isRefund: undefined },
+    },
   ]);
 }
