@@ -18,6 +18,8 @@ type BulkEditActions = {
 export function useBulkEdit({ transactions, endSelection }: Selection): BulkEditActions {
   const { syncClient } = useAccount();
   const { formatCount } = useFormatters();
+  // A rejected row may not exist on the server, where its edit would have no effect.
+  const editableTransactions = transactions.filter(({ rejections }) => !rejections);
 
   function finishEdit(rowCount: number, outcome: string): void {
     showToast('success', `${formatCount(rowCount, 'transaction')} ${outcome}`);
@@ -27,16 +29,16 @@ export function useBulkEdit({ transactions, endSelection }: Selection): BulkEdit
   function tagSelection(tagNames: string[], sharedTagIds: string[]): void {
     tryWrite(() => {
       const tagIds = resolveTagIds(syncClient, tagNames);
-      tagTransactions(syncClient, transactions, {
+      tagTransactions(syncClient, editableTransactions, {
         addedTagIds: difference(tagIds, sharedTagIds),
         removedTagIds: difference(sharedTagIds, tagIds),
       });
-      finishEdit(transactions.length, 'updated');
+      finishEdit(editableTransactions.length, 'updated');
     });
   }
 
   function categorizeSelection(category: Category): void {
-    const movedTransactions = transactions.filter(({ type }) => type === category.kind);
+    const movedTransactions = editableTransactions.filter(({ type }) => type === category.kind);
     tryWrite(() => {
       categorizeTransactions(syncClient, movedTransactions, category);
       finishEdit(movedTransactions.length, `moved to ${category.name}`);
