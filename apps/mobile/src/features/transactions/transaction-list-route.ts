@@ -1,7 +1,7 @@
 import { type TransactionFilter, transactionFilterSchema } from '@expense-tracker/domain';
 import { router, useLocalSearchParams } from 'expo-router';
 
-type TransactionListRoute = { filter: TransactionFilter; title: string };
+type TransactionListRoute = { filter: TransactionFilter; title: string | undefined };
 
 const filterSchema = transactionFilterSchema.json();
 
@@ -12,6 +12,6 @@ export function openTransactionList(filter: TransactionFilter, title?: string): 
 
 /** Returns null for a link whose filter is malformed. */
 export function useTransactionListRoute(): TransactionListRoute | null {
-  const { filter = '{}', title = 'Transactions' } = useLocalSearchParams<{ filter?: string; title?: string }>();
+  const { filter = '{}', title } = useLocalSearchParams<{ filter?: string; title?: string }>();
   return filterSchema.isValidSync(filter) ? { filter: filterSchema.cast(filter, { stripUnknown: true }), title } : null;
 }

@@ -130,6 +130,15 @@ describe('the list', () => {
 });
 
 describe('openTransactionList', () => {
+  it('drops its title once the filter has changed', async () => {
+    await renderList();
+    act(() => openTransactionList({ currencies: ['JPY'] }, 'Spent in yen'));
+
+    await tapControl('Remove filter: JPY');
+
+    expect(screen.getByRole('heading', { name: 'Transactions' })).toBeOnTheScreen();
+  });
+
   it.each([
     ['March', { from: '2027-03-01', to: '2027-03-31' }],
     ['Until Mar 2', { to: '2027-03-02' }],

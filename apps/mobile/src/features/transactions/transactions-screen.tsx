@@ -1,4 +1,5 @@
 import type { TransactionFilter } from '@expense-tracker/domain';
+import { isEqual } from 'es-toolkit';
 import { type ReactNode, useDeferredValue, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -17,9 +18,9 @@ import { TransactionList } from './transaction-list';
 import { useTransactionListRoute } from './transaction-list-route';
 import { EMPTY_FILTER, useTransactionQuery } from './use-transaction-query';
 
-type TransactionsViewProps = { title: string; initialFilter: TransactionFilter; isTab?: boolean };
+type TransactionsViewProps = { initialTitle?: string; initialFilter: TransactionFilter; isTab?: boolean };
 
-function TransactionsView({ title, initialFilter, isTab = false }: TransactionsViewProps): ReactNode {
+function TransactionsView({ initialTitle, initialFilter, isTab = false }: TransactionsViewProps): ReactNode {
   const [filter, setFilter] = useState(initialFilter);
   // Deferred, so that a keystroke is shown before its results are.
   const query = useTransactionQuery(useDeferredValue(filter));
@@ -28,6 +29,8 @@ function TransactionsView({ title, initialFilter, isTab = false }: TransactionsV
   const isSelecting = selection.selectedIds !== null;
   const hasMatches = query.transactions.length > 0;
   const isHistoryEmpty = query.isComplete && !hasMatches && isFilterEmpty(query.filter);
+  // A title such as "Dining" describes only the filter that it came with.
+  const title = (isEqual(filter, initialFilter) && initialTitle) || 'Transactions';
   const Header = isTab ? TabHeader : ScreenHeader;
 
   function updateFilter(changes: TransactionFilter): void {
@@ -68,13 +71,13 @@ function TransactionsView({ title, initialFilter, isTab = false }: TransactionsV
 }
 
 export function TransactionsScreen(): ReactNode {
-  return <TransactionsView isTab title="Transactions" initialFilter={EMPTY_FILTER} />;
+  return <TransactionsView isTab initialFilter={EMPTY_FILTER} />;
 }
 
 /** The screen that `openTransactionList` pushes. */
 export function FilteredTransactionsScreen(): ReactNode {
   const route = useTransactionListRoute();
-  return route ? <TransactionsView title={route.title} initialFilter={route.filter} /> : <NotFoundScreen />;
+  return route ? <TransactionsView initialTitle={route.title} initialFilter={route.filter} /> : <NotFoundScreen />;
 }
 
 const styles = StyleSheet.create({ controls: { paddingHorizontal: SPACING.margin } });
