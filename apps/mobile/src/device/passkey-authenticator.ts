@@ -1,7 +1,8 @@
 import * as Passkeys from 'react-native-passkeys';
 
-export type PasskeyCreationOptions = Parameters<typeof Passkeys.create>[0];
-export type PasskeyRequestOptions = Parameters<typeof Passkeys.get>[0];
+// The library takes the type of `challenge` from a package that it does not install.
+export type PasskeyCreationOptions = Omit<Parameters<typeof Passkeys.create>[0], 'challenge'> & { challenge: string };
+export type PasskeyRequestOptions = Omit<Parameters<typeof Passkeys.get>[0], 'challenge'> & { challenge: string };
 
 /** Runs the system's passkey prompts. Each resolves to WebAuthn's JSON response, or to null when none was chosen. */
 export type PasskeyAuthenticator = {

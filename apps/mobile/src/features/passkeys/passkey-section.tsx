@@ -5,10 +5,10 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 
+import { useDeviceAdapters } from '../../device/device-adapters';
 import { ConfirmSheet, IconButton, IconTile, ListRow, Row, Skeleton, SPACING, useFormatters, useSheet } from '../../ui';
 import { SettingsRow } from '../settings/settings-row';
 import { SettingsSection } from '../settings/settings-section';
-import { useDeviceAdapters } from '../../device/device-adapters';
 import { usePasskeyRegistration, usePasskeyRemoval, usePasskeys } from './passkey-requests';
 
 function PasskeyRow({ passkey }: { passkey: Passkey }): ReactNode {
