@@ -16,6 +16,8 @@ export const transactionFilterSchema: ObjectSchema<TransactionFilter> = object({
   weekdays: array(number().required().integer().min(1).max(WEEKDAY_NAMES.length)),
   type: string().oneOf(TRANSACTION_TYPES),
   isRefund: boolean(),
+  hasReceipt: boolean(),
+  hasTaxAmount: boolean(),
   ids: listSchema,
   categoryIds: listSchema,
   tagIds: listSchema,

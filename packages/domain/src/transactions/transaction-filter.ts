@@ -3,6 +3,7 @@ import { getWeekday } from '../dates/weekday';
 import { type AmountCondition, meetsAmountCondition } from './amount-condition';
 import type { IndexedTransaction } from './indexed-transaction';
 import { buildKeywordPattern } from './keyword-pattern';
+import { hasReceipt } from './receipt';
 import type { TransactionType } from './transaction';
 import { createSearchPredicate, type SearchCatalog } from './transaction-search';
 
@@ -17,6 +18,9 @@ export type TransactionFilter = {
   weekdays?: number[];
   type?: TransactionType;
   isRefund?: boolean;
+  hasReceipt?: boolean;
+  /** A recorded tax amount of 0 is present, not missing. */
+  hasTaxAmount?: boolean;
   ids?: string[];
   categoryIds?: string[];
   tagIds?: string[];
@@ -71,6 +75,8 @@ export function filterTransactions<Row extends IndexedTransaction>(
       (to === undefined || row.date <= to) &&
       (type === undefined || row.type === type) &&
       (isRefund === undefined || row.isRefund === isRefund) &&
+      (filter.hasReceipt === undefined || hasReceipt(row) === filter.hasReceipt) &&
+      (filter.hasTaxAmount === undefined || (row.taxAmount !== null) === filter.hasTaxAmount) &&
       isValueAllowed(row.id, filter.ids) &&
       isValueAllowed(row.categoryId, filter.categoryIds, filter.excludedCategoryIds) &&
       isValueAllowed(row.currency, filter.currencies, filter.excludedCurrencies) &&

@@ -23,6 +23,12 @@ type FilterChip = { key: string; label: string; removal: TransactionFilter };
 
 export const TYPE_PLURAL_LABELS: Record<TransactionType, string> = { expense: 'Expenses', income: 'Income' };
 
+const BOOLEAN_CONDITIONS = [
+  { field: 'isRefund', trueLabel: 'Refunds', falseLabel: 'No refunds' },
+  { field: 'hasReceipt', trueLabel: 'With receipt', falseLabel: 'No receipt' },
+  { field: 'hasTaxAmount', trueLabel: 'With tax amount', falseLabel: 'No tax amount' },
+] as const;
+
 export function isFilterEmpty(filter: TransactionFilter): boolean {
   return Object.values<unknown>(filter).every((value) =>
     Array.isArray(value) ? value.length === 0 : value === undefined || value === '',
@@ -72,7 +78,7 @@ export function listFilterChips(filter: TransactionFilter, view: ReplicaView, fo
     ];
   }
 
-  const { ids = [], isRefund } = filter;
+  const { ids = [] } = filter;
   const dateLabel = formatDateCondition(filter, formatters);
   return compact([
     ids.length > 0 && { key: 'ids', label: formatters.formatCount(ids.length, 'transaction'), removal: { ids: [] } },
@@ -88,10 +94,12 @@ export function listFilterChips(filter: TransactionFilter, view: ReplicaView, fo
       const amountText = formatters.formatNumber(Number(amount), getCurrency(view.profile.homeCurrency).minorDigits);
       return `${AMOUNT_OPERATOR_LABELS[operator]} ${view.profile.homeCurrency} ${amountText}`;
     }),
-    isRefund !== undefined && {
-      key: 'isRefund',
-      label: isRefund ? 'Refunds' : 'No refunds',
-      removal: { isRefund: undefined },
-    },
+    ...BOOLEAN_CONDITIONS.filter(({ field }) => filter[field] !== undefined).map(
+      ({ field, trueLabel, falseLabel }) => ({
+        key: field,
+        label: filter[field] ? trueLabel : falseLabel,
+        removal: { [field]: undefined },
+      }),
+    ),
   ]);
 }
