@@ -1,5 +1,4 @@
 import type { Budget } from '../budgets/budget';
-import type { CalendarDate } from '../dates/calendar-date';
 import type { DecimalString } from '../money/minor-units';
 import type { Transaction } from '../transactions/transaction';
 import type { AssistantContext } from './interpretation';
@@ -40,8 +39,6 @@ export type AssistantAggregates = FilterAggregates & {
   /** Empty unless the query has a row metric. */
   transactions: RankedTransaction[];
   budgets: Budget[];
-  /** The date of the user's earliest transaction, or null without any. */
-  firstDate: CalendarDate | null;
   /** The query's keywords that occur in none of the user's transactions. */
   unmatchedKeywords: string[];
 };

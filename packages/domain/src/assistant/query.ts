@@ -32,7 +32,7 @@ export type AssistantQuery = {
   order?: 'ascending' | 'descending';
   /** The number of groups or transactions to name. */
   limit?: number;
-  /** The divisor of the metric `average`. Without it, the average is that of the transactions. */
+  /** Divides the metric by the number of these units in the period. The metric `average` divides by transactions. */
   averageUnit?: TimeUnit;
 };
 

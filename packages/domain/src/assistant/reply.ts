@@ -37,6 +37,7 @@ export type AnswerChart =
 
 export type AssistantReply = {
   kind: 'answer' | 'refusal' | 'clarification';
+  /** A second line, if there is one, gives the values of `chart` in words. */
   text: string;
   periodFrom: CalendarDate | null;
   periodTo: CalendarDate | null;

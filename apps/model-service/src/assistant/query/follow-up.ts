@@ -1,0 +1,91 @@
+import { type AssistantQuery, isScalarMetric, type QueryFilter } from '@expense-tracker/domain';
+import { omit } from 'es-toolkit';
+
+import { getPrecedingPeriod, isClosedPeriod, movePeriod } from '../periods/named-period';
+import { hasRole, includesRole, type Term } from '../terms/term';
+import { UnclearQuestionError } from '../unclear-question-error';
+import type { QueryShape } from './read-shape';
+
+/** "Were there any refunds?" has no reference, and neither has "list my expenses and sum them". */
+function hasReference(terms: readonly Term[]): boolean {
+  const index = terms.findIndex((term) => hasRole(term, 'reference'));
+  const termsBefore = terms.slice(0, index);
+  const hasAntecedent = termsBefore.some(({ topic }) => topic) && includesRole(termsBefore.slice(1), 'conjunction');
+  return index >= 0 && !hasAntecedent;
+}
+
+/** True for a question that only changes a part of the previous one: "and in January?", "by merchant". */
+export function isFragment(terms: readonly Term[]): boolean {
+  const isSentence = terms.some(({ text }) => /^(?:i|ive|we)\b/.test(text));
+  if (hasRole(terms[0], 'continuation', 'narrowing') || hasRole(terms.at(-1), 'continuation', 'narrowing')) {
+    return !isSentence && !includesRole(terms, 'which');
+  }
+  const namesSubject = includesRole(terms, 'subject', 'expense', 'income', 'items', 'largest', 'smallest', 'latest', 'net', 'savingsRate', 'tax', 'taxRate', 'budget');
+  const hasTopic = terms.some(({ topic }) => topic);
+  const periodCount = terms.filter(({ period }) => period).length;
+  // "Groceries last month", "total last month" and "May vs June" are complete.
+  const isComplete = periodCount > 1 || (periodCount === 1 && (hasTopic || includesRole(terms, 'sum', 'breakdown')));
+  const isNewTopic = terms[0]?.topic !== undefined && terms.length > 1;
+  return !namesSubject && !isComplete && !isNewTopic && !(hasTopic && includesRole(terms, 'sum', 'count', 'average'));
+}
+
+function shiftPeriod(terms: readonly Term[], filter: QueryFilter): QueryFilter {
+  if (!isClosedPeriod(filter) || includesRole(terms, 'versus', 'compare', 'change')) {
+    return filter;
+  }
+  if (includesRole(terms, 'yearEarlier')) {
+    return { ...filter, ...movePeriod(filter, { years: -1 }) };
+  }
+  const isPreceding = terms.some((term) => hasRole(term, 'precedingPeriod') || term.text.startsWith('previous '));
+  return isPreceding ? { ...filter, ...getPrecedingPeriod(filter) } : filter;
+}
+
+/** Returns the conditions of `previousQuery` that still apply to the question. */
+export function inheritFilter(terms: readonly Term[], previousQuery: AssistantQuery | null): QueryFilter {
+  const isDependent = hasReference(terms) || isFragment(terms);
+  if (!previousQuery) {
+    if (hasReference(terms) || includesRole(terms, 'samePeriod') || (isDependent && hasRole(terms[0], 'continuation'))) {
+      throw new UnclearQuestionError("I don't have an earlier answer to build on. Could you ask the whole question?");
+    }
+    return {};
+  }
+  const shiftedFilter = shiftPeriod(terms, previousQuery.filter);
+  if (!isDependent) {
+    const keepsPeriod = hasRole(terms[0], 'continuation') || includesRole(terms, 'samePeriod', 'precedingPeriod');
+    return keepsPeriod ? { from: shiftedFilter.from, to: shiftedFilter.to } : {};
+  }
+  // Other metrics leave refunds out without being asked to.
+  const isRefundStated = shiftedFilter.isRefund === true || previousQuery.metric === 'total';
+  const filter = isRefundStated ? shiftedFilter : omit(shiftedFilter, ['isRefund']);
+  const replacesTopic =
+    terms.some(({ topic }) => topic && topic.field !== 'currencies') &&
+    !includesRole(terms, 'reference', 'narrowing', 'exclusion', 'versus', 'compare');
+  return replacesTopic ? omit(filter, ['categoryIds', 'merchantKeys', 'keywords', 'tagIds', 'excludedCategoryIds', 'excludedMerchantKeys', 'excludedKeywords', 'excludedTagIds']) : filter;
+}
+
+/** A fragment keeps the previous metric and grouping unless it names its own. */
+export function inheritShape(terms: readonly Term[], shape: QueryShape, previousQuery: AssistantQuery): QueryShape {
+  const previousShape = omit(previousQuery, ['filter', 'baselineFilter']);
+  const changesType = includesRole(terms, 'income', 'expense') && previousQuery.filter.type === undefined;
+  if (shape.metric !== 'total' || includesRole(terms, 'sum') || changesType) {
+    return shape;
+  }
+  if (shape.groupBy ?? shape.averageUnit ?? includesRole(terms, 'versus', 'compare', 'change')) {
+    return { ...shape, metric: isScalarMetric(previousShape.metric) ? previousShape.metric : 'total' };
+  }
+  return previousShape;
+}
+
+/** Applies a fragment to the second filter of a comparison or share. Returns undefined when it ends the comparison. */
+export function inheritBaseline(filter: QueryFilter, previousQuery: AssistantQuery): QueryFilter | undefined {
+  const { metric, filter: previousFilter, baselineFilter } = previousQuery;
+  if (!baselineFilter) {
+    return undefined;
+  }
+  const comparedPeriods = baselineFilter.from !== previousFilter.from;
+  const changesPeriod = filter.from !== previousFilter.from || filter.to !== previousFilter.to;
+  if (comparedPeriods) {
+    return changesPeriod ? undefined : { ...filter, from: baselineFilter.from, to: baselineFilter.to };
+  }
+  return changesPeriod || metric === 'share' ? { ...baselineFilter, from: filter.from, to: filter.to } : undefined;
+}

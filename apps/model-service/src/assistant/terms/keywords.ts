@@ -1,0 +1,43 @@
+import { buildKeywordPattern, type MerchantName, normalizeText } from '@expense-tracker/domain';
+import { isEqual, takeWhile } from 'es-toolkit';
+
+import { getPhraseKey } from './names';
+import { normalizeQuestion } from './normalize-question';
+import { hasRole, mergeTerms, type Term, type TermMerge } from './term';
+
+// More merchants than this are selected by the keyword, which needs one filter chip instead of one each.
+const MAX_MERCHANT_COUNT = 8;
+
+/** Adjacent words name one thing: "dog food" is not Food, and "travel insurance" is not Travel plus Insurance. */
+function findCompound(terms: Term[]): TermMerge | null {
+  const parts = takeWhile(terms, ({ topic }) => topic?.field === 'keywords' || topic?.field === 'categoryIds');
+  const [first, ...others] = parts;
+  if (!first || others.every(({ topic }) => isEqual(topic, first.topic))) {
+    return null;
+  }
+  const phrase = parts.map(({ text }) => text).join(' ');
+  return { length: parts.length, fields: { topic: { field: 'keywords', values: [phrase] } } };
+}
+
+function listMerchantsWithPhrase(phrase: string, merchants: readonly MerchantName[]): MerchantName[] {
+  const stem = getPhraseKey(phrase).replace(/s$/, '');
+  const pattern = new RegExp(buildKeywordPattern([phrase]));
+  return merchants.filter(({ key, name }) => key.includes(stem) && pattern.test(normalizeQuestion(name)));
+}
+
+/** Joins compounds into one keyword, and replaces a keyword that is part of a merchant's name with that merchant. */
+export function resolveKeywords(terms: readonly Term[], merchants: readonly MerchantName[]): Term[] {
+  return mergeTerms(terms, findCompound).map((term, index, mergedTerms) => {
+    if (term.topic?.field !== 'keywords') {
+      return term;
+    }
+    const matches = listMerchantsWithPhrase(term.text, merchants);
+    // The keyword "joes" does not find "Joe's Diner".
+    const pattern = new RegExp(buildKeywordPattern([term.text]));
+    const isMerchant =
+      hasRole(mergedTerms[index - 1], 'venue') || matches.some(({ name }) => !pattern.test(normalizeText(name)));
+    return isMerchant && matches.length > 0 && matches.length <= MAX_MERCHANT_COUNT
+      ? { ...term, topic: { field: 'merchantKeys', values: matches.map(({ key }) => key) } }
+      : term;
+  });
+}

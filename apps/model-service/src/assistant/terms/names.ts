@@ -1,0 +1,87 @@
+import type { AssistantContext } from '@expense-tracker/domain';
+
+import { CATEGORY_SYNONYMS } from '../../lexicon/assistant/category-synonyms';
+import { listKeywordEntries } from '../../lexicon/keyword-list';
+import { findKeywords } from '../../sentence/tokens/vocabulary';
+import { isPeriodWord } from '../periods/period-words';
+import { normalizeQuestion } from './normalize-question';
+import { findPhrases, GRAMMAR_PHRASES } from './phrases';
+import type { Term, Topic } from './term';
+
+type NameIndex = Map<string, string[]>;
+
+const TAG_PREFIX_PATTERN = /\b(?:tag|tagged|label|labell?ed|marked)(?: as| with)? $/;
+const VENUE_PREFIX_PATTERN = /\b(?:at|from) $/;
+const EDGE_CONJUNCTION_PATTERN = /^(?:[,&%]|and\b)|(?:[,&%<>=]|\band)$/;
+
+/** Ignores spacing, punctuation and the spelling of "and", so that "taco bell" equals "tacobell". */
+export function getPhraseKey(phrase: string): string {
+  return phrase.replace(/ and /g, '').replace(/[^\p{L}\p{M}\p{N}]/gu, '');
+}
+
+function indexNames(entities: readonly { id: string; name: string }[]): NameIndex {
+  const index: NameIndex = new Map();
+  for (const { id, name } of entities) {
+    const key = getPhraseKey(normalizeQuestion(name));
+    index.set(key, [...(index.get(key) ?? []), id]);
+  }
+  return index;
+}
+
+/** True for a phrase that has a meaning without the user's names, such as a shop called "Total" or a tag "2026". */
+function isGrammar(phrase: string): boolean {
+  return GRAMMAR_PHRASES.has(phrase) || phrase.split(' ').every((word) => GRAMMAR_PHRASES.has(word) || isPeriodWord(word));
+}
+
+/** True for a kind of purchase, such as "taxi", which notes can mention even if a merchant has that name. */
+export function isProductWord(phrase: string): boolean {
+  return findKeywords(phrase, 'en').some(({ text, hints }) => text === phrase && hints.length > 0);
+}
+
+/** Finds the user's categories, tags and merchants by their whole names, and default categories by their synonyms. */
+export function findNames(text: string, { categories, tags, merchants }: AssistantContext): Term[] {
+  const categoryIndex = indexNames(categories);
+  const tagIndex = indexNames(tags);
+  const synonymIndex = indexNames(
+    listKeywordEntries(CATEGORY_SYNONYMS).flatMap(([name, key]) =>
+      categories.filter((category) => category.key === key).map(({ id }) => ({ id, name })),
+    ),
+  );
+  const merchantKeys = new Set(merchants.map(({ key }) => key));
+
+  function readTopic(phrase: string, textBefore: string, textAfter: string): Topic | undefined {
+    const key = getPhraseKey(phrase);
+    const categoryIds = categoryIndex.get(key) ?? categoryIndex.get(`${key}s`) ?? categoryIndex.get(key.replace(/s$/, ''));
+    const matchingKeys = [...new Set([key, getPhraseKey(phrase.replaceAll(' ', ''))])].filter((candidate) => merchantKeys.has(candidate));
+    const category = toTopic('categoryIds', categoryIds);
+    const tag = toTopic('tagIds', tagIndex.get(key));
+    const merchant = toTopic('merchantKeys', matchingKeys);
+    const synonym = toTopic('categoryIds', synonymIndex.get(key));
+
+    if (phrase.startsWith('#') || TAG_PREFIX_PATTERN.test(textBefore) || (tag && /^ tag\b/.test(textAfter))) {
+      return tag;
+    }
+    if (isGrammar(phrase)) {
+      const isMarked = /\b(?:on|category) $/.test(textBefore) || textAfter.startsWith(' category');
+      const isVenue = /\bat $/.test(textBefore) && !GRAMMAR_PHRASES.has(`at ${phrase}`);
+      const markedName = isMarked && !isPeriodWord(phrase) ? (category ?? tag) : undefined;
+      return (isVenue ? merchant : markedName) ?? synonym;
+    }
+    if (merchant && VENUE_PREFIX_PATTERN.test(textBefore)) {
+      return category ?? merchant;
+    }
+    return category ?? tag ?? synonym ?? (merchant && isProductWord(phrase) ? toTopic('keywords', [phrase]) : merchant);
+  }
+
+  return findPhrases(text, (phrase, textBefore, textAfter) => {
+    const isCandidate = getPhraseKey(phrase) !== '' && !EDGE_CONJUNCTION_PATTERN.test(phrase);
+    const topic = isCandidate ? readTopic(phrase, textBefore, textAfter) : undefined;
+    // "Paycheck" names both a category and one transaction.
+    const roles = GRAMMAR_PHRASES.get(phrase)?.roles?.filter((role) => role === 'item' || role === 'items') ?? [];
+    return topic && { topic, roles };
+  });
+}
+
+function toTopic(field: Topic['field'], values: string[] = []): Topic | undefined {
+  return values.length > 0 ? { field, values } : undefined;
+}

@@ -1,0 +1,27 @@
+import { normalizeText } from '@expense-tracker/domain';
+
+import { normalizeMessage } from '../../sentence/tokens/tokenize';
+import { MONTH } from '../periods/period-words';
+
+const REPLACEMENTS: [RegExp, string][] = [
+  // last month's
+  [new RegExp(String.raw`(?<=day|week|weekend|month|quarter|year|\b${MONTH}|\d)'s\b`, 'g'), ''],
+  [/['`‘]/g, ''],
+  // A dash can join two dates: "jan-mar", "1 – 15".
+  [new RegExp(String.raw`(?<=\d|\b${MONTH})(?: ?[–—] ?| - )|(?<=\b${MONTH}|\d)-(?=${MONTH}\b)`, 'g'), ' to '],
+  // Punctuation stays only inside a number or a date.
+  [/(?<!\d)[./-]|[./-](?!\d)/g, ' '],
+  [/(?<!\d),|,(?!\d)|[<>]=?|[=%&]/g, ' $& '],
+  [/(?<=\d)\+/g, ' or more '],
+  [/\+/g, ' plus '],
+  [/[^\p{L}\p{M}\p{N}\p{Sc}\p{Extended_Pictographic}#.,/<>=%&-]+/gu, ' '],
+];
+
+/** Returns lower-case words without accents or apostrophes, separated by single spaces. */
+export function normalizeQuestion(question: string): string {
+  let text = normalizeText(normalizeMessage(question));
+  for (const [pattern, replacement] of REPLACEMENTS) {
+    text = text.replace(pattern, replacement);
+  }
+  return text.trim();
+}

@@ -1,0 +1,8 @@
+/** A question that cannot become a query without a guess. `message` is shown to the user. */
+export class UnclearQuestionError extends Error {
+  override readonly name = 'UnclearQuestionError';
+}
+
+export function createUnclearTermError({ text }: { text: string }): UnclearQuestionError {
+  return new UnclearQuestionError(`I'm not sure what “${text}” means in this question. Could you put it another way?`);
+}
