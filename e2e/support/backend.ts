@@ -2,6 +2,7 @@ import { createFakeRateSource } from '@expense-tracker/api/dev/fake-rate-source'
 import { createTestServer } from '@expense-tracker/api/test/test-server';
 import { inject } from 'vitest';
 
+import { createModelServiceAssistant } from '../../apps/api/src/features/assistant/assistant';
 import { createModelServiceExtractor } from '../../apps/api/src/features/extraction/extractor';
 import { createModelServiceTranscriber } from '../../apps/api/src/features/extraction/transcriber';
 import { createModelServiceClient } from '../../apps/api/src/model-service-client';
@@ -16,6 +17,7 @@ export async function startBackend({ hasSpeechModel = false } = {}) {
   const { url, token } = inject('modelService');
   const modelServiceClient = createModelServiceClient(url, token);
   const testServer = await createTestServer({
+    assistant: createModelServiceAssistant(modelServiceClient),
     extractor: createModelServiceExtractor(modelServiceClient),
     ...(hasSpeechModel && { transcriber: createModelServiceTranscriber(modelServiceClient) }),
     rateSource: createFakeRateSource({ EUR: 0.92 }),

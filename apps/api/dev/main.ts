@@ -5,6 +5,7 @@ import { createApp } from '../src/app';
 import { configSchema, parseConfig } from '../src/config';
 import { openDatabase } from '../src/database/open-database';
 import type { Dependencies } from '../src/dependencies';
+import { createModelServiceAssistant } from '../src/features/assistant/assistant';
 import { createDiskAttachmentStorage } from '../src/features/attachments/attachment-storage';
 import { createModelServiceExtractor } from '../src/features/extraction/extractor';
 import { createModelServiceTranscriber } from '../src/features/extraction/transcriber';
@@ -18,6 +19,7 @@ import { createDatabaseIfMissing, DEFAULT_DATABASE_URL } from './database-admin'
 import { seedDemoAccount } from './demo/seed-demo-account';
 import { registerDevRoutes } from './dev-routes';
 import { DATA_DIRECTORY, loadDevSecret } from './dev-secrets';
+import { createFakeAssistant } from './fake-assistant';
 import { createFakeExtractor } from './fake-extractor';
 import { createFakeMailer } from './fake-mailer';
 import { createFakePurchaseVerifier } from './fake-purchase-verifier';
@@ -53,6 +55,7 @@ await runProcess(async () => {
   const mailer = createFakeMailer((email, code) => console.log(`Sign-in code for ${email}: ${code}`));
   const modelServiceClient = createModelServiceClient(config.MODEL_SERVICE_URL, config.MODEL_SERVICE_TOKEN);
   const dependencies: Dependencies = {
+    assistant: hasFakeModels ? createFakeAssistant() : createModelServiceAssistant(modelServiceClient),
     attachmentStorage: createDiskAttachmentStorage(config.ATTACHMENT_DIRECTORY),
     database,
     extractor: hasFakeModels ? createFakeExtractor() : createModelServiceExtractor(modelServiceClient),

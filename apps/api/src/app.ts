@@ -5,6 +5,7 @@ import { fastify, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 
 import type { Dependencies } from './dependencies';
 import { registerDeletionRoutes } from './features/account-deletion/deletion-routes';
+import { registerAssistantRoutes } from './features/assistant/assistant-routes';
 import { registerAttachmentRoutes } from './features/attachments/attachment-routes';
 import { registerAccessControl } from './features/auth/access-control';
 import { registerAuthRoutes } from './features/auth/auth-routes';
@@ -31,6 +32,7 @@ export async function createApp(dependencies: Dependencies, trustedProxies?: str
   registerErrorHandlers(app);
   registerAccessControl(app, dependencies);
 
+  registerAssistantRoutes(app, dependencies);
   registerAttachmentRoutes(app, dependencies);
   registerAuthRoutes(app, dependencies);
   registerBillingRoutes(app, dependencies);

@@ -1,6 +1,7 @@
 import type { Logger } from 'pino';
 
 import type { Database } from './database/database';
+import type { Assistant } from './features/assistant/assistant';
 import type { AttachmentStorage } from './features/attachments/attachment-storage';
 import type { Mailer } from './features/auth/mailer';
 import type { PurchaseVerifiers } from './features/billing/purchase-verifier';
@@ -11,6 +12,7 @@ import type { RateSource } from './features/rates/rate-source';
 
 /** What an entry point constructs and passes to `createApp` and `startWorker`. A service picks the parts it uses. */
 export type Dependencies = {
+  assistant: Assistant;
   attachmentStorage: AttachmentStorage;
   database: Database;
   extractor: Extractor;

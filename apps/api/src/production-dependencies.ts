@@ -1,6 +1,7 @@
 import type { Config } from './config';
 import { openDatabase } from './database/open-database';
 import type { Dependencies } from './dependencies';
+import { createModelServiceAssistant } from './features/assistant/assistant';
 import { createDiskAttachmentStorage } from './features/attachments/attachment-storage';
 import { createSmtpMailer } from './features/auth/mailer';
 import { loadPurchaseVerifiers } from './features/billing/load-purchase-verifiers';
@@ -20,6 +21,7 @@ export async function createProductionDependencies(
   const logger = createLogger(config.LOG_LEVEL);
   const modelServiceClient = createModelServiceClient(config.MODEL_SERVICE_URL, config.MODEL_SERVICE_TOKEN);
   return {
+    assistant: createModelServiceAssistant(modelServiceClient),
     attachmentStorage: createDiskAttachmentStorage(config.ATTACHMENT_DIRECTORY),
     database: await openDatabase(config.DATABASE_URL, logger),
     extractor: createModelServiceExtractor(modelServiceClient),

@@ -6,6 +6,7 @@ import { runOnce } from 'graphile-worker';
 import { afterAll, inject } from 'vitest';
 
 import { registerDevRoutes } from '../dev/dev-routes';
+import { createFakeAssistant } from '../dev/fake-assistant';
 import { createFakeExtractor } from '../dev/fake-extractor';
 import { createFakeMailer } from '../dev/fake-mailer';
 import { createFakePurchaseVerifier } from '../dev/fake-purchase-verifier';
@@ -33,6 +34,7 @@ export async function createTestServer(overrides = {}) {
   const logger = createLogger('info', { write: (line) => logLines.push(line) });
   const pool = createPool(testDatabase.url, logger);
   const dependencies = {
+    assistant: createFakeAssistant(),
     attachmentStorage: createDiskAttachmentStorage(attachmentDirectory),
     database: createDatabase(pool),
     extractor: createFakeExtractor(),

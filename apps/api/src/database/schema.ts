@@ -1,4 +1,6 @@
 import type {
+  AssistantQuery,
+  AssistantReply,
   BalanceCheck,
   Budget,
   Category,
@@ -43,6 +45,7 @@ type PasskeyTable = UserRow & {
 type TransactionTable = SyncedRow &
   Omit<Transaction, 'tagIds' | 'documentType' | 'createdAt' | 'updatedAt'> & {
     merchantKey: string;
+    searchKey: string;
     createdAt: Generated<Date>;
     updatedAt: Generated<Date>;
   };
@@ -78,8 +81,18 @@ type DraftTable = UserRow & {
   deadline: Date;
 };
 
+type AssistantMessageTable = UserRow &
+  Pick<AssistantReply, 'text' | 'periodFrom' | 'periodTo'> & {
+    sequenceNumber: Generated<number>;
+    role: 'user' | 'assistant';
+    details: Omit<AssistantReply, 'text' | 'periodFrom' | 'periodTo'> | null;
+    query: AssistantQuery | null;
+    createdAt: Generated<Date>;
+  };
+
 /** The tables in `migrations/`, with camelCase names. The migrations document the columns. */
 export type Schema = {
+  assistantMessages: AssistantMessageTable;
   attachments: AttachmentTable;
   batches: BatchTable;
   budgets: SyncedRow & Budget;

@@ -17,13 +17,46 @@ import { hasRole, includesRole, type Term } from './terms/term';
 import { UnclearQuestionError } from './unclear-question-error';
 
 const REFUSAL_TEXT = `I can't give advice, but I can tell you what your own numbers say. ${ASSISTANT_DISCLAIMER}.`;
-const OUT_OF_SCOPE_TEXT = 'I answer questions in English about your spending, income, tax and budgets. Try one of these.';
+const OUT_OF_SCOPE_TEXT =
+  'I answer questions in English about your spending, income, tax and budgets. Try one of these.';
 const SUGGESTIONS = EXAMPLE_QUESTIONS.slice(0, 3);
 
 // Each keyword costs a scan of the history, and a question about money has few.
 const MAX_KEYWORD_COUNT = 4;
-const MONEY_ROLES: QuestionRole[] = ['expense', 'income', 'possibleIncome', 'refund', 'list', 'items', 'net', 'savingsRate', 'tax', 'taxRate', 'budget', 'category', 'merchant', 'tag', 'currency', 'breakdown', 'compare', 'versus'];
-const FOLLOW_UP_ROLES: QuestionRole[] = ['sum', 'count', 'average', 'largest', 'smallest', 'latest', 'change', 'precedingPeriod', 'yearEarlier', 'reference', 'per', 'frequency'];
+const MONEY_ROLES: QuestionRole[] = [
+  'expense',
+  'income',
+  'possibleIncome',
+  'refund',
+  'list',
+  'items',
+  'net',
+  'savingsRate',
+  'tax',
+  'taxRate',
+  'budget',
+  'category',
+  'merchant',
+  'tag',
+  'currency',
+  'breakdown',
+  'compare',
+  'versus',
+];
+const FOLLOW_UP_ROLES: QuestionRole[] = [
+  'sum',
+  'count',
+  'average',
+  'largest',
+  'smallest',
+  'latest',
+  'change',
+  'precedingPeriod',
+  'yearEarlier',
+  'reference',
+  'per',
+  'frequency',
+];
 
 function isAboutHistory(terms: readonly Term[], { previousQuery }: QuestionContext): boolean {
   const keywordCount = terms.filter(({ topic }) => topic?.field === 'keywords').length;
@@ -37,7 +70,12 @@ function isAboutHistory(terms: readonly Term[], { previousQuery }: QuestionConte
     includesRole(terms, ...MONEY_ROLES) ||
     terms.some(({ text }) => text === 'money') ||
     conditionCount > keywordCount ||
-    [hasPeriod, conditionCount > 0, includesRole(terms, 'sum', 'count', 'largest', 'smallest') || hasRole(terms[0], 'continuation', 'narrowing', 'exclusion')].filter(Boolean).length > 1 ||
+    [
+      hasPeriod,
+      conditionCount > 0,
+      includesRole(terms, 'sum', 'count', 'largest', 'smallest') ||
+        hasRole(terms[0], 'continuation', 'narrowing', 'exclusion'),
+    ].filter(Boolean).length > 1 ||
     (isFollowUp && keywordCount === 0 && (hasPeriod || includesRole(terms, ...FOLLOW_UP_ROLES)))
   );
 }

@@ -35,7 +35,10 @@ function writeContent(aggregates: AssistantAggregates): AnswerContent {
 export function writeAnswer(question: string, aggregates: AssistantAggregates): AssistantReply {
   const { query, totals, unmatchedKeywords } = aggregates;
   if (unmatchedKeywords.length > 0) {
-    const names = joinWords(unmatchedKeywords.map((keyword) => `“${keyword}”`), 'disjunction');
+    const names = joinWords(
+      unmatchedKeywords.map((keyword) => `“${keyword}”`),
+      'disjunction',
+    );
     const text = `Nothing matched ${names} in your merchants, notes, categories or tags.`;
     return buildTextReply('clarification', text, without(suggestAlternatives(aggregates), question));
   }

@@ -1,7 +1,9 @@
 import {
+  type AnswerRequest,
   BYTES_PER_MEGABYTE,
   ExtractionError,
   type ExtractionRequest,
+  type InterpretationRequest,
   MAX_IMAGE_BYTES,
   TRANSCRIPTION_FAILED_MESSAGE,
   type TranscriptionRequest,
@@ -9,10 +11,17 @@ import {
 import bearerAuth from '@fastify/bearer-auth';
 import Fastify, { type FastifyInstance } from 'fastify';
 
+import { interpretQuestion } from '../assistant/interpret-question';
+import { writeAnswer } from '../assistant/write-answer';
 import { parseMessage } from '../sentence/parse-message';
 import { handleError } from './handle-error';
 import type { InferencePool } from './inference-pool';
-import { extractionRequestSchema, transcriptionRequestSchema } from './request-schemas';
+import {
+  answerRequestSchema,
+  extractionRequestSchema,
+  interpretationRequestSchema,
+  transcriptionRequestSchema,
+} from './request-schemas';
 
 type AppDependencies = {
   token: string;
@@ -45,6 +54,14 @@ export async function createApp({ token, logLevel, pool, speechPool }: AppDepend
         ? { drafts: parseMessage(input.text, context) }
         : pool.runTask('extractDrafts', { input, context });
     });
+    routes.post<{ Body: InterpretationRequest }>(
+      '/interpret',
+      { schema: { body: interpretationRequestSchema } },
+      ({ body }) => interpretQuestion(body.question, body.context),
+    );
+    routes.post<{ Body: AnswerRequest }>('/answer', { schema: { body: answerRequestSchema } }, ({ body }) =>
+      writeAnswer(body.question, body.aggregates),
+    );
     routes.post<{ Body: TranscriptionRequest }>(
       '/transcribe',
       { schema: { body: transcriptionRequestSchema } },

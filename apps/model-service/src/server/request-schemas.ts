@@ -40,3 +40,24 @@ export const extractionRequestSchema = createObjectSchema({
 });
 
 export const transcriptionRequestSchema = createObjectSchema({ audioBase64: stringSchema, context: contextSchema });
+
+const assistantContextSchema = createObjectSchema({
+  today: { type: 'string', format: 'date' },
+  categories: { type: 'array' },
+  tags: { type: 'array' },
+  merchants: { type: 'array' },
+});
+
+export const interpretationRequestSchema = createObjectSchema({
+  question: stringSchema,
+  context: assistantContextSchema,
+});
+
+export const answerRequestSchema = createObjectSchema({
+  question: stringSchema,
+  aggregates: createObjectSchema({
+    query: { type: 'object' },
+    totals: { type: 'object' },
+    context: assistantContextSchema,
+  }),
+});

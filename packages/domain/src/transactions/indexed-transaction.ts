@@ -15,6 +15,10 @@ export type IndexedTransaction = Transaction & {
   searchKey: string;
 };
 
+export function getSearchKey({ merchant, note }: Pick<Transaction, 'merchant' | 'note'>): string {
+  return normalizeText(`${merchant} ${note}`);
+}
+
 export function indexTransaction(transaction: Transaction, homeCurrency: string): IndexedTransaction {
   const { amountHome, taxAmount, rateToHome, merchant, note } = transaction;
   const sign = transaction.isRefund ? -1n : 1n;
@@ -44,7 +48,7 @@ export function indexTransaction(transaction: Transaction, homeCurrency: string)
     homeMinorUnits: sign * toMinorUnits(amountHome, homeCurrency),
     homeTaxMinorUnits: sign * toMinorUnits(homeTax, homeCurrency),
     merchantKey: getMerchantKey(merchant),
-    searchKey: normalizeText(`${merchant} ${note}`),
+    searchKey: getSearchKey(transaction),
   };
 }
 

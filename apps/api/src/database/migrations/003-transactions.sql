@@ -79,6 +79,8 @@ create table transactions (
   merchant_key text not null,
   category_id uuid not null,
   note varchar(500) not null,
+  -- The normalised merchant and note, in which the assistant finds keywords.
+  search_key text not null,
   attachment_id uuid,
   source text not null check (source in ('manual', 'receipt', 'pdf', 'voice', 'chat', 'csv')),
   version bigint not null,

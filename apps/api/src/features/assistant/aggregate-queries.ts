@@ -77,7 +77,11 @@ async function sumTransactions(scope: AggregateScope, filter: QueryFilter): Prom
   return rows[0];
 }
 
-async function rankGroups(scope: AggregateScope, query: AssistantQuery, filter: QueryFilter): Promise<AggregateGroup[]> {
+async function rankGroups(
+  scope: AggregateScope,
+  query: AssistantQuery,
+  filter: QueryFilter,
+): Promise<AggregateGroup[]> {
   const dimension = getGroupDimension(query);
   const groupKey = buildGroupKey(dimension);
   const { rows } = await sql<AggregateGroup>`
@@ -87,7 +91,7 @@ async function rankGroups(scope: AggregateScope, query: AssistantQuery, filter: 
       where ${buildFilterCondition(scope.userId, filter)}
       group by ${groupKey}
     ) as group_totals
-    order by ${buildRankingValue(query)} ${query.order === 'ascending' ? sql`asc` : sql`desc`} nulls last, key
+    order by ${buildRankingValue(query)} ${query.order === 'ascending' ? sql`asc` : sql`desc`} nulls last, key collate "C"
     limit ${MAX_GROUP_COUNT}
   `.execute(scope.databaseTransaction);
   return rows;

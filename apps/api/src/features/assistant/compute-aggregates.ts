@@ -38,7 +38,10 @@ export async function computeAggregates(
 
   const filters = compact([filter, baselineFilter]);
   const usedKeys = new Set([
-    ...filters.flatMap(({ merchantKeys = [], excludedMerchantKeys = [] }) => [...merchantKeys, ...excludedMerchantKeys]),
+    ...filters.flatMap(({ merchantKeys = [], excludedMerchantKeys = [] }) => [
+      ...merchantKeys,
+      ...excludedMerchantKeys,
+    ]),
     ...[...groups, ...(baseline?.groups ?? [])].map(({ key }) => key),
   ]);
   return {

@@ -25,9 +25,17 @@ export function buildFilterCondition(userId: string, filter: QueryFilter): RawBu
     isRefund !== undefined && sql`is_refund = ${isRefund}`,
     weekdays.length > 0 && sql`extract(isodow from date)::integer = any(${weekdays}::integer[])`,
     ...amountConditions.map(({ operator, amount }) => sql`amount_home ${sql.raw(operator)} ${amount}::numeric`),
-    ...listValueConditions(filter.categoryIds, filter.excludedCategoryIds, (ids) => sql`category_id = ${matchAnyId(ids)}`),
+    ...listValueConditions(
+      filter.categoryIds,
+      filter.excludedCategoryIds,
+      (ids) => sql`category_id = ${matchAnyId(ids)}`,
+    ),
     ...listValueConditions(filter.currencies, filter.excludedCurrencies, (codes) => sql`currency = any(${codes})`),
-    ...listValueConditions(filter.merchantKeys, filter.excludedMerchantKeys, (keys) => sql`merchant_key = any(${keys})`),
+    ...listValueConditions(
+      filter.merchantKeys,
+      filter.excludedMerchantKeys,
+      (keys) => sql`merchant_key = any(${keys})`,
+    ),
     ...listValueConditions(
       filter.keywords,
       filter.excludedKeywords,

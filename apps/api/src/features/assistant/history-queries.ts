@@ -51,7 +51,10 @@ export async function findFirstDate({ databaseTransaction, userId }: UserScope):
   return row?.date ?? null;
 }
 
-export async function hasTransactions({ databaseTransaction, userId }: UserScope, filter: QueryFilter): Promise<boolean> {
+export async function hasTransactions(
+  { databaseTransaction, userId }: UserScope,
+  filter: QueryFilter,
+): Promise<boolean> {
   const row = await databaseTransaction
     .selectFrom('transactions')
     .select('id')

@@ -1,4 +1,4 @@
-import { getMerchantKey, type Transaction } from '@expense-tracker/domain';
+import { getMerchantKey, getSearchKey, type Transaction } from '@expense-tracker/domain';
 import { sql } from 'kysely';
 
 import type { WriteScope } from '../../database/scope';
@@ -23,9 +23,14 @@ const INSERTED_COLUMN_TYPES = {
   merchantKey: 'text',
   categoryId: 'uuid',
   note: 'text',
+  searchKey: 'text',
   attachmentId: 'uuid',
   source: 'text',
 };
+
+function deriveKeys(record: TransactionRecord): { merchantKey: string; searchKey: string } {
+  return { merchantKey: getMerchantKey(record.merchant), searchKey: getSearchKey(record) };
+}
 
 async function insertTransactionTags(
   { databaseTransaction, userId }: WriteScope,
@@ -45,7 +50,7 @@ async function insertTransactionTags(
 }
 
 export async function insertTransactions(scope: WriteScope, records: TransactionRecord[]): Promise<void> {
-  const rows = records.map((record) => ({ ...record, merchantKey: getMerchantKey(record.merchant) }));
+  const rows = records.map((record) => ({ ...record, ...deriveKeys(record) }));
   const columns = Object.keys(INSERTED_COLUMN_TYPES).map((column) => sql.ref(column));
   await sql`
     insert into transactions (user_id, version, ${sql.join(columns)})
@@ -59,7 +64,7 @@ export async function updateTransactionRow(scope: WriteScope, record: Transactio
   const { id, tagIds, ...columns } = record;
   await databaseTransaction
     .updateTable('transactions')
-    .set({ ...columns, merchantKey: getMerchantKey(record.merchant), version, updatedAt: sql`clock_timestamp()` })
+    .set({ ...columns, ...deriveKeys(record), version, updatedAt: sql`clock_timestamp()` })
     .where('userId', '=', userId)
     .where('id', '=', id)
     .execute();

@@ -19,7 +19,8 @@ type BudgetStatus = { sentence: string; point: AnswerPoint; transactionCount: nu
 
 function buildStatus({ categoryId, monthlyAmount, currency }: Budget, aggregates: AssistantAggregates): BudgetStatus {
   const { query, groups, context } = aggregates;
-  const totals = categoryId === null ? aggregates.totals : (groups.find(({ key }) => key === categoryId) ?? EMPTY_TOTALS);
+  const totals =
+    categoryId === null ? aggregates.totals : (groups.find(({ key }) => key === categoryId) ?? EMPTY_TOTALS);
   const [spent, limit] = [getTotalAmount(totals, query.filter, context), toMinorUnits(monthlyAmount, currency)];
   const spentPercent = Math.max(calculatePercentage(spent, limit) ?? 0, 0);
   const name = categoryId === null ? 'overall' : getGroupName('category', categoryId, context);
@@ -52,13 +53,19 @@ export function writeBudgetAnswer(aggregates: AssistantAggregates): AnswerConten
   const [first, ...others] = statuses;
   if (!first) {
     const figure = formatAmount(getTotalAmount(totals, query.filter, context), context);
-    return { figure, text: `You haven't set a budget${categoryIds ? ' for that' : ''}. ${describeFigure(figure, aggregates)}.` };
+    return {
+      figure,
+      text: `You haven't set a budget${categoryIds ? ' for that' : ''}. ${describeFigure(figure, aggregates)}.`,
+    };
   }
 
   const exceededNames = others.filter(({ point }) => point.budgetLevel === 'exceeded').map(({ point }) => point.label);
   return {
     figure: first.point.valueText,
-    text: compact([first.sentence, exceededNames.length > 0 && `You are over budget on ${joinWords(exceededNames)}.`]).join(' '),
+    text: compact([
+      first.sentence,
+      exceededNames.length > 0 && `You are over budget on ${joinWords(exceededNames)}.`,
+    ]).join(' '),
     chartText: others.map(({ sentence }) => sentence).join(' '),
     filter: first.point.filter,
     transactionCount: first.transactionCount,

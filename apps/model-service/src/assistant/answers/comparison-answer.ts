@@ -31,12 +31,17 @@ function describeDifference(current: Measurement, baseline: Measurement, aggrega
     return `That is ${formatNumber(difference.abs().toNumber(), context)} percentage points ${direction}.`;
   }
   const hasPercentage = baseline.value.gt(0) && current.value.gt(0);
-  const percentText = hasPercentage && `(${formatPercent(difference.abs().div(baseline.value).times(100).toNumber(), context)})`;
+  const percentText =
+    hasPercentage && `(${formatPercent(difference.abs().div(baseline.value).times(100).toNumber(), context)})`;
   return `That is ${compact([formatValue(difference.abs(), aggregates), percentText, direction]).join(' ')}.`;
 }
 
 /** Names the groups that changed most between two periods. */
-function describeDrivers(baseline: FilterAggregates, baselineFilter: QueryFilter, aggregates: AssistantAggregates): string {
+function describeDrivers(
+  baseline: FilterAggregates,
+  baselineFilter: QueryFilter,
+  aggregates: AssistantAggregates,
+): string {
   const { query, groups, context } = aggregates;
   // A group that is missing from a truncated list would count as zero.
   const isTruncated = Math.max(groups.length, baseline.groups.length) >= MAX_GROUP_COUNT;
@@ -47,8 +52,10 @@ function describeDrivers(baseline: FilterAggregates, baselineFilter: QueryFilter
   const baselineGroups = new Map(baseline.groups.map((group) => [group.key, group]));
   const keys = union([...currentGroups.keys()], [...baselineGroups.keys()]);
   const changes = keys.map((key) => {
-    const currentValue = measureTotals(currentGroups.get(key) ?? EMPTY_TOTALS, query.filter, aggregates)?.value ?? new Big(0);
-    const baselineValue = measureTotals(baselineGroups.get(key) ?? EMPTY_TOTALS, baselineFilter, aggregates)?.value ?? 0;
+    const currentValue =
+      measureTotals(currentGroups.get(key) ?? EMPTY_TOTALS, query.filter, aggregates)?.value ?? new Big(0);
+    const baselineValue =
+      measureTotals(baselineGroups.get(key) ?? EMPTY_TOTALS, baselineFilter, aggregates)?.value ?? 0;
     return { key, difference: currentValue.minus(baselineValue) };
   });
   const drivers = changes
@@ -62,7 +69,11 @@ function describeDrivers(baseline: FilterAggregates, baselineFilter: QueryFilter
   return keys.length > 1 && drivers.length > 0 ? `What changed most: ${joinWords(drivers)}.` : '';
 }
 
-export function writeComparisonAnswer(baseline: FilterAggregates, baselineFilter: QueryFilter, aggregates: AssistantAggregates): AnswerContent {
+export function writeComparisonAnswer(
+  baseline: FilterAggregates,
+  baselineFilter: QueryFilter,
+  aggregates: AssistantAggregates,
+): AnswerContent {
   const { query, totals, context } = aggregates;
   const current = measureTotals(totals, query.filter, aggregates);
   const previous = measureTotals(baseline.totals, baselineFilter, aggregates);
@@ -74,7 +85,10 @@ export function writeComparisonAnswer(baseline: FilterAggregates, baselineFilter
   const hasSamePeriod = query.filter.from === baselineFilter.from && query.filter.to === baselineFilter.to;
   const hasSameConditions = describeConditions(query.filter, context) === describeConditions(baselineFilter, context);
   const describeSide = (filter: QueryFilter): string =>
-    compact([!hasSameConditions && describeConditions(filter, context), !hasSamePeriod && describePeriod(filter, context)]).join(' ');
+    compact([
+      !hasSameConditions && describeConditions(filter, context),
+      !hasSamePeriod && describePeriod(filter, context),
+    ]).join(' ');
   const buildPoint = ({ value, text }: Measurement, filter: QueryFilter): AnswerPoint => ({
     label: upperFirst(describeSide(filter).replace(/^(?:in|on|at|for|from) /, '')),
     value: value.toNumber(),

@@ -55,7 +55,9 @@ export function describeConditions(filter: QueryFilter, context: AssistantContex
     ['on', (filter.weekdays ?? []).map((weekday) => `${getWeekdayName(weekday)}s`)],
     ['excluding', exclusions],
   ];
-  return compact(phrases.map(([preposition, names]) => names.length > 0 && `${preposition} ${joinWords(names)}`)).join(' ');
+  return compact(phrases.map(([preposition, names]) => names.length > 0 && `${preposition} ${joinWords(names)}`)).join(
+    ' ',
+  );
 }
 
 /** "on Groceries at Aldi in March 2026" */

@@ -43,25 +43,38 @@ function listSeriesGroups(unit: TimeUnit, { query, groups, context }: AssistantA
   });
 }
 
-function writeSeries(groups: AggregateGroup[], unit: TimeUnit, whole: Measurement, aggregates: AssistantAggregates): AnswerContent {
+function writeSeries(
+  groups: AggregateGroup[],
+  unit: TimeUnit,
+  whole: Measurement,
+  aggregates: AssistantAggregates,
+): AnswerContent {
   const { query, context } = aggregates;
   const axisFormat = AXIS_FORMATS[unit];
   const points = buildGroupPoints(groups, aggregates);
   const highestPoints = buildGroupPoints(aggregates.groups.slice(0, 1), aggregates);
   const columns = points.map((point) => {
     const { from = context.today } = point.filter;
-    return { ...point, label: upperFirst(point.label), caption: axisFormat ? formatDateAs(from, axisFormat) : formatDay(from, context) };
+    return {
+      ...point,
+      label: upperFirst(point.label),
+      caption: axisFormat ? formatDateAs(from, axisFormat) : formatDay(from, context),
+    };
   });
   const isMoney = !['count', 'savingsRate', 'taxRate'].includes(query.metric);
   return {
     figure: whole.text,
     text: `${describeFigure(whole.text, aggregates)}. The highest was ${listPoints(highestPoints)}.`,
- chartText: `By ${unit}: ${listPoints(points)}.`,
+    chartText: `By ${unit}: ${listPoints(points)}.`,
     chart: isMoney ? { style: 'columns', points: columns, currency: context.homeCurrency } : { style: 'bars', points },
   };
 }
 
-function buildBars(points: AnswerPoint[], whole: Measurement, { query, context }: AssistantAggregates): AnswerContent['chart'] {
+function buildBars(
+  points: AnswerPoint[],
+  whole: Measurement,
+  { query, context }: AssistantAggregates,
+): AnswerContent['chart'] {
   const hasShares = ['total', 'count', 'tax'].includes(query.metric) && whole.value.gt(0);
   return {
     style: 'bars',
@@ -87,7 +100,11 @@ function describeRankedValue({ metric, filter, averageUnit }: AssistantAggregate
   return averageUnit ? `${name} a ${averageUnit}` : name;
 }
 
-function writeRanking(dimension: GroupDimension, whole: Measurement, aggregates: AssistantAggregates): AnswerContent | null {
+function writeRanking(
+  dimension: GroupDimension,
+  whole: Measurement,
+  aggregates: AssistantAggregates,
+): AnswerContent | null {
   const { query, context } = aggregates;
   // Transactions without a merchant form a group, but not a merchant that can be ranked.
   const groups = aggregates.groups.filter(({ key }) => key !== '').slice(0, query.limit ?? DEFAULT_RANKING_LENGTH);
@@ -116,14 +133,25 @@ function writeBreakdown(dimension: GroupDimension, whole: Measurement, aggregate
     return { figure: whole.text, text: `${lead}. None of those transactions has a ${dimension}.` };
   }
   const heading = groups.length < aggregates.groups.length ? `The highest by ${dimension}` : `By ${dimension}`;
-  return { figure: whole.text, text: `${lead}.`, chartText: `${heading}: ${listPoints(points)}.`, chart: buildBars(points, whole, aggregates) };
+  return {
+    figure: whole.text,
+    text: `${lead}.`,
+    chartText: `${heading}: ${listPoints(points)}.`,
+    chart: buildBars(points, whole, aggregates),
+  };
 }
 
 /** `whole` is the query's metric over all groups together. */
-export function writeGroupAnswer(dimension: GroupDimension, whole: Measurement, aggregates: AssistantAggregates): AnswerContent {
+export function writeGroupAnswer(
+  dimension: GroupDimension,
+  whole: Measurement,
+  aggregates: AssistantAggregates,
+): AnswerContent {
   if (aggregates.query.order) {
     return writeRanking(dimension, whole, aggregates) ?? writeBreakdown(dimension, whole, aggregates);
   }
   const seriesGroups = isTimeUnit(dimension) && listSeriesGroups(dimension, aggregates);
-  return seriesGroups ? writeSeries(seriesGroups, dimension, whole, aggregates) : writeBreakdown(dimension, whole, aggregates);
+  return seriesGroups
+    ? writeSeries(seriesGroups, dimension, whole, aggregates)
+    : writeBreakdown(dimension, whole, aggregates);
 }

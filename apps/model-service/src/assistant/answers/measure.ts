@@ -59,7 +59,11 @@ export function formatValue(value: Big, { query, context }: AssistantAggregates)
   return isRate ? formatPercent(value.toNumber(), context) : formatAmount(BigInt(value.toFixed(0)), context);
 }
 
-function calculateValue(totals: AggregateTotals, filter: QueryFilter, { query, context }: AssistantAggregates): bigint | number | null {
+function calculateValue(
+  totals: AggregateTotals,
+  filter: QueryFilter,
+  { query, context }: AssistantAggregates,
+): bigint | number | null {
   switch (query.metric) {
     case 'count':
       return totals.count;
@@ -77,7 +81,11 @@ function calculateValue(totals: AggregateTotals, filter: QueryFilter, { query, c
 }
 
 /** Applies the query's metric to the `totals` of `filter`. Returns null where that would divide by zero. */
-export function measureTotals(totals: AggregateTotals, filter: QueryFilter, aggregates: AssistantAggregates): Measurement | null {
+export function measureTotals(
+  totals: AggregateTotals,
+  filter: QueryFilter,
+  aggregates: AssistantAggregates,
+): Measurement | null {
   const { metric, averageUnit } = aggregates.query;
   const dividend = calculateValue(totals, filter, aggregates);
   const unitCount = averageUnit ? countUnits(filter, averageUnit, aggregates.context) : 1;

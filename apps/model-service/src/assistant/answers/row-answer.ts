@@ -13,7 +13,10 @@ import { getTotalAmount, toPeriodTotals } from './measure';
 import { describeFigure, describeNoMatch } from './scalar-answer';
 import { formatAmount, formatCount, formatDate, joinWords } from './wording';
 
-function buildRowPoint(row: RankedTransaction, { query, context }: AssistantAggregates): AnswerPoint & { caption: string } {
+function buildRowPoint(
+  row: RankedTransaction,
+  { query, context }: AssistantAggregates,
+): AnswerPoint & { caption: string } {
   const amount = toMinorUnits(row.amountHome, context.homeCurrency);
   // A sign is needed only where money in and money out can be mixed.
   const isMoneyIn = (row.type === 'income') !== row.isRefund;
@@ -46,7 +49,10 @@ function writeListSummary(aggregates: AssistantAggregates): AnswerContent {
     (expenses !== 0n || income === 0n) && `spent ${formatAmount(expenses, context)}`,
     income !== 0n && `received ${formatAmount(income, context)}`,
   ]);
-  return { figure: countText, text: `You had ${countText} ${describeFilter(query.filter, context)}: you ${joinWords(sums)}.` };
+  return {
+    figure: countText,
+    text: `You had ${countText} ${describeFilter(query.filter, context)}: you ${joinWords(sums)}.`,
+  };
 }
 
 export function writeRowAnswer(metric: RowMetric, aggregates: AssistantAggregates): AnswerContent {
@@ -72,7 +78,10 @@ export function writeRowAnswer(metric: RowMetric, aggregates: AssistantAggregate
   if (transactions.some(({ type, isRefund }) => type !== firstRow.type || isRefund !== firstRow.isRefund)) {
     return { ...link, chart, text: `${lead} are below.`, chartText: `They are ${rowsText}.` };
   }
-  const sum = transactions.reduce((total, { amountHome }) => total + toMinorUnits(amountHome, context.homeCurrency), 0n);
+  const sum = transactions.reduce(
+    (total, { amountHome }) => total + toMinorUnits(amountHome, context.homeCurrency),
+    0n,
+  );
   const figure = formatAmount(sum, context);
   return { ...link, chart, figure, text: `${lead} add up to ${figure}.`, chartText: `They are ${rowsText}.` };
 }

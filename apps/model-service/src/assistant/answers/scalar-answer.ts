@@ -1,4 +1,9 @@
-import { type AssistantAggregates, calculatePercentage, getGroupDimension, type QueryFilter } from '@expense-tracker/domain';
+import {
+  type AssistantAggregates,
+  calculatePercentage,
+  getGroupDimension,
+  type QueryFilter,
+} from '@expense-tracker/domain';
 import { compact } from 'es-toolkit';
 
 import type { AnswerContent } from './answer-content';
@@ -96,7 +101,8 @@ export function writeShareAnswer(aggregates: AssistantAggregates): AnswerContent
   const whole = getTotalAmount(baseline?.totals ?? EMPTY_TOTALS, baselineFilter, context);
   const percent = calculatePercentage(part, whole);
   const partText = describeFigure(formatAmount(part, context), aggregates);
-  const wholeText = `the ${formatAmount(whole, context)} that you ${getVerb(baselineFilter)} ${describeConditions(baselineFilter, context)}`.trim();
+  const wholeText =
+    `the ${formatAmount(whole, context)} that you ${getVerb(baselineFilter)} ${describeConditions(baselineFilter, context)}`.trim();
   if (percent === null) {
     return { text: `${partText}, which is no share of ${wholeText}.` };
   }

@@ -1,4 +1,12 @@
-import { type AssistantContext, type CalendarDate, formatMoney, MINUS_SIGN, type Period, type TimeUnit, toDateTime } from '@expense-tracker/domain';
+import {
+  type AssistantContext,
+  type CalendarDate,
+  formatMoney,
+  MINUS_SIGN,
+  type Period,
+  type TimeUnit,
+  toDateTime,
+} from '@expense-tracker/domain';
 
 import { findPeriodUnit } from '../periods/named-period';
 

@@ -12,7 +12,9 @@ const MODIFIER = '(?:(last|this past|this) )?';
 const YEAR = String.raw`(?:(?: ,| of| in)? ((?:19|20)\d\d|last year|this year|the year))?`;
 const DAY_RANGE = `(?:between (?:the )?${DAY} and (?:the )?|${DAY}(?:-| (?:to|through|until) (?:the )?))${DAY}`;
 
-const ORDINALS = ['first|1st|1', 'second|2nd|2', 'third|3rd|3', 'fourth|4th|4|last|final'].map((list) => list.split('|'));
+const ORDINALS = ['first|1st|1', 'second|2nd|2', 'third|3rd|3', 'fourth|4th|4|last|final'].map((list) =>
+  list.split('|'),
+);
 const NORTHERN_SEASON_MONTHS: Record<string, number> = { spring: 3, summer: 6, autumn: 9, fall: 9, winter: 12 };
 const SOUTHERN_COUNTRIES = new Set(['AR', 'AU', 'BO', 'BR', 'CL', 'NZ', 'PE', 'PY', 'UY', 'ZA']);
 const HOLIDAYS: Record<string, [month: number, day: number]> = {
@@ -63,18 +65,25 @@ export const CALENDAR_FORMATS: PeriodFormat[] = [
       return date === undefined ? null : { from: date, to: date };
     },
   },
-  { pattern: String.raw`(20\d\d)-(\d\d)(?!-)`, readPeriod: ([year, month]) => getMonths(Number(year), Number(month), 1) },
+  {
+    pattern: String.raw`(20\d\d)-(\d\d)(?!-)`,
+    readPeriod: ([year, month]) => getMonths(Number(year), Number(month), 1),
+  },
   {
     // 1 to 15 March
     pattern: `(?<!${MONTH} )${DAY_RANGE} (?:of )?(${MONTH})${YEAR}`,
     readPeriod: ([dayAfterBetween, firstDay = dayAfterBetween, lastDay, month, yearText], today) =>
-      selectYear(yearText, today, (year) => getDays(year, parseMonth(month), parseOrdinal(firstDay), parseOrdinal(lastDay))),
+      selectYear(yearText, today, (year) =>
+        getDays(year, parseMonth(month), parseOrdinal(firstDay), parseOrdinal(lastDay)),
+      ),
   },
   {
     // March 1-15; between March 1 and 15
     pattern: `(${MONTH}) ${DAY}(?:-| (?:to|through|until|(?<=between \\w+ \\w+ )and) (?:the )?)${DAY}(?! (?:of )?${MONTH}\\b)${YEAR}`,
     readPeriod: ([month, firstDay, lastDay, yearText], today) =>
-      selectYear(yearText, today, (year) => getDays(year, parseMonth(month), parseOrdinal(firstDay), parseOrdinal(lastDay))),
+      selectYear(yearText, today, (year) =>
+        getDays(year, parseMonth(month), parseOrdinal(firstDay), parseOrdinal(lastDay)),
+      ),
   },
   {
     pattern: `(?<!(?:over|under|above|below|than|top) )${DAY} (?:of )?(${MONTH})${YEAR}`,
@@ -117,12 +126,11 @@ export const CALENDAR_FORMATS: PeriodFormat[] = [
       return selectYear(yearText ?? modifier, today, (year) => getMonths(year, firstMonth, 3));
     },
   },
-  ...Object.entries(HOLIDAYS).map(
-    ([name, [month, day]]): PeriodFormat => ({
-      pattern: `${MODIFIER}${name}${YEAR}`,
-      readPeriod: ([modifier, yearText], today) => selectYear(yearText ?? modifier, today, (year) => getDays(year, month, day)),
-    }),
-  ),
+  ...Object.entries(HOLIDAYS).map(([name, [month, day]]): PeriodFormat => ({
+    pattern: `${MODIFIER}${name}${YEAR}`,
+    readPeriod: ([modifier, yearText], today) =>
+      selectYear(yearText ?? modifier, today, (year) => getDays(year, month, day)),
+  })),
   {
     // on the 7th; but not "the 2nd largest"
     pattern: String.raw`(?<=(?:on|since|from|to|until|before|after|between|and) the )(\d\d?)(?:st|nd|rd|th)(?! (?:week|half|most|\w+est)\b)`,

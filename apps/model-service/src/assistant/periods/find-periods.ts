@@ -28,7 +28,9 @@ function selectPart(period: Period, [, position = '', countText, unitText]: RegE
   }
   const [unit, count] = [parseUnit(unitText), parseCount(countText)];
   if (position === 'last') {
-    return getTrailingPeriod(end, { days: countPeriodDays(toPeriod(end.plus({ days: 1 }).minus({ [unit]: count }), end)) });
+    return getTrailingPeriod(end, {
+      days: countPeriodDays(toPeriod(end.plus({ days: 1 }).minus({ [unit]: count }), end)),
+    });
   }
   const partStart = start.plus({ [unit]: count * POSITIONS.indexOf(position) });
   return toPeriod(partStart, partStart.plus({ [unit]: count }).minus({ days: 1 }));

@@ -1,4 +1,12 @@
-import { addDays, type CalendarDate, countPeriodDays, type Period, TIME_UNITS, type TimeUnit, toDateTime } from '@expense-tracker/domain';
+import {
+  addDays,
+  type CalendarDate,
+  countPeriodDays,
+  type Period,
+  TIME_UNITS,
+  type TimeUnit,
+  toDateTime,
+} from '@expense-tracker/domain';
 import { isEqual } from 'es-toolkit';
 import type { DateTime, DurationLikeObject } from 'luxon';
 

@@ -73,6 +73,8 @@ function shareYear(terms: Term[]): Term[] {
 export function mergePeriodRanges(terms: Term[], today: CalendarDate): Term[] {
   // In "the change from March to April", the two periods are the sides of a comparison.
   const hasTwoSides = includesRole(terms, 'compare', 'change') && terms.filter(({ period }) => period).length === 2;
-  const closedTerms = hasTwoSides ? terms : mergeTerms(terms, (remainingTerms) => findClosedRange(remainingTerms, today));
+  const closedTerms = hasTwoSides
+    ? terms
+    : mergeTerms(terms, (remainingTerms) => findClosedRange(remainingTerms, today));
   return shareYear(mergeTerms(closedTerms, (remainingTerms) => findOpenRange(remainingTerms, today)));
 }

@@ -21,7 +21,10 @@ const DIGIT_WORD = '(?:one|two|three|four|five|six|seven|eight|nine)';
 const NUMBER_WORD = `(?:(?:twen|thir|for|fif|six|seven|eigh|nine)ty(?: ${DIGIT_WORD})?|[a-z]{3,5}teen|ten|eleven|twelve|${DIGIT_WORD})`;
 export const COUNT = String.raw`(?:\d{1,4}|${NUMBER_WORD}|(?:a )?couple(?: of)?|(?:a )?few|an?)`;
 
-const PERIOD_WORD_PATTERN = new RegExp(String.raw`^(?:${MONTH}|${WEEKDAY}s?|weekends?|today|yesterday|q[1-4]|\p{Sc}?[\d.,]+)$`, 'u');
+const PERIOD_WORD_PATTERN = new RegExp(
+  String.raw`^(?:${MONTH}|${WEEKDAY}s?|weekends?|today|yesterday|q[1-4]|\p{Sc}?[\d.,]+)$`,
+  'u',
+);
 
 export function isPeriodWord(word: string): boolean {
   return PERIOD_WORD_PATTERN.test(word);

@@ -26,7 +26,11 @@ function getDefaultAveragePeriod(unit: TimeUnit, { today, firstDate }: Assistant
   return toPeriod(start, unit === 'day' || lastCompleteDay < start ? toDateTime(today) : lastCompleteDay);
 }
 
-function completeFilter(filter: QueryFilter, { metric, averageUnit }: AssistantQuery, context: AssistantContext): QueryFilter {
+function completeFilter(
+  filter: QueryFilter,
+  { metric, averageUnit }: AssistantQuery,
+  context: AssistantContext,
+): QueryFilter {
   const completed = { ...filter };
   if (TWO_SIDED_METRICS.includes(metric)) {
     completed.type = undefined;
@@ -51,7 +55,8 @@ export function applyDefaults(query: AssistantQuery, context: AssistantContext):
   return {
     ...query,
     // "Break down my groceries" asks for more than one group.
-    groupBy: groupBy === 'category' && filter.categoryIds?.length === 1 && query.metric !== 'budget' ? 'merchant' : groupBy,
+    groupBy:
+      groupBy === 'category' && filter.categoryIds?.length === 1 && query.metric !== 'budget' ? 'merchant' : groupBy,
     filter: completeFilter(filter, query, context),
     baselineFilter: baselineFilter && completeFilter(baselineFilter, query, context),
   };

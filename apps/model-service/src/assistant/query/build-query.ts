@@ -16,7 +16,9 @@ const YES_OR_NO_PATTERN = /^(?:did|do|have|has|am|is|are|was|were)$/;
 /** In "did I spend over 500 on food?" the amount is compared with the total, and selects no transactions. */
 function removeThresholdOfTotal(terms: readonly Term[]): readonly Term[] {
   const threshold = terms.find(({ amountConditions }) => amountConditions);
-  const namesItems = terms.some((term) => hasRole(term, 'item', 'items', 'count', 'when') || /^(?:anything|ever)$/.test(term.text));
+  const namesItems = terms.some(
+    (term) => hasRole(term, 'item', 'items', 'count', 'when') || /^(?:anything|ever)$/.test(term.text),
+  );
   if (!threshold || namesItems) {
     return terms;
   }

@@ -58,27 +58,41 @@ function findIgnoredTerm(query: AssistantQuery, terms: readonly Term[]): Term | 
       return false;
     }
     // "My biggest purchase per month" would be one ranking for each group.
-    const isIgnoredGrouping = isRowMetric(query.metric) && (hasRole(term, 'frequency') || /^(?:per|each)$/.test(term.text));
+    const isIgnoredGrouping =
+      isRowMetric(query.metric) && (hasRole(term, 'frequency') || /^(?:per|each)$/.test(term.text));
     const isIgnoredDivisor = hasRole(term, 'per') && next?.weekdays !== undefined;
     return isIgnoredGrouping || isIgnoredDivisor || term.roles.some((role) => expressedRoles[role] === false);
   });
 }
 
-function findUnsupportedCombination({ metric, filter, baselineFilter, groupBy, averageUnit }: AssistantQuery): string | null {
+function findUnsupportedCombination({
+  metric,
+  filter,
+  baselineFilter,
+  groupBy,
+  averageUnit,
+}: AssistantQuery): string | null {
   if (metric === 'budget') {
-    const hasOtherCondition = Object.values<unknown>(omit(filter, ['from', 'to', 'type', 'categoryIds'])).some((value) => value !== undefined);
-    const isMonthly = isClosedPeriod(filter) && findPeriodUnit(filter) === 'month' && (averageUnit ?? 'month') === 'month';
+    const hasOtherCondition = Object.values<unknown>(omit(filter, ['from', 'to', 'type', 'categoryIds'])).some(
+      (value) => value !== undefined,
+    );
+    const isMonthly =
+      isClosedPeriod(filter) && findPeriodUnit(filter) === 'month' && (averageUnit ?? 'month') === 'month';
     return hasOtherCondition || !isMonthly || (groupBy ?? 'category') !== 'category'
       ? 'A budget covers one calendar month, for all spending or for a category. Which one do you mean?'
       : null;
   }
-  if (isEqual(filter, baselineFilter) || (baselineFilter && metric !== 'share' && filter.type !== baselineFilter.type)) {
+  if (
+    isEqual(filter, baselineFilter) ||
+    (baselineFilter && metric !== 'share' && filter.type !== baselineFilter.type)
+  ) {
     return 'Which two amounts should I compare?';
   }
   if ((metric === 'net' || metric === 'savingsRate') && (filter.categoryIds ?? filter.merchantKeys)) {
     return 'Savings are your income minus your expenses, so they have no category or merchant.';
   }
-  const isDivisible = ['total', 'count', 'net', 'tax'].includes(metric) && !isTimeUnit(groupBy) && groupBy !== 'weekday';
+  const isDivisible =
+    ['total', 'count', 'net', 'tax'].includes(metric) && !isTimeUnit(groupBy) && groupBy !== 'weekday';
   const isComparable = (isScalarMetric(metric) || metric === 'share') && !isTimeUnit(groupBy);
   if ((averageUnit && !isDivisible) || (baselineFilter && !isComparable)) {
     return "I can't work that out in one step. Could you ask for one figure at a time?";

@@ -20,7 +20,21 @@ export function isFragment(terms: readonly Term[]): boolean {
   if (hasRole(terms[0], 'continuation', 'narrowing') || hasRole(terms.at(-1), 'continuation', 'narrowing')) {
     return !isSentence && !includesRole(terms, 'which');
   }
-  const namesSubject = includesRole(terms, 'subject', 'expense', 'income', 'items', 'largest', 'smallest', 'latest', 'net', 'savingsRate', 'tax', 'taxRate', 'budget');
+  const namesSubject = includesRole(
+    terms,
+    'subject',
+    'expense',
+    'income',
+    'items',
+    'largest',
+    'smallest',
+    'latest',
+    'net',
+    'savingsRate',
+    'tax',
+    'taxRate',
+    'budget',
+  );
   const hasTopic = terms.some(({ topic }) => topic);
   const periodCount = terms.filter(({ period }) => period).length;
   // "Groceries last month", "total last month" and "May vs June" are complete.
@@ -44,7 +58,11 @@ function shiftPeriod(terms: readonly Term[], filter: QueryFilter): QueryFilter {
 export function inheritFilter(terms: readonly Term[], previousQuery: AssistantQuery | null): QueryFilter {
   const isDependent = hasReference(terms) || isFragment(terms);
   if (!previousQuery) {
-    if (hasReference(terms) || includesRole(terms, 'samePeriod') || (isDependent && hasRole(terms[0], 'continuation'))) {
+    if (
+      hasReference(terms) ||
+      includesRole(terms, 'samePeriod') ||
+      (isDependent && hasRole(terms[0], 'continuation'))
+    ) {
       throw new UnclearQuestionError("I don't have an earlier answer to build on. Could you ask the whole question?");
     }
     return {};
@@ -60,7 +78,18 @@ export function inheritFilter(terms: readonly Term[], previousQuery: AssistantQu
   const replacesTopic =
     terms.some(({ topic }) => topic && topic.field !== 'currencies') &&
     !includesRole(terms, 'reference', 'narrowing', 'exclusion', 'versus', 'compare');
-  return replacesTopic ? omit(filter, ['categoryIds', 'merchantKeys', 'keywords', 'tagIds', 'excludedCategoryIds', 'excludedMerchantKeys', 'excludedKeywords', 'excludedTagIds']) : filter;
+  return replacesTopic
+    ? omit(filter, [
+        'categoryIds',
+        'merchantKeys',
+        'keywords',
+        'tagIds',
+        'excludedCategoryIds',
+        'excludedMerchantKeys',
+        'excludedKeywords',
+        'excludedTagIds',
+      ])
+    : filter;
 }
 
 /** A fragment keeps the previous metric and grouping unless it names its own. */

@@ -47,7 +47,12 @@ function cutToElapsedDays(period: Period, other: Period, today: CalendarDate): [
   const to = addDays(other.from, countDaysBetween(period.from, today));
   const isUnfinished = isDateInPeriod(today, period) && today < period.to;
   const isCut = isUnfinished && findPeriodUnit(period) === findPeriodUnit(other) && to < other.to;
-  return isCut ? [{ from: period.from, to: today }, { from: other.from, to }] : [period, other];
+  return isCut
+    ? [
+        { from: period.from, to: today },
+        { from: other.from, to },
+      ]
+    : [period, other];
 }
 
 function selectPeriods(terms: readonly Term[], baseFilter: QueryFilter, today: CalendarDate): [Period, Period] {
@@ -79,19 +84,31 @@ function selectPeriods(terms: readonly Term[], baseFilter: QueryFilter, today: C
 }
 
 /** Reads "groceries vs dining", or one set of conditions in two periods. */
-export function readComparison(terms: readonly Term[], baseFilter: QueryFilter, context: AssistantContext): QueryFilters {
+export function readComparison(
+  terms: readonly Term[],
+  baseFilter: QueryFilter,
+  context: AssistantContext,
+): QueryFilters {
   const [leftTerms, rightTerms] = splitSides(terms);
   const [left, right] = [readConditions(leftTerms, context), readConditions(rightTerms, context)];
   const hasLeftSide = leftTerms.some(isCondition) || (baseFilter.type !== undefined && !readPeriod(rightTerms));
   if (hasLeftSide && rightTerms.some(isCondition) && !isEqual(left, right)) {
     // In "business travel vs dining" the categories differ, and the tag applies to both.
-    const sharedConditions = intersection(Object.keys(left), Object.keys(right)).length > 0 ? { ...left, ...right } : {};
+    const sharedConditions =
+      intersection(Object.keys(left), Object.keys(right)).length > 0 ? { ...left, ...right } : {};
     const period = readPeriod(leftTerms) ?? readPeriod(rightTerms) ?? { from: baseFilter.from, to: baseFilter.to };
     const filter = readFilter(leftTerms, { ...baseFilter, ...period, ...sharedConditions }, context);
-    return { filter, baselineFilter: readFilter(rightTerms, { ...period, ...sharedConditions, type: filter.type }, context) };
+    return {
+      filter,
+      baselineFilter: readFilter(rightTerms, { ...period, ...sharedConditions, type: filter.type }, context),
+    };
   }
 
-  const filter = readFilter(terms.filter(({ period }) => !period), baseFilter, context);
+  const filter = readFilter(
+    terms.filter(({ period }) => !period),
+    baseFilter,
+    context,
+  );
   const [period, baselinePeriod] = selectPeriods(terms, baseFilter, context.today);
   return { filter: { ...filter, ...period }, baselineFilter: { ...filter, ...baselinePeriod } };
 }

@@ -7,7 +7,9 @@ import { createUnclearTermError, UnclearQuestionError } from '../unclear-questio
 const ALL_WEEKDAYS = range(1, 8);
 
 export function isCondition(term: Term): boolean {
-  return Boolean(term.topic ?? term.weekdays ?? term.amountConditions) || hasRole(term, 'refund', 'foreign', 'untagged');
+  return (
+    Boolean(term.topic ?? term.weekdays ?? term.amountConditions) || hasRole(term, 'refund', 'foreign', 'untagged')
+  );
 }
 
 /** Returns the conditions that an exclusion governs: the next one, and those that a conjunction joins to it. */
@@ -42,7 +44,9 @@ function assertTopicsCombine(topicTerms: readonly Term[], terms: readonly Term[]
     if (!previous || isEqual(previous.topic, term.topic)) {
       continue;
     }
-    const links = terms.filter((link) => link.start >= previous.end && link.end <= term.start && hasRole(link, 'conjunction'));
+    const links = terms.filter(
+      (link) => link.start >= previous.end && link.end <= term.start && hasRole(link, 'conjunction'),
+    );
     const isFieldUsed = topicTerms.slice(0, index).some(({ topic }) => topic?.field === term.topic?.field);
     if (isFieldUsed ? links.length === 0 : links.some(({ text }) => text !== ',')) {
       throw new UnclearQuestionError(

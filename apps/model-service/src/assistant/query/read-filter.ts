@@ -34,12 +34,18 @@ function readStatedType(terms: readonly Term[]): TransactionType | undefined {
   return includesRole(terms, 'possibleIncome') && !includesRole(terms, 'item', 'items') ? 'income' : undefined;
 }
 
-function readType(terms: readonly Term[], categoryIds: string[], context: AssistantContext): TransactionType | undefined {
+function readType(
+  terms: readonly Term[],
+  categoryIds: string[],
+  context: AssistantContext,
+): TransactionType | undefined {
   const statedType = readStatedType(terms);
   const categories = context.categories.filter(({ id }) => categoryIds.includes(id));
   const type = statedType ?? categories[0]?.kind;
   // An expense category and an income category may share a name.
-  const conflict = categories.find(({ name }) => !categories.some((other) => other.name === name && other.kind === type));
+  const conflict = categories.find(
+    ({ name }) => !categories.some((other) => other.name === name && other.kind === type),
+  );
   if (conflict) {
     const question = conflict.kind === 'income' ? 'Do you mean what you received?' : 'Do you mean what you spent?';
     throw new UnclearQuestionError(`${conflict.name} is one of your ${conflict.kind} categories. ${question}`);

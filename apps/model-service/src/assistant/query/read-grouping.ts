@@ -27,7 +27,9 @@ function isAverageUnit(terms: readonly Term[], index: number): boolean {
     return !includesRole(terms.slice(index + 1, index + 2), 'breakdown');
   }
   const asksForOneNumber = previous?.text === 'per' && terms.some(({ text }) => text.startsWith('how '));
-  const asksForSeries = terms.some((term) => term.period !== undefined || term.text === 'show') || includesRole(terms, 'breakdown', 'list', 'largest', 'smallest');
+  const asksForSeries =
+    terms.some((term) => term.period !== undefined || term.text === 'show') ||
+    includesRole(terms, 'breakdown', 'list', 'largest', 'smallest');
   return asksForOneNumber || !asksForSeries;
 }
 
@@ -43,12 +45,15 @@ function inferDimension(terms: readonly Term[]): GroupDimension | undefined {
     return 'merchant';
   }
   // "The most I spent" and "where was my last purchase" ask for one transaction.
-  const isMostANoun = terms.some((term, index) => hasRole(term, 'most', 'least') && hasRole(terms[index + 1], 'subject'));
+  const isMostANoun = terms.some(
+    (term, index) => hasRole(term, 'most', 'least') && hasRole(terms[index + 1], 'subject'),
+  );
   if (isMostANoun || includesRole(terms, 'largest', 'smallest', 'latest', 'earliest', 'when')) {
     return undefined;
   }
   if (includesRole(terms, 'where')) {
-    const isMoneyTheSubject = terms.some(({ text }) => /^(?:go|goes|going|gone|went)\b/.test(text)) && !terms.some(({ text }) => text === 'i');
+    const isMoneyTheSubject =
+      terms.some(({ text }) => /^(?:go|goes|going|gone|went)\b/.test(text)) && !terms.some(({ text }) => text === 'i');
     return isMoneyTheSubject ? 'category' : 'merchant';
   }
   if (includesRole(terms, 'most', 'least', 'breakdown')) {
@@ -72,7 +77,10 @@ export function readGrouping(terms: readonly Term[]): Grouping {
     const isRequested =
       hasRole(term, 'frequency', 'breakdown') ||
       includesRole(terms.slice(Math.max(index - 3, 0), index), 'which', 'per', 'breakdown', 'largest', 'smallest');
-    if ((grouping.groupBy ?? dimension) !== dimension || ((isTimeUnit(dimension) || dimension === 'weekday') && !isRequested)) {
+    if (
+      (grouping.groupBy ?? dimension) !== dimension ||
+      ((isTimeUnit(dimension) || dimension === 'weekday') && !isRequested)
+    ) {
       throw createUnclearTermError(term);
     }
     grouping.groupBy = dimension;

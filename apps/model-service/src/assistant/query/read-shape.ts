@@ -1,4 +1,10 @@
-import { type AssistantQuery, isRowMetric, MAX_RANKING_LENGTH, type Metric, type RowMetric } from '@expense-tracker/domain';
+import {
+  type AssistantQuery,
+  isRowMetric,
+  MAX_RANKING_LENGTH,
+  type Metric,
+  type RowMetric,
+} from '@expense-tracker/domain';
 
 import { hasRole, includesRole, type Term } from '../terms/term';
 import { createUnclearTermError, UnclearQuestionError } from '../unclear-question-error';
@@ -30,8 +36,19 @@ function readNamedMetric(terms: readonly Term[], { averageUnit, groupBy }: Group
     ['net', includesRole(terms, 'net') || contrastsIncomeWithExpenses(terms)],
     ['count', includesRole(terms, 'count')],
     ['average', includesRole(terms, 'average') && !averageUnit],
-    ['average', terms.some(({ text }, index) => /^(?:per|each|every)$/.test(text) && hasRole(terms[index + 1], 'item'))],
-    ['count', terms.some((term, index) => hasRole(term, 'most', 'least', 'change') && hasRole(terms[index + 1], 'items') && terms[index + 1]?.text !== 'expenses')],
+    [
+      'average',
+      terms.some(({ text }, index) => /^(?:per|each|every)$/.test(text) && hasRole(terms[index + 1], 'item')),
+    ],
+    [
+      'count',
+      terms.some(
+        (term, index) =>
+          hasRole(term, 'most', 'least', 'change') &&
+          hasRole(terms[index + 1], 'items') &&
+          terms[index + 1]?.text !== 'expenses',
+      ),
+    ],
   ];
   return candidates.find(([, isNamed]) => isNamed)?.[0];
 }

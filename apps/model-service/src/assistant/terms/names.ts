@@ -30,7 +30,9 @@ function indexNames(entities: readonly { id: string; name: string }[]): NameInde
 
 /** True for a phrase that has a meaning without the user's names, such as a shop called "Total" or a tag "2026". */
 function isGrammar(phrase: string): boolean {
-  return GRAMMAR_PHRASES.has(phrase) || phrase.split(' ').every((word) => GRAMMAR_PHRASES.has(word) || isPeriodWord(word));
+  return (
+    GRAMMAR_PHRASES.has(phrase) || phrase.split(' ').every((word) => GRAMMAR_PHRASES.has(word) || isPeriodWord(word))
+  );
 }
 
 /** True for a kind of purchase, such as "taxi", which notes can mention even if a merchant has that name. */
@@ -51,8 +53,11 @@ export function findNames(text: string, { categories, tags, merchants }: Assista
 
   function readTopic(phrase: string, textBefore: string, textAfter: string): Topic | undefined {
     const key = getPhraseKey(phrase);
-    const categoryIds = categoryIndex.get(key) ?? categoryIndex.get(`${key}s`) ?? categoryIndex.get(key.replace(/s$/, ''));
-    const matchingKeys = [...new Set([key, getPhraseKey(phrase.replaceAll(' ', ''))])].filter((candidate) => merchantKeys.has(candidate));
+    const categoryIds =
+      categoryIndex.get(key) ?? categoryIndex.get(`${key}s`) ?? categoryIndex.get(key.replace(/s$/, ''));
+    const matchingKeys = [...new Set([key, getPhraseKey(phrase.replaceAll(' ', ''))])].filter((candidate) =>
+      merchantKeys.has(candidate),
+    );
     const category = toTopic('categoryIds', categoryIds);
     const tag = toTopic('tagIds', tagIndex.get(key));
     const merchant = toTopic('merchantKeys', matchingKeys);

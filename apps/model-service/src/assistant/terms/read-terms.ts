@@ -52,7 +52,8 @@ function splitIntoTerms(text: string, context: AssistantContext): Term[] {
     (remainingText) => findNames(remainingText, context),
     (remainingText) => findPeriods(remainingText, context),
     (remainingText) => findNumbers(remainingText, context.homeCurrency),
-    (remainingText) => findPhrases(remainingText, (phrase) => GRAMMAR_PHRASES.get(phrase) ?? WEEKDAY_PHRASES.get(phrase)),
+    (remainingText) =>
+      findPhrases(remainingText, (phrase) => GRAMMAR_PHRASES.get(phrase) ?? WEEKDAY_PHRASES.get(phrase)),
     (remainingText) => findCurrencyTopics(remainingText, context),
     findUnknownWords,
   ];
@@ -67,7 +68,9 @@ function splitIntoTerms(text: string, context: AssistantContext): Term[] {
 export function readTerms(text: string, context: AssistantContext): Term[] {
   const typedTerms = splitIntoTerms(text, context);
   const unknownWords = new Set(typedTerms.filter(({ topic }) => topic?.field === 'keywords').map((term) => term.text));
-  const correctedText = text.replace(WORD_PATTERN, (word) => (unknownWords.has(word) ? correctTypo(word, context) : word));
+  const correctedText = text.replace(WORD_PATTERN, (word) =>
+    unknownWords.has(word) ? correctTypo(word, context) : word,
+  );
   const terms = correctedText === text ? typedTerms : splitIntoTerms(correctedText, context);
 
   for (const term of terms) {

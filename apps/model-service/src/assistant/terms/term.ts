@@ -45,7 +45,9 @@ export function mergeTerms(terms: readonly Term[], findMerge: (remainingTerms: T
       nextIndex += merge?.length ?? 1;
       const parts = terms.slice(index, nextIndex);
       const span = { start: term.start, end: parts.at(-1)?.end ?? term.end };
-      merged.push(merge ? { ...span, text: parts.map(({ text }) => text).join(' '), roles: [], ...merge.fields } : term);
+      merged.push(
+        merge ? { ...span, text: parts.map(({ text }) => text).join(' '), roles: [], ...merge.fields } : term,
+      );
     }
   }
   return merged;

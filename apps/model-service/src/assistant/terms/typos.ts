@@ -33,5 +33,7 @@ export function correctTypo(typed: string, { categories, tags, merchants }: Assi
     return typed;
   }
   const names = [...categories, ...tags].map(({ name }) => normalizeQuestion(name));
-  return [...CORRECTED_WORDS, ...names, ...merchants.map(({ key }) => key)].find((word) => isTypo(typed, word)) ?? typed;
+  return (
+    [...CORRECTED_WORDS, ...names, ...merchants.map(({ key }) => key)].find((word) => isTypo(typed, word)) ?? typed
+  );
 }

@@ -1,10 +1,15 @@
-const IMPROVEMENT_VERB = `(?:save|cut|reduce|lower|improve|increase|boost|raise|grow|build|invest|afford|avoid|stop|budget
+const IMPROVEMENT_VERB =
+  `(?:save|cut|reduce|lower|improve|increase|boost|raise|grow|build|invest|afford|avoid|stop|budget
   |spend less|earn more|make more|pay off|pay down|pay less|get out of|get rich|retire|manage|plan|optimi[sz]e|maximi[sz]e
   |minimi[sz]e|fix|repair|rebuild|protect|maintain|keep|prevent|start|stick|roll ?over|refinance|consolidate|trim|decide
   |choose|prepare|deduct|claim|cancel|curb|control|diversify|become)`.replace(/\n */g, '');
 const JUDGEMENT = '(?:good|bad|wise|smart|safe|sensible|better|best|worth|ok|okay|reasonable|risky|healthy|realistic)';
-const PRODUCT = `(?:invest\\w*|stocks?|shares|etfs?|bonds?|crypto\\w*|bitcoin|ethereum|index funds?|mutual funds?|401 ?k|ira
-  |roth|pension|retire\\w*|portfolio|mortgage|loans?|debts?|credit|emergency fund|gold|real estate)`.replace(/\n */g, '');
+const PRODUCT =
+  `(?:invest\\w*|stocks?|shares|etfs?|bonds?|crypto\\w*|bitcoin|ethereum|index funds?|mutual funds?|401 ?k|ira
+  |roth|pension|retire\\w*|portfolio|mortgage|loans?|debts?|credit|emergency fund|gold|real estate)`.replace(
+    /\n */g,
+    '',
+  );
 
 /** Each pattern marks a normalised question as a request for advice. */
 export const ADVICE_PATTERNS = [

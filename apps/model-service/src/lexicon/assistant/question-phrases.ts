@@ -25,7 +25,8 @@ export const QUESTION_PHRASES = {
   sum: 'how much, total, totals, totalled, totaled, sum, amount, add up, added up, altogether, combined, overall, tally',
 
   // Metrics
-  count: 'how many, number of, count, how often, how frequently, most often, most frequent, most frequently, most visited',
+  count:
+    'how many, number of, count, how often, how frequently, most often, most frequent, most frequently, most visited',
   average: 'average, averaged, averaging, avg, mean, typical, typically, usually, normally',
   largest: `biggest, largest, highest, greatest, most expensive, priciest, costliest, dearest, top, max, maximum, main,
     major, peak, heaviest`,
@@ -44,7 +45,8 @@ export const QUESTION_PHRASES = {
   share: 'percent, percentage, %, share, proportion, fraction, portion, chunk, part, how much of my',
   budget: `budget, budgets, budgeted, over budget, under budget, over my budget, under my budget, over the budget,
     on track, left to spend, can i still spend, can i spend, allowance`,
-  budgetState: 'left, remaining, remains, remain, exceed, exceeded, exceeding, stay, stayed, stick, sticking, close, status',
+  budgetState:
+    'left, remaining, remains, remain, exceed, exceeded, exceeding, stay, stayed, stick, sticking, close, status',
 
   // Grouping
   category: 'category, categories, kind, kinds, type, types, area, areas, on what, source, sources',
@@ -106,7 +108,8 @@ export const QUESTION_PHRASES = {
   venue: 'at, from, shop at, get from, got from',
 
   // Follow-ups
-  continuation: 'and, what about, how about, now, instead, same for, same but, also, ok and, but what about, and now, and what about',
+  continuation:
+    'and, what about, how about, now, instead, same for, same but, also, ok and, but what about, and now, and what about',
   narrowing: 'only, just, but only, but just, and only, and just, alone',
   reference: `of that, of it, of this, was that, is that, does that, did that, compare that, compare it, that down, it down,
     this down, split that, split it, those, these, them, they, there`,

@@ -35,7 +35,8 @@ export const UNSUPPORTED_TOPICS: { phrases: KeywordList; reason: string }[] = [
     reason: "I don't know where a transaction took place. You can ask about spending in foreign currencies.",
   },
   {
-    phrases: 'exchange rate, conversion rate, convert, transfer, send, delete, remove, add, create, set, cancel, to pay',
+    phrases:
+      'exchange rate, conversion rate, convert, transfer, send, delete, remove, add, create, set, cancel, to pay',
     reason: 'I can only answer questions about the transactions that you have recorded.',
   },
 ];
