@@ -46,6 +46,7 @@ export function buildPullResponse({ profile, transactions = [], budgets = [], ..
     categories: TEST_CATEGORIES.map((category) => ({ ...category, id: TEST_IDS[category.key] })),
     tags: [{ id: TEST_IDS.business, name: 'Business' }],
     budgets: budgets.map((budget) => ({ ...budget, categoryId: resolveId(budget.categoryId) })),
+    recurringRules: [],
     tombstones: [],
     latestRateDate: TODAY,
     resetReason: null,

@@ -16,6 +16,8 @@ export function buildNewTransaction(overrides = {}) {
     amount: '10.00',
     currency: 'USD',
     taxAmount: null,
+    chargedAmount: null,
+    chargedCurrency: null,
     date: '2026-03-02',
     merchant: '',
     categoryId: null,

@@ -1,4 +1,4 @@
-import { DEFAULT_CATEGORIES, indexTransaction } from '../src';
+import { createSchedule, DEFAULT_CATEGORIES, indexTransaction } from '../src';
 
 /** The default categories, each with its key as its id. */
 export const TEST_CATEGORIES = DEFAULT_CATEGORIES.map((category) => ({ ...category, id: category.key }));
@@ -13,6 +13,8 @@ export function buildTransaction(overrides = {}) {
     amount,
     currency: 'USD',
     taxAmount: null,
+    chargedAmount: null,
+    chargedCurrency: null,
     date,
     merchant: '',
     categoryId: 'other',
@@ -25,6 +27,7 @@ export function buildTransaction(overrides = {}) {
     source: 'manual',
     attachmentId: null,
     documentType: null,
+    recurringRuleId: null,
     createdAt: `${date}T12:00:00.000Z`,
     updatedAt: `${date}T12:00:00.000Z`,
     ...overrides,
@@ -33,6 +36,26 @@ export function buildTransaction(overrides = {}) {
 
 export function buildIndexedTransaction(overrides = {}, homeCurrency = 'USD') {
   return indexTransaction(buildTransaction({ currency: homeCurrency, ...overrides }), homeCurrency);
+}
+
+export function buildRecurringRule(overrides = {}) {
+  const { nextDate = '2027-04-01' } = overrides;
+  return {
+    id: crypto.randomUUID(),
+    type: 'expense',
+    isRefund: false,
+    amount: '1200.00',
+    currency: 'USD',
+    taxAmount: null,
+    merchant: 'Rent',
+    categoryId: null,
+    tagIds: [],
+    note: '',
+    ...createSchedule('monthly', nextDate),
+    lastDate: null,
+    isPaused: false,
+    ...overrides,
+  };
 }
 
 export function buildExtractionContext(overrides = {}) {

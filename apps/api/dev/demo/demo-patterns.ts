@@ -16,6 +16,10 @@ export type DemoPattern = {
   tags?: string[];
   note?: string;
   isRefund?: boolean;
+  /** Makes a monthly pattern with a fixed amount a recurring rule. */
+  isRecurring?: boolean;
+  /** The charged amount as a multiple of the amount at the day's rate. */
+  chargeRatio?: number;
 };
 
 /** Occurs on `day` of every month. */
@@ -29,19 +33,21 @@ type Trip = { monthsAgo: number; firstDay: number; lastDay: number; patterns: Da
 // Many fall on day 1, so that every chart and budget has data on any day of the current month.
 // prettier-ignore
 export const MONTHLY_PATTERNS: MonthlyPattern[] = [
-  { day: 1, merchant: 'Rent', category: 'housing', amounts: [1150, 1150] },
+  { day: 1, merchant: 'Rent', category: 'housing', amounts: [1150, 1150], isRecurring: true },
   { day: 1, merchant: 'Nordlicht GmbH', category: 'freelance', amounts: [2400, 3600], taxPercent: 19, tags: ['Business'] },
   { day: 1, merchant: 'Font royalties', category: 'freelance', amounts: [90, 260], currency: 'USD', tags: ['Business'] },
-  { day: 1, merchant: 'City Transit', category: 'transport', amounts: [58, 58], taxPercent: 7, note: 'Monthly pass' },
+  { day: 1, merchant: 'City Transit', category: 'transport', amounts: [58, 58], taxPercent: 7, note: 'Monthly pass', isRecurring: true },
   { day: 1, merchant: 'Stadtwerke', category: 'utilities', amounts: [122, 130], taxPercent: 19 },
   { day: 1, merchant: 'Cloud hosting', category: 'software', amounts: [18, 26], currency: 'USD', tags: ['Business'] },
-  { day: 1, merchant: 'Design suite', category: 'software', amounts: [59.49, 59.49], taxPercent: 19, tags: ['Business'] },
+  { day: 1, merchant: 'Design suite', category: 'software', amounts: [59.49, 59.49], taxPercent: 19, tags: ['Business'], isRecurring: true },
   { day: 1, merchant: 'Hofladen', category: 'groceries', amounts: [34, 58], taxPercent: 7, note: 'Vegetable box' },
   { day: 1, merchant: 'Gasthaus Anker', category: 'dining', amounts: [28, 54], taxPercent: 19, tags: ['Family'] },
-  { day: 3, merchant: 'Health insurance', category: 'insurance', amounts: [312.4, 312.4] },
-  { day: 8, merchant: 'Brightline Studio', category: 'freelance', amounts: [900, 2500], currency: 'USD', tags: ['Business'] },
-  { day: 15, merchant: 'Funknetz Mobile', category: 'utilities', amounts: [19.99, 19.99], taxPercent: 19 },
+  { day: 3, merchant: 'Health insurance', category: 'insurance', amounts: [312.4, 312.4], isRecurring: true },
+  { day: 8, merchant: 'Brightline Studio', category: 'freelance', amounts: [900, 2500], currency: 'USD', tags: ['Business'], chargeRatio: 0.982 },
+  { day: 15, merchant: 'Funknetz Mobile', category: 'utilities', amounts: [19.99, 19.99], taxPercent: 19, isRecurring: true },
   { day: 20, merchant: 'World index fund', category: 'dividends', amounts: [14, 48], currency: 'USD' },
+  { day: 22, merchant: 'Film streaming', category: 'entertainment', amounts: [12.99, 12.99], currency: 'USD', isRecurring: true },
+  { day: 28, merchant: 'Climbing gym', category: 'health', amounts: [39, 39], taxPercent: 19, isRecurring: true },
   { day: 28, merchant: 'Savings account', category: 'interest', amounts: [11, 16] },
 ];
 

@@ -3,10 +3,18 @@ import { randomUUID } from 'node:crypto';
 import {
   type Category,
   type CategoryKey,
+  type Charge,
+  convertAmount,
+  createRepeatSchedule,
   getCalendarDate,
+  getExchangeRate,
   type NewTransaction,
+  NO_CHARGE,
+  type RateSnapshot,
   type Tag,
+  toTransactionTemplate,
 } from '@expense-tracker/domain';
+import { groupBy, partition } from 'es-toolkit';
 
 import { acquireWriteLock, runAsSystem, type WriteScope } from '../../src/database/scope';
 import type { Dependencies } from '../../src/dependencies';
@@ -14,6 +22,8 @@ import { setBudget } from '../../src/features/budgets/budget-service';
 import { listCategories } from '../../src/features/categories/category-repository';
 import { findProfileId } from '../../src/features/profile/profile-repository';
 import { findOrCreateProfile, updateProfile } from '../../src/features/profile/profile-service';
+import { getLatestRateSnapshot } from '../../src/features/rates/rate-repository';
+import { createRecurringRule } from '../../src/features/recurring/recurring-service';
 import { listTags } from '../../src/features/tags/tag-repository';
 import { createTag } from '../../src/features/tags/tag-service';
 import { createTransactions } from '../../src/features/transactions/transaction-service';
@@ -28,11 +38,45 @@ function getCategory(categories: Category[], key: CategoryKey): Category {
   return category;
 }
 
-function toNewTransaction(entry: DemoEntry, categories: Category[], tags: Tag[]): NewTransaction {
+function calculateCharge({ amount, chargeRatio, currency, date }: DemoEntry, rateSnapshot: RateSnapshot): Charge {
+  if (chargeRatio === undefined) {
+    return NO_CHARGE;
+  }
+  const { rateToHome } = getExchangeRate([rateSnapshot], { currency, homeCurrency: DEMO_HOME_CURRENCY, date });
+  const bankRate = String(Number(rateToHome) * chargeRatio);
+  return { chargedAmount: convertAmount(amount, bankRate, DEMO_HOME_CURRENCY), chargedCurrency: DEMO_HOME_CURRENCY };
+}
+
+function toNewTransaction(
+  entry: DemoEntry,
+  categories: Category[],
+  tags: Tag[],
+  rateSnapshot: RateSnapshot,
+): NewTransaction {
   const { amount, currency, taxAmount, date, merchant, note = '', isRefund = false } = entry;
   const { id: categoryId, kind: type } = getCategory(categories, entry.category);
   const tagIds = tags.filter(({ name }) => entry.tags?.includes(name)).map(({ id }) => id);
-  return { id: randomUUID(), type, isRefund, amount, currency, taxAmount, date, merchant, categoryId, tagIds, note };
+  const fields = { type, isRefund, amount, currency, taxAmount, date, merchant, categoryId, tagIds, note };
+  return { ...fields, ...calculateCharge(entry, rateSnapshot), id: randomUUID() };
+}
+
+/** Inserts `occurrences`, which are sorted by date, and the monthly rule that continues them. */
+async function insertRecurringSeries(scope: WriteScope, occurrences: NewTransaction[]): Promise<void> {
+  const recurringRuleId = randomUUID();
+  const latest = occurrences.at(-1);
+  if (latest) {
+    const schedule = createRepeatSchedule('monthly', latest.date, latest.date);
+    await createRecurringRule(scope, {
+      ...toTransactionTemplate(latest),
+      ...schedule,
+      id: recurringRuleId,
+      firstOccurrence: latest,
+    });
+  }
+  await createTransactions(
+    scope,
+    occurrences.map((occurrence) => ({ ...occurrence, recurringRuleId })),
+  );
 }
 
 async function insertDemoRows(scope: WriteScope): Promise<void> {
@@ -42,8 +86,13 @@ async function insertDemoRows(scope: WriteScope): Promise<void> {
   }
   const categories = await listCategories(scope);
   const tags = await listTags(scope);
-  const transactions = entries.map((entry) => toNewTransaction(entry, categories, tags));
-  await createTransactions(scope, transactions);
+  const rateSnapshot = await getLatestRateSnapshot(scope);
+  const convertEntry = (entry: DemoEntry): NewTransaction => toNewTransaction(entry, categories, tags, rateSnapshot);
+  const [recurringEntries, otherEntries] = partition(entries, ({ isRecurring = false }) => isRecurring);
+  await createTransactions(scope, otherEntries.map(convertEntry));
+  for (const series of Object.values(groupBy(recurringEntries, ({ merchant }) => merchant))) {
+    await insertRecurringSeries(scope, series.map(convertEntry));
+  }
 
   for (const { category, monthlyAmount } of DEMO_BUDGETS) {
     const categoryId = category && getCategory(categories, category).id;

@@ -11,6 +11,7 @@ import type {
   DraftStatus,
   ExtractionOptions,
   RateSnapshot,
+  RecurringRule,
   Tag,
   Tombstone,
   Transaction,
@@ -27,6 +28,7 @@ type ProfileTable = {
   homeCurrency: string;
   isOnboarded: Generated<boolean>;
   businessName: Generated<string>;
+  timeZone: Generated<string>;
   trialEndsAt: Date;
   version: Generated<number>;
   resetVersion: Generated<number>;
@@ -105,6 +107,7 @@ export type Schema = {
   profiles: ProfileTable;
   rateLimitWindows: { subject: string; limitName: string; requestCount: number; endsAt: Date };
   rateSnapshots: RateSnapshot & { fetchedAt: Generated<Date> };
+  recurringRules: SyncedRow & RecurringRule;
   sessions: UserRow & { expiresAt: Date };
   signInCodes: { email: string; codeHash: Buffer; attemptCount: number; expiresAt: Date };
   subscriptions: UserRow & {

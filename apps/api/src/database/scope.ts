@@ -11,7 +11,7 @@ export type Scope = { databaseTransaction: Transaction<Schema> };
 export type UserScope = Scope & { userId: string };
 
 /** Holds the user's write lock. Changed rows are stamped with `version`. */
-export type WriteScope = UserScope & { version: number; homeCurrency: string };
+export type WriteScope = UserScope & { version: number; homeCurrency: string; timeZone: string };
 
 type RoleSettings = { role: string; userId: string; isolationLevel: IsolationLevel };
 
@@ -66,7 +66,7 @@ export async function acquireWriteLock(scope: UserScope): Promise<WriteScope> {
     .updateTable('profiles')
     .set((expression) => ({ version: expression('version', '+', 1) }))
     .where('id', '=', scope.userId)
-    .returning(['version', 'homeCurrency'])
+    .returning(['version', 'homeCurrency', 'timeZone'])
     .executeTakeFirst();
   if (!profile) {
     throw createAccountDeletedError();

@@ -17,6 +17,7 @@ declare global {
       'rates-backfill': { date: CalendarDate };
       'rates-request': { dates: CalendarDate[] };
       'rates-sync': object;
+      'recurring-rules': object;
     }
   }
 }

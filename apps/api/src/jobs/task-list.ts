@@ -9,6 +9,7 @@ import { discardExpiredDrafts } from '../features/drafts/draft-service';
 import { runExtraction } from '../features/extraction/extraction-job';
 import { deleteExpiredChallenges } from '../features/passkeys/passkey-challenges';
 import { backfillRates, enqueueRateBackfills, syncRates } from '../features/rates/rate-jobs';
+import { runRecurringRules } from '../features/recurring/recurring-job';
 import { deleteEndedRateLimitWindows } from '../http/rate-limit';
 
 export function createTaskList(dependencies: Dependencies): TaskList {
@@ -28,5 +29,6 @@ export function createTaskList(dependencies: Dependencies): TaskList {
     'rates-backfill': ({ date }) => backfillRates(dependencies, date),
     'rates-request': ({ dates }) => enqueueRateBackfills(database, dates),
     'rates-sync': () => syncRates(dependencies),
+    'recurring-rules': () => runRecurringRules(dependencies),
   };
 }

@@ -1,4 +1,4 @@
-import { type Budget, type Mutation } from '@expense-tracker/domain';
+import { applyRuleUpdate, type Budget, type Mutation, toRecurringRule } from '@expense-tracker/domain';
 
 import type { Catalog } from './replica-rows';
 
@@ -16,7 +16,7 @@ function removeBudget(budgets: Budget[], categoryId: string | null): Budget[] {
 
 /** Returns `catalog` with the provisional effect of `mutation`. Applying a mutation twice changes nothing more. */
 export function reduceCatalog(catalog: Catalog, { type, payload }: Mutation): Catalog {
-  const { categories, tags, budgets } = catalog;
+  const { categories, tags, budgets, recurringRules } = catalog;
   switch (type) {
     case 'createCategory':
       return { ...catalog, categories: addRow(categories, { ...payload, key: null }) };
@@ -40,6 +40,15 @@ export function reduceCatalog(catalog: Catalog, { type, payload }: Mutation): Ca
     }
     case 'deleteBudget':
       return { ...catalog, budgets: removeBudget(budgets, payload.categoryId) };
+    case 'createRecurringRule':
+      return { ...catalog, recurringRules: addRow(recurringRules, toRecurringRule(payload)) };
+    case 'updateRecurringRule':
+      return {
+        ...catalog,
+        recurringRules: recurringRules.map((rule) => (rule.id === payload.id ? applyRuleUpdate(rule, payload) : rule)),
+      };
+    case 'deleteRecurringRule':
+      return { ...catalog, recurringRules: recurringRules.filter(({ id }) => id !== payload.id) };
     default:
       return catalog;
   }

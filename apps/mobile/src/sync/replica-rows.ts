@@ -1,9 +1,9 @@
 import type { PullResponse, Tombstone } from '@expense-tracker/domain';
 
 /** The synced rows other than transactions. There are few of them, so they are stored and loaded together. */
-export type Catalog = Pick<PullResponse, 'categories' | 'tags' | 'budgets'>;
+export type Catalog = Pick<PullResponse, 'categories' | 'tags' | 'budgets' | 'recurringRules'>;
 
-export const EMPTY_CATALOG: Catalog = { categories: [], tags: [], budgets: [] };
+export const EMPTY_CATALOG: Catalog = { categories: [], tags: [], budgets: [], recurringRules: [] };
 
 export function listDeletedIds({ tombstones }: PullResponse, type: Tombstone['type']): string[] {
   return tombstones.filter((tombstone) => tombstone.type === type).map(({ id }) => id);
@@ -23,5 +23,6 @@ export function mergeCatalog(catalog: Catalog, page: PullResponse): Catalog {
     categories: mergeRows([...catalog.categories, ...page.categories], listDeletedIds(page, 'category')),
     tags: mergeRows([...catalog.tags, ...page.tags], listDeletedIds(page, 'tag')),
     budgets: mergeRows([...catalog.budgets, ...page.budgets], listDeletedIds(page, 'budget')),
+    recurringRules: mergeRows([...catalog.recurringRules, ...page.recurringRules], listDeletedIds(page, 'rule')),
   };
 }

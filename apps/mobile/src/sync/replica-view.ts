@@ -3,6 +3,8 @@ import {
   type CalendarMonth,
   type Category,
   convertBudget,
+  type ConvertedRule,
+  convertRule,
   createReferenceResolver,
   filterTransactions,
   getMonth,
@@ -36,6 +38,7 @@ export type ReplicaView = {
   /** Sorted by name. */
   tags: Tag[];
   budgets: Budget[];
+  recurringRules: ConvertedRule[];
   queueEntries: QueueEntry[];
   /** The months that have transactions, or had some before a queued deletion. */
   months: CalendarMonth[];
@@ -119,6 +122,9 @@ export function createReplicaView(replica: Replica, queueEntries: QueueEntry[]):
     categories: sortCategories(catalog.categories),
     tags: [...catalog.tags].sort((left, right) => left.name.localeCompare(right.name)),
     budgets: catalog.budgets.map((budget) => convertBudget(budget, profile.homeCurrency, rateSnapshot)),
+    recurringRules: catalog.recurringRules.map((rule) =>
+      convertRule({ ...rule, ...resolveReferences(rule) }, profile.homeCurrency, rateSnapshot),
+    ),
     queueEntries,
     months,
     getMonthTransactions,

@@ -6,7 +6,7 @@ import {
   getBulkEditChanges,
   getExchangeRate,
   type IndexedTransaction,
-  needsNewRate,
+  mergeTransactionChanges,
   type NewTransaction,
   type Transaction,
   type TransactionFields,
@@ -68,7 +68,7 @@ export function buildTransactionOverlay(replica: Replica, entries: QueueEntry[])
     return stored && applyBulkEdits(stored, bulkEditsById.get(id));
   }
 
-  function getProvisionalRate({ currency, date }: TransactionFields): ExchangeRate {
+  function getProvisionalRate({ currency, date }: Pick<TransactionFields, 'currency' | 'date'>): ExchangeRate {
     return getExchangeRate([rateSnapshot, BUNDLED_RATE_SNAPSHOT], { currency, homeCurrency, date });
   }
 
@@ -78,27 +78,27 @@ export function buildTransactionOverlay(replica: Replica, entries: QueueEntry[])
     }
     overlay.set(fields.id, {
       ...fields,
-      ...convertTransactionAmounts(fields, getProvisionalRate(fields), homeCurrency),
+      ...convertTransactionAmounts(fields, getProvisionalRate, homeCurrency),
       ...getSyncState(entry),
       // The server takes these three from the draft, if there is one.
       source: 'manual',
       attachmentId: null,
       documentType: null,
+      recurringRuleId: null,
       createdAt: entry.createdAt,
       updatedAt: entry.createdAt,
     });
   }
 
-  function updateRow(entry: QueueEntry, update: TransactionUpdate): void {
+  function updateRow(entry: QueueEntry, update: TransactionUpdate & { recurringRuleId?: string }): void {
     const stored = findRow(update.id);
     if (!stored) {
       return;
     }
-    const edited = { ...stored, ...update };
-    const rate = needsNewRate(stored, edited) ? getProvisionalRate(edited) : stored;
+    const edited = mergeTransactionChanges(stored, update);
     overlay.set(update.id, {
       ...edited,
-      ...convertTransactionAmounts(edited, rate, homeCurrency),
+      ...convertTransactionAmounts(edited, getProvisionalRate, homeCurrency, stored),
       ...getSyncState(entry, stored),
       documentType: edited.attachmentId === null ? null : stored.documentType,
       updatedAt: entry.createdAt,
@@ -131,6 +131,8 @@ export function buildTransactionOverlay(replica: Replica, entries: QueueEntry[])
     } else if (type === 'attachDraft') {
       // The attachment arrives with the next pull. Until then the row only shows as pending.
       updateRow(entry, { id: payload.transactionId });
+    } else if (type === 'createRecurringRule' && payload.firstOccurrence) {
+      updateRow(entry, { id: payload.firstOccurrence.id, recurringRuleId: payload.id });
     } else if (type === 'deleteTransaction') {
       overlay.set(payload.id, null);
     } else if (type === 'deleteTransactions') {

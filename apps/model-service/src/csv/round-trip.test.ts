@@ -120,6 +120,12 @@ describe("importing the app's own export", () => {
     );
   });
 
+  it('restores a charged amount', () => {
+    const fields = { amount: '5000.00', currency: 'USD', chargedAmount: '4512.00', chargedCurrency: 'EUR' };
+
+    expect(importExport([buildTransaction(fields)], CATEGORIES)).toMatchObject([fields]);
+  });
+
   it('names a category that the new account lacks', () => {
     const [draft] = importExport([buildTransaction({ categoryId: 'transfer' })], TEST_CATEGORIES);
 

@@ -1,7 +1,7 @@
 import type { CalendarDate } from '../dates/calendar-date';
 import type { Period } from '../dates/period';
 import type { DecimalString } from '../money/minor-units';
-import type { DocumentType, TransactionSource, TransactionType } from '../transactions/transaction';
+import type { Charge, DocumentType, TransactionSource, TransactionType } from '../transactions/transaction';
 
 export type DraftSource = Exclude<TransactionSource, 'manual'>;
 export type DraftStatus = 'processing' | 'ready' | 'failed' | 'saved' | 'discarded';
@@ -14,8 +14,8 @@ export type ImagePoint = { x: number; y: number };
 /** Why a statement row probably moves money between the user's own accounts. */
 export type TransferKind = 'cardRepayment' | 'ownAccount' | 'currencyExchange' | 'cashWithdrawal';
 
-/** Extracted values, each null when the input does not state it. */
-export type DraftFields = {
+/** Extracted values, each null when the input does not state it. Only the app's own CSV export has a charge. */
+export type DraftFields = Partial<Charge> & {
   type: TransactionType | null;
   isRefund: boolean;
   amount: DecimalString | null;

@@ -1,5 +1,7 @@
 import Papa from 'papaparse';
 
+export const CHARGE_COLUMN_TITLES = { chargedAmount: 'Charged amount', chargedCurrency: 'Charged currency' };
+
 const FORMULA_START = String.raw`[=+\-@\t\r＝＋－＠]`;
 
 /**

@@ -21,7 +21,7 @@ function exportCells(overrides, options) {
 describe('createCsvWriter', () => {
   it('starts the header with a byte order mark', () => {
     expect(createTestWriter().header).toBe(
-      '\ufeffDate,Type,Refund,Merchant,Category,Amount,Currency,Tax,Home amount,Home currency,Home tax,Exchange rate,Tags,Note\r\n',
+      '\ufeffDate,Type,Refund,Merchant,Category,Amount,Currency,Tax,Home amount,Home currency,Home tax,Exchange rate,Charged amount,Charged currency,Tags,Note\r\n',
     );
   });
 
@@ -39,12 +39,19 @@ describe('createCsvWriter', () => {
     });
 
     expect(createTestWriter().formatRow(transaction)).toBe(
-      '2026-03-02,Expense,No,らーめん一番,Dining,1100,JPY,100,6.82,EUR,0.62,0.0062,Business,غداء\r\n',
+      '2026-03-02,Expense,No,らーめん一番,Dining,1100,JPY,100,6.82,EUR,0.62,0.0062,,,Business,غداء\r\n',
     );
   });
 
   it('keeps the integer zeros of a rate', () => {
     expect(exportCells({ rateToHome: '100.000000000000000000' })['Exchange rate']).toBe('100');
+  });
+
+  it('writes a charged amount with its currency', () => {
+    expect(exportCells({ chargedAmount: '9.40', chargedCurrency: 'EUR' })).toMatchObject({
+      'Charged amount': '9.40',
+      'Charged currency': 'EUR',
+    });
   });
 
   it('marks a refund', () => {

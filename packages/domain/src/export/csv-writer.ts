@@ -3,7 +3,7 @@ import Papa from 'papaparse';
 import type { NamedEntity } from '../catalog/name-key';
 import { convertAmount } from '../rates/conversion';
 import type { Transaction } from '../transactions/transaction';
-import { formatTagList, FORMULA_PATTERN } from './csv-cells';
+import { CHARGE_COLUMN_TITLES, formatTagList, FORMULA_PATTERN } from './csv-cells';
 
 export type CsvWriterOptions = {
   homeCurrency: string;
@@ -47,6 +47,8 @@ function createColumns({ homeCurrency, categories, tags, getReceiptFileName }: C
     ['Home currency', () => homeCurrency],
     ['Home tax', ({ taxAmount, rateToHome }) => taxAmount && convertAmount(taxAmount, rateToHome, homeCurrency)],
     ['Exchange rate', ({ rateToHome }) => trimTrailingZeros(rateToHome)],
+    [CHARGE_COLUMN_TITLES.chargedAmount, ({ chargedAmount }) => chargedAmount],
+    [CHARGE_COLUMN_TITLES.chargedCurrency, ({ chargedCurrency }) => chargedCurrency],
     ['Tags', ({ tagIds }) => formatTagList(tagIds.flatMap((tagId) => tagNames.get(tagId) ?? []))],
     ['Note', ({ note }) => note],
   ];

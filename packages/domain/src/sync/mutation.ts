@@ -1,6 +1,7 @@
 import type { Budget } from '../budgets/budget';
 import type { Category } from '../catalog/category';
 import type { Tag } from '../catalog/tag';
+import type { NewRecurringRule, RecurringRuleChange, RecurringRuleUpdate } from '../recurring/recurring-rule';
 import type { BulkEdit, TransactionSelection } from '../transactions/bulk-edit';
 import type { TransactionFields } from '../transactions/transaction';
 
@@ -33,6 +34,9 @@ export type MutationRequest =
   // A budget is addressed by its category, so two devices that each create one edit the same row.
   | { type: 'setBudget'; payload: Budget }
   | { type: 'deleteBudget'; payload: Pick<Budget, 'categoryId'> }
+  | { type: 'createRecurringRule'; payload: NewRecurringRule }
+  | { type: 'updateRecurringRule'; payload: RecurringRuleUpdate }
+  | { type: 'deleteRecurringRule'; payload: RecurringRuleChange }
   // Makes the draft's document the attachment of an existing transaction, and the draft becomes `saved`.
   | { type: 'attachDraft'; payload: DraftAttachment }
   | { type: 'discardDrafts'; payload: { draftIds: string[] } };

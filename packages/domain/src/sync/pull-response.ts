@@ -3,9 +3,10 @@ import type { Budget } from '../budgets/budget';
 import type { Category } from '../catalog/category';
 import type { Tag } from '../catalog/tag';
 import type { CalendarDate } from '../dates/calendar-date';
+import type { RecurringRule } from '../recurring/recurring-rule';
 import type { Transaction } from '../transactions/transaction';
 
-export type Tombstone = { type: 'transaction' | 'category' | 'tag' | 'budget'; id: string };
+export type Tombstone = { type: 'transaction' | 'category' | 'tag' | 'budget' | 'rule'; id: string };
 
 export type PullResponse = {
   profile: Profile;
@@ -13,6 +14,7 @@ export type PullResponse = {
   categories: Category[];
   tags: Tag[];
   budgets: Budget[];
+  recurringRules: RecurringRule[];
   tombstones: Tombstone[];
   /** The date of the server's newest rate snapshot. */
   latestRateDate: CalendarDate;

@@ -31,6 +31,8 @@ export function indexTransaction(transaction: Transaction, homeCurrency: string)
     amount: transaction.amount,
     currency: transaction.currency,
     taxAmount,
+    chargedAmount: transaction.chargedAmount,
+    chargedCurrency: transaction.chargedCurrency,
     date: transaction.date,
     merchant,
     categoryId: transaction.categoryId,
@@ -43,6 +45,7 @@ export function indexTransaction(transaction: Transaction, homeCurrency: string)
     source: transaction.source,
     attachmentId: transaction.attachmentId,
     documentType: transaction.documentType,
+    recurringRuleId: transaction.recurringRuleId,
     createdAt: transaction.createdAt,
     updatedAt: transaction.updatedAt,
     homeMinorUnits: sign * toMinorUnits(amountHome, homeCurrency),
@@ -53,6 +56,6 @@ export function indexTransaction(transaction: Transaction, homeCurrency: string)
 }
 
 /** Returns the effect on the net amount in home minor units: positive for money in, negative for money out. */
-export function getCashFlow({ type, homeMinorUnits }: IndexedTransaction): bigint {
+export function getCashFlow({ type, homeMinorUnits }: Pick<IndexedTransaction, 'type' | 'homeMinorUnits'>): bigint {
   return type === 'income' ? homeMinorUnits : -homeMinorUnits;
 }

@@ -7,7 +7,10 @@ describe('getChangedFields', () => {
   it.each([
     [{ tagIds: [] }, {}],
     [{ note: 'Lunch' }, { note: 'Lunch' }],
-    [{ amount: '12.00' }, { amount: '12.00', currency: 'USD', taxAmount: null }],
+    [
+      { amount: '12.00' },
+      { amount: '12.00', currency: 'USD', taxAmount: null, chargedAmount: null, chargedCurrency: null },
+    ],
     [{ categoryId: 'dining' }, { type: 'expense', categoryId: 'dining' }],
   ])('for the edit %o returns %o', (edit, expected) => {
     const stored = buildTransaction();

@@ -2,7 +2,7 @@ import type { TransactionFields } from './transaction';
 
 // The fields of a group are sent together, so that edits from two devices cannot combine into an invalid row.
 const FIELD_GROUPS: (keyof TransactionFields)[][] = [
-  ['amount', 'currency', 'taxAmount'],
+  ['amount', 'currency', 'taxAmount', 'chargedAmount', 'chargedCurrency'],
   ['type', 'categoryId'],
   ['isRefund'],
   ['date'],

@@ -11,6 +11,8 @@ describe('createTransactionSchema', () => {
       ...REQUIRED_FIELDS,
       isRefund: false,
       taxAmount: null,
+      chargedAmount: null,
+      chargedCurrency: null,
       merchant: '',
       categoryId: null,
       tagIds: [],

@@ -5,6 +5,7 @@ import { addDays, type CalendarDate, isCalendarDate } from '../dates/calendar-da
 import { MAX_MERCHANT_LENGTH, MAX_NOTE_LENGTH } from '../limits';
 import {
   amountSchema,
+  createPositiveAmountSchema,
   createTextSchema,
   currencySchema,
   findAmountError,
@@ -47,6 +48,11 @@ export function createTransactionSchema(today: CalendarDate): ObjectSchema<Trans
       .nullable()
       .default(null)
       .test('within-amount', "Tax can't be more than the amount", isTaxWithinAmount),
+    chargedAmount: createPositiveAmountSchema('chargedCurrency').nullable().default(null),
+    chargedCurrency: currencySchema
+      .nullable()
+      .default(null)
+      .when('chargedAmount', ([chargedAmount], schema) => (chargedAmount ? currencySchema : schema)),
     date: string()
       .required('Add a date')
       .test('date', (date, context) => {

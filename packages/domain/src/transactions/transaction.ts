@@ -11,8 +11,15 @@ export type TransactionSource = (typeof TRANSACTION_SOURCES)[number];
 /** What an attachment shows. A receipt is an image; the other two are PDFs. */
 export type DocumentType = 'receipt' | 'invoice' | 'statement';
 
+/** What the bank really debited or credited for a foreign amount. Both fields are null when it is unknown. */
+export type Charge = {
+  chargedAmount: DecimalString | null;
+  /** The home currency at the time of entry. */
+  chargedCurrency: string | null;
+};
+
 /** The fields that a user enters. */
-export type TransactionFields = {
+export type TransactionFields = Charge & {
   type: TransactionType;
   /** A refund keeps a positive `amount`, which is subtracted from the totals of its `type`. */
   isRefund: boolean;
@@ -36,6 +43,8 @@ export type Transaction = TransactionFields &
     source: TransactionSource;
     attachmentId: string | null;
     documentType: DocumentType | null;
+    /** The recurring rule that this is an occurrence of. That rule may have been deleted. */
+    recurringRuleId: string | null;
     createdAt: string;
     updatedAt: string;
   };

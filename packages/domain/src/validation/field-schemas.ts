@@ -1,5 +1,6 @@
 import { string, type StringSchema } from 'yup';
 
+import { isCalendarDate } from '../dates/calendar-date';
 import { MAX_AMOUNT_INTEGER_DIGITS } from '../limits';
 import { getCurrency, isCurrencyCode } from '../money/currencies';
 
@@ -14,6 +15,10 @@ export const idSchema = string().lowercase().matches(UUID_PATTERN, '${path} must
 export const currencySchema = string()
   .required('Choose a currency')
   .test({ name: 'supported', message: 'Choose a currency from the list', skipAbsent: true, test: isCurrencyCode });
+
+export const calendarDateSchema = string()
+  .required('Add a date')
+  .test({ name: 'calendar-date', message: 'Choose a valid date', skipAbsent: true, test: isCalendarDate });
 
 export function createTextSchema(maxLength: number): StringSchema {
   return string().trim().max(maxLength, `Use at most ${maxLength} characters`);
@@ -41,17 +46,24 @@ export function findAmountError(amount: string, currency: string): string | null
   return minorDigits === 0 ? `${currency} has no decimals` : `${currency} has at most ${minorDigits} decimals`;
 }
 
-/** A non-negative decimal string in the currency that the sibling field `currency` names. */
-export const amountSchema = string().test({
-  name: 'amount',
-  skipAbsent: true,
-  test: (amount = '', context) => {
-    const { currency = '' } = context.parent as { currency?: string };
-    const message = findAmountError(amount, currency);
-    return message === null || context.createError({ message });
-  },
-});
+/** A non-negative decimal string in the currency that the sibling field `currencyField` names. */
+function createAmountSchema(currencyField: string): StringSchema {
+  return string().test({
+    name: 'amount',
+    skipAbsent: true,
+    test: (amount = '', context) => {
+      const currency = (context.parent as Record<string, string | null>)[currencyField] ?? '';
+      const message = findAmountError(amount, currency);
+      return message === null || context.createError({ message });
+    },
+  });
+}
 
-export const positiveAmountSchema = amountSchema
-  .required('Enter an amount')
-  .matches(/[^0.]/, { message: 'Enter an amount above zero', excludeEmptyString: true });
+export function createPositiveAmountSchema(currencyField: string): StringSchema<string> {
+  return createAmountSchema(currencyField)
+    .required('Enter an amount')
+    .matches(/[^0.]/, { message: 'Enter an amount above zero', excludeEmptyString: true });
+}
+
+export const amountSchema = createAmountSchema('currency');
+export const positiveAmountSchema = createPositiveAmountSchema('currency');

@@ -70,6 +70,8 @@ create table transactions (
   amount numeric not null check (amount > 0 and amount < 1e12),
   currency text not null,
   tax_amount numeric check (tax_amount between 0 and amount),
+  charged_amount numeric check (charged_amount > 0 and charged_amount < 1e12),
+  charged_currency text check ((charged_currency is null) = (charged_amount is null)),
   rate_to_home numeric(36, 18) not null check (rate_to_home > 0),
   rate_date date not null,
   is_rate_estimated boolean not null,
@@ -108,11 +110,11 @@ call protect_user_table('transaction_tags');
 
 create table tombstones (
   user_id uuid not null references profiles on delete cascade,
-  type text not null check (type in ('transaction', 'category', 'tag', 'budget')),
+  type text not null check (type in ('transaction', 'category', 'tag', 'budget', 'rule')),
   id uuid not null,
-  -- The category or tag that a later reference to id resolves to.
+  -- The category, tag or rule that a later reference to id resolves to.
   replacement_id uuid,
-  -- True when id was not deleted by the user but merged into replacement_id, which had the same name.
+  -- True when id was not deleted by the user but merged into replacement_id, its duplicate.
   is_merged boolean not null default false,
   version bigint not null,
   primary key (user_id, type, id)

@@ -2,6 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 
+import { getCalendarDate } from '@expense-tracker/domain';
+import { buildRecurringRule } from '@expense-tracker/domain/test';
 import { sql } from 'kysely';
 import { describe, expect, it, vi } from 'vitest';
 
@@ -47,6 +49,7 @@ async function createUserWithData() {
   await user.createTransaction({ categoryId, tagIds: [tags[0].id] });
   await user.pushMutation('setBudget', { id: randomUUID(), categoryId, monthlyAmount: '50.00', currency: 'USD' });
   await user.pushMutation('deleteTransaction', { id: (await user.createTransaction()).id });
+  await user.pushMutation('createRecurringRule', buildRecurringRule({ nextDate: getCalendarDate(new Date()) }));
   await user.submitBatch('/extract', PDF_BYTES);
   await user.uploadReceipt();
   await user.sendRequest('POST', '/ask', { question: 'What did I spend last month?' });
@@ -87,6 +90,7 @@ describe('POST /delete-account', () => {
         'passkey_challenges',
         'passkeys',
         'rate_limit_windows',
+        'recurring_rules',
         'sign_in_codes',
         'subscriptions',
         'transactions',

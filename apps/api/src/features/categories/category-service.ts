@@ -12,6 +12,7 @@ import {
 
 import type { WriteScope } from '../../database/scope';
 import { deleteBudget } from '../budgets/budget-service';
+import { reassignRuleCategory } from '../recurring/recurring-repository';
 import {
   assertDeleted,
   insertTombstones,
@@ -53,7 +54,7 @@ export async function updateCategory(scope: WriteScope, update: CategoryUpdate):
   await updateCategoryRow(scope, edited);
 }
 
-/** Moves the category's transactions to the replacement, and deletes its budget. */
+/** Moves the category's transactions and recurring rules to the replacement, and deletes its budget. */
 export async function deleteCategory(scope: WriteScope, { id, replacementId }: CategoryDeletion): Promise<void> {
   const categories = await listCategories(scope);
   const stored = categories.find((category) => category.id === id);
@@ -70,6 +71,7 @@ export async function deleteCategory(scope: WriteScope, { id, replacementId }: C
   const replacement = resolveCategory(remainingCategories, currentReplacementId, stored.kind);
 
   await reassignCategory(scope, id, replacement.id);
+  await reassignRuleCategory(scope, id, replacement.id);
   await deleteBudget(scope, { categoryId: id });
   await deleteCategoryRow(scope, id);
   await insertTombstones(scope, [{ type: 'category', id, replacementId: replacement.id }]);

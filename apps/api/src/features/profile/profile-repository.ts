@@ -56,3 +56,13 @@ export async function updateProfileRow(
 ): Promise<void> {
   await databaseTransaction.updateTable('profiles').set(changes).where('id', '=', userId).execute();
 }
+
+/** An unchanged `timeZone` writes nothing, and so does not wait for the user's write lock. */
+export async function updateTimeZone({ databaseTransaction, userId }: UserScope, timeZone: string): Promise<void> {
+  await databaseTransaction
+    .updateTable('profiles')
+    .set({ timeZone })
+    .where('id', '=', userId)
+    .where('timeZone', '!=', timeZone)
+    .execute();
+}

@@ -1,4 +1,4 @@
-import { type ExchangeRate, getExchangeRate, type Transaction } from '@expense-tracker/domain';
+import { getExchangeRate, type RateLookup, type Transaction } from '@expense-tracker/domain';
 import { uniqBy } from 'es-toolkit';
 
 import type { Scope, WriteScope } from '../../database/scope';
@@ -6,16 +6,20 @@ import { BACKGROUND_PRIORITY, enqueueJob } from '../../jobs/enqueue-job';
 import { findAdjacentSnapshots } from './rate-repository';
 
 type RateKeyFields = Pick<Transaction, 'currency' | 'date'>;
-type RateLookup = (row: RateKeyFields) => ExchangeRate;
+type RateRow = RateKeyFields & Pick<Transaction, 'chargedCurrency'>;
 
 function getRateKey({ currency, date }: RateKeyFields): string {
   return `${currency} ${date}`;
 }
 
+function listRateKeyFields(row: RateRow): RateKeyFields[] {
+  return row.chargedCurrency ? [row, { currency: row.chargedCurrency, date: row.date }] : [row];
+}
+
 /** Loads the rates of `rows` to `scope.homeCurrency` in one query. The lookup accepts only these rows. */
-export async function loadRateLookup(scope: WriteScope, rows: RateKeyFields[]): Promise<RateLookup> {
+export async function loadRateLookup(scope: WriteScope, rows: RateRow[]): Promise<RateLookup> {
   const { homeCurrency } = scope;
-  const foreignRows = rows.filter(({ currency }) => currency !== homeCurrency);
+  const foreignRows = rows.flatMap(listRateKeyFields).filter(({ currency }) => currency !== homeCurrency);
   const requests = uniqBy(foreignRows, getRateKey).map(({ currency, date }) => ({ currency, date, homeCurrency }));
   const results = await findAdjacentSnapshots(scope, requests);
   const foreignRates = new Map(

@@ -12,6 +12,8 @@ import type { WriteScope } from '../../database/scope';
 import { deleteBudget, setBudget } from '../budgets/budget-service';
 import { createCategory, deleteCategory, updateCategory } from '../categories/category-service';
 import { attachDraft, discardDrafts } from '../drafts/draft-service';
+import { createRecurringRule, deleteRecurringRule, updateRecurringRule } from '../recurring/recurring-service';
+import { parseNewRule, parseRuleUpdate, ruleChangeSchema } from '../recurring/recurring-validation';
 import { createTag, deleteTag, updateTag } from '../tags/tag-service';
 import { categorizeTransactions, tagTransactions } from '../transactions/bulk-edit-service';
 import { createTransactions, deleteTransactions, updateTransaction } from '../transactions/transaction-service';
@@ -60,6 +62,10 @@ export const MUTATION_HANDLERS: Record<MutationType, MutationHandler> = {
 
   setBudget: createHandler(budgetSchema.shape({ id }), setBudget),
   deleteBudget: createHandler(object({ categoryId: idSchema.nullable().defined() }), deleteBudget),
+
+  createRecurringRule: (scope, payload) => createRecurringRule(scope, parseNewRule(payload)),
+  updateRecurringRule: (scope, payload) => updateRecurringRule(scope, parseRuleUpdate(payload)),
+  deleteRecurringRule: createHandler(ruleChangeSchema, deleteRecurringRule),
 
   attachDraft: createHandler(object({ transactionId: id, draftId: id }), attachDraft),
   discardDrafts: createHandler(object({ draftIds: ids }), discardDrafts),

@@ -5,6 +5,7 @@ import { listBudgets } from '../budgets/budget-repository';
 import { listCategories } from '../categories/category-repository';
 import { getProfile } from '../profile/profile-repository';
 import { getLatestRateDate } from '../rates/rate-repository';
+import { listChangedRules } from '../recurring/recurring-repository';
 import { listTags } from '../tags/tag-repository';
 import { listChangedTransactions } from '../transactions/transaction-queries';
 import { type Cursor, formatCursor } from './cursor';
@@ -12,7 +13,7 @@ import { getVersionEnd, START_POSITION, type SyncPosition } from './sync-positio
 import { findPageEnd, getSyncHead, type SyncHead } from './sync-repository';
 import { listTombstones } from './tombstone-repository';
 
-type Changes = Pick<PullResponse, 'transactions' | 'categories' | 'tags' | 'budgets' | 'tombstones'>;
+type Changes = Pick<PullResponse, 'transactions' | 'categories' | 'tags' | 'budgets' | 'recurringRules' | 'tombstones'>;
 
 const PULL_PAGE_SIZE = 2000;
 
@@ -34,6 +35,7 @@ async function listChanges(scope: UserScope, start: SyncPosition, end: SyncPosit
     categories: await listCategories(scope, start),
     tags: await listTags(scope, start),
     budgets: await listBudgets(scope, start),
+    recurringRules: await listChangedRules(scope, start),
   };
 }
 

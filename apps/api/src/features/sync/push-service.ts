@@ -4,6 +4,7 @@ import pg from 'pg';
 import { ValidationError } from 'yup';
 
 import type { WriteScope } from '../../database/scope';
+import { createDueOccurrences } from '../recurring/occurrence-service';
 import { MUTATION_HANDLERS } from './mutation-handlers';
 import { findMutationResults, insertMutationResult } from './sync-repository';
 
@@ -64,5 +65,7 @@ export async function pushMutations(scope: WriteScope, mutations: UnvalidatedMut
     }
     results.push(result);
   }
+  // After all mutations, because a later one can pause or delete a rule that an earlier one made due.
+  await createDueOccurrences(scope);
   return results;
 }

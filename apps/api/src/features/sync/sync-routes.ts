@@ -7,11 +7,13 @@ import {
   MAX_PUSH_ROWS,
   type PushResponse,
 } from '@expense-tracker/domain';
-import type { FastifyInstance } from 'fastify';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { array, mixed, object, string } from 'yup';
 
-import { runAsUser, writeAsUser } from '../../database/scope';
+import { runAsSystem, runAsUser, writeAsUser } from '../../database/scope';
 import type { Dependencies } from '../../dependencies';
+import { findTimeZone } from '../../http/device-settings';
+import { updateTimeZone } from '../profile/profile-repository';
 import { parseCursor } from './cursor';
 import { pullChanges } from './pull-service';
 import { pushMutations, type UnvalidatedMutation } from './push-service';
@@ -40,12 +42,20 @@ function parseMutations(body: unknown): UnvalidatedMutation[] {
 }
 
 export function registerSyncRoutes(app: FastifyInstance, { database }: Dependencies): void {
-  app.post('/sync/push', { bodyLimit: MAX_PUSH_BYTES }, async ({ session, body }): Promise<PushResponse> => {
+  async function saveTimeZone(request: FastifyRequest): Promise<void> {
+    const timeZone = findTimeZone(request);
+    if (timeZone !== undefined) {
+      await runAsSystem(database, (scope) => updateTimeZone({ ...scope, userId: request.session.userId }, timeZone));
+    }
+  }
+
+  const pushOptions = { bodyLimit: MAX_PUSH_BYTES, preHandler: saveTimeZone };
+  app.post('/sync/push', pushOptions, async ({ session, body }): Promise<PushResponse> => {
     const mutations = parseMutations(body);
     return { results: await writeAsUser(database, session.userId, (scope) => pushMutations(scope, mutations)) };
   });
 
-  app.get('/sync/pull', ({ session, query }) => {
+  app.get('/sync/pull', { preHandler: saveTimeZone }, ({ session, query }) => {
     const cursorText = pullQuerySchema.validateSync(query).cursor;
     const cursor = cursorText ? parseCursor(cursorText) : null;
     return runAsUser(database, session.userId, (scope) => pullChanges(scope, cursor));

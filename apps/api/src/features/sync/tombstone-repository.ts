@@ -46,7 +46,7 @@ export async function assertDeleted(scope: UserScope, entity: Tombstone): Promis
   }
 }
 
-/** Returns the id of the category or tag that `id` was merged into, or `id` itself. */
+/** Returns the id of the category, tag or rule that `id` was merged into, or `id` itself. */
 export async function resolveMergedId(
   { databaseTransaction, userId }: UserScope,
   { type, id }: Tombstone,

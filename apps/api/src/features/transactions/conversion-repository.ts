@@ -1,11 +1,11 @@
-import type { CalendarDate, ConvertedAmounts, Transaction } from '@expense-tracker/domain';
+import type { CalendarDate, ConversionFields, ConvertedAmounts, Transaction } from '@expense-tracker/domain';
 import { chunk } from 'es-toolkit';
 import { sql } from 'kysely';
 
 import type { Scope, UserScope, WriteScope } from '../../database/scope';
 import { toRecordSet } from '../../database/sql-helpers';
 
-type ConversionInput = Pick<Transaction, 'id' | 'amount' | 'currency' | 'taxAmount' | 'date'>;
+type ConversionInput = ConversionFields & { id: string };
 
 const ROWS_PER_STATEMENT = 20_000;
 const UPDATED_COLUMN_TYPES = {
@@ -22,7 +22,7 @@ export function listConversionInputs(
 ): Promise<ConversionInput[]> {
   return databaseTransaction
     .selectFrom('transactions')
-    .select(['id', 'amount', 'currency', 'taxAmount', 'date'])
+    .select(['id', 'amount', 'currency', 'taxAmount', 'chargedAmount', 'chargedCurrency', 'date'])
     .where((expression) => expression.and({ userId, ...filter }))
     .execute();
 }

@@ -10,7 +10,7 @@ export async function convertAllTransactions(scope: WriteScope): Promise<void> {
   const getRate = await loadRateLookup(scope, rows);
   const convertedRows = rows.map((row) => ({
     ...row,
-    ...convertTransactionAmounts(row, getRate(row), scope.homeCurrency),
+    ...convertTransactionAmounts(row, getRate, scope.homeCurrency),
   }));
   await updateConversions(scope, convertedRows);
   await requestMissingRates(scope, convertedRows);
@@ -30,7 +30,7 @@ export async function correctEstimatedRates(
   const correctedRows = rows
     .map((row) => ({
       ...row,
-      ...convertTransactionAmounts(row, getRate(row), scope.homeCurrency),
+      ...convertTransactionAmounts(row, getRate, scope.homeCurrency),
       isRateEstimated: false,
     }))
     .filter(({ rateDate }) => rateDate >= snapshotDate && rateDate <= date);

@@ -14,8 +14,8 @@ async function listTransactions(
   const rows = await databaseTransaction
     .selectFrom('transactions')
     .select(['id', 'type', 'isRefund', 'amount', 'currency', 'taxAmount', 'date', 'merchant', 'categoryId', 'note'])
-    .select(['rateToHome', 'rateDate', 'isRateEstimated', 'amountHome'])
-    .select(['source', 'attachmentId', 'createdAt', 'updatedAt'])
+    .select(['chargedAmount', 'chargedCurrency', 'rateToHome', 'rateDate', 'isRateEstimated', 'amountHome'])
+    .select(['source', 'attachmentId', 'recurringRuleId', 'createdAt', 'updatedAt'])
     .select((expression) => {
       const tagIds = expression
         .selectFrom('transactionTags')

@@ -14,6 +14,8 @@ const INSERTED_COLUMN_TYPES = {
   amount: 'numeric',
   currency: 'text',
   taxAmount: 'numeric',
+  chargedAmount: 'numeric',
+  chargedCurrency: 'text',
   rateToHome: 'numeric',
   rateDate: 'date',
   isRateEstimated: 'boolean',
@@ -26,6 +28,7 @@ const INSERTED_COLUMN_TYPES = {
   searchKey: 'text',
   attachmentId: 'uuid',
   source: 'text',
+  recurringRuleId: 'uuid',
 };
 
 function deriveKeys(record: TransactionRecord): { merchantKey: string; searchKey: string } {

@@ -1,4 +1,9 @@
-import { convertTransactionAmounts, needsNewRate, type NewTransaction } from '@expense-tracker/domain';
+import {
+  convertTransactionAmounts,
+  mergeTransactionChanges,
+  type NewTransaction,
+  type TransactionFields,
+} from '@expense-tracker/domain';
 
 import type { WriteScope } from '../../database/scope';
 import { releaseAttachments } from '../attachments/attachment-service';
@@ -16,9 +21,12 @@ import {
 import { parseTransactionFields } from './transaction-validation';
 
 /** `id` and any of the transaction's fields, not yet validated. `attachmentId: null` removes the attachment. */
-type UnvalidatedUpdate = { id: string; attachmentId?: unknown };
+type UnvalidatedUpdate = Partial<TransactionFields> & { id: string; attachmentId?: unknown };
 
-async function omitKnownTransactions(scope: WriteScope, transactions: NewTransaction[]): Promise<NewTransaction[]> {
+/** Only the server sets `recurringRuleId`. */
+export type TransactionInput = NewTransaction & { recurringRuleId?: string };
+
+async function omitKnownTransactions(scope: WriteScope, transactions: TransactionInput[]): Promise<TransactionInput[]> {
   const ids = transactions.map(({ id }) => id);
   const storedTransactions = await findTransactions(scope, ids);
   const deletedIds = await findDeletedIds(scope, 'transaction', ids);
@@ -27,7 +35,7 @@ async function omitKnownTransactions(scope: WriteScope, transactions: NewTransac
 }
 
 /** Skips an id that exists or was deleted, so that a row is never doubled and never returns. */
-export async function createTransactions(scope: WriteScope, transactions: NewTransaction[]): Promise<void> {
+export async function createTransactions(scope: WriteScope, transactions: TransactionInput[]): Promise<void> {
   const newTransactions = await omitKnownTransactions(scope, transactions);
   const draftIds = newTransactions.flatMap(({ draftId }) => draftId ?? []);
   const draftsById = await markDraftsSaved(scope, draftIds);
@@ -39,9 +47,10 @@ export async function createTransactions(scope: WriteScope, transactions: NewTra
     return {
       ...fields,
       ...resolveReferences(fields),
-      ...convertTransactionAmounts(fields, getRate(fields), scope.homeCurrency),
+      ...convertTransactionAmounts(fields, getRate, scope.homeCurrency),
       source: draft?.source ?? 'manual',
       attachmentId: draft?.attachmentId ?? null,
+      recurringRuleId: fields.recurringRuleId ?? null,
     };
   });
   await insertTransactions(scope, records);
@@ -55,16 +64,16 @@ export async function updateTransaction(scope: WriteScope, update: UnvalidatedUp
     return assertDeleted(scope, { type: 'transaction', id });
   }
 
-  const fields = parseTransactionFields({ ...stored, ...update });
+  const fields = parseTransactionFields(mergeTransactionChanges(stored, update));
   const resolveReferences = await loadReferenceResolver(scope);
   const getRate = await loadRateLookup(scope, [fields]);
-  const rate = needsNewRate(stored, fields) ? getRate(fields) : stored;
   const record: TransactionRecord = {
     ...fields,
     ...resolveReferences(fields),
-    ...convertTransactionAmounts(fields, rate, scope.homeCurrency),
+    ...convertTransactionAmounts(fields, getRate, scope.homeCurrency, stored),
     id,
     source: stored.source,
+    recurringRuleId: stored.recurringRuleId,
     attachmentId: update.attachmentId === null ? null : stored.attachmentId,
   };
   await updateTransactionRow(scope, record);

@@ -1,4 +1,4 @@
-import type { CalendarDate } from '@expense-tracker/domain';
+import { NO_CHARGE } from '@expense-tracker/domain';
 import { randomUUID } from 'expo-crypto';
 import { type ReactNode, useState } from 'react';
 
@@ -9,7 +9,7 @@ import { getInitialCurrency } from '../currencies/recent-currencies';
 import { EntryForm } from './entry-form';
 import type { EntryPhoto } from './photo-field';
 import { resolveTags } from './resolve-tags';
-import { type SubmittedFields, toFormValues, type TransactionFormValues } from './transaction-form';
+import { createBlankValues, type SubmittedFields, toFormValues } from './transaction-form';
 
 export type NewEntryParameters = {
   /** Starts from a copy of this transaction, dated today. */
@@ -23,21 +23,6 @@ export type NewEntryParameters = {
   source?: string;
 };
 
-function createBlankValues(currency: string, date: CalendarDate): TransactionFormValues {
-  return {
-    type: 'expense',
-    isRefund: false,
-    amount: '',
-    currency,
-    taxAmount: '',
-    date,
-    merchant: '',
-    categoryId: null,
-    tagNames: [],
-    note: '',
-  };
-}
-
 export function NewEntry({ duplicateId, batchId, draftId, attachmentId, source }: NewEntryParameters): ReactNode {
   const { syncClient, uploadQueue } = useAccount();
   const view = useReplicaView();
@@ -48,7 +33,7 @@ export function NewEntry({ duplicateId, batchId, draftId, attachmentId, source }
   const [initialValues] = useState(() => {
     const original = duplicateId === undefined ? undefined : view.findTransaction(duplicateId);
     return original
-      ? toFormValues({ ...original, date: today }, view, decimalSeparator)
+      ? toFormValues({ ...original, ...NO_CHARGE, date: today }, view, decimalSeparator)
       : createBlankValues(getInitialCurrency(view, new Date()), today);
   });
 

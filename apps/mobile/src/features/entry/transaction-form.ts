@@ -1,4 +1,5 @@
 import {
+  type CalendarDate,
   createTransactionSchema,
   type DecimalSeparator,
   formatAmountInput,
@@ -16,10 +17,11 @@ import { createAmountResolver } from './amount-resolver';
 /** Validated fields. Tags are named, because a new one is created only when the transaction is saved. */
 export type SubmittedFields = Omit<TransactionFields, 'tagIds'> & { tagNames: string[] };
 
-/** The amounts are the text as typed. An empty string is a missing amount, tax or date. */
-export type TransactionFormValues = Omit<SubmittedFields, 'type' | 'taxAmount'> & {
+/** The amounts are the text as typed. An empty string is a missing amount or date. */
+export type TransactionFormValues = Omit<SubmittedFields, 'type' | 'taxAmount' | 'chargedAmount'> & {
   type: TransactionType | null;
   taxAmount: string;
+  chargedAmount: string;
 };
 
 export type TransactionForm = UseFormReturn<TransactionFormValues, unknown, SubmittedFields>;
@@ -46,11 +48,28 @@ export function useTransactionForm(defaultValues: TransactionFormValues): Transa
       .shape({ tagNames: array(string()) });
     return createAmountResolver<TransactionFormValues, SubmittedFields>(
       schema,
-      ['amount', 'taxAmount'],
+      ['amount', 'taxAmount', 'chargedAmount'],
       decimalSeparator,
     );
   }, [decimalSeparator, today]);
   return useForm({ defaultValues, resolver });
+}
+
+export function createBlankValues(currency: string, date: CalendarDate): TransactionFormValues {
+  return {
+    type: 'expense',
+    isRefund: false,
+    amount: '',
+    currency,
+    taxAmount: '',
+    chargedAmount: '',
+    chargedCurrency: null,
+    date,
+    merchant: '',
+    categoryId: null,
+    tagNames: [],
+    note: '',
+  };
 }
 
 export function toFormValues(
@@ -65,6 +84,8 @@ export function toFormValues(
     amount: formatAmountInput(fields.amount, decimalSeparator),
     currency,
     taxAmount: formatAmountInput(fields.taxAmount ?? '', decimalSeparator),
+    chargedAmount: formatAmountInput(fields.chargedAmount ?? '', decimalSeparator),
+    chargedCurrency: fields.chargedCurrency,
     date,
     merchant,
     categoryId,

@@ -27,6 +27,8 @@ export function toDraftFormValues(fields: DraftFields, decimalSeparator: Decimal
     amount: formatAmountInput(fields.amount ?? '', decimalSeparator),
     currency,
     taxAmount: formatAmountInput(fields.taxAmount ?? '', decimalSeparator),
+    chargedAmount: formatAmountInput(fields.chargedAmount ?? '', decimalSeparator),
+    chargedCurrency: fields.chargedCurrency ?? null,
     date: fields.date ?? '',
     merchant: fields.merchant ?? '',
     // The form leaves the category blank for a new one, which is created on Save.

@@ -85,6 +85,7 @@ function buildDraft(entry: Entry, texts: RowTexts, context: DraftContext): Draft
       taxAmount: taxAmount === null ? 0 : CONFIDENCE.stated,
       categoryId: suggestion?.confidence ?? 0,
     },
+    ...entry.charge,
     ...(transferKind && { transferKind }),
     ...(newCategoryName !== undefined && { newCategoryName }),
   };

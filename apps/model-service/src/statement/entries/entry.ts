@@ -1,3 +1,5 @@
+import type { Charge } from '@expense-tracker/domain';
+
 import type { AmountCell } from '../formats/amount-cell';
 import type { Direction } from '../statement-document';
 import type { TransactionRow } from '../table/transaction-rows';
@@ -16,6 +18,7 @@ export type ParsedRow = TransactionRow & {
   balance: AmountCell | null;
   fee: bigint;
   tax: bigint | null;
+  charge: Charge | null;
   isPending: boolean;
 };
 

@@ -1,8 +1,10 @@
 import {
+  type Charge,
   convertAmount,
   type DecimalSeparator,
   type ExtractionContext,
   getCurrency,
+  isCurrencyCode,
   toDecimalString,
   toMinorUnits,
 } from '@expense-tracker/domain';
@@ -85,6 +87,11 @@ function readFlagDirection({ isIncome }: RowFields): Direction | null {
   return isTrueCell(isIncome) ? 'in' : 'out';
 }
 
+function readCharge(cell: AmountCell | null, chargedCurrency: string): Charge | null {
+  const minorUnits = cell && isCurrencyCode(chargedCurrency) ? toCellMinorUnits(cell, chargedCurrency) : 0n;
+  return minorUnits > 0n ? { chargedAmount: toDecimalString(minorUnits, chargedCurrency), chargedCurrency } : null;
+}
+
 /** Reads the numbers of each row. Leaves out the rows that moved no money: declined payments and amounts of zero. */
 export function parseRows(
   rows: TransactionRow[],
@@ -124,6 +131,7 @@ export function parseRows(
       balance: readCell(fields.balance),
       fee,
       tax: readMinorUnits(readCell(fields.tax)),
+      charge: readCharge(readCell(fields.chargedAmount), fields.chargedCurrency),
       isPending,
     };
   });

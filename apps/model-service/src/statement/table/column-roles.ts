@@ -1,4 +1,5 @@
-import { maxBy, minBy, sortBy } from 'es-toolkit';
+import { type Charge, CHARGE_COLUMN_TITLES } from '@expense-tracker/domain';
+import { difference, maxBy, minBy, sortBy } from 'es-toolkit';
 
 import type { TitleLabel } from '../../lexicon/statement/statement-lexicon';
 import { readMarker } from '../formats/amount-cell';
@@ -12,6 +13,7 @@ import { selectTextColumns, type TextRole } from './text-columns';
 export type ColumnRole =
   | keyof MoneyColumns
   | TextRole
+  | keyof Charge
   | 'date'
   | 'currency'
   | 'direction'
@@ -103,7 +105,13 @@ export function assignColumnRoles(table: StatementTable): ColumnRoles | null {
         sample.every((cell) => BOOLEAN_PATTERN.test(cell)),
     );
   const isIncome = findFlag('credit').filter(({ content }) => content === 'text');
-  const columns = allColumns.filter((column) => !isIncome.includes(column));
+  const isRefund = findFlag('refund');
+  // Without the refund flag of this app's export, "Charged amount" is a bank's title for the row's amount.
+  const findExportColumn = (title: string): Column[] =>
+    allColumns.filter(({ index }) => isRefund.length > 0 && table.titles[index] === title);
+  const chargedAmount = findExportColumn(CHARGE_COLUMN_TITLES.chargedAmount);
+  const chargedCurrency = findExportColumn(CHARGE_COLUMN_TITLES.chargedCurrency);
+  const columns = difference(allColumns, [...isIncome, ...chargedAmount, ...chargedCurrency]);
 
   // One date in every row is that of the statement.
   const date = sortBy(
@@ -132,11 +140,13 @@ export function assignColumnRoles(table: StatementTable): ColumnRoles | null {
     net: toList(money.net),
     tax: toList(money.tax),
     currency: toList(selectCurrencyColumn(allColumns, mainAmount)),
+    chargedAmount,
+    chargedCurrency,
     direction: toList(direction),
     paidFrom: findAccountColumns('out'),
     paidInto: findAccountColumns('in'),
     isIncome,
-    isRefund: findFlag('refund'),
+    isRefund,
     isTransfer: findFlag('transfer'),
   };
 }

@@ -94,10 +94,11 @@ export function applyTags(fields: DraftFields, names: string[], previousNames: s
 }
 
 export function toReviewedDraft({ id, fields }: ReviewRow): ReviewedDraft {
-  const { type, amount, date } = fields;
+  const { type, amount, date, chargedAmount = null, chargedCurrency = null } = fields;
   if (type === null || amount === null || date === null) {
     throw new RangeError(`Row ${id} must have a type, an amount and a date`);
   }
   const values = pick(fields, ['isRefund', 'currency', 'taxAmount', 'categoryId', 'newCategoryName', 'tagNames']);
-  return { id, fields: { ...values, type, amount, date, merchant: fields.merchant ?? '', note: fields.note ?? '' } };
+  const texts = { merchant: fields.merchant ?? '', note: fields.note ?? '' };
+  return { id, fields: { ...values, ...texts, type, amount, date, chargedAmount, chargedCurrency } };
 }

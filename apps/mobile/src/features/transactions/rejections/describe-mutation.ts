@@ -15,6 +15,8 @@ export function describeMutation(mutation: Mutation, view: ReplicaView, { format
   const getTagName = (id: string): string => quoteName(view.tags.find((tag) => tag.id === id)?.name, 'a tag');
   const getCategoryName = (id: string): string =>
     quoteName(view.categories.find((category) => category.id === id)?.name, 'a category');
+  const getRuleName = (id: string): string =>
+    quoteName(view.recurringRules.find((rule) => rule.id === id)?.merchant, 'an entry');
   const getBudgetName = (categoryId: string | null): string =>
     categoryId === null ? 'the monthly budget' : `the budget for ${getCategoryName(categoryId)}`;
 
@@ -49,6 +51,12 @@ export function describeMutation(mutation: Mutation, view: ReplicaView, { format
       return `Set ${getBudgetName(payload.categoryId)}`;
     case 'deleteBudget':
       return `Remove ${getBudgetName(payload.categoryId)}`;
+    case 'createRecurringRule':
+      return `Repeat ${quoteName(payload.merchant, 'an entry')}`;
+    case 'updateRecurringRule':
+      return `Change how ${getRuleName(payload.id)} repeats`;
+    case 'deleteRecurringRule':
+      return `Stop repeating ${getRuleName(payload.id)}`;
     case 'attachDraft':
       return `Add a receipt to ${getTransactionName(payload.transactionId)}`;
     case 'discardDrafts':
