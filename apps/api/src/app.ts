@@ -1,7 +1,7 @@
 import compress from '@fastify/compress';
 import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
-import { fastify, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import type { FastifyInstance } from 'fastify';
 
 import type { Dependencies } from './dependencies';
 import { registerDeletionRoutes } from './features/account-deletion/deletion-routes';
@@ -17,19 +17,13 @@ import { registerPasskeyRoutes } from './features/passkeys/passkey-routes';
 import { registerProfileRoutes } from './features/profile/profile-routes';
 import { registerRateRoutes } from './features/rates/rate-routes';
 import { registerSyncRoutes } from './features/sync/sync-routes';
-import { registerErrorHandlers } from './http/error-handlers';
+import { createHttpServer } from './http/http-server';
 
-// Long enough to receive the largest upload over a slow mobile connection.
-const REQUEST_TIMEOUT_MS = 180_000;
-
-/** `trustedProxies` lists the addresses whose X-Forwarded-For header names the client, separated by commas. */
 export async function createApp(dependencies: Dependencies, trustedProxies?: string): Promise<FastifyInstance> {
-  const loggerInstance: FastifyBaseLogger = dependencies.logger;
-  const app = fastify({ loggerInstance, requestTimeout: REQUEST_TIMEOUT_MS, trustProxy: trustedProxies });
+  const app = createHttpServer(dependencies.logger, trustedProxies);
   await app.register(helmet);
   await app.register(compress, { global: false });
   await app.register(multipart);
-  registerErrorHandlers(app);
   registerAccessControl(app, dependencies);
 
   registerAssistantRoutes(app, dependencies);

@@ -12,4 +12,15 @@ describe('createLogger', () => {
 
     expect(lines).toEqual([expect.not.stringContaining('user@example.com')]);
   });
+
+  it('omits a message that was extended after the stack was captured', () => {
+    const lines = [];
+    const logger = createLogger('info', { write: (line) => lines.push(line) });
+    const error = new Error('Cannot mail user@example.com');
+    Object.assign(error, { stack: error.stack, message: `${error.message}: 550` });
+
+    logger.error(error, 'Request failed');
+
+    expect(lines).toEqual([expect.not.stringContaining('user@example.com')]);
+  });
 });

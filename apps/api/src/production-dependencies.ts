@@ -28,7 +28,10 @@ export async function createProductionDependencies(
     logger,
     mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
     purchaseVerifiers,
-    rateSource: createFeedRateSource(PUBLIC_RATE_FEEDS),
+    rateSource: createFeedRateSource({
+      dailyUrlTemplates: config.RATE_FEED_URL ? [config.RATE_FEED_URL] : PUBLIC_RATE_FEEDS.dailyUrlTemplates,
+      historyUrlTemplate: config.RATE_HISTORY_URL ?? PUBLIC_RATE_FEEDS.historyUrlTemplate,
+    }),
     relyingParty,
     signingKey: config.SIGNING_KEY,
     transcriber: createModelServiceTranscriber(modelServiceClient),

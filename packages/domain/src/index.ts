@@ -46,6 +46,7 @@ export * from './recurring/forecast';
 export * from './recurring/recurring-rule';
 export * from './recurring/schedule';
 export * from './recurring/schedule-schema';
+export * from './serialize-error';
 export * from './sync/mutation';
 export * from './sync/pull-response';
 export * from './text/merchant-key';

@@ -81,6 +81,7 @@ type DraftTable = UserRow & {
   errorCode: DraftErrorCode | null;
   attachmentId: string | null;
   deadline: Date;
+  queuedAt: Date | null;
 };
 
 type AssistantMessageTable = UserRow &

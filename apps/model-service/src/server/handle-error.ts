@@ -1,4 +1,10 @@
-import { API_ERROR_STATUSES, ApiError, EXTRACTION_ERROR_STATUS, ExtractionError } from '@expense-tracker/domain';
+import {
+  API_ERROR_STATUSES,
+  ApiError,
+  EXTRACTION_ERROR_STATUS,
+  ExtractionError,
+  serializeError,
+} from '@expense-tracker/domain';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 
 type RequestError = Error & { statusCode?: number };
@@ -10,7 +16,7 @@ export function handleError(error: RequestError, request: FastifyRequest, reply:
   }
   const { code, message } = convertToApiError(error);
   if (code === 'internal_error') {
-    request.log.error({ err: error }, 'request failed');
+    request.log.error({ error: serializeError(error) }, 'request failed');
   }
   return reply.status(API_ERROR_STATUSES[code]).send({ code, message });
 }

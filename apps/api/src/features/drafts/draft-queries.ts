@@ -1,4 +1,4 @@
-import type { Draft, DraftStatus } from '@expense-tracker/domain';
+import type { Draft, DraftSource, DraftStatus } from '@expense-tracker/domain';
 import { type Expression, type Selectable, sql } from 'kysely';
 
 import type { Schema } from '../../database/schema';
@@ -79,11 +79,16 @@ export function findFirstDraft(
     .executeTakeFirst();
 }
 
-export async function countProcessingDrafts({ databaseTransaction, userId }: UserScope): Promise<number> {
+export async function countProcessingDrafts(
+  { databaseTransaction, userId }: UserScope,
+  source: DraftSource,
+): Promise<number> {
   const { draftCount } = await databaseTransaction
     .selectFrom('drafts')
+    .innerJoin('batches', (join) => join.on('batches.userId', '=', userId).onRef('batches.id', '=', 'batchId'))
     .select(({ fn }) => fn.countAll<number>().as('draftCount'))
-    .where('userId', '=', userId)
+    .where('drafts.userId', '=', userId)
+    .where('source', '=', source)
     .where('status', '=', 'processing')
     .where('deadline', '>', new Date())
     .executeTakeFirstOrThrow();

@@ -1,12 +1,14 @@
-import type { ExtractionContext } from '@expense-tracker/domain';
+import { EXTRACTION_TIMEOUT_MS, type ExtractionContext } from '@expense-tracker/domain';
 
 import type { Database } from '../../database/database';
-import { type UserScope, writeAsUser, type WriteScope } from '../../database/scope';
+import { writeAsUser, type WriteScope } from '../../database/scope';
 import { type Attachment, findAttachment } from '../attachments/attachment-repository';
 import type { AttachmentStorage } from '../attachments/attachment-storage';
 import { type Batch, findBatch } from '../drafts/batch-repository';
 import { type DraftRow, findFirstDraft, hasTimedOut } from '../drafts/draft-queries';
+import { updateDrafts } from '../drafts/draft-repository';
 import { loadExtractionContext } from './extraction-context';
+import { calculateDeadline } from './extraction-deadline';
 
 /** One run of the models on a batch. `signal` aborts at the draft's deadline. */
 export type Attempt = {
@@ -17,19 +19,21 @@ export type Attempt = {
   signal: AbortSignal;
 };
 
-/** Returns null when the draft has timed out or was discarded or deleted while its job was waiting. */
-export async function loadAttempt(scope: UserScope, batchId: string): Promise<Attempt | null> {
+/** Starts the draft's timeout. Returns null when the draft timed out or was discarded while its job was queued. */
+export async function startAttempt(scope: WriteScope, batchId: string): Promise<Attempt | null> {
   const batch = await findBatch(scope, batchId);
   const draft = await findFirstDraft(scope, batchId);
   if (!batch || draft?.status !== 'processing' || hasTimedOut(draft)) {
     return null;
   }
+  const timing = { queuedAt: null, deadline: calculateDeadline() };
+  await updateDrafts(scope, [draft.id], timing);
   return {
     batch,
-    draft,
+    draft: { ...draft, ...timing },
     attachment: draft.attachmentId === null ? undefined : await findAttachment(scope, draft.attachmentId),
     context: await loadExtractionContext(scope, batch, batch.createdAt),
-    signal: AbortSignal.timeout(Math.max(draft.deadline.getTime() - Date.now(), 0)),
+    signal: AbortSignal.timeout(EXTRACTION_TIMEOUT_MS),
   };
 }
 

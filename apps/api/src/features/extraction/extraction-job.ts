@@ -1,13 +1,13 @@
 import { type Draft, type DraftFields, ExtractionError } from '@expense-tracker/domain';
 
-import { runAsUser } from '../../database/scope';
+import { writeAsUser } from '../../database/scope';
 import type { Dependencies } from '../../dependencies';
 import { saveDocumentDetails } from '../attachments/attachment-service';
 import { updateBatch } from '../drafts/batch-repository';
 import { deleteTemporaryFile } from '../drafts/batch-service';
 import { TIMEOUT_FAILURE } from '../drafts/draft-queries';
 import { saveExtractedDrafts, updateDrafts } from '../drafts/draft-repository';
-import { type Attempt, loadAttempt, readInputFile, writeIfCurrent } from './extraction-attempt';
+import { type Attempt, readInputFile, startAttempt, writeIfCurrent } from './extraction-attempt';
 import { transcribeRecording } from './transcribe-recording';
 
 export type ExtractionDependencies = Pick<
@@ -68,7 +68,7 @@ export async function runExtraction(
   password?: string,
 ): Promise<void> {
   const { database, logger } = dependencies;
-  const attempt = await runAsUser(database, userId, (scope) => loadAttempt(scope, batchId));
+  const attempt = await writeAsUser(database, userId, (scope) => startAttempt(scope, batchId));
   if (!attempt) {
     return;
   }

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { ApiError, type DraftSource, EXTRACTION_TIMEOUT_MS, type ExtractionOptions } from '@expense-tracker/domain';
+import { ApiError, type DraftSource, type ExtractionOptions } from '@expense-tracker/domain';
 
 import { writeAsUser, type WriteScope } from '../../database/scope';
 import type { DeviceSettings } from '../../http/device-settings';
@@ -12,18 +12,17 @@ import { getBatch, saveTemporaryFile } from '../drafts/batch-service';
 import { countProcessingDrafts, findFirstDraft, hasTimedOut } from '../drafts/draft-queries';
 import { insertDraft, updateDrafts } from '../drafts/draft-repository';
 import type { BatchInput } from './batch-input';
+import { calculateDeadline } from './extraction-deadline';
 import { type ExtractionDependencies, runExtraction } from './extraction-job';
 
 type Upload = BatchInput & DeviceSettings & { id: string };
 type Retry = { userId: string; batchId: string; allowedSources: DraftSource[]; options: ExtractionOptions };
 
-function calculateDeadline(): Date {
-  return new Date(Date.now() + EXTRACTION_TIMEOUT_MS);
-}
-
 async function enqueueExtraction(scope: WriteScope, batchId: string): Promise<void> {
   // A user's nth waiting job runs after other users' first, so that one large batch of scans delays nobody else.
-  const priority = await countProcessingDrafts(scope);
+  // Each source is counted separately, so that it does not delay the same user's chat message either.
+  const { source } = await getBatch(scope, batchId);
+  const priority = await countProcessingDrafts(scope, source);
   await enqueueJob(scope, 'extract', { userId: scope.userId, batchId }, { priority });
 }
 
@@ -49,6 +48,7 @@ export async function startExtraction(
     rowIndex: 0,
     status: 'processing',
     attachmentId: attachment?.id,
+    queuedAt: new Date(),
     deadline: calculateDeadline(),
   });
   await enqueueExtraction(scope, batch.id);
@@ -70,6 +70,7 @@ async function reopenFailedBatch(scope: WriteScope, { batchId, allowedSources, o
     status: 'processing',
     error: null,
     errorCode: null,
+    queuedAt: new Date(),
     deadline: calculateDeadline(),
   });
   return true;

@@ -5,7 +5,7 @@ import { buildDraftFields } from '@expense-tracker/domain/test';
 import { afterEach, describe, expect, it, vi } from 'vitest';
 
 import { startMockHttpServer } from '../../../test/mock-http-server';
-import { advanceClock, freezeClock } from '../../../test/test-clock';
+import { advanceClock } from '../../../test/test-clock';
 import { buildImage } from '../../../test/test-files';
 import { createTestServer } from '../../../test/test-server';
 import { createTestUser } from '../../../test/test-user';
@@ -122,11 +122,11 @@ describe('the extract job', () => {
   });
 
   it('abandons a model call at the deadline', async () => {
-    await mockModelService(() => new Promise(() => {}));
+    const timeoutController = new AbortController();
+    vi.spyOn(AbortSignal, 'timeout').mockReturnValue(timeoutController.signal);
+    await mockModelService(() => new Promise(() => timeoutController.abort()));
     const user = await createTestUser(testServer);
-    freezeClock();
     const batchId = await user.uploadReceipt();
-    advanceClock({ milliseconds: 29_950 });
 
     await testServer.runQueuedJobs();
 
