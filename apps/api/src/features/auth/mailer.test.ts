@@ -1,42 +1,25 @@
-import { once } from 'node:events';
-import { text } from 'node:stream/consumers';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
 
-import { SMTPServer } from 'smtp-server';
-import { describe, expect, it, onTestFinished } from 'vitest';
-
+import { startSmtpServer } from '../../../test/test-smtp-server';
 import { createSmtpMailer } from './mailer';
+
+// The real transport, which connects to the test's server whatever host the URL names.
+vi.mock('nodemailer', async (importOriginal) => {
+  const { createTransport } = await importOriginal();
+  return { createTransport: (options) => createTransport({ ...options, host: '127.0.0.1' }) };
+});
 
 const MAIL = { to: 'user@example.com', subject: 'Sign in', text: 'Your sign-in code is 123456.' };
 
-/** Starts an SMTP server without TLS. Each received mail records the password that its sender logged in with. */
-async function startSmtpServer() {
-  const receivedMails = [];
-  const smtpServer = new SMTPServer({
-    disabledCommands: ['STARTTLS'],
-    disableReverseLookup: true,
-    allowInsecureAuth: true,
-    onAuth: ({ password }, _session, callback) => callback(null, { user: { password } }),
-    async onData(stream, { envelope, user }, callback) {
-      receivedMails.push({
-        recipient: envelope.rcptTo[0].address,
-        password: user.password,
-        source: await text(stream),
-      });
-      callback();
-    },
-  });
-  await once(smtpServer.listen(0, '127.0.0.1'), 'listening');
-  onTestFinished(() => new Promise((resolve) => smtpServer.close(resolve)));
-  const mailer = createSmtpMailer(
-    `smtp://mailer:p%40ss@127.0.0.1:${smtpServer.server.address().port}`,
-    'app@example.com',
-  );
-  return { mailer, receivedMails };
+async function createMailer(host) {
+  const { port, receivedMails, closeServer } = await startSmtpServer();
+  onTestFinished(closeServer);
+  return { mailer: createSmtpMailer(`smtp://mailer:p%40ss@${host}:${port}`, 'app@example.com'), receivedMails };
 }
 
 describe('createSmtpMailer', () => {
   it('delivers a mail', async () => {
-    const { mailer, receivedMails } = await startSmtpServer();
+    const { mailer, receivedMails } = await createMailer('127.0.0.1');
 
     await mailer.sendMail(MAIL);
 
@@ -47,5 +30,11 @@ describe('createSmtpMailer', () => {
         source: expect.stringContaining('Your sign-in code is 123456.'),
       },
     ]);
+  });
+
+  it('refuses a server without TLS when the host is not loopback', async () => {
+    const { mailer } = await createMailer('mail.invalid');
+
+    await expect(mailer.sendMail(MAIL)).rejects.toMatchObject({ code: 'ETLS' });
   });
 });
