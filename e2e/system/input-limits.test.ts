@@ -53,8 +53,8 @@ describe('the API', () => {
     ['an image', '64 megapixels', '/extract', buildHugeImage],
     ['a recording', '5 MB', '/transcribe', () => buildPaddedFile('RIFF', 5)],
     ['a CSV file', '10 MB', '/import-csv', () => buildPaddedFile('Date,Amount', 10)],
-    ['a message', '1,000 characters', '/extract', () => ({ text: 'a'.repeat(1001) })],
-    ['a question', '1,000 characters', '/ask', () => ({ question: 'a'.repeat(1001) })],
+    ['a message', '1000 characters', '/extract', () => ({ text: 'a'.repeat(1001) })],
+    ['a question', '1000 characters', '/ask', () => ({ question: 'a'.repeat(1001) })],
     ['a push', '500 mutations', '/sync/push', () => ({ mutations: Array(501).fill(buildCreateMutation()) })],
     ['a push', '1000 rows', '/sync/push', () => buildImportPush(1001)],
   ])('refuses %s past %s', async (_description, limit, route, buildContent) => {

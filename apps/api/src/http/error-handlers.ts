@@ -1,4 +1,10 @@
-import { API_ERROR_STATUSES, ApiError, type ApiErrorBody, BYTES_PER_MEGABYTE } from '@expense-tracker/domain';
+import {
+  API_ERROR_STATUSES,
+  ApiError,
+  type ApiErrorBody,
+  BYTES_PER_MEGABYTE,
+  MAX_MESSAGE_LENGTH,
+} from '@expense-tracker/domain';
 import type { FastifyError, FastifyInstance, FastifyRequest } from 'fastify';
 import { ValidationError } from 'yup';
 
@@ -11,6 +17,9 @@ function toApiError(error: FastifyError, request: FastifyRequest): ApiError {
       'too_large',
       `A request can be at most ${request.routeOptions.bodyLimit / BYTES_PER_MEGABYTE} MB`,
     );
+  }
+  if (error instanceof ValidationError && error.params?.max === MAX_MESSAGE_LENGTH) {
+    return new ApiError('too_large', error.message);
   }
   const isClientError = error.statusCode !== undefined && error.statusCode < 500;
   if (isClientError || error instanceof ValidationError) {
