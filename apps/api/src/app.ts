@@ -11,6 +11,7 @@ import { registerAccessControl } from './features/auth/access-control';
 import { registerAuthRoutes } from './features/auth/auth-routes';
 import { registerBillingRoutes } from './features/billing/billing-routes';
 import { registerDraftRoutes } from './features/drafts/draft-routes';
+import { registerExportRoutes } from './features/export/export-routes';
 import { registerExtractionRoutes } from './features/extraction/extraction-routes';
 import { registerHealthRoutes } from './features/health/health-routes';
 import { registerPasskeyRoutes } from './features/passkeys/passkey-routes';
@@ -32,6 +33,7 @@ export async function createApp(dependencies: Dependencies, trustedProxies?: str
   registerBillingRoutes(app, dependencies);
   registerDeletionRoutes(app, dependencies);
   registerDraftRoutes(app, dependencies);
+  registerExportRoutes(app, dependencies);
   registerExtractionRoutes(app, dependencies);
   registerHealthRoutes(app, dependencies);
   registerPasskeyRoutes(app, dependencies);

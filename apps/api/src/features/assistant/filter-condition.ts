@@ -1,4 +1,4 @@
-import { buildKeywordPattern, type QueryFilter } from '@expense-tracker/domain';
+import { buildKeywordPattern, type QueryFilter, RECEIPT_DOCUMENT_TYPES } from '@expense-tracker/domain';
 import { compact } from 'es-toolkit';
 import { type RawBuilder, sql } from 'kysely';
 
@@ -16,13 +16,20 @@ function listValueConditions(
 
 /** The SQL equivalent of `filterTransactions`, as a condition on the table `transactions`. */
 export function buildFilterCondition(userId: string, filter: QueryFilter): RawBuilder<boolean> {
-  const { from, to, type, isRefund, weekdays = [], amountConditions = [] } = filter;
+  const { from, to, type, isRefund, hasReceipt, hasTaxAmount, weekdays = [], amountConditions = [] } = filter;
   const conditions = compact([
     sql`transactions.user_id = ${userId}`,
     from !== undefined && sql`date >= ${from}`,
     to !== undefined && sql`date <= ${to}`,
     type !== undefined && sql`type = ${type}`,
     isRefund !== undefined && sql`is_refund = ${isRefund}`,
+    hasTaxAmount !== undefined && sql`(tax_amount is not null) = ${hasTaxAmount}`,
+    hasReceipt !== undefined &&
+      sql`exists (
+        select from attachments
+        where attachments.user_id = ${userId} and attachments.id = transactions.attachment_id
+          and document_type = any(${RECEIPT_DOCUMENT_TYPES})
+      ) = ${hasReceipt}`,
     weekdays.length > 0 && sql`extract(isodow from date)::integer = any(${weekdays}::integer[])`,
     ...amountConditions.map(({ operator, amount }) => sql`amount_home ${sql.raw(operator)} ${amount}::numeric`),
     ...listValueConditions(
