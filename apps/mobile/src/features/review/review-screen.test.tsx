@@ -1,29 +1,17 @@
-import { buildDraftFields } from '@expense-tracker/domain/test';
+import { buildDraft, buildDraftFields, buildTransaction } from '@expense-tracker/domain/test';
 import { screen } from '@testing-library/react-native';
 
 import { fillInput, renderApp, tapControl } from '../../../test/render-app';
 
 const DRAFT_ID = crypto.randomUUID();
 
-function buildDraft(overrides = {}) {
-  return {
-    id: DRAFT_ID,
-    batchId: 'batch-id',
-    source: 'receipt',
-    status: 'ready',
-    fields: buildDraftFields(),
-    error: null,
-    errorCode: null,
-    attachmentId: 'attachment-id',
-    documentType: 'receipt',
-    createdAt: '2027-03-24T10:00:00.000Z',
-    ...overrides,
-  };
-}
-
-async function renderReview(fields = {}) {
-  const draft = buildDraft({ fields: buildDraftFields(fields) });
-  const app = await renderApp({ url: '/review/batch-id', routes: { 'GET /drafts': () => ({ drafts: [draft] }) } });
+async function renderReview(fields = {}, transactions = []) {
+  const draft = buildDraft({ id: DRAFT_ID, fields: buildDraftFields(fields) });
+  const app = await renderApp({
+    url: '/review/batch-id',
+    data: { transactions },
+    routes: { 'GET /drafts': () => ({ drafts: [draft] }) },
+  });
   await screen.findByText('Check AI-extracted values before saving');
   return app;
 }
@@ -109,5 +97,53 @@ describe('Review', () => {
     await tapControl('Retry');
 
     expect(await screen.findByLabelText('Amount')).toHaveDisplayValue('23.80');
+  });
+});
+
+describe('Review of a receipt that is already saved', () => {
+  const transaction = buildTransaction({ amount: '26.10', merchant: 'CAFE LINDEN', date: '2026-03-03' });
+
+  it('adds the receipt, with its converted tax, to that transaction', async () => {
+    const { listMutations } = await renderReview({}, [transaction]);
+
+    await tapControl(/^Possible duplicate of CAFE LINDEN/);
+    await tapControl('Add to the saved one');
+
+    expect(listMutations()).toMatchObject([
+      { type: 'attachDraft', payload: { draftId: DRAFT_ID, transactionId: transaction.id } },
+      { type: 'updateTransaction', payload: { amount: '26.10', currency: 'USD', taxAmount: '4.17' } },
+    ]);
+  });
+
+  it('removes the warning when the amount is corrected', async () => {
+    await renderReview({}, [transaction]);
+
+    await fillInput('Amount', '28.30');
+
+    expect(screen.queryByText(/Possible duplicate/)).toBeNull();
+  });
+});
+
+describe('Review of a failed scan', () => {
+  function renderFailure(url, overrides = {}) {
+    const failedDraft = buildDraft({ status: 'failed', fields: null, errorCode: 'unreadable', ...overrides });
+    const listDrafts = ({ query }) => ({ drafts: [query.batchId === 'batch-id' ? failedDraft : buildDraft()] });
+    return renderApp({ url, routes: { 'GET /drafts': listDrafts } });
+  }
+
+  it('shows a failure that has no message', async () => {
+    await renderFailure('/review/batch-id', { error: '' });
+
+    expect(await screen.findByText("Couldn't read this document")).toBeOnTheScreen();
+  });
+
+  it('continues with the next scan after manual entry', async () => {
+    await renderFailure('/review/batch-id?next=next-batch-id');
+
+    await tapControl('Enter manually');
+    await tapControl('4');
+    await tapControl('Save expense');
+
+    expect(await screen.findByDisplayValue('Café Linden')).toBeOnTheScreen();
   });
 });
