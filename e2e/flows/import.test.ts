@@ -9,12 +9,12 @@ const backend = await startBackend();
 it('selects nothing when a statement is imported a second time', async () => {
   const { page, user } = await openAppAsUser(backend);
   await importPdf(page, getSamplePath('statement-september-2026.pdf'));
-  await tapControl(page, 'Save 11 transactions');
-  await expect.poll(() => user.pullChanges()).toHaveProperty('transactions.length', 11);
+  await tapControl(page, 'Save 12 transactions');
+  await expect.poll(() => user.pullChanges()).toHaveProperty('transactions.length', 12);
 
   await importPdf(page, getSamplePath('statement-september-2026.pdf'));
 
-  await expectText(page, 'Nothing selected');
+  await expectText(page, 'None selected');
 });
 
 it('reads a protected invoice with the second password', async () => {

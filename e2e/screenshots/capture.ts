@@ -5,6 +5,7 @@ import { chunk } from 'es-toolkit';
 import sharp from 'sharp';
 import { afterAll } from 'vitest';
 
+import { expectText } from '../support/actions';
 import { PHONE_SCREENS } from '../support/browser';
 
 const OUTPUT_DIRECTORY = path.resolve(import.meta.dirname, '../../screenshots');
@@ -68,6 +69,7 @@ function writeContactSheet(filePath, images, { width, height }) {
 
 /**
  * Returns `captureState(page, stateName)`, which writes `screenshots/<group>/<state>-<variant>.png` for each variant.
+ * With `expectedText` as a third argument, it first waits for that text.
  * After the file's tests, the contact sheets `screenshots/<group>-<variant>-<number>.png` are written.
  */
 export function createStateRecorder(groupName) {
@@ -86,7 +88,10 @@ export function createStateRecorder(groupName) {
     }
   });
 
-  return async function captureState(page, stateName) {
+  return async function captureState(page, stateName, expectedText?) {
+    if (expectedText) {
+      await expectText(page, expectedText);
+    }
     await mkdir(groupDirectory, { recursive: true });
     for (const [variantName, variant] of Object.entries(VARIANTS)) {
       await applyVariant(page, variant);

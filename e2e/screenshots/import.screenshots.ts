@@ -1,6 +1,6 @@
 import { it, vi } from 'vitest';
 
-import { chooseFiles, expectText, getSamplePath, openAddOption, openAppAsUser, tapControl } from '../support/actions';
+import { chooseFiles, getSamplePath, openAddOption, openAppAsUser, tapControl } from '../support/actions';
 import { startBackend } from '../support/backend';
 import { buildCsvFile, importCsv, importPdf } from '../support/draft-actions';
 import { createStateRecorder } from './capture';
@@ -10,39 +10,34 @@ import { buildDraftFields } from '@expense-tracker/domain/test';
 const backend = await startBackend();
 const captureState = createStateRecorder('import');
 
-async function captureOnText(page, text, stateName) {
-  await expectText(page, text);
-  await captureState(page, stateName);
-}
-
 it('captures the import of a statement', async () => {
   const { page } = await openAppAsUser(backend, {
     homeCurrency: 'EUR',
     seedData: (user) => user.createTransaction({ amount: '46.18', date: '2026-09-01', merchant: 'Lidl' }),
   });
   await openAddOption(page, 'Import PDF');
-  await captureOnText(page, 'Choose a PDF', 'picker');
+  await captureState(page, 'picker', 'Choose a PDF');
   await chooseFiles(page, 'Choose a PDF', getSamplePath('no-receipt.jpg'));
-  await captureOnText(page, "isn't a PDF", 'wrong-type');
+  await captureState(page, 'wrong-type', "isn't a PDF");
   await chooseFiles(page, 'Choose a PDF', {
     name: 'year.pdf',
     mimeType: 'application/pdf',
     buffer: Buffer.alloc(11e6),
   });
-  await captureOnText(page, 'larger than the limit', 'too-large');
+  await captureState(page, 'too-large', 'larger than the limit');
 
   await chooseFiles(page, 'Choose a PDF', getSamplePath('statement-september-2026.pdf'));
-  await captureOnText(page, 'Rows add up', 'statement');
+  await captureState(page, 'statement', 'Rows add up');
   await tapControl(page, /Possible duplicate/);
-  await captureOnText(page, 'Already saved', 'row-duplicate');
+  await captureState(page, 'row-duplicate', 'Already saved');
   await tapControl(page, 'Edit row');
-  await captureOnText(page, 'Done', 'row-editor');
+  await captureState(page, 'row-editor', 'Done');
   await tapControl(page, 'Done');
   await tapControl(page, /Birchwood/, 'checkbox');
   await tapControl(page, 'Show only rows to check');
-  await captureOnText(page, 'Showing 3 rows', 'rows-to-check');
+  await captureState(page, 'rows-to-check', 'Showing 3 rows');
   await tapControl(page, /^Save \d/);
-  await captureOnText(page, 'Save and keep the rest', 'unselected-rows');
+  await captureState(page, 'unselected-rows', 'Save and keep the rest');
 });
 
 it('captures a protected invoice that was already paid', async () => {
@@ -51,27 +46,27 @@ it('captures a protected invoice that was already paid', async () => {
     seedData: (user) => user.createTransaction({ amount: '252.00', date: '2026-11-02', merchant: 'Fernhill' }),
   });
   await importPdf(page, getSamplePath('invoice-protected.pdf'));
-  await captureOnText(page, 'This PDF is protected', 'password');
+  await captureState(page, 'password', 'This PDF is protected');
   await page.getByLabel('Password').fill('wrong');
   await tapControl(page, 'Unlock');
-  await captureOnText(page, "doesn't open", 'wrong-password');
+  await captureState(page, 'wrong-password', "doesn't open");
   await page.getByLabel('Password').fill('sample');
   await tapControl(page, 'Unlock');
-  await captureOnText(page, 'Possible duplicate', 'invoice');
+  await captureState(page, 'invoice', 'Possible duplicate');
   await tapControl(page, /^Possible duplicate/);
-  await captureOnText(page, 'Already saved', 'invoice-duplicate');
+  await captureState(page, 'invoice-duplicate', 'Already saved');
 });
 
 it('captures a CSV import on the free plan', async () => {
   const { page } = await openAppAsUser(backend, { seedData: (user) => user.expireTrial() });
   await page.goto('/import');
-  await captureOnText(page, 'part of Pro', 'locked');
+  await captureState(page, 'locked', 'part of Pro');
   await tapControl(page, 'Import a CSV file instead');
-  await captureOnText(page, 'Choose a CSV file', 'csv-picker');
+  await captureState(page, 'csv-picker', 'Choose a CSV file');
   await chooseFiles(page, 'Choose a CSV file', buildCsvFile(['Name,City', 'Ada,London']));
-  await captureOnText(page, 'No transactions found', 'csv-unreadable');
+  await captureState(page, 'csv-unreadable', 'No transactions found');
   await importCsv(page, getSamplePath('ambiguous-dates.csv'));
-  await captureOnText(page, 'How are dates written?', 'date-question');
+  await captureState(page, 'date-question', 'How are dates written?');
 });
 
 it('captures the results of a failed or doubtful extraction', async () => {
@@ -86,14 +81,14 @@ it('captures the results of a failed or doubtful extraction', async () => {
     });
   const { page } = await openAppAsUser(backend, { homeCurrency: 'EUR' });
   await importPdf(page, getSamplePath('invoice-hosting.pdf'));
-  await captureOnText(page, 'Reading your PDF', 'extracting');
+  await captureState(page, 'extracting', 'Reading your PDF');
   failExtraction(new ExtractionError('unreadable', UNREADABLE_DOCUMENT_MESSAGE));
-  await captureOnText(page, "Couldn't read this document", 'unreadable');
+  await captureState(page, 'unreadable', "Couldn't read this document");
 
   await tapControl(page, 'Back');
   await importPdf(page, getSamplePath('statement-september-2026.pdf'));
-  await captureOnText(page, 'off the closing balance', 'balance-mismatch');
+  await captureState(page, 'balance-mismatch', 'off the closing balance');
   await tapControl(page, 'Back');
   await tapControl(page, '2 to review');
-  await captureOnText(page, '3 rows', 'to-review');
+  await captureState(page, 'to-review', '3 rows');
 });

@@ -60,6 +60,10 @@ describe('matchDuplicates', () => {
     expect(listReasons([{ currency: 'EUR', amount: '78.00' }], [STATEMENT], receipt)).toEqual(['otherCurrency']);
   });
 
+  it("does not match a message to yesterday's manual entry", () => {
+    expect(listReasons([{}], [{ date: '2026-06-09' }], { source: 'chat', documentType: null })).toEqual([null]);
+  });
+
   it('matches one of two identical purchases to one transaction', () => {
     expect(listReasons([{}, {}], [{}])).toEqual(['sameDate', null]);
   });

@@ -56,21 +56,29 @@ function toPayment(fields: PaymentFields, source: PaymentSource, merchantKey: st
   };
 }
 
+/**
+ * Whether a transaction outside the batch's dates can be a duplicate. The coffee that ends one statement is not the one
+ * that starts the next, and the coffee in today's message is not the one that the user entered yesterday.
+ */
+function canDateDiffer(draft: PaymentSource, transaction: PaymentSource): boolean {
+  if (draft.source === 'chat' || draft.source === 'voice') {
+    return getOrigin(transaction) !== 'other';
+  }
+  return getOrigin(draft) !== 'tableRow' || getOrigin(transaction) !== 'tableRow';
+}
+
 function listSavedPayments(drafts: ReadyDraft[], history: TransactionHistory): SavedPayment[] {
   const period = findDraftPeriod(drafts);
-  if (!period) {
+  const [firstDraft] = drafts;
+  if (!period || !firstDraft) {
     return [];
   }
-  const isTable = drafts.every((draft) => getOrigin(draft) === 'tableRow');
-  // Consecutive statements do not overlap: the coffee on 31 August is not the one on 1 September.
-  const isFromOtherStatement = (transaction: Transaction): boolean =>
-    isTable && getOrigin(transaction) === 'tableRow' && !isDateInPeriod(transaction.date, period);
   return history
     .queryTransactions({
       from: addDays(period.from, -MAX_INVOICE_PAYMENT_DAYS),
       to: addDays(period.to, MAX_INVOICE_PAYMENT_DAYS),
     })
-    .filter((transaction) => !isFromOtherStatement(transaction))
+    .filter((transaction) => isDateInPeriod(transaction.date, period) || canDateDiffer(firstDraft, transaction))
     .map((transaction) => ({
       payment: toPayment(transaction, transaction, transaction.merchantKey, transaction.rateToHome),
       transaction,

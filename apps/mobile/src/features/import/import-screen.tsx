@@ -16,11 +16,11 @@ import { useFileImport } from './use-file-import';
 const SCREEN_TEXTS = {
   pdf: {
     title: 'Import PDF',
-    heading: 'An invoice or a whole statement',
+    heading: 'Invoices and statements',
     description: 'Add a month of transactions from any bank, with no bank login.',
     feature: { icon: Scale, title: 'Checked against the balance' },
     pickLabel: 'Choose a PDF',
-    linkLabel: 'Import a CSV file instead',
+    linkLabel: 'Import a PDF instead',
   },
   csv: {
     title: 'Import CSV',
@@ -28,7 +28,7 @@ const SCREEN_TEXTS = {
     description: 'Use an export from your bank or another tracker. Free on every plan.',
     feature: { icon: Columns3, title: 'Columns are found for you' },
     pickLabel: 'Choose a CSV file',
-    linkLabel: 'Import a PDF instead',
+    linkLabel: 'Import a CSV file instead',
   },
 };
 const SHARED_FEATURES = [

@@ -32,6 +32,13 @@ async function renderRows(rows, { transactions = [], balanceCheck } = {}) {
   return { drafts, listPayloads, listSavedRows };
 }
 
+async function fillMissingDate(date) {
+  await tapControl(/Needs a date/);
+  await tapControl('Date: Add a date');
+  await fillInput('Selected date', date);
+  await tapControl('Done');
+}
+
 describe('Import', () => {
   it.each([
     [{ name: 'statement.pdf', size: 10_485_761 }, /larger than the limit of 10 MB/],
@@ -106,13 +113,18 @@ describe('Review of several rows', () => {
   it('saves a row once its missing date is filled', async () => {
     const { listSavedRows } = await renderRows([{ date: null }, {}]);
 
-    await tapControl(/Needs a date/);
-    await tapControl('Date: Add a date');
-    await fillInput('Selected date', '2027-03-20');
-    await tapControl('Done');
+    await fillMissingDate('2027-03-20');
     await tapControl('Save 2 transactions');
 
     expect(listSavedRows()).toMatchObject([{ date: '2027-03-20' }, { date: '2026-03-02' }]);
+  });
+
+  it('finds a duplicate once the missing date of its row is filled', async () => {
+    await renderRows([{ merchant: 'Rent', amount: '950.00', date: null }, {}], { transactions: [SAVED_RENT] });
+
+    await fillMissingDate('2026-03-02');
+
+    expect(await screen.findByText('Possible duplicate')).toBeOnTheScreen();
   });
 
   it('applies an expense category only to the selected expenses', async () => {

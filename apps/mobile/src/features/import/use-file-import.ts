@@ -3,6 +3,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { router } from 'expo-router';
 import { useState } from 'react';
 
+import { useDeviceAdapters } from '../../device/device-adapters';
 import { useBatchUploader } from '../drafts/use-batch-uploader';
 import { getReviewHref } from '../review/review-route';
 import { findFileError, IMPORT_FORMATS, type ImportKind, sanitizeFileName } from './import-formats';
@@ -11,6 +12,7 @@ type FileImport = { importFile: () => void; isImporting: boolean; errorMessage: 
 
 /** Opens the system's document picker, queues the chosen file and continues in Review. */
 export function useFileImport(kind: ImportKind): FileImport {
+  const { fileStorage } = useDeviceAdapters();
   const uploadBatch = useBatchUploader();
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
 
@@ -23,7 +25,11 @@ export function useFileImport(kind: ImportKind): FileImport {
     }
     const fileError = findFileError(file, kind);
     setErrorMessage(fileError);
-    return fileError === null ? uploadBatch({ kind, fileName: sanitizeFileName(file.name), uri: file.uri }) : null;
+    if (fileError !== null) {
+      fileStorage.deleteCachedFile(file.uri);
+      return null;
+    }
+    return uploadBatch({ kind, fileName: sanitizeFileName(file.name), uri: file.uri });
   }
 
   function openReview(batchId: string | null): void {

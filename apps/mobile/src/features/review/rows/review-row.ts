@@ -1,12 +1,9 @@
 import {
-  type CalendarDate,
   type Category,
   type DraftFields,
   type DuplicateMatch,
-  findAmountError,
   getNameKey,
   isLowConfidence,
-  MIN_TRANSACTION_DATE,
   type ReadyDraft,
 } from '@expense-tracker/domain';
 import { differenceBy, mapValues, pick, uniqBy } from 'es-toolkit';
@@ -18,15 +15,19 @@ export type ReviewRow = ReadyDraft & {
   /** Never true together with `missingField`. */
   isSelected: boolean;
   /** The first field that keeps the row from being saved. */
-  missingField: CheckedField | null;
+  missingField: keyof typeof MISSING_FIELD_LABELS | null;
   duplicate: DuplicateMatch | undefined;
 };
 
-type CheckedField = (typeof CHECKED_FIELDS)[number];
 type RowFlag = { label: string; tone: 'danger' | 'warning' | 'neutral' };
 
 const CHECKED_FIELDS = ['amount', 'date', 'type'] as const;
-const MISSING_FIELD_LABELS = { amount: 'Needs an amount', date: 'Needs a date', type: 'Needs a type' };
+const MISSING_FIELD_LABELS = {
+  amount: 'Needs an amount',
+  taxAmount: 'Needs a valid tax',
+  date: 'Needs a date',
+  type: 'Needs a type',
+};
 const TRANSFER_LABELS = {
   cardRepayment: 'Card repayment',
   ownAccount: 'Looks like a transfer',
@@ -34,22 +35,8 @@ const TRANSFER_LABELS = {
   cashWithdrawal: 'Cash withdrawal',
 };
 
-/** Checks only what extraction can leave invalid, because the whole schema is too slow for thousands of rows. */
-export function findMissingField(
-  { amount, currency, date, type }: DraftFields,
-  maxDate: CalendarDate,
-): CheckedField | null {
-  if (amount === null || Number(amount) === 0 || findAmountError(amount, currency)) {
-    return 'amount';
-  }
-  if (date === null || date < MIN_TRANSACTION_DATE || date > maxDate) {
-    return 'date';
-  }
-  return type === null ? 'type' : null;
-}
-
 /** Probable duplicates and transfers start unselected. */
-export function isSuggested({ duplicate, fields, missingField }: Omit<ReviewRow, 'isSelected'>): boolean {
+export function isSuggested({ duplicate, fields, missingField }: ReviewRow): boolean {
   return !missingField && !duplicate && !fields.transferKind;
 }
 

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { createStore } from 'zustand/vanilla';
 
 import type { ReviewedFields } from '../../drafts/resolve-draft';
-import { applyEdit, isSuggested, type ReviewRow } from './review-row';
+import { applyEdit, type ReviewRow } from './review-row';
 import type { RowActions } from './use-review-rows';
 
 export type RowEditorRequest = { row: ReviewRow; onSubmit: (fields: ReviewedFields) => void };
@@ -10,15 +10,12 @@ export type RowEditorRequest = { row: ReviewRow; onSubmit: (fields: ReviewedFiel
 /** Passes the request to the editor's screen, because route parameters are only text. That screen clears it. */
 export const rowEditorStore = createStore<{ request: RowEditorRequest | null }>(() => ({ request: null }));
 
-export function openRowEditor(row: ReviewRow, { editRows, setRowSelected }: RowActions): void {
+export function openRowEditor(row: ReviewRow, { editRows }: RowActions): void {
   function onSubmit(edited: ReviewedFields): void {
     editRows(
       ({ id }) => id === row.id,
       (fields) => applyEdit(fields, edited),
     );
-    if (row.missingField) {
-      setRowSelected(row.id, isSuggested({ ...row, missingField: null }));
-    }
   }
 
   rowEditorStore.setState({ request: { row, onSubmit } });

@@ -14,6 +14,7 @@ import {
 } from '../../../ui';
 import { useDraftActions } from '../../drafts/use-draft-actions';
 import { tryWrite } from '../../entry/try-write';
+import { useIsCompactLayout } from '../../entry/use-is-compact-layout';
 import { useLeaveScreen } from '../../entry/use-leave-screen';
 import { useReviewRoute } from '../review-route';
 import { type ReviewRow, toReviewedDraft } from './review-row';
@@ -23,7 +24,7 @@ type SaveControlsProps = { rows: ReviewRow[]; hasChanges: boolean; actions: RowA
 
 /** Save skips unselected duplicates and transfers, and says so. It asks before it drops any other row. */
 export function SaveControls({ rows, hasChanges, actions }: SaveControlsProps): ReactNode {
-  const { formatCount } = useFormatters();
+  const { formatCount, formatNumber } = useFormatters();
   const { saveDrafts, discardDrafts } = useDraftActions();
   const { finishReview } = useReviewRoute();
   const { isLeaving, leaveScreen } = useLeaveScreen();
@@ -32,6 +33,7 @@ export function SaveControls({ rows, hasChanges, actions }: SaveControlsProps): 
   const [selectedRows, unselectedRows] = partition(rows, ({ isSelected }) => isSelected);
   const needsConfirmation = unselectedRows.some(({ duplicate, fields }) => !duplicate && !fields.transferKind);
   const selectedLabel = formatCount(selectedRows.length, 'transaction');
+  const saveLabel = `Save ${useIsCompactLayout() ? formatNumber(selectedRows.length) : selectedLabel}`;
   const unselectedLabel = formatCount(unselectedRows.length, 'unselected row');
 
   function closeBatch(discardedRows: ReviewRow[]): void {
@@ -63,7 +65,7 @@ export function SaveControls({ rows, hasChanges, actions }: SaveControlsProps): 
         <Button variant="secondary" label="Discard" onPress={discardSheet.openSheet} />
         <Button
           isFlexible
-          label={selectedRows.length > 0 ? `Save ${selectedLabel}` : 'Nothing selected'}
+          label={selectedRows.length > 0 ? saveLabel : 'None selected'}
           isDisabled={selectedRows.length === 0 || isLeaving}
           onPress={needsConfirmation ? remainderSheet.openSheet : saveAndClose}
         />

@@ -3,8 +3,8 @@ import { useMemo, useState } from 'react';
 
 import { useFormatters } from '../../../ui';
 import { useReplicaView } from '../../account/use-account';
-import { findDuplicates } from '../find-duplicates';
-import { findMissingField, isSuggested, type ReviewRow } from './review-row';
+import { checkRows } from './check-rows';
+import type { ReviewRow } from './review-row';
 
 type RowPredicate = (row: ReviewRow) => boolean;
 
@@ -18,44 +18,39 @@ export type RowActions = {
 
 type ReviewRows = { rows: ReviewRow[]; hasChanges: boolean; actions: RowActions };
 
-/** Holds the selection and the edits. `drafts` are read once, so that a sync never changes what the user has chosen. */
+function toUncheckedRow(draft: ReadyDraft): ReviewRow {
+  return { ...draft, isSelected: true, missingField: null, duplicate: undefined };
+}
+
+/** Holds the selection and the edits. Its inputs are read once, so that a sync never changes what the user has chosen. */
 export function useReviewRows(batch: DraftsResponse, drafts: ReadyDraft[]): ReviewRows {
   const view = useReplicaView();
-  const maxDate = getMaxTransactionDate(useFormatters().today);
-  const [initialRows] = useState(() => {
-    const duplicates = findDuplicates(view, batch, drafts);
-    return drafts.map((draft): ReviewRow => {
-      const row = {
-        ...draft,
-        missingField: findMissingField(draft.fields, maxDate),
-        duplicate: duplicates.get(draft.id),
-      };
-      return { ...row, isSelected: isSuggested(row) };
-    });
-  });
+  const { today } = useFormatters();
+  const [context] = useState(() => ({ batch, view, maxDate: getMaxTransactionDate(today) }));
+  const [initialRows] = useState(() => checkRows(drafts.map(toUncheckedRow), context));
   const [rows, setRows] = useState(initialRows);
 
-  // Stable, so that a change renders only the rows that it affects.
+  // Stable, so that a change of the selection renders only the rows that it affects.
   const actions = useMemo((): RowActions => {
-    const updateRows = (updateRow: (row: ReviewRow) => ReviewRow): void => setRows((current) => current.map(updateRow));
-    const selectRows = (shouldSelect: RowPredicate): void =>
-      updateRows((row) => {
+    function selectRows(shouldSelect: RowPredicate): void {
+      function selectRow(row: ReviewRow): ReviewRow {
         const isSelected = !row.missingField && shouldSelect(row);
         return isSelected === row.isSelected ? row : { ...row, isSelected };
-      });
-    function replaceFields(row: ReviewRow, fields: DraftFields): ReviewRow {
-      const missingField = findMissingField(fields, maxDate);
-      return { ...row, fields, missingField, isSelected: row.isSelected && !missingField };
+      }
+      setRows((current) => current.map(selectRow));
     }
 
     return {
       selectRows,
       setRowSelected: (id, isSelected) => selectRows((row) => (row.id === id ? isSelected : row.isSelected)),
-      editRows: (shouldEdit, editFields) =>
-        updateRows((row) => (shouldEdit(row) ? replaceFields(row, editFields(row.fields)) : row)),
+      editRows(shouldEdit, editFields) {
+        const editRow = (row: ReviewRow): ReviewRow =>
+          shouldEdit(row) ? { ...row, fields: editFields(row.fields) } : row;
+        setRows((current) => checkRows(current.map(editRow), context));
+      },
       removeSelectedRows: () => setRows((current) => current.filter(({ isSelected }) => !isSelected)),
     };
-  }, [maxDate]);
+  }, [context]);
 
   return { rows, hasChanges: rows !== initialRows, actions };
 }
