@@ -85,6 +85,15 @@ describe('recognizePage on a Latin receipt', () => {
 
 describe('recognizePage on other scripts', () => {
   it.each([
+    ['Vietnamese', ['Cửa hàng Hương Việt', 'Phở bò tái nạm', 'Nước ép dứa', 'Tổng cộng', 'Tiền thừa trả lại']],
+    ['Finnish', ['KÄTEINEN', 'MAITO KEVYT', 'PÄÄRYNÄ', 'YHTEENSÄ', 'KIITOS KÄYNNISTÄ']],
+  ])('does not mistake %s for one', async (_language, labels) => {
+    const lines = await recognizeLines(drawReceipt(labels.map((label) => [label, '12.50'])));
+
+    expect(lines.join(' ')).toMatch(/^[\p{sc=Latin}\P{L}]+$/u);
+  });
+
+  it.each([
     ['Russian', 'monospace', ['Магазин Березка', 'Молоко', 'Хлеб пшеничный', 'Итого', 'Спасибо за покупку']],
     ['Ukrainian', 'monospace', ['Фіскальний чек', 'Молоко', 'Хліб український', 'Всього', 'Дякуємо за покупку']],
     ['Greek', 'sans', ['ΑΠΟΔΕΙΞΗ ΛΙΑΝΙΚΗΣ', 'ΚΑΦΕΣ ΦΙΛΤΡΟΥ', 'ΤΥΡΟΠΙΤΑ', 'ΣΥΝΟΛΟ', 'ΕΥΧΑΡΙΣΤΟΥΜΕ ΠΟΛΥ']],

@@ -1,16 +1,9 @@
 import { ExtractionError } from '@expense-tracker/domain';
 
-import { calculateMedian, calculateSum, clampValue, sampleEvenly } from '../statistics';
+import { calculateMedian, calculateSum, clampValue } from '../statistics';
 import { getPageAngle, rotatePoint, type TextRegion } from '../text-region';
-import {
-  getCharacterAspectRatio,
-  getMeanConfidence,
-  getText,
-  type Glyph,
-  isReliable,
-  type Recognition,
-  removeSpaces,
-} from './recognition';
+import { orientRegions, SAMPLE_RESOLUTION } from './orient-regions';
+import { getCharacterAspectRatio, getText, type Glyph, type Recognition, removeSpaces } from './recognition';
 import type { RegionReader, Resolution } from './recognize-region';
 
 /** The height of a crop and the width that it gives each character, in pixels. Time is proportional to both. */
@@ -18,14 +11,8 @@ type Quality = { height: number; characterWidth: number };
 
 const FAST_QUALITY: Quality = { height: 32, characterWidth: 17 };
 const ACCURATE_QUALITY: Quality = { height: 48, characterWidth: 20 };
-const SAMPLE_RESOLUTION: Resolution = { height: 32, stretch: 1.5 };
 const [MIN_STRETCH, MAX_STRETCH] = [0.9, 2.2];
-
-const SAMPLE_SIZE = 8;
-const MIN_SAMPLE_ELONGATION = 2.5;
 const MIN_GLYPH_COUNT_FOR_PITCH = 4;
-/** Upside-down text never reaches this, so a sample that does is not tried the other way up. */
-const MIN_UPRIGHT_CONFIDENCE = 0.88;
 
 const HEADER_REGION_COUNT = 4;
 const MIN_ACCEPTED_CONFIDENCE = 0.8;
@@ -41,18 +28,11 @@ export async function recognizeText(readRegion: RegionReader, regions: TextRegio
   if (calculateSum(regions.map(({ width, height }) => width / height)) > MAX_TOTAL_ELONGATION) {
     throw new ExtractionError('limit_exceeded', EXCESS_TEXT_MESSAGE);
   }
-  const sampleRegions = sampleEvenly(
-    regions.filter(({ width, height }) => width >= MIN_SAMPLE_ELONGATION * height),
-    SAMPLE_SIZE,
-  );
-  const { sample, isUpsideDown } = await readSampleUpright(readRegion, sampleRegions);
+  const { uprightRegions, sample } = await orientRegions(readRegion, regions);
   const resolution = fitResolution(sample, FAST_QUALITY);
-  const otherRegions = regions
-    .filter((region) => !sampleRegions.includes(region))
-    .map((region) => (isUpsideDown ? flipRegion(region) : region));
 
   return Promise.all(
-    sortFromTop([...sample.map(({ region }) => region), ...otherRegions]).map(async (region, index) => {
+    sortFromTop(uprightRegions).map(async (region, index) => {
       const sampled = sample.find((recognition) => recognition.region === region);
       const recognition = sampled ?? (await readRegion(region, resolution));
       const fieldGlyphs = index < HEADER_REGION_COUNT ? recognition.glyphs : selectNumberGlyphs(recognition.glyphs);
@@ -62,23 +42,6 @@ export async function recognizeText(readRegion: RegionReader, regions: TextRegio
       return isDoubtful ? readAccurately(readRegion, recognition) : recognition;
     }),
   );
-}
-
-async function readSampleUpright(
-  readRegion: RegionReader,
-  regions: TextRegion[],
-): Promise<{ sample: Recognition[]; isUpsideDown: boolean }> {
-  const sample = await Promise.all(regions.map((region) => readRegion(region, SAMPLE_RESOLUTION)));
-  if (getMeanConfidence(sample.flatMap(({ glyphs }) => glyphs)) >= MIN_UPRIGHT_CONFIDENCE) {
-    return { sample, isUpsideDown: false };
-  }
-  const flippedSample = await Promise.all(regions.map((region) => readRegion(flipRegion(region), SAMPLE_RESOLUTION)));
-  const isUpsideDown = countReliableGlyphs(flippedSample) > countReliableGlyphs(sample);
-  return { sample: isUpsideDown ? flippedSample : sample, isUpsideDown };
-}
-
-function countReliableGlyphs(recognitions: Recognition[]): number {
-  return recognitions.flatMap(({ glyphs }) => removeSpaces(glyphs)).filter(isReliable).length;
 }
 
 /** Returns the resolution at which the characters of `recognitions` are `characterWidth` pixels wide. */
@@ -103,13 +66,10 @@ function isTooCondensed(recognition: Recognition, { height, stretch }: Resolutio
 /** Reads a region again at a higher resolution, and keeps the first result only when it explains more characters. */
 async function readAccurately(readRegion: RegionReader, first: Recognition): Promise<Recognition> {
   const second = await readRegion(first.region, fitResolution([first], ACCURATE_QUALITY));
+  // A character counts for its result when it is more likely right than wrong.
   const sumEvidence = ({ glyphs }: Recognition): number =>
     calculateSum(removeSpaces(glyphs).map(({ confidence }) => confidence - 0.5));
   return sumEvidence(first) > sumEvidence(second) ? first : second;
-}
-
-function flipRegion(region: TextRegion): TextRegion {
-  return { ...region, angle: region.angle + Math.PI, curvature: -region.curvature };
 }
 
 function sortFromTop(regions: TextRegion[]): TextRegion[] {

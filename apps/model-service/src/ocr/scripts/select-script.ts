@@ -34,9 +34,7 @@ export async function selectScript(
     return (await scoreScript(readTokens, JAPANESE, sample)) >= MIN_KANA_SCORE ? JAPANESE : null;
   }
 
-  const getPrior = ({ locales, lookalikeFamily }: Script): number =>
-    (locales.includes(locale.split('-')[0] ?? '') ? LOCALE_SCORE : 0) -
-    (family !== 'other' && lookalikeFamily !== family ? OTHER_FAMILY_PENALTY : 0);
+  const getPrior = (script: Script): number => calculatePrior(script, family, locale);
   const plausibleScripts = SCRIPTS.filter(({ lookalikeFamily }) => family === 'other' || lookalikeFamily);
   const candidates: ScoredScript[] = [];
   for (const script of plausibleScripts.sort((first, second) => getPrior(second) - getPrior(first))) {
@@ -62,6 +60,12 @@ export async function selectScript(
       })),
   );
   return rankScripts(finalists, MIN_ACCEPTED_SCORE)[0]?.script ?? null;
+}
+
+function calculatePrior({ locales, lookalikeFamily }: Script, family: ScriptFamily, locale: string): number {
+  const isDeviceLanguage = locales.includes(locale.split('-')[0] ?? '');
+  const contradictsFamily = family !== 'other' && lookalikeFamily !== family;
+  return (isDeviceLanguage ? LOCALE_SCORE : 0) - (contradictsFamily ? OTHER_FAMILY_PENALTY : 0);
 }
 
 function rankScripts(candidates: ScoredScript[], minScore: number): ScoredScript[] {
