@@ -16,7 +16,7 @@ const CYRILLIC_LOOKALIKE_PATTERN = /[CWbcy]/;
 const GREEK_LOOKALIKE_PATTERN = /[IYZ∑△\p{sc=Greek}]/u;
 const MIN_WORD_LENGTH = 4;
 const MIN_LOOKALIKE_WORD_COUNT = 4;
-const MIN_LOOKALIKE_WORD_SHARE = 0.2;
+const MIN_LOOKALIKE_WORD_SHARE = 0.14;
 
 export function classifyScriptFamily(recognitions: Recognition[]): ScriptFamily {
   const letters = recognitions.flatMap(({ glyphs }) => glyphs).filter(isLetter);
