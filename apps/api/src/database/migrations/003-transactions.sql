@@ -92,8 +92,10 @@ create table transactions (
   foreign key (user_id, category_id) references categories,
   foreign key (user_id, attachment_id) references attachments
 );
-create index transactions_by_version on transactions (user_id, version, id);
-create index transactions_by_date on transactions (user_id, date);
+-- "is not null" is always true, but restricts an index to queries that compare that column. For a user who is missing
+-- from its statistics, the planner would otherwise use these for lookups by id, each scanning all of the user's rows.
+create index transactions_by_version on transactions (user_id, version, id) where version is not null;
+create index transactions_by_date on transactions (user_id, date) where date is not null;
 create index transactions_by_attachment on transactions (user_id, attachment_id) where attachment_id is not null;
 create index transactions_with_estimated_rate on transactions (date, user_id) where is_rate_estimated;
 call protect_user_table('transactions');
@@ -119,7 +121,7 @@ create table tombstones (
   version bigint not null,
   primary key (user_id, type, id)
 );
-create index tombstones_by_version on tombstones (user_id, version, id);
+create index tombstones_by_version on tombstones (user_id, version, id) where version is not null;
 call protect_user_table('tombstones');
 
 create table mutation_results (

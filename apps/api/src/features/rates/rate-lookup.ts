@@ -21,7 +21,7 @@ export async function loadRateLookup(scope: WriteScope, rows: RateRow[]): Promis
   const { homeCurrency } = scope;
   const foreignRows = rows.flatMap(listRateKeyFields).filter(({ currency }) => currency !== homeCurrency);
   const requests = uniqBy(foreignRows, getRateKey).map(({ currency, date }) => ({ currency, date, homeCurrency }));
-  const results = await findAdjacentSnapshots(scope, requests);
+  const results = requests.length === 0 ? [] : await findAdjacentSnapshots(scope, requests);
   const foreignRates = new Map(
     results.map((result) => [getRateKey(result), getExchangeRate(result.snapshots, result)]),
   );

@@ -12,8 +12,9 @@ export function getVersionEnd(version: number): SyncPosition {
 
 export const START_POSITION = getVersionEnd(0);
 
+/** The planner needs the plain comparison of `version` to use the partial indexes on that column. */
 export function isAfterPosition({ version, id }: SyncPosition): RawBuilder<boolean> {
-  return sql`(version, id) > (${version}, ${id})`;
+  return sql`version >= ${version} and (version, id) > (${version}, ${id})`;
 }
 
 export function isUpToPosition({ version, id }: SyncPosition): RawBuilder<boolean> {
