@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { getCalendarDate, isCalendarDate } from './calendar-date';
+import { addMonths, getCalendarDate, isCalendarDate } from './calendar-date';
 
 describe('getCalendarDate', () => {
   it.each([
@@ -20,5 +20,14 @@ describe('isCalendarDate', () => {
     ['2026-03-02T00:00', false],
   ])('classifies "%s" as %s', (text, expected) => {
     expect(isCalendarDate(text)).toBe(expected);
+  });
+});
+
+describe('addMonths', () => {
+  it.each([
+    ['2026-12', 1, '2027-01'],
+    ['2026-03', -15, '2024-12'],
+  ])('moves %s by %i months', (month, monthCount, expected) => {
+    expect(addMonths(month, monthCount)).toBe(expected);
   });
 });

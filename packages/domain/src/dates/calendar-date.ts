@@ -1,4 +1,4 @@
-import { DateTime } from 'luxon';
+import { DateTime, type DateTimeMaybeValid } from 'luxon';
 
 /** A calendar date as "YYYY-MM-DD". It is never an instant, and it sorts as text. */
 export type CalendarDate = string;
@@ -11,9 +11,17 @@ export const EARLIEST_TIME_ZONE = 'UTC+14';
 
 const CALENDAR_DATE_PATTERN = /^\d{4}-\d{2}-\d{2}$/;
 
+/** Several times faster than `DateTime.fromISO`, which tries every ISO 8601 format. */
+function parseDate(date: CalendarDate): DateTimeMaybeValid {
+  if (!CALENDAR_DATE_PATTERN.test(date)) {
+    return DateTime.invalid('date must have the format YYYY-MM-DD');
+  }
+  return DateTime.utc(Number(date.slice(0, 4)), Number(date.slice(5, 7)), Number(date.slice(8)));
+}
+
 /** Returns midnight UTC of `date`. Calendar arithmetic runs in UTC, which has no daylight saving. */
 export function toDateTime(date: CalendarDate): DateTime<true> {
-  const dateTime = DateTime.fromISO(date, { zone: 'utc' });
+  const dateTime = parseDate(date);
   if (!dateTime.isValid) {
     throw new RangeError(`date must be a valid YYYY-MM-DD date, received "${date}"`);
   }
@@ -21,7 +29,7 @@ export function toDateTime(date: CalendarDate): DateTime<true> {
 }
 
 export function isCalendarDate(text: string): boolean {
-  return CALENDAR_DATE_PATTERN.test(text) && DateTime.fromISO(text, { zone: 'utc' }).isValid;
+  return parseDate(text).isValid;
 }
 
 /** Returns the date of `instant` in `timeZone`. The app omits `timeZone`: named zones are unreliable in Hermes. */
@@ -47,5 +55,7 @@ export function getMonth(date: CalendarDate): CalendarMonth {
 }
 
 export function addMonths(month: CalendarMonth, monthCount: number): CalendarMonth {
-  return getMonth(toDateTime(`${month}-01`).plus({ months: monthCount }).toISODate());
+  const firstDay = new Date(`${month}-01T00:00:00Z`);
+  firstDay.setUTCMonth(firstDay.getUTCMonth() + monthCount);
+  return getMonth(firstDay.toISOString());
 }

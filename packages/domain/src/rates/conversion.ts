@@ -22,6 +22,8 @@ const RATE_DECIMALS = 18;
 const RateDecimal = Big();
 RateDecimal.DP = RATE_DECIMALS;
 
+const IDENTITY_RATE = new RateDecimal(1).toFixed(RATE_DECIMALS);
+
 function findClosestSnapshot(snapshots: readonly RateSnapshot[], date: CalendarDate): RateSnapshot | undefined {
   const newestFirst = [...snapshots].sort((left, right) => (left.date < right.date ? 1 : -1));
   return newestFirst.find((snapshot) => snapshot.date <= date) ?? newestFirst.at(-1);
@@ -34,7 +36,7 @@ function findClosestSnapshot(snapshots: readonly RateSnapshot[], date: CalendarD
 export function getExchangeRate(snapshots: readonly RateSnapshot[], request: RateRequest): ExchangeRate {
   const { currency, homeCurrency, date } = request;
   if (currency === homeCurrency) {
-    return { rateToHome: new RateDecimal(1).toFixed(RATE_DECIMALS), rateDate: date, isRateEstimated: false };
+    return { rateToHome: IDENTITY_RATE, rateDate: date, isRateEstimated: false };
   }
 
   const usableSnapshots = snapshots.filter(({ rates }) => currency in rates && homeCurrency in rates);

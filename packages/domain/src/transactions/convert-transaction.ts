@@ -36,13 +36,17 @@ export function convertTransactionAmounts(
   homeCurrency: string,
   stored?: ConvertedAmounts & RateFields,
 ): ConvertedAmounts {
-  const { amount, currency, date, taxAmount } = fields;
+  const { currency, date, taxAmount } = fields;
+  const amount = normalizeAmount(fields.amount, currency);
   const { chargedAmount, chargedCurrency } = normalizeCharge(fields);
   const keepsRate = stored !== undefined && !needsNewRate(stored, fields);
   const { rateToHome, rateDate, isRateEstimated } = keepsRate ? stored : getRate(fields);
 
   function calculateAmountHome(): DecimalString {
-    if (chargedAmount === null || chargedCurrency === null || currency === homeCurrency) {
+    if (currency === homeCurrency) {
+      return amount;
+    }
+    if (chargedAmount === null || chargedCurrency === null) {
       return convertAmount(amount, rateToHome, homeCurrency);
     }
     if (keepsRate && stored.chargedAmount === chargedAmount && stored.chargedCurrency === chargedCurrency) {
@@ -52,7 +56,7 @@ export function convertTransactionAmounts(
   }
 
   return {
-    amount: normalizeAmount(amount, currency),
+    amount,
     currency,
     taxAmount: taxAmount === null ? null : normalizeAmount(taxAmount, currency),
     chargedAmount,

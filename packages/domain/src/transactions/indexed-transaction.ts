@@ -19,10 +19,18 @@ export function getSearchKey({ merchant, note }: Pick<Transaction, 'merchant' | 
   return normalizeText(`${merchant} ${note}`);
 }
 
+function calculateHomeTax({ taxAmount, currency, rateToHome }: Transaction, homeCurrency: string): bigint {
+  if (taxAmount === null) {
+    return 0n;
+  }
+  // Most rows are in the home currency, and skip the slow decimal multiplication.
+  const homeTax = currency === homeCurrency ? taxAmount : convertAmount(taxAmount, rateToHome, homeCurrency);
+  return toMinorUnits(homeTax, homeCurrency);
+}
+
 export function indexTransaction(transaction: Transaction, homeCurrency: string): IndexedTransaction {
   const { amountHome, taxAmount, rateToHome, merchant, note } = transaction;
   const sign = transaction.isRefund ? -1n : 1n;
-  const homeTax = taxAmount === null ? '0' : convertAmount(taxAmount, rateToHome, homeCurrency);
   // Listing the fields gives all rows one hidden class. With spread syntax, each later read is several times slower.
   return {
     id: transaction.id,
@@ -49,7 +57,7 @@ export function indexTransaction(transaction: Transaction, homeCurrency: string)
     createdAt: transaction.createdAt,
     updatedAt: transaction.updatedAt,
     homeMinorUnits: sign * toMinorUnits(amountHome, homeCurrency),
-    homeTaxMinorUnits: sign * toMinorUnits(homeTax, homeCurrency),
+    homeTaxMinorUnits: sign * calculateHomeTax(transaction, homeCurrency),
     merchantKey: getMerchantKey(merchant),
     searchKey: getSearchKey(transaction),
   };

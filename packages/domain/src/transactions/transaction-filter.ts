@@ -87,6 +87,6 @@ export function filterTransactions<Row extends IndexedTransaction>(
       !excludedKeywordPattern?.test(row.searchKey) &&
       (!weekdays?.length || weekdays.includes(getWeekday(row.date))) &&
       (!amountConditions || amountConditions.every((condition) => meetsAmountCondition(row.amountHome, condition))) &&
-      matchesSearch(row),
+      (searchText === '' || matchesSearch(row)),
   );
 }
