@@ -20,3 +20,9 @@ export function BottomSheetScrollView(props) {
 export function useBottomSheetScrollableCreator() {
   return BottomSheetScrollView;
 }
+
+const modalControls = { dismissAll: jest.fn() };
+
+export function useBottomSheetModal() {
+  return modalControls;
+}

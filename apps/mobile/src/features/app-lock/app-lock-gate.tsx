@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect } from 'react';
+import { createContext, type ReactNode, useEffect } from 'react';
 import { BackHandler, Modal, Platform, StyleSheet } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
 import { useStore } from 'zustand';
@@ -8,6 +8,9 @@ import { Column } from '../../ui';
 import { useAccount } from '../account/use-account';
 import { LockScreen } from './lock-screen';
 import { useLockStatus } from './use-lock-status';
+
+/** False while the lock screen covers the app. */
+export const IsAppUnlockedContext = createContext(false);
 
 /** Covers an open native modal too. iOS cannot present a second modal from the same view controller. */
 function WindowOverlay({ children }: { children: ReactNode }): ReactNode {
@@ -40,7 +43,7 @@ export function AppLockGate({ children }: { children: ReactNode }): ReactNode {
     <>
       {/* Not collapsable: a change of flattening would detach the native stack from its parent. */}
       <Column isFlexible collapsable={false} aria-hidden={isHidden} style={isHidden && styles.hidden}>
-        {children}
+        <IsAppUnlockedContext value={!isHidden}>{children}</IsAppUnlockedContext>
       </Column>
       {isHidden && (
         <WindowOverlay>

@@ -7,6 +7,7 @@ import { AccountContext, useAccount, useReplicaView } from '../account/use-accou
 import { useSessionManager } from '../account/use-session';
 import { AppLockGate } from '../app-lock/app-lock-gate';
 import { usePurchaseRecovery } from '../paywall/use-purchase-recovery';
+import { useQuickActions } from '../quick-actions/use-quick-actions';
 import { FirstSyncScreen } from './first-sync-screen';
 import { QueryProvider } from './query-provider';
 import { useStackOptions } from './use-stack-options';
@@ -24,11 +25,13 @@ function AccountStack(): ReactNode {
   const stackOptions = useStackOptions();
   const { isOnboarded } = useReplicaView().profile;
   const { isPasskeyOfferPending } = useStore(useAccount().preferences);
+  const isSetupComplete = isOnboarded && !isPasskeyOfferPending;
   useSyncTriggers();
   usePurchaseRecovery();
+  useQuickActions(isSetupComplete);
   return (
     <Stack screenOptions={stackOptions} screenLayout={({ children }) => <FirstSyncGate>{children}</FirstSyncGate>}>
-      <Stack.Protected guard={isOnboarded && !isPasskeyOfferPending}>
+      <Stack.Protected guard={isSetupComplete}>
         <Stack.Screen name="(tabs)" />
         <Stack.Screen name="chat" options={SLIDE_UP_OPTIONS} />
         <Stack.Screen name="entry" options={SLIDE_UP_OPTIONS} />
