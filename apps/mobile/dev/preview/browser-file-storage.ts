@@ -1,4 +1,4 @@
-import type { FileStorage } from '../../src/device/file-storage';
+import type { DownloadListener, FileStorage } from '../../src/device/file-storage';
 
 function openCache(): Promise<Cache> {
   return caches.open('files');
@@ -21,6 +21,18 @@ async function saveResponse(filePath: string, response: Response): Promise<Blob>
   const cache = await openCache();
   await cache.put(toCacheUrl(filePath), new Response(blob));
   return blob;
+}
+
+function observeProgress(response: Response, onProgress: DownloadListener): Response {
+  let receivedBytes = 0;
+  const byteCounter = new TransformStream<Uint8Array, Uint8Array>({
+    transform(chunk, controller) {
+      receivedBytes += chunk.length;
+      onProgress(receivedBytes);
+      controller.enqueue(chunk);
+    },
+  });
+  return new Response(response.body?.pipeThrough(byteCounter), response);
 }
 
 /** Keeps files in the Cache API, so that they survive a reload as files on a phone survive a restart. */
@@ -52,8 +64,9 @@ export const browserFileStorage: FileStorage = {
     });
   },
 
-  async downloadFile(filePath, { url, headers, signal }) {
-    return URL.createObjectURL(await saveResponse(filePath, await fetch(url, { headers, signal })));
+  async downloadFile(filePath, { url, headers, signal }, onProgress) {
+    const response = observeProgress(await fetch(url, { headers, signal }), onProgress);
+    return URL.createObjectURL(await saveResponse(filePath, response));
   },
 
   async deleteDirectory(directoryPath) {

@@ -1,18 +1,20 @@
 import { ApiError, type ApiErrorBody } from '@expense-tracker/domain';
+import { debounce } from 'es-toolkit';
 
 import type { DeviceSettings } from '../device/device-settings';
-import type { FileRequest, FileStorage, ProgressListener } from '../device/file-storage';
+import type { DownloadListener, FileRequest, FileStorage, ProgressListener } from '../device/file-storage';
 import { NetworkError } from './network-error';
 
 type HttpMethod = 'GET' | 'POST' | 'PATCH' | 'DELETE';
 type HttpResponse = { status: number; body: unknown };
+type DownloadOptions = { controller?: AbortController; onProgress?: DownloadListener };
 
 /** Each call throws `ApiError` for an error response, and `NetworkError` when none arrives. */
 export type ApiClient = {
   requestJson: <Result = undefined>(method: HttpMethod, path: string, body?: object) => Promise<Result>;
   uploadFile: (path: string, filePath: string, onProgress: ProgressListener) => Promise<void>;
-  /** Saves the response at `filePath` and returns its URI. */
-  downloadFile: (path: string, filePath: string) => Promise<string>;
+  /** Saves the response at `filePath` and returns its URI. It times out only when no more bytes arrive. */
+  downloadFile: (path: string, filePath: string, options?: DownloadOptions) => Promise<string>;
   /** Makes the downloads in progress fail, so that they write no file. */
   abortDownloads: () => void;
 };
@@ -50,16 +52,17 @@ export function createApiClient(connection: ApiConnection, credentials?: ApiCred
   async function sendRequest<Result>(
     path: string,
     timeoutMs: number,
-    transfer: (request: FileRequest) => Promise<Result>,
+    transfer: (request: FileRequest, restartTimeout: () => void) => Promise<Result>,
     controller = new AbortController(),
   ): Promise<Result> {
-    const timeout = setTimeout(() => controller.abort(), timeoutMs);
+    const restartTimeout = debounce(() => controller.abort(), timeoutMs);
+    restartTimeout();
     try {
-      return await transfer({ url: apiUrl + path, headers: buildHeaders(), signal: controller.signal });
+      return await transfer({ url: apiUrl + path, headers: buildHeaders(), signal: controller.signal }, restartTimeout);
     } catch (error) {
       throw new NetworkError(`No response for path ${path}`, { cause: error });
     } finally {
-      clearTimeout(timeout);
+      restartTimeout.cancel();
     }
   }
 
@@ -96,16 +99,17 @@ export function createApiClient(connection: ApiConnection, credentials?: ApiCred
       assertSuccess(response);
     },
 
-    async downloadFile(path, filePath) {
-      const controller = new AbortController();
+    async downloadFile(path, filePath, { controller = new AbortController(), onProgress } = {}) {
+      function receiveFile(request: FileRequest, restartTimeout: () => void): Promise<string> {
+        return fileStorage.downloadFile(filePath, request, (receivedBytes) => {
+          restartTimeout();
+          onProgress?.(receivedBytes);
+        });
+      }
+
       downloadControllers.add(controller);
       try {
-        return await sendRequest(
-          path,
-          FILE_TIMEOUT_MS,
-          (request) => fileStorage.downloadFile(filePath, request),
-          controller,
-        );
+        return await sendRequest(path, FILE_TIMEOUT_MS, receiveFile, controller);
       } finally {
         downloadControllers.delete(controller);
       }

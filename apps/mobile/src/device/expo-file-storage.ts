@@ -43,9 +43,21 @@ export const expoFileStorage: FileStorage = {
     });
   },
 
-  async downloadFile(filePath, { url, headers, signal }) {
+  async downloadFile(filePath, { url, headers, signal }, onProgress) {
     // Android streams into the destination, so an interrupted download would leave a partial file there.
-    const temporaryFile = await File.downloadFileAsync(url, new File(Paths.cache, randomUUID()), { headers, signal });
+    const temporaryFile = new File(Paths.cache, randomUUID());
+    try {
+      await File.downloadFileAsync(url, temporaryFile, {
+        headers,
+        signal,
+        onProgress: ({ bytesWritten }) => onProgress(bytesWritten),
+      });
+    } catch (error) {
+      if (temporaryFile.exists) {
+        temporaryFile.delete();
+      }
+      throw error;
+    }
     const file = prepareDestination(filePath);
     await temporaryFile.move(file, { overwrite: true });
     return file.uri;

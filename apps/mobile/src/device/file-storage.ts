@@ -3,6 +3,9 @@ export type FileRequest = { url: string; headers: Record<string, string>; signal
 /** Receives the completed share of a transfer, from 0 to 1. */
 export type ProgressListener = (fraction: number) => void;
 
+/** Receives the byte count of a download so far. A streamed response has no known total. */
+export type DownloadListener = (receivedBytes: number) => void;
+
 /**
  * The app's private files, addressed by a relative path. Absolute URIs are never stored, because the app's directory
  * moves with each iOS update.
@@ -21,7 +24,7 @@ export type FileStorage = {
     onProgress: ProgressListener,
   ) => Promise<{ status: number; body: string }>;
   /** Returns the file's URI. Rejects on an error status, and leaves no partial file. */
-  downloadFile: (filePath: string, request: FileRequest) => Promise<string>;
+  downloadFile: (filePath: string, request: FileRequest, onProgress: DownloadListener) => Promise<string>;
   /** Deletes a directory with its contents. A missing directory is not an error. */
   deleteDirectory: (directoryPath: string) => Promise<void>;
 };

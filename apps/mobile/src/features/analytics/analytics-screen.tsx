@@ -1,4 +1,4 @@
-import { hasProAccess, type PeriodSelection, selectPeriod } from '@expense-tracker/domain';
+import { hasProAccess, type PeriodSelection, selectPeriod, shiftPeriod } from '@expense-tracker/domain';
 import { memo, type ReactNode, useDeferredValue, useMemo, useState } from 'react';
 
 import { Screen, Skeleton, TabHeader, useFormatters } from '../../ui';
@@ -7,13 +7,14 @@ import { usePlan } from '../account/use-account';
 import { DeferredContent } from '../charts/deferred-content';
 import { LockedFeature } from '../charts/locked-feature';
 import { PeriodStepper, PeriodUnitPicker } from '../charts/period-picker';
+import { PeriodPreloader } from '../charts/period-preloader';
+import { TaxReportLink } from '../tax-report/tax-report-link';
 import { CashFlowCard } from './cash-flow-card';
 import { CategoryTrendCard } from './category-trend-card';
 import { CurrencyCard } from './currency-card';
 import { DailyActivityCard } from './daily-activity-card';
 import { LockedChartCards } from './locked-chart-cards';
 import { MerchantTrendCard } from './merchant-trend-card';
-import { PeriodPreloader } from './period-preloader';
 import { RateCards } from './rate-cards';
 import { TagCard } from './tag-card';
 import { usePeriodReport } from './use-period-report';
@@ -25,6 +26,7 @@ const PeriodCharts = memo(function PeriodCharts({ selection }: { selection: Peri
   return (
     <>
       <RateCards report={report} />
+      <TaxReportLink />
       <CashFlowCard report={report} />
       <CategoryTrendCard report={report} />
       <TagCard period={selection} />
@@ -51,7 +53,7 @@ function ProAnalytics(): ReactNode {
           <Skeleton key={height} height={height} />
         ))}
       >
-        <PeriodPreloader selection={chartedSelection} />
+        <PeriodPreloader period={{ from: shiftPeriod(chartedSelection, -1).from, to: chartedSelection.to }} />
         <PeriodCharts selection={chartedSelection} />
         <DailyActivityCard />
         <MerchantTrendCard />
@@ -71,6 +73,7 @@ export function AnalyticsScreen(): ReactNode {
         message="Eight charts for any month, quarter or year. Tap a point to see the transactions behind it."
       />
       <LockedChartCards />
+      <TaxReportLink />
     </Screen>
   );
 }

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import FileDown from 'lucide-react-native/icons/file-down';
+import FolderArchive from 'lucide-react-native/icons/folder-archive';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
 
@@ -23,6 +24,9 @@ export function DataScreen(): ReactNode {
           isLoading={isExporting}
           onPress={() => exportCsv({})}
         />
+      </SettingsSection>
+      <SettingsSection footnote="One ZIP file for your accountant: a period's transactions with their receipts and invoices.">
+        <SettingsRow icon={FolderArchive} title="Export with receipts" onPress={() => router.navigate('/export')} />
       </SettingsSection>
       <SettingsSection
         title="Import"

@@ -1,0 +1,50 @@
+import type { ExportEstimate, ReportScope } from '@expense-tracker/domain';
+
+import type { DeviceAdapters } from '../../device/device-adapters';
+import type { Account } from '../../sync/account';
+
+export type ArchiveProgress = { receivedBytes: number; estimatedBytes: number };
+
+type ArchiveRequest = {
+  scope: ReportScope;
+  controller: AbortController;
+  onProgress: (progress: ArchiveProgress) => void;
+};
+
+/** The server builds the archive, so it needs every queued write and photo. A photo follows its transaction. */
+async function pushPendingChanges({ syncClient, uploadQueue }: Account): Promise<void> {
+  if (!(await syncClient.runSync())) {
+    throw syncClient.state.getState().error;
+  }
+  if (!(await uploadQueue.runUploads())) {
+    throw uploadQueue.state.getState().error;
+  }
+}
+
+function buildQuery({ from, to, tagIds = [] }: ReportScope): string {
+  return [`from=${from}`, `to=${to}`, ...tagIds.map((tagId) => `tagId=${tagId}`)].join('&');
+}
+
+/** Downloads the ZIP of `scope` and opens the share sheet. Rejects when `controller` is aborted. */
+export async function shareArchive(
+  account: Account,
+  { fileSharing, fileStorage }: DeviceAdapters,
+  { scope, controller, onProgress }: ArchiveRequest,
+): Promise<void> {
+  const { api, profileId } = account;
+  await pushPendingChanges(account);
+
+  const query = buildQuery(scope);
+  const { sizeBytes } = await api.requestJson<ExportEstimate>('GET', `/export/estimate?${query}`);
+  const reportProgress = (receivedBytes: number): void => onProgress({ receivedBytes, estimatedBytes: sizeBytes });
+  reportProgress(0);
+
+  const directoryPath = `${profileId}/export`;
+  const options = { controller, onProgress: reportProgress };
+  const uri = await api.downloadFile(`/export?${query}`, `${directoryPath}/archive.zip`, options);
+  try {
+    await fileSharing.shareFile(`transactions-${scope.from}-to-${scope.to}.zip`, uri);
+  } finally {
+    await fileStorage.deleteDirectory(directoryPath);
+  }
+}
