@@ -24,6 +24,8 @@ export type Measurement = { value: Big; text: string };
 export const EMPTY_TOTALS: AggregateTotals = { count: 0, income: '0', expenses: '0', incomeTax: '0', expenseTax: '0' };
 
 const DAYS_PER_WEEK = 7;
+// Three trailing months that include February can measure 3.1 months, which must not count as four.
+const UNIT_TOLERANCE = 0.15;
 
 export function toPeriodTotals(totals: AggregateTotals, { homeCurrency }: AssistantContext): PeriodTotals {
   const [income, expenses] = [toMinorUnits(totals.income, homeCurrency), toMinorUnits(totals.expenses, homeCurrency)];
@@ -47,8 +49,10 @@ export function countUnits(filter: QueryFilter, unit: TimeUnit, { today, firstDa
     return Math.max(weekdays.filter((weekday) => filter.weekdays?.includes(weekday) ?? true).length, 1);
   }
   const length = toDateTime(addDays(to, 1)).diff(toDateTime(from), unit).get(unit);
-  // The months around a short February differ by a few days, which must not count as a further month.
-  return Math.max(unit === 'week' ? length : Math.ceil(toDateTime(from).day === 1 ? length : length - 0.15), 1);
+  return Math.max(
+    unit === 'week' ? length : Math.ceil(toDateTime(from).day === 1 ? length : length - UNIT_TOLERANCE),
+    1,
+  );
 }
 
 export function formatValue(value: Big, { query, context }: AssistantAggregates): string {

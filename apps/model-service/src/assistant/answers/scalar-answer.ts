@@ -63,6 +63,9 @@ function describeDerivation(aggregates: AssistantAggregates): string {
   if (query.metric === 'taxRate') {
     return `: ${formatAmount(expenseTax, context)} of ${formatAmount(expenses, context)}`;
   }
+  if (query.metric === 'count') {
+    return query.filter.type ? `, for ${totalText} in total` : '';
+  }
   if (query.metric === 'average') {
     return `: ${totalText} in ${formatCount(totals.count, 'transaction', context)}`;
   }

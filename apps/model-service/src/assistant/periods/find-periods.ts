@@ -16,7 +16,7 @@ const FORMATS = [...CALENDAR_FORMATS, ...RELATIVE_FORMATS].map(({ pattern, readP
 const POSITIONS = ['first', 'second', 'third', 'fourth'];
 // "the first two weeks of " before "March"
 const PART_PATTERN = new RegExp(
-  String.raw`\b(${POSITIONS.join('|')}|last) (?:(${COUNT}) )?(${UNIT}|half)s? of (?=${MONTH}\b|\d{4}|(?:this|last) ${UNIT})`,
+  String.raw`\b(${POSITIONS.join('|')}|last) (?:(${COUNT}) )?(${UNIT}|half)s? of(?= (?:${MONTH}\b|\d{4}|(?:this|last) ${UNIT}))`,
   'g',
 );
 
@@ -58,10 +58,10 @@ function getSpan(match: RegExpExecArray): TextSpan {
 export function findPeriods(text: string, context: AssistantContext): Term[] {
   // Half of a year is six months, which a calendar format reads.
   const parts = [...text.matchAll(PART_PATTERN)].filter(
-    (match) => match[3] !== 'half' || !/^(?:\d{4}|\w+ year)/.test(text.slice(getSpan(match).end)),
+    (match) => match[3] !== 'half' || !/^ (?:\d{4}|\w+ year)/.test(text.slice(getSpan(match).end)),
   );
   return findWholePeriods(maskSpans(text, parts.map(getSpan), MASK), context).map((term) => {
-    const part = parts.find((match) => getSpan(match).end === term.start);
+    const part = parts.find((match) => getSpan(match).end + 1 === term.start);
     return part && isClosedPeriod(term.period)
       ? createTerm(text, { start: part.index, end: term.end }, { period: selectPart(term.period, part) })
       : term;

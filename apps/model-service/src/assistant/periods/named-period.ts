@@ -58,6 +58,7 @@ export function getPrecedingPeriod(period: Period): Period {
   return movePeriod(period, hasWholeMonths ? { months: -months } : { days: -countPeriodDays(period) });
 }
 
-export function getYear(date: CalendarDate): number {
-  return toDateTime(date).year;
+/** Moves `period` so that it starts in the year of `date`. */
+export function moveToYear(period: Period, date: CalendarDate): Period {
+  return movePeriod(period, { years: toDateTime(date).year - toDateTime(period.from).year });
 }

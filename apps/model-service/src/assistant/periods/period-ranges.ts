@@ -1,13 +1,9 @@
-import { addDays, type CalendarDate, getMonth, type Period, toDateTime } from '@expense-tracker/domain';
+import { addDays, type CalendarDate, getMonth, getPeriod, type Period, toDateTime } from '@expense-tracker/domain';
 
 import { hasRole, includesRole, mergeTerms, type Term, type TermMerge } from '../terms/term';
-import { getYear, isClosedPeriod, movePeriod, type NamedPeriod, toPeriod } from './named-period';
+import { getUnitPeriod, isClosedPeriod, movePeriod, moveToYear, type NamedPeriod, toPeriod } from './named-period';
 
 type ClosedPeriod = NamedPeriod & Period;
-
-function moveToYear(period: Period, date: CalendarDate): Period {
-  return movePeriod(period, { years: getYear(date) - getYear(period.from) });
-}
 
 /** Selects the years that the question leaves out, so that `first` directly precedes `last`. */
 function orderPeriods(first: ClosedPeriod, last: ClosedPeriod, today: CalendarDate): [Period, Period] {
@@ -33,30 +29,53 @@ function findClosedRange(terms: Term[], today: CalendarDate): TermMerge | null {
   const [start, end] = orderPeriods(first.period, last.period, today).toSorted((left, right) =>
     left.from.localeCompare(right.from),
   ) as [Period, Period];
+  const isListed = link?.text === 'and' || link?.text === ',' || link?.text === ', and';
   const isContinuous = terms[0]?.text === 'between' || addDays(start.to, 1) === end.from;
-  if (!hasRole(link, 'to', 'until') && !(link?.text === 'and' && isContinuous)) {
+  if (!hasRole(link, 'to', 'until') && !(isListed && isContinuous)) {
     return null;
   }
-  return { length: prefixLength + 3, fields: { period: { from: start.from, to: end.to } } };
+  const isYearInferred = first.period.isYearInferred && last.period.isYearInferred;
+  return { length: prefixLength + 3, fields: { period: { from: start.from, to: end.to, isYearInferred } } };
 }
 
 /** "Since March", "before 2026", "from March onwards". */
 function findOpenRange([first, second, third]: Term[], today: CalendarDate): TermMerge | null {
+  if (first?.period?.from !== undefined && hasRole(second, 'onward')) {
+    return { length: 2, fields: { period: toPeriod(toDateTime(first.period.from), toDateTime(today)) } };
+  }
   if (!isClosedPeriod(second?.period)) {
     return null;
   }
   const { from, to } = second.period;
   const length = hasRole(third, 'onward') ? 3 : 2;
-  if (hasRole(first, 'since') || (hasRole(first, 'between') && hasRole(third, 'onward'))) {
+  if (hasRole(first, 'since')) {
     return { length, fields: { period: toPeriod(toDateTime(from), toDateTime(today)) } };
   }
   if (hasRole(first, 'after')) {
     return { length, fields: { period: { from: addDays(to, 1) } } };
   }
   if (hasRole(first, 'before', 'until')) {
-    return { length, fields: { period: { to: hasRole(first, 'before') ? addDays(from, -1) : to } } };
+    // "Up to March this year" starts with the year.
+    const start = / (?:this|last) year$/.test(second.text) ? getPeriod(from, 'year').from : undefined;
+    return { length, fields: { period: { from: start, to: hasRole(first, 'before') ? addDays(from, -1) : to } } };
   }
   return null;
+}
+
+/** "The week of 8 March". */
+function findWeekOfDate([first, second, third]: Term[]): TermMerge | null {
+  const { from, to } = third?.period ?? {};
+  const isWeekOfDate = first?.text === 'week' && second?.text === 'of' && from !== undefined && from === to;
+  return isWeekOfDate ? { length: 3, fields: { period: getUnitPeriod(toDateTime(from), 'week') } } : null;
+}
+
+/** Repeats until nothing changes, because each pass joins only two of "January, February and March". */
+function mergeClosedRanges(terms: Term[], today: CalendarDate): Term[] {
+  const merged = mergeTerms(
+    terms,
+    (remainingTerms) => findClosedRange(remainingTerms, today) ?? findWeekOfDate(remainingTerms),
+  );
+  return merged.length === terms.length ? terms : mergeClosedRanges(merged, today);
 }
 
 /** Gives "March" the year of "April 2025" in "March vs April 2025". */
@@ -70,11 +89,16 @@ function shareYear(terms: Term[]): Term[] {
   return terms.map((term) => (isShared && term === first ? { ...term, period } : term));
 }
 
-export function mergePeriodRanges(terms: Term[], today: CalendarDate): Term[] {
+/** In "how has it changed since March", March is the other side of a comparison. */
+function markBaseline(terms: Term[]): Term[] {
+  const asksForChange = includesRole(terms, 'change') && !includesRole(terms, 'versus');
+  return terms.map((term) => (asksForChange && term.text === 'since' ? { ...term, roles: ['versus'] } : term));
+}
+
+export function mergePeriodRanges(questionTerms: Term[], today: CalendarDate): Term[] {
+  const terms = markBaseline(questionTerms);
   // In "the change from March to April", the two periods are the sides of a comparison.
   const hasTwoSides = includesRole(terms, 'compare', 'change') && terms.filter(({ period }) => period).length === 2;
-  const closedTerms = hasTwoSides
-    ? terms
-    : mergeTerms(terms, (remainingTerms) => findClosedRange(remainingTerms, today));
+  const closedTerms = hasTwoSides ? terms : mergeClosedRanges(terms, today);
   return shareYear(mergeTerms(closedTerms, (remainingTerms) => findOpenRange(remainingTerms, today)));
 }

@@ -67,7 +67,7 @@ export const RELATIVE_FORMATS: PeriodFormat[] = [
   { pattern: 'mtd', readPeriod: (_, today) => toPeriod(today.startOf('month'), today) },
   {
     // this month; for the year; but not "day of the week" or "for the month before"
-    pattern: `(?:this|current|(?<=(?:for|start of|beginning of) )the)(?: calendar)? (${UNIT})s?(?<!the ${UNIT}s)(?!(?<=the ${UNIT}) (?:of|before))`,
+    pattern: `(?:this|current|the whole(?= ${UNIT}$)|(?<=(?:for|start of|beginning of) )the)(?: calendar)? (${UNIT})s?(?<!the ${UNIT}s)(?!(?<=the ${UNIT}) (?:of|before))`,
     readPeriod: ([unit], today) => getUnitPeriod(today, parseUnit(unit)),
   },
   {

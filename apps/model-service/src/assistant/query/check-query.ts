@@ -1,4 +1,11 @@
-import { type AssistantQuery, isRowMetric, isScalarMetric, isTimeUnit, type Metric } from '@expense-tracker/domain';
+import {
+  type AssistantQuery,
+  GROUP_DIMENSIONS,
+  isRowMetric,
+  isScalarMetric,
+  isTimeUnit,
+  type Metric,
+} from '@expense-tracker/domain';
 import { isEqual, omit } from 'es-toolkit';
 
 import type { QuestionRole } from '../../lexicon/assistant/question-phrases';
@@ -10,7 +17,6 @@ import { createUnclearTermError, UnclearQuestionError } from '../unclear-questio
 function mapExpressedRoles(query: AssistantQuery, terms: readonly Term[]): Partial<Record<QuestionRole, boolean>> {
   const { metric, groupBy, order, averageUnit, baselineFilter, filter } = query;
   const isMetric = (...metrics: Metric[]): boolean => metrics.includes(metric);
-  const isBudget = isMetric('budget');
   const isCompared = (baselineFilter !== undefined && metric !== 'share') || isMetric('net', 'budget');
   const isDescending = isMetric('largest') || (groupBy !== undefined && order === 'descending');
   const isAscending = isMetric('smallest') || (groupBy !== undefined && order === 'ascending');
@@ -35,9 +41,10 @@ function mapExpressedRoles(query: AssistantQuery, terms: readonly Term[]): Parti
     change: isCompared,
     precedingPeriod: isShifted,
     yearEarlier: isShifted,
-    budgetState: isBudget,
-    above: isBudget,
-    below: isBudget,
+    budgetState: isMetric('budget'),
+    size: filter.amountConditions !== undefined,
+    above: isCompared,
+    below: isCompared,
     // These are meaningful only as part of an amount condition or a period, which has no roles.
     atLeast: false,
     atMost: false,
@@ -48,6 +55,23 @@ function mapExpressedRoles(query: AssistantQuery, terms: readonly Term[]): Parti
     before: false,
     until: false,
   };
+}
+
+const WORD_AFTER_PREPOSITION_PATTERN =
+  /^(?:all|any|anything|everything|stuff|in|on|for|during|so far|to date|this|that|it|please|overall|altogether|receipts)$/;
+
+/** True when `term` is a known word that is used as a name or a quantity that the query does not have. */
+function hasOtherMeaning(term: Term, previous: Term | undefined): boolean {
+  // "At New Look", "at Total" and "on records", when the user has no such names.
+  const isName =
+    previous?.text === 'at'
+      ? hasRole(term, 'filler', 'sum', 'budget')
+      : previous?.text === 'on' && hasRole(term, 'filler');
+  const isUnknownTag = hasRole(previous, 'tag') && term.topic?.field === 'keywords';
+  // "How many merchants" does not count transactions.
+  const isCountedGroup =
+    /^(?:how many|number of)$/.test(previous?.text ?? '') && hasRole(term, ...GROUP_DIMENSIONS, 'compare');
+  return (isName && !WORD_AFTER_PREPOSITION_PATTERN.test(term.text)) || isUnknownTag || isCountedGroup;
 }
 
 function findIgnoredTerm(query: AssistantQuery, terms: readonly Term[]): Term | undefined {
@@ -61,7 +85,12 @@ function findIgnoredTerm(query: AssistantQuery, terms: readonly Term[]): Term | 
     const isIgnoredGrouping =
       isRowMetric(query.metric) && (hasRole(term, 'frequency') || /^(?:per|each)$/.test(term.text));
     const isIgnoredDivisor = hasRole(term, 'per') && next?.weekdays !== undefined;
-    return isIgnoredGrouping || isIgnoredDivisor || term.roles.some((role) => expressedRoles[role] === false);
+    return (
+      isIgnoredGrouping ||
+      isIgnoredDivisor ||
+      hasOtherMeaning(term, terms[index - 1]) ||
+      term.roles.some((role) => expressedRoles[role] === false)
+    );
   });
 }
 

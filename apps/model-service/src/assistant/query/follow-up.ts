@@ -1,10 +1,30 @@
-import { type AssistantQuery, isScalarMetric, type QueryFilter } from '@expense-tracker/domain';
+import { type AssistantQuery, countDaysBetween, isScalarMetric, type QueryFilter } from '@expense-tracker/domain';
 import { omit } from 'es-toolkit';
 
-import { getPrecedingPeriod, isClosedPeriod, movePeriod } from '../periods/named-period';
+import type { QuestionRole } from '../../lexicon/assistant/question-phrases';
+import { getPrecedingPeriod, isClosedPeriod, movePeriod, moveToYear } from '../periods/named-period';
 import { hasRole, includesRole, type Term } from '../terms/term';
 import { UnclearQuestionError } from '../unclear-question-error';
 import type { QueryShape } from './read-shape';
+
+/** Roles with which a question has a subject of its own. */
+const SUBJECT_ROLES: QuestionRole[] = [
+  'subject',
+  'which',
+  'where',
+  'expense',
+  'income',
+  'refund',
+  'items',
+  'largest',
+  'smallest',
+  'latest',
+  'net',
+  'savingsRate',
+  'tax',
+  'taxRate',
+  'budget',
+];
 
 /** "Were there any refunds?" has no reference, and neither has "list my expenses and sum them". */
 function hasReference(terms: readonly Term[]): boolean {
@@ -14,33 +34,51 @@ function hasReference(terms: readonly Term[]): boolean {
   return index >= 0 && !hasAntecedent;
 }
 
+/** "Which merchant was the biggest?" does not say among which transactions. */
+function isRankingWithoutScope(terms: readonly Term[]): boolean {
+  const hasScope = terms.some(
+    (term) =>
+      (term.period ?? term.topic) !== undefined || hasRole(term, 'subject', 'expense', 'income', 'item', 'items'),
+  );
+  return terms[0]?.text === 'which' && !hasScope;
+}
+
 /** True for a question that only changes a part of the previous one: "and in January?", "by merchant". */
 export function isFragment(terms: readonly Term[]): boolean {
   const isSentence = terms.some(({ text }) => /^(?:i|ive|we)\b/.test(text));
   if (hasRole(terms[0], 'continuation', 'narrowing') || hasRole(terms.at(-1), 'continuation', 'narrowing')) {
     return !isSentence && !includesRole(terms, 'which');
   }
-  const namesSubject = includesRole(
-    terms,
-    'subject',
-    'expense',
-    'income',
-    'items',
-    'largest',
-    'smallest',
-    'latest',
-    'net',
-    'savingsRate',
-    'tax',
-    'taxRate',
-    'budget',
-  );
+  const namesSubject = includesRole(terms, ...SUBJECT_ROLES);
   const hasTopic = terms.some(({ topic }) => topic);
   const periodCount = terms.filter(({ period }) => period).length;
   // "Groceries last month", "total last month" and "May vs June" are complete.
-  const isComplete = periodCount > 1 || (periodCount === 1 && (hasTopic || includesRole(terms, 'sum', 'breakdown')));
+  const comparisonIndex = terms.findIndex((term) => hasRole(term, 'versus', 'compare', 'change'));
+  const namesFirstSide = terms.some(({ period }, index) => period && index < comparisonIndex);
+  const namesFigure =
+    hasTopic ||
+    namesFirstSide ||
+    includesRole(terms, 'sum', 'breakdown', 'average', 'frequency', 'precedingPeriod', 'yearEarlier');
+  const isComplete = periodCount > 1 || (periodCount === 1 && namesFigure);
   const isNewTopic = terms[0]?.topic !== undefined && terms.length > 1;
   return !namesSubject && !isComplete && !isNewTopic && !(hasTopic && includesRole(terms, 'sum', 'count', 'average'));
+}
+
+/** After a question about March 2025, "and in April?" means April 2025. */
+export function inheritYear(terms: readonly Term[], previousQuery: AssistantQuery | null): readonly Term[] {
+  const previousStart = previousQuery?.filter.from;
+  if (previousStart === undefined || !(isFragment(terms) || hasReference(terms))) {
+    return terms;
+  }
+  return terms.map((term) => {
+    if (!isClosedPeriod(term.period) || !term.period.isYearInferred) {
+      return term;
+    }
+    const period = moveToYear(term.period, previousStart);
+    const isCloser =
+      Math.abs(countDaysBetween(previousStart, period.from)) < countDaysBetween(previousStart, term.period.from);
+    return isCloser ? { ...term, period } : term;
+  });
 }
 
 function shiftPeriod(terms: readonly Term[], filter: QueryFilter): QueryFilter {
@@ -56,7 +94,7 @@ function shiftPeriod(terms: readonly Term[], filter: QueryFilter): QueryFilter {
 
 /** Returns the conditions of `previousQuery` that still apply to the question. */
 export function inheritFilter(terms: readonly Term[], previousQuery: AssistantQuery | null): QueryFilter {
-  const isDependent = hasReference(terms) || isFragment(terms);
+  const isDependent = hasReference(terms) || isFragment(terms) || isRankingWithoutScope(terms);
   if (!previousQuery) {
     if (
       hasReference(terms) ||

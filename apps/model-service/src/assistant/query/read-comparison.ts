@@ -39,7 +39,10 @@ function splitSides(terms: readonly Term[]): [Term[], Term[]] {
     (term, index) => index > 0 && /^(?:and|or|with|to|from)$/.test(term.text) && terms.slice(index).some(isSide),
   );
   const splitIndex = [versusIndex, linkIndex].find((index) => index >= 0) ?? terms.length;
-  return [terms.slice(0, splitIndex), terms.slice(splitIndex + 1)];
+  const [leftTerms, rightTerms] = [terms.slice(0, splitIndex), terms.slice(splitIndex + 1)];
+  // "From January to February" names the baseline first.
+  const isReversed = terms[splitIndex]?.text === 'to' && leftTerms.at(-2)?.text === 'from';
+  return isReversed ? [rightTerms, leftTerms] : [leftTerms, rightTerms];
 }
 
 /** While `period` is unfinished, cuts both periods to the number of its days that have begun. */

@@ -4,6 +4,7 @@ import { uniq } from 'es-toolkit';
 import { hasRole, includesRole, type Term } from '../terms/term';
 import { UnclearQuestionError } from '../unclear-question-error';
 import { readConditions } from './read-conditions';
+import { contrastsIncomeWithExpenses } from './read-shape';
 
 /** Returns undefined when `terms` name no period. "After March and before June" is one period. */
 export function readPeriod(terms: readonly Term[]): Partial<Period> | undefined {
@@ -18,6 +19,9 @@ export function readPeriod(terms: readonly Term[]): Partial<Period> | undefined 
 
 function readStatedType(terms: readonly Term[]): TransactionType | undefined {
   const expenseTerms = terms.filter((term) => hasRole(term, 'expense'));
+  if (contrastsIncomeWithExpenses(terms)) {
+    return undefined;
+  }
   if (includesRole(terms, 'refund')) {
     return 'expense';
   }
@@ -31,7 +35,7 @@ function readStatedType(terms: readonly Term[]): TransactionType | undefined {
   if (expenseTerms.length > 0) {
     return 'expense';
   }
-  return includesRole(terms, 'possibleIncome') && !includesRole(terms, 'item', 'items') ? 'income' : undefined;
+  return includesRole(terms, 'possibleIncome') && !includesRole(terms, 'item', 'items', 'count') ? 'income' : undefined;
 }
 
 function readType(

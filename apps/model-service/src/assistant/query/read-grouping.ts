@@ -1,10 +1,18 @@
-import { type AssistantQuery, GROUP_DIMENSIONS, type GroupDimension, isTimeUnit } from '@expense-tracker/domain';
+import {
+  type AssistantQuery,
+  countPeriodDays,
+  GROUP_DIMENSIONS,
+  type GroupDimension,
+  isTimeUnit,
+} from '@expense-tracker/domain';
 
+import { isClosedPeriod } from '../periods/named-period';
 import { hasRole, includesRole, type Term } from '../terms/term';
 import { createUnclearTermError } from '../unclear-question-error';
 
 export type Grouping = Pick<AssistantQuery, 'groupBy' | 'averageUnit'>;
 
+const MAX_DAYS_PER_MONTH = 31;
 const MERCHANT_KIND_PATTERN = /(?:restaurant|supermarket|store)s?$/;
 
 /** True for the noun of "the Dining category" or "tagged as Business", which only introduces a name. */
@@ -43,6 +51,10 @@ function inferDimension(terms: readonly Term[]): GroupDimension | undefined {
   );
   if (namesMerchantKind) {
     return 'merchant';
+  }
+  if (includesRole(terms, 'when') && includesRole(terms, 'most', 'least')) {
+    const isShort = terms.some(({ period }) => isClosedPeriod(period) && countPeriodDays(period) <= MAX_DAYS_PER_MONTH);
+    return isShort ? 'day' : 'month';
   }
   // "The most I spent" and "where was my last purchase" ask for one transaction.
   const isMostANoun = terms.some(

@@ -100,6 +100,9 @@ export function readShape(terms: readonly Term[]): QueryShape {
     const isPlural = metric === 'list' || (includesRole(terms, 'items') && !includesRole(terms, 'item'));
     return { metric, limit: limit ?? (isPlural ? DEFAULT_ROW_COUNT : 1) };
   }
+  if (metric === 'budget' && grouping.averageUnit === 'month') {
+    return { metric };
+  }
   if (includesRole(terms, 'smallest', 'least')) {
     return { metric, ...grouping, limit, order: 'ascending' };
   }

@@ -32,7 +32,7 @@ export function mergeAmountConditions(terms: readonly Term[], homeCurrency: stri
     return { length, fields: { amountConditions } };
   }
 
-  return mergeTerms(terms, ([first, second, third, fourth]) => {
+  const merged = mergeTerms(terms, ([first, second, third, fourth]) => {
     if (hasRole(first, 'between') && second?.number && hasRole(third, 'conjunction', 'to') && fourth?.number) {
       const isAscending = second.number.value.lte(fourth.number.value);
       return buildMerge(4, [isAscending ? '>=' : '<=', second.number], [isAscending ? '<=' : '>=', fourth.number]);
@@ -40,7 +40,15 @@ export function mergeAmountConditions(terms: readonly Term[], homeCurrency: stri
     if (first?.number && hasRole(second, 'orMore', 'orLess')) {
       return buildMerge(2, [hasRole(second, 'orMore') ? '>=' : '<=', first.number]);
     }
+    // "a $45 charge"
+    if (first?.number?.currencies && hasRole(second, 'item', 'items')) {
+      return buildMerge(1, ['=', first.number]);
+    }
     const operator = PREFIX_OPERATORS.find(([role]) => hasRole(first, role))?.[1];
     return operator && second?.number ? buildMerge(2, [operator, second.number]) : null;
   });
+  if (merged.some((term, index) => term.amountConditions && merged[index - 1]?.text === 'or')) {
+    throw new UnclearQuestionError('I can use one range of amounts at a time.');
+  }
+  return merged;
 }

@@ -1,12 +1,34 @@
 import { buildKeywordPattern, type MerchantName, normalizeText } from '@expense-tracker/domain';
 import { isEqual, takeWhile } from 'es-toolkit';
 
-import { getPhraseKey } from './names';
+import { getPhraseKey, isProductWord } from './names';
 import { normalizeQuestion } from './normalize-question';
 import { hasRole, mergeTerms, type Term, type TermMerge } from './term';
 
 // More merchants than this are selected by the keyword, which needs one filter chip instead of one each.
 const MAX_MERCHANT_COUNT = 8;
+
+const OCCASION_PATTERN = /^(?:ride|trip|fare|run|stop|stay|booking|subscription|invoice|bill)(s?)$/;
+
+/** The "rides" of "Uber rides" are transactions, while the "trips" of "business trips" are a subject. */
+function markOccasions(terms: readonly Term[]): Term[] {
+  return terms.map((term, index) => {
+    const previous = terms[index - 1];
+    const match = OCCASION_PATTERN.exec(term.text);
+    if (!match || term.topic?.field !== 'keywords' || !previous?.topic || previous.topic.field === 'tagIds') {
+      return term;
+    }
+    const isOccasion =
+      previous.topic.field === 'merchantKeys' || (isProductWord(previous.text) && !/^(?:trip|subs)/.test(term.text));
+    return isOccasion ? { ...term, topic: undefined, roles: [match[1] ? 'items' : 'item'] } : term;
+  });
+}
+
+/** "Property tax" is something that was paid, not the tax included in other expenses. */
+function findNamedTax([first, second]: Term[]): TermMerge | null {
+  const isNamed = (first?.topic?.field === 'keywords' || first?.text === 'income') && second?.text.startsWith('tax');
+  return isNamed ? { length: 2, fields: { topic: { field: 'keywords', values: [`${first.text} tax`] } } } : null;
+}
 
 /** Adjacent words name one thing: "dog food" is not Food, and "travel insurance" is not Travel plus Insurance. */
 function findCompound(terms: Term[]): TermMerge | null {
@@ -27,7 +49,7 @@ function listMerchantsWithPhrase(phrase: string, merchants: readonly MerchantNam
 
 /** Joins compounds into one keyword, and replaces a keyword that is part of a merchant's name with that merchant. */
 export function resolveKeywords(terms: readonly Term[], merchants: readonly MerchantName[]): Term[] {
-  return mergeTerms(terms, findCompound).map((term, index, mergedTerms) => {
+  return mergeTerms(mergeTerms(markOccasions(terms), findNamedTax), findCompound).map((term, index, mergedTerms) => {
     if (term.topic?.field !== 'keywords') {
       return term;
     }

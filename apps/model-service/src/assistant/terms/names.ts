@@ -1,4 +1,4 @@
-import type { AssistantContext } from '@expense-tracker/domain';
+import type { AssistantContext, MerchantName } from '@expense-tracker/domain';
 
 import { CATEGORY_SYNONYMS } from '../../lexicon/assistant/category-synonyms';
 import { listKeywordEntries } from '../../lexicon/keyword-list';
@@ -12,6 +12,7 @@ type NameIndex = Map<string, string[]>;
 
 const TAG_PREFIX_PATTERN = /\b(?:tag|tagged|label|labell?ed|marked)(?: as| with)? $/;
 const VENUE_PREFIX_PATTERN = /\b(?:at|from) $/;
+const NAME_PREFIX_PATTERN = /(?:^|(?:\b(?:at|from|on|to|with|pay|paid|my|and|or|vs|about|excluding|except)|,) )$/;
 const EDGE_CONJUNCTION_PATTERN = /^(?:[,&%]|and\b)|(?:[,&%<>=]|\band)$/;
 
 /** Ignores spacing, punctuation and the spelling of "and", so that "taco bell" equals "tacobell". */
@@ -40,6 +41,26 @@ export function isProductWord(phrase: string): boolean {
   return findKeywords(phrase, 'en').some(({ text, hints }) => text === phrase && hints.length > 0);
 }
 
+/** Finds the merchant named `phrase`, or else those whose names start with its several words: "whole foods". */
+function findMerchantKeys(phrase: string, textBefore: string, merchants: readonly MerchantName[]): string[] {
+  const phraseKeys = [getPhraseKey(phrase), getPhraseKey(phrase.replaceAll(' ', ''))];
+  const exactMatches = merchants.filter(({ key }) => phraseKeys.includes(key));
+  const [, ...laterWords] = phrase.split(' ');
+  const canBePrefix =
+    laterWords.length > 0 &&
+    !isGrammar(laterWords.at(-1) ?? '') &&
+    NAME_PREFIX_PATTERN.test(textBefore) &&
+    !/^(?:the|my) /.test(phrase);
+  const matches =
+    exactMatches.length > 0 || !canBePrefix
+      ? exactMatches
+      : merchants.filter(
+          ({ key, name }) =>
+            phraseKeys.some((prefix) => key.startsWith(prefix)) && normalizeQuestion(name).startsWith(`${phrase} `),
+        );
+  return matches.map(({ key }) => key);
+}
+
 /** Finds the user's categories, tags and merchants by their whole names, and default categories by their synonyms. */
 export function findNames(text: string, { categories, tags, merchants }: AssistantContext): Term[] {
   const categoryIndex = indexNames(categories);
@@ -49,18 +70,16 @@ export function findNames(text: string, { categories, tags, merchants }: Assista
       categories.filter((category) => category.key === key).map(({ id }) => ({ id, name })),
     ),
   );
-  const merchantKeys = new Set(merchants.map(({ key }) => key));
+  const letters = text.replaceAll(' ', '').replaceAll('&', '');
+  const candidateMerchants = merchants.filter(({ key }) => letters.includes(key.slice(0, 3)));
 
   function readTopic(phrase: string, textBefore: string, textAfter: string): Topic | undefined {
     const key = getPhraseKey(phrase);
     const categoryIds =
       categoryIndex.get(key) ?? categoryIndex.get(`${key}s`) ?? categoryIndex.get(key.replace(/s$/, ''));
-    const matchingKeys = [...new Set([key, getPhraseKey(phrase.replaceAll(' ', ''))])].filter((candidate) =>
-      merchantKeys.has(candidate),
-    );
     const category = toTopic('categoryIds', categoryIds);
     const tag = toTopic('tagIds', tagIndex.get(key));
-    const merchant = toTopic('merchantKeys', matchingKeys);
+    const merchant = toTopic('merchantKeys', findMerchantKeys(phrase, textBefore, candidateMerchants));
     const synonym = toTopic('categoryIds', synonymIndex.get(key));
 
     if (phrase.startsWith('#') || TAG_PREFIX_PATTERN.test(textBefore) || (tag && /^ tag\b/.test(textAfter))) {
@@ -79,7 +98,9 @@ export function findNames(text: string, { categories, tags, merchants }: Assista
   }
 
   return findPhrases(text, (phrase, textBefore, textAfter) => {
-    const isCandidate = getPhraseKey(phrase) !== '' && !EDGE_CONJUNCTION_PATTERN.test(phrase);
+    // "Other than" does not name the category Other.
+    const startsGrammarPhrase = GRAMMAR_PHRASES.has(`${phrase} ${textAfter.split(' ')[1] ?? ''}`);
+    const isCandidate = getPhraseKey(phrase) !== '' && !startsGrammarPhrase && !EDGE_CONJUNCTION_PATTERN.test(phrase);
     const topic = isCandidate ? readTopic(phrase, textBefore, textAfter) : undefined;
     // "Paycheck" names both a category and one transaction.
     const roles = GRAMMAR_PHRASES.get(phrase)?.roles?.filter((role) => role === 'item' || role === 'items') ?? [];

@@ -6,6 +6,8 @@ import { MONTH } from '../periods/period-words';
 const REPLACEMENTS: [RegExp, string][] = [
   // last month's
   [new RegExp(String.raw`(?<=day|week|weekend|month|quarter|year|\b${MONTH}|\d)'s\b`, 'g'), ''],
+  // Sept '26
+  [/(?<!\d)['‘](?=\d\d\b)/g, ' 20'],
   [/['`‘]/g, ''],
   // A dash can join two dates: "jan-mar", "1 – 15".
   [new RegExp(String.raw`(?<=\d|\b${MONTH})(?: ?[–—] ?| - )|(?<=\b${MONTH}|\d)-(?=${MONTH}\b)`, 'g'), ' to '],
@@ -15,6 +17,7 @@ const REPLACEMENTS: [RegExp, string][] = [
   [/(?<=\d)\+/g, ' or more '],
   [/\+/g, ' plus '],
   [/[^\p{L}\p{M}\p{N}\p{Sc}\p{Extended_Pictographic}#.,/<>=%&-]+/gu, ' '],
+  [/\b(week|month|quarter|year) (?:over|on) \1\b/g, 'this $1 vs last $1'],
 ];
 
 /** Returns lower-case words without accents or apostrophes, separated by single spaces. */

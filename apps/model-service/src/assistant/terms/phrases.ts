@@ -17,6 +17,7 @@ const roleEntriesByPhrase = groupBy(listKeywordEntries(QUESTION_PHRASES), ([phra
 /** The meaning of each phrase that is not one of the user's names. */
 export const GRAMMAR_PHRASES = new Map<string, Partial<Term>>([
   [',', { roles: ['conjunction'] }],
+  [', and', { roles: ['conjunction'] }],
   ...Object.entries(roleEntriesByPhrase).map(
     ([phrase, entries]) => [phrase, { roles: entries.map(([, role]) => role) }] as const,
   ),

@@ -50,6 +50,9 @@ function splitIntoTerms(text: string, context: AssistantContext): Term[] {
   // Each finder receives the text without the matches of the earlier ones.
   const finders: ((remainingText: string) => Term[])[] = [
     (remainingText) => findNames(remainingText, context),
+    // "The same month last year" does not name the period "last year".
+    (remainingText) =>
+      findPhrases(remainingText, (phrase) => (phrase.endsWith(' last year') ? GRAMMAR_PHRASES.get(phrase) : undefined)),
     (remainingText) => findPeriods(remainingText, context),
     (remainingText) => findNumbers(remainingText, context.homeCurrency),
     (remainingText) =>

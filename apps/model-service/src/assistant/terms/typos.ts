@@ -11,6 +11,23 @@ import { normalizeQuestion } from './normalize-question';
 // A short word has many neighbours that are real words, so only swapped or doubled letters are corrected in it.
 const MIN_LENGTH_FOR_ONE_EDIT = 7;
 
+const ABBREVIATIONS = new Map(
+  Object.entries({
+    spnd: 'spend',
+    mnth: 'month',
+    mth: 'month',
+    mo: 'month',
+    mos: 'months',
+    wk: 'week',
+    wks: 'weeks',
+    yr: 'year',
+    yrs: 'years',
+    qtr: 'quarter',
+    txn: 'transaction',
+    txns: 'transactions',
+  }),
+);
+
 const CORRECTED_WORDS = [
   ...splitKeywords(`how, much, many, what, did, the, this, last, spend, spent, spending, expense, expenses, transaction,
     transactions, purchase, purchases, income, earn, earned, receive, received, total, average, biggest, largest, budget,
@@ -29,6 +46,10 @@ function isTypo(typed: string, word: string): boolean {
 
 /** Returns the question word or the name that the unknown word `typed` misspells, or else `typed`. */
 export function correctTypo(typed: string, { categories, tags, merchants }: AssistantContext): string {
+  const expansion = ABBREVIATIONS.get(typed);
+  if (expansion) {
+    return expansion;
+  }
   if (/\d/.test(typed) || isProductWord(typed) || merchants.some(({ key }) => key.includes(typed))) {
     return typed;
   }

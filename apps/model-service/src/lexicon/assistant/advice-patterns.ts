@@ -3,10 +3,11 @@ const IMPROVEMENT_VERB =
   |spend less|earn more|make more|pay off|pay down|pay less|get out of|get rich|retire|manage|plan|optimi[sz]e|maximi[sz]e
   |minimi[sz]e|fix|repair|rebuild|protect|maintain|keep|prevent|start|stick|roll ?over|refinance|consolidate|trim|decide
   |choose|prepare|deduct|claim|cancel|curb|control|diversify|become)`.replace(/\n */g, '');
-const JUDGEMENT = '(?:good|bad|wise|smart|safe|sensible|better|best|worth|ok|okay|reasonable|risky|healthy|realistic)';
+const JUDGEMENT =
+  '(?:good|bad|better|best|worth|ok|okay|(?:wis|saf)e(?:r|st)?|smart(?:er|est)?|sensible|reasonable|risky|healthy|realistic)';
 const PRODUCT =
   `(?:invest\\w*|stocks?|shares|etfs?|bonds?|crypto\\w*|bitcoin|ethereum|index funds?|mutual funds?|401 ?k|ira
-  |roth|pension|retire\\w*|portfolio|mortgage|loans?|debts?|credit|emergency fund|gold|real estate)`.replace(
+  |roth|pension|retire\\w*|portfolio|mortgage|loans?|debts?|credit(?! card| limit)|annuit(?:y|ies)|emergency fund|gold|real estate)`.replace(
     /\n */g,
     '',
   );
@@ -32,8 +33,21 @@ export const ADVICE_PATTERNS = [
   // best crypto to buy
   `(?:best|good|better|safest|right|ideal) (?:\\w+ )?(?:${PRODUCT}|savings|bank|budget|insurance|account)`,
   `${PRODUCT} (?:\\w+ ){0,2}to (?:buy|sell|pick|choose|get)|to invest|invest in(?<!did i invest in)|invest my`,
-  `will (?:the )?(?:${PRODUCT}|market)|${PRODUCT} going (?:to|up|down)`,
+  `will (?:the )?(?:${PRODUCT}|market)|${PRODUCT} (?:will|going to)`,
   `(?:${IMPROVEMENT_VERB}|improving|raising|building|help|helps|hurt|hurts|affect|affects) (?:\\w+ ){0,3}credit(?! card)`,
   'roll(?:ing)? ?over|(?:saving|save|have|earning) enough|do i need (?:a|an|to|more|life)|(?:which|what) is better',
-  '(?:make|create|build|give) me an? (?:\\w+ )?(?:budget|plan)(?! (?:status|update|summary|overview))',
+  '(?:make|create|build|plan|give)(?: me)? an? (?:\\w+ )?(?:budget|plan)(?! (?:status|update|summary|overview))',
 ].map((source) => new RegExp(String.raw`\b(?:${source})\b`));
+
+const MODAL = 'would|should|ought|might|(?:can|could) (?:i|we)(?! (?:see|get|have|view|know))|(?<!when )do i need';
+const DELIBERATION =
+  'how (?:do|to|can)(?!(?: i)? (?:export|import|add|delete|edit|change|scan|find|see)\\b)|help|teach|ideal|right(?! now)|sell|to do with|normal|enough|too (?:much|high|low)|sense|time to|or not|think\\w*|consider\\w*|options?';
+
+/** Suggests advice, but also occurs in other questions. It counts only in a question that was not understood. */
+export const ADVICE_HINT_PATTERN = new RegExp(
+  String.raw`\b(?:${MODAL}|${DELIBERATION}|${JUDGEMENT}|${PRODUCT}|${IMPROVEMENT_VERB})\b`,
+);
+
+/** Marks a question about recorded transactions, which outweighs `ADVICE_HINT_PATTERN`. */
+export const HISTORY_PATTERN =
+  /\b(?:did|(?:have|has) (?:i|we|my)|was|were|spent|paid|earned|transactions?|purchases|payments|total|show|list|(?:last|this) (?:week|month)|last year|how much do (?:i|we) (?:spend|pay)|like to (?:know|see))\b/;

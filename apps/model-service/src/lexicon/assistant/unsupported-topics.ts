@@ -4,7 +4,7 @@ import type { KeywordList } from '../keyword-list';
 export const UNSUPPORTED_TOPICS: { phrases: KeywordList; reason: string }[] = [
   {
     phrases: `card, cards, credit card, debit card, visa, mastercard, amex, american express, in cash, with cash, by cash,
-      checking account, savings account, in person`,
+      checking account, savings account, in person, apple pay, google pay`,
     reason: "I don't know which card or account a transaction was paid from.",
   },
   {
@@ -22,7 +22,7 @@ export const UNSUPPORTED_TOPICS: { phrases: KeywordList; reason: string }[] = [
   },
   {
     phrases: `statement, billing period, billing cycle, pay period, tax year, fiscal year, financial year, semester,
-      the holidays, than usual, than normal, than average`,
+      the holidays, usual, than normal, than average`,
     reason: "I don't know which dates you mean. Name them, as in “from 6 April to 5 May”.",
   },
   { phrases: 'median', reason: 'I can work out an average, but not a median.' },

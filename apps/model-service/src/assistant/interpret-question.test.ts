@@ -1,0 +1,148 @@
+import { assistantQuerySchema, EXAMPLE_QUESTIONS } from '@expense-tracker/domain';
+import { TEST_CATEGORIES } from '@expense-tracker/domain/test';
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+
+import { askTestQuestion, interpretTestQuestion } from '../../test/ask-test-question';
+import { QUESTION_PHRASES } from '../lexicon/assistant/question-phrases';
+import { splitKeywords } from '../lexicon/keyword-list';
+
+const JANUARY = { from: '2027-01-01', to: '2027-01-31' };
+const FEBRUARY = { from: '2027-02-01', to: '2027-02-28' };
+
+describe('conditions', () => {
+  it.each([
+    ['on food', { categoryIds: ['groceries', 'dining'] }],
+    ['on grocries', { categoryIds: ['groceries'] }],
+    ['on coffee', { keywords: ['coffee'] }],
+    ['on dog food', { keywords: ['dog food'] }],
+    ['on property tax', { keywords: ['property tax'] }],
+    ['at Uber', { merchantKeys: ['uber'] }],
+    ['at uber eats and trader joes', { merchantKeys: ['ubereats', 'traderjoes'] }],
+    ['at Whole Foods', { merchantKeys: ['wholefoodsmarket'] }],
+    ['at 7-Eleven', { merchantKeys: ['7eleven'] }],
+    ['at Total', { merchantKeys: ['total'] }],
+    ['in total', {}],
+    ['on business travel', { tagIds: ['business'], categoryIds: ['travel'] }],
+    ['in yen', { currencies: ['JPY'] }],
+    ['on weekends', { weekdays: [6, 7] }],
+    ['excluding housing and Uber', { excludedCategoryIds: ['housing'], excludedMerchantKeys: ['uber'] }],
+    ['on purchases over $50', { amountConditions: [{ operator: '>', amount: '50' }] }],
+  ])('reads "%s"', (phrase, expected) => {
+    expect(interpretTestQuestion(`How much did I spend ${phrase}?`).query.filter).toEqual({
+      type: 'expense',
+      ...expected,
+    });
+  });
+
+  it("prefers the user's own Food category", () => {
+    const categories = [...TEST_CATEGORIES, { id: 'own-food', key: null, name: 'Food', kind: 'expense' }];
+
+    expect(interpretTestQuestion('Spending on food', { categories }).query.filter.categoryIds).toEqual(['own-food']);
+  });
+
+  it('does not filter by an amount that the total is compared with', () => {
+    expect(interpretTestQuestion('Did I spend over 500 last month?').query.filter).toEqual({
+      ...FEBRUARY,
+      type: 'expense',
+    });
+  });
+});
+
+it('compares an unfinished month with as many days of the previous one', () => {
+  expect(interpretTestQuestion('This month vs last month').query).toMatchObject({
+    filter: { from: '2027-03-01', to: '2027-03-24' },
+    baselineFilter: { from: '2027-02-01', to: '2027-02-24' },
+  });
+});
+
+describe('after a question about groceries in February', () => {
+  const previousQuery = { metric: 'total', filter: { ...FEBRUARY, type: 'expense', categoryIds: ['groceries'] } };
+
+  it.each([
+    ['And in January?', { ...previousQuery.filter, ...JANUARY }],
+    ['And the month before?', { ...previousQuery.filter, ...JANUARY }],
+    ['What about Uber?', { ...FEBRUARY, type: 'expense', merchantKeys: ['uber'] }],
+    ['How much of that was at Aldi?', { ...previousQuery.filter, merchantKeys: ['aldi'] }],
+    ['And how much did I earn?', { ...FEBRUARY, type: 'income' }],
+    ['What did I spend in January?', { ...JANUARY, type: 'expense' }],
+  ])('reads "%s"', (question, expected) => {
+    expect(interpretTestQuestion(question, { previousQuery }).query.filter).toEqual(expected);
+  });
+});
+
+it.each([
+  'What did I put on my Visa?',
+  'What did I spend at New Look?',
+  'What did I spend the other day?',
+  'What did I spend on February 30?',
+  'What did I spend in 2026 except December?',
+  'What did I spend on groceries and Uber?',
+  'How many purchases were over 50 euros?',
+  'How many purchases were under 5 or over 50?',
+  'How many merchants did I use?',
+  'Biggest purchase in each category',
+  'What will I spend next month?',
+  'And in January?',
+  'Hello',
+])('asks for clarification of "%s"', (question) => {
+  expect(interpretTestQuestion(question).reply.kind).toBe('clarification');
+});
+
+it.each(['Should I sell my shares?', 'How can I spend less on food?', 'Can I afford a new bike?', 'Gold or bonds?'])(
+  'refuses "%s" with the disclaimer',
+  (question) => {
+    expect(interpretTestQuestion(question).reply).toMatchObject({
+      kind: 'refusal',
+      text: expect.stringContaining('Informational only, not financial advice'),
+    });
+  },
+);
+
+it.each([...EXAMPLE_QUESTIONS, 'How much did I spend on tips?', 'What did I pay on my mortgage?'])(
+  'reads "%s" as a query',
+  (question) => {
+    expect(interpretTestQuestion(question)).toHaveProperty('query');
+  },
+);
+
+describe('any sequence of known phrases', () => {
+  const values = [
+    'food',
+    'Aldi',
+    'salary',
+    'coffee',
+    'last month',
+    '2026',
+    'May 31',
+    'the 31st',
+    '0',
+    '5',
+    '$20',
+    'weekends',
+  ];
+  const phrases = Object.values(QUESTION_PHRASES).flatMap((list) => splitKeywords(list).slice(0, 2));
+  const questions = fc
+    .array(fc.oneof(fc.constantFrom(...values), fc.constantFrom(...phrases)), { minLength: 1, maxLength: 5 })
+    .map((words) => words.join(' '));
+  const parameters = { seed: 8, numRuns: 400 };
+
+  it('gives a valid query or none', () => {
+    fc.assert(
+      fc.property(questions, (question) => {
+        const { query } = interpretTestQuestion(question);
+        return query === undefined || assistantQuerySchema.isValidSync(query);
+      }),
+      parameters,
+    );
+  });
+
+  it('gives a reply without a missing value', () => {
+    const rows = [{ date: '2027-02-06', merchant: 'Aldi', categoryId: 'groceries', note: 'Coffee' }];
+
+    fc.assert(
+      fc.property(questions, (question) => !/undefined|null|NaN|Infinity/.test(askTestQuestion(question, rows).text)),
+      parameters,
+    );
+  });
+});
