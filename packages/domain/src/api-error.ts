@@ -9,6 +9,7 @@ export const API_ERROR_STATUSES = {
   pro_required: 402,
   not_found: 404,
   conflict: 409,
+  database_restored: 409,
   too_large: 413,
   unsupported_file: 415,
   too_many_attempts: 429,

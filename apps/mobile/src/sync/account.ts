@@ -1,4 +1,3 @@
-import type { Profile } from '@expense-tracker/domain';
 import type { StoreApi } from 'zustand/vanilla';
 
 import { type ApiClient, type ApiConnection, type ApiCredentials, createApiClient } from '../api/api-client';
@@ -8,6 +7,7 @@ import { startFileCleanup } from './file-cleanup';
 import { openMutationQueue } from './mutation-queue';
 import { openPreferences, type Preferences } from './preferences';
 import { openReplica } from './replica';
+import type { ActiveSession } from './session-storage';
 import { createSyncClient, type SyncClient } from './sync-client';
 import { openUploadQueue, type UploadQueue } from './upload-queue';
 
@@ -20,6 +20,8 @@ export type AccountDependencies = ApiConnection & {
 /** One profile's data and connection on this device. */
 export type Account = {
   profileId: string;
+  /** Names the account's storage and file directory. See `LocalAccount`. */
+  storageId: string;
   api: ApiClient;
   downloadCache: DownloadCache;
   preferences: StoreApi<Preferences>;
@@ -33,25 +35,41 @@ const STORAGE_KINDS = ['replica', 'mutations', 'uploads', 'downloads', 'preferen
 
 type StorageKind = (typeof STORAGE_KINDS)[number];
 
-/** Storage is named by profile id, so queued writes can never reach another account. */
-function getStorageName(profileId: string, kind: StorageKind): string {
-  return `${profileId}.${kind}`;
+/** Storage is named by account, so queued writes can never reach another account. */
+function getStorageName(storageId: string, kind: StorageKind): string {
+  return `${storageId}.${kind}`;
 }
 
-export function openAccount(dependencies: AccountDependencies, profile: Profile, credentials: ApiCredentials): Account {
+export function openAccount(
+  dependencies: AccountDependencies,
+  { profile, storageId }: ActiveSession,
+  credentials: ApiCredentials,
+): Account {
   const { fileStorage, generateId, storageProvider } = dependencies;
-  const profileId = profile.id;
   const openStorage = (kind: StorageKind): KeyValueStorage =>
-    storageProvider.openStorage(getStorageName(profileId, kind));
+    storageProvider.openStorage(getStorageName(storageId, kind));
+
+  // Deferred, because the replica can find corruption while syncClient is being created.
+  const requestSync = (): void => queueMicrotask(() => void syncClient.runSync());
 
   const api = createApiClient(dependencies, credentials);
-  const replica = openReplica(openStorage('replica'), profile);
-  const syncClient = createSyncClient(api, replica, openMutationQueue(openStorage('mutations'), generateId));
-  const uploadQueue = openUploadQueue({ api, fileStorage, profileId, storage: openStorage('uploads'), syncClient });
-  const downloadCache = openDownloadCache({ api, fileStorage, profileId, storage: openStorage('downloads') });
+  const replica = openReplica(openStorage('replica'), profile, requestSync);
+  const mutationQueue = openMutationQueue(openStorage('mutations'), generateId);
+  const syncClient = createSyncClient(api, replica, mutationQueue, () => uploadQueue.repeatUploads());
+  const uploadQueue = openUploadQueue({ api, fileStorage, storageId, storage: openStorage('uploads'), syncClient });
+  const downloadCache = openDownloadCache({ api, fileStorage, storageId, storage: openStorage('downloads') });
   const stopFileCleanup = startFileCleanup({ api, downloadCache, syncClient, uploadQueue });
   const preferences = openPreferences(openStorage('preferences'));
-  return { profileId, api, downloadCache, preferences, stopFileCleanup, syncClient, uploadQueue };
+  return {
+    profileId: profile.id,
+    storageId,
+    api,
+    downloadCache,
+    preferences,
+    stopFileCleanup,
+    syncClient,
+    uploadQueue,
+  };
 }
 
 export function closeAccount({ api, stopFileCleanup, syncClient, uploadQueue }: Account): void {
@@ -63,9 +81,9 @@ export function closeAccount({ api, stopFileCleanup, syncClient, uploadQueue }: 
 
 export async function deleteAccountData(
   { deleteCachedFiles, fileStorage, storageProvider }: AccountDependencies,
-  profileId: string,
+  storageId: string,
 ): Promise<void> {
-  await Promise.all(STORAGE_KINDS.map((kind) => storageProvider.deleteStorage(getStorageName(profileId, kind))));
-  await fileStorage.deleteDirectory(profileId);
+  await Promise.all(STORAGE_KINDS.map((kind) => storageProvider.deleteStorage(getStorageName(storageId, kind))));
+  await fileStorage.deleteDirectory(storageId);
   await deleteCachedFiles();
 }

@@ -24,16 +24,16 @@ export type DownloadCache = {
 type DownloadCacheDependencies = {
   api: ApiClient;
   fileStorage: FileStorage;
-  profileId: string;
+  storageId: string;
   storage: KeyValueStorage;
 };
 
-export function openDownloadCache({ api, fileStorage, profileId, storage }: DownloadCacheDependencies): DownloadCache {
+export function openDownloadCache({ api, fileStorage, storageId, storage }: DownloadCacheDependencies): DownloadCache {
   return {
     async loadFile(download, variant) {
       const { attachmentId } = download;
       const { fileName, routeSuffix } = FILE_VARIANTS[variant];
-      const filePath = getFilePath(profileId, { id: attachmentId, fileName });
+      const filePath = getFilePath(storageId, { id: attachmentId, fileName });
       // Recorded first, so that no file exists without a record.
       storage.set(attachmentId, JSON.stringify(download));
       const cachedUri = await fileStorage.findFileUri(filePath);
@@ -41,7 +41,7 @@ export function openDownloadCache({ api, fileStorage, profileId, storage }: Down
     },
     listDownloads: () => storage.getAllKeys().map((attachmentId) => readJson(storage, attachmentId) as Download),
     async removeDownload(attachmentId) {
-      await fileStorage.deleteDirectory(getFileDirectory(profileId, attachmentId));
+      await fileStorage.deleteDirectory(getFileDirectory(storageId, attachmentId));
       storage.remove(attachmentId);
     },
   };

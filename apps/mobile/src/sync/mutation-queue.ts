@@ -24,6 +24,11 @@ export type MutationQueue = {
   /** Oldest first. */
   listEntries: () => QueueEntry[];
   addMutation: (request: MutationRequest) => void;
+  /**
+   * After a database restore: puts `requests` before every entry, and makes the applied entries pending again, because
+   * neither the replica nor the restored database necessarily has them.
+   */
+  addRecoveryMutations: (requests: MutationRequest[]) => void;
   /** Returns the oldest pending mutations that fit into one push. */
   getNextBatch: () => Mutation[];
   recordResult: (result: MutationResult) => void;
@@ -48,14 +53,27 @@ export function openMutationQueue(storage: KeyValueStorage, generateId: () => st
     entriesById.delete(mutation.id);
   }
 
-  function addMutation(request: MutationRequest): void {
+  function saveRequest(request: MutationRequest, sequenceNumber: number): void {
     const rowCount = countMutationRows(request);
     if (rowCount > MAX_PUSH_ROWS) {
       throw new RangeError(`request must have at most ${MAX_PUSH_ROWS} rows, received ${rowCount}`);
     }
-    lastSequenceNumber += 1;
     const mutation = { ...request, id: generateId() };
-    saveEntry({ mutation, sequenceNumber: lastSequenceNumber, createdAt: new Date().toISOString(), status: 'pending' });
+    saveEntry({ mutation, sequenceNumber, createdAt: new Date().toISOString(), status: 'pending' });
+  }
+
+  function addMutation(request: MutationRequest): void {
+    lastSequenceNumber += 1;
+    saveRequest(request, lastSequenceNumber);
+  }
+
+  function addRecoveryMutations(requests: MutationRequest[]): void {
+    const entries = listEntries();
+    const firstSequenceNumber = (entries[0]?.sequenceNumber ?? lastSequenceNumber) - requests.length;
+    requests.forEach((request, index) => saveRequest(request, firstSequenceNumber + index));
+    for (const entry of entries.filter(({ status }) => status === 'applied')) {
+      saveEntry({ ...entry, status: 'pending' });
+    }
   }
 
   function getNextBatch(): Mutation[] {
@@ -91,5 +109,5 @@ export function openMutationQueue(storage: KeyValueStorage, generateId: () => st
     removeEntry(entry);
   }
 
-  return { listEntries, addMutation, getNextBatch, recordResult, removeEntry };
+  return { listEntries, addMutation, addRecoveryMutations, getNextBatch, recordResult, removeEntry };
 }

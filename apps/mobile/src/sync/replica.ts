@@ -7,9 +7,11 @@ import {
   type PullResponse,
   type RateSnapshot,
 } from '@expense-tracker/domain';
+import { isSubset } from 'es-toolkit';
 
 import { type KeyValueStorage, readJson } from '../device/key-value-storage';
 import { type Catalog, EMPTY_CATALOG, listDeletedIds, mergeCatalog, mergeRows } from './replica-rows';
+import { readDeletedIds, writeDeletedIds } from './tombstone-storage';
 import { openTransactionStorage } from './transaction-storage';
 
 /** Stored under one key and written last, so that the cursor never runs ahead of the rows. */
@@ -19,6 +21,8 @@ type ReplicaHead = {
   generation: number;
   /** Null when the next sync must be a full download. */
   cursor: string | null;
+  /** The months that have transactions. MMKV drops the keys that it cannot recover, which this list reveals. */
+  months: CalendarMonth[];
   profile: Profile;
   catalog: Catalog;
   rateSnapshot: RateSnapshot;
@@ -31,6 +35,8 @@ export type Replica = {
   /** Parses the month on first use. */
   getMonthTransactions: (month: CalendarMonth) => IndexedTransaction[];
   findTransaction: (id: string) => IndexedTransaction | undefined;
+  /** The ids of all deleted rows, which the device deletes again after a database restore. */
+  listDeletedIds: () => string[];
   applyPage: (page: PullResponse) => void;
   /** Replaces the contents with a full download. `pages` includes `lastPage`. */
   replaceContents: (pages: PullResponse[], lastPage: PullResponse) => void;
@@ -38,7 +44,7 @@ export type Replica = {
 };
 
 const HEAD_KEY = 'head';
-const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 2;
 
 /** The server can supply the replica again, so unparsable JSON is recovered from instead of thrown. */
 function recoverFromCorruption<Result>(read: () => Result, recover: () => Result): Result {
@@ -56,20 +62,22 @@ function getKeyPrefix(generation: number): string {
   return `${generation}/`;
 }
 
-/** `initialProfile` applies until the first download has completed. */
-export function openReplica(storage: KeyValueStorage, initialProfile: Profile): Replica {
+/** `initialProfile` applies until the first download has completed. `onCorruption` should start a sync. */
+export function openReplica(storage: KeyValueStorage, initialProfile: Profile, onCorruption?: () => void): Replica {
   const storedHead = recoverFromCorruption(
     () => readJson(storage, HEAD_KEY) as ReplicaHead | undefined,
     () => undefined,
   );
-  let head: ReplicaHead = storedHead ?? {
+  const emptyHead: ReplicaHead = {
     formatVersion: FORMAT_VERSION,
     generation: 0,
     cursor: null,
+    months: [],
     profile: initialProfile,
     catalog: EMPTY_CATALOG,
     rateSnapshot: BUNDLED_RATE_SNAPSHOT,
   };
+  let head = storedHead?.formatVersion === FORMAT_VERSION ? storedHead : emptyHead;
   let transactionStorage = openTransactionStorage(storage, getKeyPrefix(head.generation));
   const monthCache = new Map<CalendarMonth, IndexedTransaction[]>();
 
@@ -80,7 +88,10 @@ export function openReplica(storage: KeyValueStorage, initialProfile: Profile): 
   }
 
   function requestFullDownload(): never[] {
-    updateHead({ cursor: null });
+    if (head.cursor !== null) {
+      updateHead({ cursor: null });
+      onCorruption?.();
+    }
     return [];
   }
 
@@ -112,7 +123,9 @@ export function openReplica(storage: KeyValueStorage, initialProfile: Profile): 
     }
     const changedMonths = transactionStorage.writeChanges(page.transactions, listDeletedIds(page, 'transaction'));
     changedMonths.forEach((month) => monthCache.delete(month));
-    updateHead({ cursor: page.cursor, profile: page.profile, catalog: mergeCatalog(head.catalog, page) });
+    writeDeletedIds(storage, getKeyPrefix(head.generation), page.tombstones);
+    const months = changedMonths.length > 0 ? transactionStorage.listMonths() : head.months;
+    updateHead({ cursor: page.cursor, months, profile: page.profile, catalog: mergeCatalog(head.catalog, page) });
   }
 
   function replaceContents(pages: PullResponse[], { cursor, profile }: PullResponse): void {
@@ -125,11 +138,21 @@ export function openReplica(storage: KeyValueStorage, initialProfile: Profile): 
     removeOtherGenerations();
     const nextStorage = openTransactionStorage(storage, getKeyPrefix(generation));
     nextStorage.writeChanges(transactions, []);
+    writeDeletedIds(
+      storage,
+      getKeyPrefix(generation),
+      pages.flatMap(({ tombstones }) => tombstones),
+    );
 
-    updateHead({ generation, cursor, profile, catalog: pages.reduce(mergeCatalog, EMPTY_CATALOG) });
+    const months = nextStorage.listMonths();
+    updateHead({ generation, cursor, months, profile, catalog: pages.reduce(mergeCatalog, EMPTY_CATALOG) });
     transactionStorage = nextStorage;
     monthCache.clear();
     removeOtherGenerations();
+  }
+
+  if (!isSubset(transactionStorage.listMonths(), head.months)) {
+    requestFullDownload();
   }
 
   return {
@@ -137,6 +160,8 @@ export function openReplica(storage: KeyValueStorage, initialProfile: Profile): 
     listMonths: () => transactionStorage.listMonths(),
     getMonthTransactions,
     findTransaction,
+    listDeletedIds: () =>
+      recoverFromCorruption(() => readDeletedIds(storage, getKeyPrefix(head.generation)), requestFullDownload),
     applyPage: (page) => recoverFromCorruption<unknown>(() => applyPage(page), requestFullDownload),
     replaceContents,
     saveRateSnapshot: (rateSnapshot) => updateHead({ rateSnapshot }),

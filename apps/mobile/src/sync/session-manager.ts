@@ -50,7 +50,7 @@ export function createSessionManager(dependencies: AccountDependencies): Session
     }
 
     const credentials = { getToken: () => session.token, onSessionEnd: handleSessionEnd };
-    const account = openAccount(dependencies, session.profile, credentials);
+    const account = openAccount(dependencies, session, credentials);
     renewSessionAfterSyncs(account, { getRenewedAt: () => session.renewedAt, onRenewal: saveToken });
     return account;
   }
@@ -73,7 +73,7 @@ export function createSessionManager(dependencies: AccountDependencies): Session
 
   async function deleteLocalData(profile: Profile): Promise<void> {
     try {
-      await deleteAccountData(dependencies, profile.id);
+      await deleteAccountData(dependencies, storage.findLocalAccount(profile.email)?.storageId ?? profile.id);
       await storage.deleteSession(profile.email);
     } finally {
       runningDeletion = null;
@@ -89,16 +89,26 @@ export function createSessionManager(dependencies: AccountDependencies): Session
     await runningDeletion;
   }
 
-  async function startSession({ token, profile }: SignInResponse): Promise<void> {
+  /**
+   * Another profile id for the same address means that the earlier account was deleted. In another database epoch it
+   * means that the restored backup is older than the account, so the device's data is kept and uploaded.
+   */
+  async function prepareStorage(profile: Profile, databaseEpoch: string): Promise<string> {
+    const previous = storage.findLocalAccount(profile.email);
+    if (previous && previous.profileId !== profile.id && previous.databaseEpoch === databaseEpoch) {
+      await deleteAccountData(dependencies, previous.storageId);
+      return profile.id;
+    }
+    return previous?.storageId ?? profile.id;
+  }
+
+  async function startSession({ token, profile, databaseEpoch }: SignInResponse): Promise<void> {
     if (runningDeletion !== null || storage.readSession()?.status === 'clearing') {
       await clearSession();
     }
-    // Another id for the same address means that the earlier account was deleted.
-    const previousProfileId = storage.findProfileId(profile.email);
-    if (previousProfileId !== undefined && previousProfileId !== profile.id) {
-      await deleteAccountData(dependencies, previousProfileId);
-    }
-    saveSession({ status: 'active', profile, token, renewedAt: Date.now() });
+    const storageId = await prepareStorage(profile, databaseEpoch);
+    storage.writeLocalAccount(profile.email, { profileId: profile.id, databaseEpoch, storageId });
+    saveSession({ status: 'active', profile, storageId, token, renewedAt: Date.now() });
   }
 
   const storedSession = storage.readSession();

@@ -1,9 +1,16 @@
-import type { MutationRequest, PullResponse, PushResponse, RateSnapshot } from '@expense-tracker/domain';
+import {
+  ApiError,
+  type MutationRequest,
+  type PullResponse,
+  type PushResponse,
+  type RateSnapshot,
+} from '@expense-tracker/domain';
 import { isEqual } from 'es-toolkit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { ApiClient } from '../api/api-client';
 import type { MutationQueue, QueueEntry } from './mutation-queue';
+import { findProfileUpdate, listRecoveryMutations } from './recovery/restore-recovery';
 import type { Replica } from './replica';
 import { createReplicaView, type ReplicaView } from './replica-view';
 import { createRetryingTask } from './retrying-task';
@@ -25,7 +32,19 @@ export type SyncClient = {
   stopSync: () => void;
 };
 
-export function createSyncClient(api: ApiClient, replica: Replica, queue: MutationQueue): SyncClient {
+/** A restored server accepts no push until the device has pulled, which the caller does next. */
+function ignoreRestoreRefusal(error: unknown): void {
+  if (!(error instanceof ApiError && error.code === 'database_restored')) {
+    throw error;
+  }
+}
+
+export function createSyncClient(
+  api: ApiClient,
+  replica: Replica,
+  queue: MutationQueue,
+  onDatabaseRestore: () => void,
+): SyncClient {
   const state = createStore<SyncState>(() => ({ view: createReplicaView(replica, queue.listEntries()), error: null }));
   const syncTask = createRetryingTask(exchangeChanges, (error) => state.setState({ error }));
   let isStopped = false;
@@ -34,7 +53,7 @@ export function createSyncClient(api: ApiClient, replica: Replica, queue: Mutati
     state.setState({ view: createReplicaView(replica, queue.listEntries()) });
   }
 
-  async function requestJson<Result>(method: 'GET' | 'POST', path: string, body?: object): Promise<Result> {
+  async function requestJson<Result>(method: 'GET' | 'POST' | 'PATCH', path: string, body?: object): Promise<Result> {
     const result = await api.requestJson<Result>(method, path, body);
     if (isStopped) {
       throw new Error(`Sync was stopped during the request to ${path}`);
@@ -48,9 +67,27 @@ export function createSyncClient(api: ApiClient, replica: Replica, queue: Mutati
 
   async function pushMutations(): Promise<void> {
     for (let mutations = queue.getNextBatch(); mutations.length > 0; mutations = queue.getNextBatch()) {
-      const { results } = await requestJson<PushResponse>('POST', '/sync/push', { mutations });
+      const { cursor } = replica.getHead();
+      const { results } = await requestJson<PushResponse>('POST', '/sync/push', { cursor, mutations });
       results.forEach(queue.recordResult);
     }
+  }
+
+  /** The mutations are stored before the replica, their only source, is replaced. An interruption repeats both. */
+  async function recoverFromRestore(
+    pages: PullResponse[],
+    lastPage: PullResponse,
+    isDeviceAhead: boolean,
+  ): Promise<void> {
+    const profileUpdate = isDeviceAhead && findProfileUpdate(replica.getHead().profile, lastPage.profile);
+    queue.addRecoveryMutations(listRecoveryMutations(replica, pages, isDeviceAhead));
+    onDatabaseRestore();
+    if (profileUpdate) {
+      await requestJson('PATCH', '/profile', profileUpdate);
+    }
+    replica.replaceContents(pages, lastPage);
+    publishView();
+    await pushMutations();
   }
 
   /** Collects all pages before it replaces the replica, so that screens never mix two home currencies. */
@@ -61,7 +98,13 @@ export function createSyncClient(api: ApiClient, replica: Replica, queue: Mutati
       page = await pullPage(page.cursor);
       pages = page.resetReason === null ? [...pages, page] : [page];
     }
+    if (firstPage.resetReason === 'databaseRestored') {
+      await recoverFromRestore(pages, page, firstPage.isDeviceAhead);
+      return pullChanges();
+    }
     replica.replaceContents(pages, page);
+    // The previous view would mix its cached months with the new ones.
+    publishView();
     return page;
   }
 
@@ -82,7 +125,7 @@ export function createSyncClient(api: ApiClient, replica: Replica, queue: Mutati
     const previousHead = replica.getHead();
     const hadQueuedEntries = queue.listEntries().length > 0;
     try {
-      await pushMutations();
+      await pushMutations().catch(ignoreRestoreRefusal);
       const { latestRateDate } = await pullChanges();
       // The pull began after these were applied, so the replica includes them.
       const appliedEntries = queue.listEntries().filter(({ status }) => status === 'applied');

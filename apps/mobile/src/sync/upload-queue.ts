@@ -25,6 +25,8 @@ export type UploadQueue = {
   /** Also deletes the device's copy of the file. */
   removeUpload: (id: string) => Promise<void>;
   retryUpload: (id: string) => void;
+  /** Makes each uploaded file that the device still has pending again. The server ignores those that it has. */
+  repeatUploads: () => void;
   runUploads: () => Promise<boolean>;
   stopUploads: () => void;
 };
@@ -32,7 +34,7 @@ export type UploadQueue = {
 type UploadQueueDependencies = {
   api: ApiClient;
   fileStorage: FileStorage;
-  profileId: string;
+  storageId: string;
   storage: KeyValueStorage;
   syncClient: SyncClient;
 };
@@ -46,10 +48,15 @@ const PERMANENT_ERROR_CODES: ApiErrorCode[] = [
   'unsupported_file',
 ];
 
+/** No screen shows a recording or a CSV file, and a retry uses the server's copy. */
+function isKeptAfterUpload({ kind }: Upload): boolean {
+  return kind !== 'voice' && kind !== 'csv';
+}
+
 export function openUploadQueue({
   api,
   fileStorage,
-  profileId,
+  storageId,
   storage,
   syncClient,
 }: UploadQueueDependencies): UploadQueue {
@@ -84,17 +91,16 @@ export function openUploadQueue({
   async function removeUpload(id: string): Promise<void> {
     storage.remove(id);
     state.setState({ uploads: readUploads() });
-    await fileStorage.deleteDirectory(getFileDirectory(profileId, id));
+    await fileStorage.deleteDirectory(getFileDirectory(storageId, id));
   }
 
   async function sendFile(upload: Upload): Promise<void> {
     const reportProgress = (progress: number): void => state.setState({ transfer: { uploadId: upload.id, progress } });
     try {
-      await api.uploadFile(getUploadRoute(upload), getFilePath(profileId, upload), reportProgress);
+      await api.uploadFile(getUploadRoute(upload), getFilePath(storageId, upload), reportProgress);
       setStatus(upload.id, 'uploaded');
-      // No screen shows a recording or a CSV file, and a retry uses the server's copy.
-      if (upload.kind === 'voice' || upload.kind === 'csv') {
-        await fileStorage.deleteDirectory(getFileDirectory(profileId, upload.id));
+      if (!isKeptAfterUpload(upload)) {
+        await fileStorage.deleteDirectory(getFileDirectory(storageId, upload.id));
       }
       // The upload has created a draft or changed a transaction.
       void syncClient.runSync();
@@ -142,7 +148,7 @@ export function openUploadQueue({
   return {
     state,
     async addUpload(request, sourceUri) {
-      await fileStorage.importFile(sourceUri, getFilePath(profileId, request));
+      await fileStorage.importFile(sourceUri, getFilePath(storageId, request));
       saveUpload({ ...request, createdAt: new Date().toISOString(), status: 'pending' });
       state.setState({ error: null });
       void uploadTask.runNow();
@@ -152,6 +158,10 @@ export function openUploadQueue({
       setStatus(id, 'pending');
       state.setState({ error: null });
       void uploadTask.runNow();
+    },
+    repeatUploads() {
+      const uploads = readUploads().filter((upload) => upload.status === 'uploaded' && isKeptAfterUpload(upload));
+      uploads.forEach(({ id }) => setStatus(id, 'pending'));
     },
     runUploads: uploadTask.runNow,
     stopUploads() {

@@ -38,10 +38,10 @@ export function getUploadRoute(upload: UploadRequest): string {
 }
 
 /** Each upload and each downloaded attachment has its own directory inside that of its profile. */
-export function getFileDirectory(profileId: string, id: string): string {
-  return `${profileId}/${id}`;
+export function getFileDirectory(storageId: string, id: string): string {
+  return `${storageId}/${id}`;
 }
 
-export function getFilePath(profileId: string, { id, fileName }: Pick<UploadRequest, 'id' | 'fileName'>): string {
-  return `${getFileDirectory(profileId, id)}/${fileName}`;
+export function getFilePath(storageId: string, { id, fileName }: Pick<UploadRequest, 'id' | 'fileName'>): string {
+  return `${getFileDirectory(storageId, id)}/${fileName}`;
 }

@@ -26,4 +26,5 @@ export const signInVerificationSchema = signInRequestSchema.shape({
     .matches(new RegExp(`^\\d{${SIGN_IN_CODE_LENGTH}}$`), `The code has ${SIGN_IN_CODE_LENGTH} digits`),
 });
 
-export type SignInResponse = { token: string; profile: Profile };
+/** `databaseEpoch` changes when the server's database is restored from a backup. */
+export type SignInResponse = { token: string; profile: Profile; databaseEpoch: string };

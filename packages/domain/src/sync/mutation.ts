@@ -3,13 +3,15 @@ import type { Category } from '../catalog/category';
 import type { Tag } from '../catalog/tag';
 import type { NewRecurringRule, RecurringRuleChange, RecurringRuleUpdate } from '../recurring/recurring-rule';
 import type { BulkEdit, TransactionSelection } from '../transactions/bulk-edit';
-import type { TransactionFields } from '../transactions/transaction';
+import type { Transaction, TransactionFields } from '../transactions/transaction';
 
 /** With `draftId`, the transaction takes that draft's source and attachment, and the draft becomes `saved`. */
 export type NewTransaction = TransactionFields & { id: string; draftId?: string };
 
 /** The changed fields. `attachmentId: null` removes the attachment. */
 export type TransactionUpdate = Partial<TransactionFields> & { id: string; attachmentId?: null };
+
+export type TransactionMetadata = Pick<Transaction, 'id' | 'source' | 'recurringRuleId' | 'createdAt' | 'updatedAt'>;
 
 export type DraftAttachment = { transactionId: string; draftId: string };
 
@@ -24,6 +26,8 @@ export type MutationRequest =
   | { type: 'updateTransaction'; payload: TransactionUpdate }
   | { type: 'deleteTransaction'; payload: { id: string } }
   | { type: 'deleteTransactions'; payload: TransactionSelection }
+  // Follows the transactions that a device uploads again after a database restore.
+  | { type: 'restoreTransactionMetadata'; payload: { transactions: TransactionMetadata[] } }
   | BulkEdit
   | { type: 'createCategory'; payload: Omit<Category, 'key'> }
   | { type: 'updateCategory'; payload: CategoryUpdate }

@@ -23,6 +23,8 @@ export type PullResponse = {
    * a home currency change or a database restore.
    */
   resetReason: 'firstSync' | 'homeCurrencyChanged' | 'databaseRestored' | null;
+  /** True when the request's cursor includes changes that the restored database lacks. */
+  isDeviceAhead: boolean;
   cursor: string;
   hasMore: boolean;
 };

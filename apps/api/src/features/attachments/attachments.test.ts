@@ -8,6 +8,8 @@ import { advanceClock } from '../../../test/test-clock';
 import { buildImage, createBlankImage, hasStoredFile } from '../../../test/test-files';
 import { createTestServer } from '../../../test/test-server';
 import { createTestUser } from '../../../test/test-user';
+import { writeAsUser } from '../../database/scope';
+import { insertAttachment } from './attachment-repository';
 
 const testServer = await createTestServer();
 
@@ -29,6 +31,23 @@ async function downloadMetadata({ user, attachmentId }) {
 }
 
 describe('POST /attachments/:id', () => {
+  it("refuses a photo past the user's 5 GB", async () => {
+    const { user, transactionId } = await uploadPhoto();
+    const attachment = { kind: 'pdf', storageKey: 'unused', sizeBytes: 1024 ** 3 };
+    for (let gigabytes = 0; gigabytes < 5; gigabytes += 1) {
+      await writeAsUser(testServer.database, user.id, (scope) =>
+        insertAttachment(scope, { ...attachment, id: randomUUID() }),
+      );
+    }
+
+    const response = await user.uploadFile(
+      `/attachments/${randomUUID()}?transactionId=${transactionId}`,
+      await buildImage(),
+    );
+
+    expect(response.json()).toEqual({ code: 'too_large', message: 'Your attachments have reached the limit of 5 GB' });
+  });
+
   it("attaches a free user's photo to a transaction", async () => {
     const { user, transactionId, attachmentId } = await uploadPhoto();
 

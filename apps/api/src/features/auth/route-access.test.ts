@@ -1,19 +1,11 @@
-import { subscribe } from 'node:diagnostics_channel';
-
-import { describe, expect, it, vi } from 'vitest';
+import { describe, expect, it } from 'vitest';
 
 import { submitPurchase } from '../../../test/test-purchases';
+import { collectRoutes } from '../../../test/test-routes';
 import { createTestServer } from '../../../test/test-server';
 import { createTestUser } from '../../../test/test-user';
 
-// Fastify publishes each new instance on this channel, before any route is registered.
-const routes = [];
-subscribe('fastify.initialization', ({ fastify }) => {
-  fastify.addHook('onRoute', (route) => {
-    route.handler = vi.fn(route.handler);
-    routes.push(route);
-  });
-});
+const routes = collectRoutes();
 const testServer = await createTestServer();
 
 function listRoutes(...accessLevels) {

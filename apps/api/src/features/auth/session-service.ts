@@ -21,7 +21,8 @@ export async function startSession(scope: UserScope, signingKey: string): Promis
   await insertSession(scope, sessionId, expiresAt);
 
   const claims = { userId: scope.userId, sessionId, epoch: await getDatabaseEpoch(scope) };
-  return { token: await signSessionToken(claims, expiresAt, signingKey), profile: await getProfile(scope) };
+  const token = await signSessionToken(claims, expiresAt, signingKey);
+  return { token, profile: await getProfile(scope), databaseEpoch: claims.epoch };
 }
 
 /** Restarts the session's lifetime and returns a new token. The old one stays valid, so a lost response is harmless. */

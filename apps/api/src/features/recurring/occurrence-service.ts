@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-
 import {
   type CalendarDate,
   getCalendarDate,
@@ -9,6 +7,7 @@ import {
   type RecurringRule,
   toTransactionTemplate,
 } from '@expense-tracker/domain';
+import { v5 as deriveUuid } from 'uuid';
 
 import type { WriteScope } from '../../database/scope';
 import { createTransactions } from '../transactions/transaction-service';
@@ -34,7 +33,8 @@ export async function createOccurrences(
   }
 
   const fields = { ...toTransactionTemplate(rule), ...NO_CHARGE, recurringRuleId: rule.id };
-  const occurrences = dates.map((date) => ({ ...fields, id: randomUUID(), date }));
+  // An occurrence that is created again after a database restore gets the id that the user's devices already have.
+  const occurrences = dates.map((date) => ({ ...fields, id: deriveUuid(date, rule.id), date }));
   const advancedRule = { ...rule, lastDate, nextDate: getFollowingDate(rule, lastDate) };
   await createTransactions(scope, occurrences);
   await upsertRule(scope, advancedRule);

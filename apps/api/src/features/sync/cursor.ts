@@ -2,6 +2,7 @@ import { ApiError, idSchema } from '@expense-tracker/domain';
 import { number, object, type ObjectSchema } from 'yup';
 
 import type { SyncPosition } from './sync-position';
+import type { SyncHead } from './sync-repository';
 
 export type Cursor = SyncPosition & { epoch: string; resetVersion: number };
 
@@ -26,4 +27,9 @@ export function parseCursor(text: string): Cursor {
       cause: error,
     });
   }
+}
+
+/** A version that the database has not reached also reveals a restore after which the epoch was not changed. */
+export function isFromBeforeRestore(cursor: Cursor, head: SyncHead): boolean {
+  return cursor.epoch !== head.epoch || cursor.version > head.version;
 }

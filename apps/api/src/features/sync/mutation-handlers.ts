@@ -16,6 +16,7 @@ import { createRecurringRule, deleteRecurringRule, updateRecurringRule } from '.
 import { parseNewRule, parseRuleUpdate, ruleChangeSchema } from '../recurring/recurring-validation';
 import { createTag, deleteTag, updateTag } from '../tags/tag-service';
 import { categorizeTransactions, tagTransactions } from '../transactions/bulk-edit-service';
+import { metadataListSchema, restoreTransactionMetadata } from '../transactions/restore-metadata';
 import { createTransactions, deleteTransactions, updateTransaction } from '../transactions/transaction-service';
 import { parseNewTransactions } from '../transactions/transaction-validation';
 
@@ -42,6 +43,7 @@ export const MUTATION_HANDLERS: Record<MutationType, MutationHandler> = {
   // The changed fields are validated after they have been merged into the stored row.
   updateTransaction: (scope, payload) => updateTransaction(scope, entitySchema.validateSync(payload)),
   deleteTransaction: createHandler(entitySchema, (scope, payload) => deleteTransactions(scope, [payload.id])),
+  restoreTransactionMetadata: createHandler(metadataListSchema, restoreTransactionMetadata),
 
   tagTransactions: createHandler(selectionSchema.shape({ addedTagIds: ids, removedTagIds: ids }), tagTransactions),
   categorizeTransactions: createHandler(

@@ -8,7 +8,7 @@ import { getLatestRateDate } from '../rates/rate-repository';
 import { listChangedRules } from '../recurring/recurring-repository';
 import { listTags } from '../tags/tag-repository';
 import { listChangedTransactions } from '../transactions/transaction-queries';
-import { type Cursor, formatCursor } from './cursor';
+import { type Cursor, formatCursor, isFromBeforeRestore } from './cursor';
 import { getVersionEnd, START_POSITION, type SyncPosition } from './sync-position';
 import { findPageEnd, getSyncHead, type SyncHead } from './sync-repository';
 import { listTombstones } from './tombstone-repository';
@@ -21,7 +21,7 @@ function getResetReason(cursor: Cursor | null, head: SyncHead): PullResponse['re
   if (cursor === null) {
     return 'firstSync';
   }
-  if (cursor.epoch !== head.epoch || cursor.version > head.version) {
+  if (isFromBeforeRestore(cursor, head)) {
     return 'databaseRestored';
   }
   return cursor.resetVersion === head.resetVersion ? null : 'homeCurrencyChanged';
@@ -52,6 +52,7 @@ export async function pullChanges(scope: UserScope, cursor: Cursor | null): Prom
     profile,
     latestRateDate: await getLatestRateDate(scope),
     resetReason,
+    isDeviceAhead: cursor !== null && cursor.version > head.version,
     cursor: formatCursor({ ...head, ...end }),
     hasMore: pageEnd !== undefined,
   };

@@ -14,16 +14,17 @@ import { runAsSystem, runAsUser, writeAsUser } from '../../database/scope';
 import type { Dependencies } from '../../dependencies';
 import { findTimeZone } from '../../http/device-settings';
 import { updateTimeZone } from '../profile/profile-repository';
-import { parseCursor } from './cursor';
+import { type Cursor, isFromBeforeRestore, parseCursor } from './cursor';
 import { pullChanges } from './pull-service';
 import { pushMutations, type UnvalidatedMutation } from './push-service';
+import { getSyncHead } from './sync-repository';
 
 // Holds MAX_PUSH_ROWS rows whose merchant and note have their full length in three-byte characters.
 const MAX_PUSH_BYTES = 5 * BYTES_PER_MEGABYTE;
 
 const pushBodySchema = object({ mutations: array().required() });
 const mutationSchema = object({ id: idSchema.required(), type: string().required(), payload: mixed().nullable() });
-const pullQuerySchema = object({ cursor: string() });
+const cursorParameterSchema = object({ cursor: string().nullable() });
 
 function parseMutations(body: unknown): UnvalidatedMutation[] {
   const entries = pushBodySchema.validateSync(body).mutations;
@@ -41,6 +42,11 @@ function parseMutations(body: unknown): UnvalidatedMutation[] {
   return mutations;
 }
 
+function findCursor(parameters: unknown): Cursor | null {
+  const { cursor } = cursorParameterSchema.validateSync(parameters);
+  return cursor ? parseCursor(cursor) : null;
+}
+
 export function registerSyncRoutes(app: FastifyInstance, { database }: Dependencies): void {
   async function saveTimeZone(request: FastifyRequest): Promise<void> {
     const timeZone = findTimeZone(request);
@@ -52,12 +58,20 @@ export function registerSyncRoutes(app: FastifyInstance, { database }: Dependenc
   const pushOptions = { bodyLimit: MAX_PUSH_BYTES, preHandler: saveTimeZone };
   app.post('/sync/push', pushOptions, async ({ session, body }): Promise<PushResponse> => {
     const mutations = parseMutations(body);
-    return { results: await writeAsUser(database, session.userId, (scope) => pushMutations(scope, mutations)) };
+    const cursor = findCursor(body);
+    const results = await writeAsUser(database, session.userId, async (scope) => {
+      // The mutations may refer to rows that the restored database lacks, so the device must upload those first. The
+      // write lock has already incremented the version.
+      if (cursor && isFromBeforeRestore(cursor, { ...(await getSyncHead(scope)), version: scope.version - 1 })) {
+        throw new ApiError('database_restored', 'cursor is from before a database restore; pull before pushing');
+      }
+      return pushMutations(scope, mutations);
+    });
+    return { results };
   });
 
   app.get('/sync/pull', { preHandler: saveTimeZone }, ({ session, query }) => {
-    const cursorText = pullQuerySchema.validateSync(query).cursor;
-    const cursor = cursorText ? parseCursor(cursorText) : null;
+    const cursor = findCursor(query);
     return runAsUser(database, session.userId, (scope) => pullChanges(scope, cursor));
   });
 }

@@ -13,13 +13,13 @@ export type FileReference = { uploadId?: string; attachmentId?: string | null; t
 
 /** The loader resolves to a local URI. */
 export function useFileLoader(reference: FileReference, variant: FileVariant): () => Promise<string> {
-  const { downloadCache, profileId, uploadQueue } = useAccount();
+  const { downloadCache, storageId, uploadQueue } = useAccount();
   const { fileStorage } = useDeviceAdapters();
   const { uploadId, attachmentId, transactionId } = reference;
 
   async function findUploadUri(): Promise<string | null> {
     const upload = uploadQueue.state.getState().uploads.find(({ id }) => id === uploadId);
-    return upload && variant !== 'thumbnail' ? fileStorage.findFileUri(getFilePath(profileId, upload)) : null;
+    return upload && variant !== 'thumbnail' ? fileStorage.findFileUri(getFilePath(storageId, upload)) : null;
   }
 
   return async () => {

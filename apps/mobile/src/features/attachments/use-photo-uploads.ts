@@ -16,7 +16,7 @@ type PhotoUploads = {
 };
 
 export function usePhotoUploads(): PhotoUploads {
-  const { profileId, uploadQueue } = useAccount();
+  const { storageId, uploadQueue } = useAccount();
   const { compressPhoto, fileStorage } = useDeviceAdapters();
   const uploadBatch = useBatchUploader();
 
@@ -34,7 +34,7 @@ export function usePhotoUploads(): PhotoUploads {
     },
     attachPhoto: async (transactionId, photo) => addAttachment(transactionId, await compressPhoto(photo)),
     async attachScannedPhoto(transactionId, batchId) {
-      const uri = await fileStorage.findFileUri(getFilePath(profileId, { id: batchId, fileName: PHOTO_FILE_NAME }));
+      const uri = await fileStorage.findFileUri(getFilePath(storageId, { id: batchId, fileName: PHOTO_FILE_NAME }));
       if (uri !== null) {
         await addAttachment(transactionId, uri);
       }

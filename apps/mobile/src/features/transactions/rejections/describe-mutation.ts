@@ -27,6 +27,8 @@ export function describeMutation(mutation: Mutation, view: ReplicaView, { format
       return `Edit ${getTransactionName(payload.id)}`;
     case 'createTransactions':
       return `Add ${countLabel}`;
+    case 'restoreTransactionMetadata':
+      return `Restore the details of ${countLabel}`;
     case 'tagTransactions':
       return `Change the tags of ${countLabel}`;
     case 'categorizeTransactions':
