@@ -22,13 +22,16 @@ export function mergeTransactionChanges<Row extends TransactionFields>(
   return isSameMoney(stored, edited) ? edited : { ...stored, ...NO_CHARGE, ...changes };
 }
 
+/** Returns what `amountHome` would be without a charge, in minor units. */
+export function getAmountAtDayRate({ amount, rateToHome }: CostFields, homeCurrency: string): bigint {
+  return toMinorUnits(convertAmount(amount, rateToHome, homeCurrency), homeCurrency);
+}
+
 /** Returns what the bank's conversion cost compared with the day's rate, in home minor units; negative for a gain. */
 export function getConversionCost(transaction: CostFields, homeCurrency: string): bigint {
-  const { amount, amountHome, chargedAmount, rateToHome } = transaction;
-  if (chargedAmount === null) {
+  if (transaction.chargedAmount === null) {
     return 0n;
   }
-  const amountAtDayRate = convertAmount(amount, rateToHome, homeCurrency);
-  const excess = toMinorUnits(amountHome, homeCurrency) - toMinorUnits(amountAtDayRate, homeCurrency);
+  const excess = toMinorUnits(transaction.amountHome, homeCurrency) - getAmountAtDayRate(transaction, homeCurrency);
   return isMoneyIn(transaction) ? -excess : excess;
 }

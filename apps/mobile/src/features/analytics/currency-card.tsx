@@ -2,6 +2,7 @@ import {
   calculateCurrencyTotals,
   CATEGORY_COLORS,
   type CurrencyTotal,
+  getAbsoluteValue,
   getCurrency,
   type Period,
 } from '@expense-tracker/domain';
@@ -10,6 +11,7 @@ import type { ReactNode } from 'react';
 
 import { Column, Text, useFormatters } from '../../ui';
 import { useReplicaView } from '../account/use-account';
+import { getConversionCostLabel } from '../charged-amount/charge-texts';
 import { BreakdownRow } from '../charts/breakdown-row';
 import { ChartCard, ChartNote, ExpandableRows } from '../charts/chart-card';
 import { LegendDot } from '../charts/chart-marks';
@@ -28,6 +30,7 @@ function CurrencySection({ title, totals, getColor }: CurrencySectionProps): Rea
   const { homeCurrency } = useReplicaView().profile;
   const { formatCount, formatMoney } = useFormatters();
   const { buildSegment, formatAmount } = usePointFormatters();
+  const conversionCost = totals.reduce((sum, total) => sum + total.conversionCost, 0n);
   return (
     <Column>
       <Text variant="caption" weight="semibold" color="textSecondary">
@@ -54,6 +57,9 @@ function CurrencySection({ title, totals, getColor }: CurrencySectionProps): Rea
           />
         )}
       />
+      {conversionCost !== 0n && (
+        <ChartNote>{`${getConversionCostLabel(conversionCost)} ${formatAmount(getAbsoluteValue(conversionCost))} against the day's rates`}</ChartNote>
+      )}
     </Column>
   );
 }

@@ -13,6 +13,7 @@ import { useWatch } from 'react-hook-form';
 
 import { Text, useFormatters } from '../../ui';
 import { useReplicaView } from '../account/use-account';
+import { getChargeLabel } from '../charged-amount/charge-texts';
 import { UncertaintyNotice } from './fields/field-row';
 import type { TransactionForm } from './transaction-form';
 
@@ -27,9 +28,20 @@ export function ConvertedAmount({ form, stored }: ConvertedAmountProps): ReactNo
   const { decimalSeparator, formatDate, formatMoney, today } = useFormatters();
   const { profile, rateSnapshot } = useReplicaView();
   const [amountText, currency, date] = useWatch({ control: form.control, name: ['amount', 'currency', 'date'] });
+  const [type, isRefund, chargedText, chargedCurrency] = useWatch({
+    control: form.control,
+    name: ['type', 'isRefund', 'chargedAmount', 'chargedCurrency'],
+  });
   const { homeCurrency } = profile;
   if (currency === homeCurrency) {
     return null;
+  }
+  if (chargedText !== '' && chargedCurrency !== null) {
+    return (
+      <Text variant="label" weight="regular" color="textSecondary">
+        {`${getChargeLabel({ type, isRefund })} ${chargedCurrency} ${chargedText}`}
+      </Text>
+    );
   }
 
   const request = { currency, homeCurrency, date: date || today };

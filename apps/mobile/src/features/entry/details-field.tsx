@@ -4,6 +4,8 @@ import { type ReactNode, useState } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 
 import { Button, Chip, Column, Icon, RowGroup, Sheet, useSheet } from '../../ui';
+import { useReplicaView } from '../account/use-account';
+import { ChargedAmountField } from '../charged-amount/charged-amount-field';
 import { PickerRow } from './fields/field-row';
 import { NoteField } from './fields/note-field';
 import { TagsField } from './fields/tags-field';
@@ -11,17 +13,20 @@ import { TaxField } from './fields/tax-field';
 import { RefundField } from './fields/type-fields';
 import type { ResponsiveFieldProps } from './transaction-form';
 
+type DetailsFieldProps = ResponsiveFieldProps & { allowsCharge?: boolean };
+
 const LABEL = 'Tax, tags and note';
 
 /** One control for the fields that a usual expense does not need. */
-export function DetailsField({ form, isCompact }: ResponsiveFieldProps): ReactNode {
+export function DetailsField({ form, isCompact, allowsCharge = true }: DetailsFieldProps): ReactNode {
+  const { homeCurrency } = useReplicaView().profile;
   const { openSheet, control } = useSheet();
   const { errors, submitCount } = useFormState({ control: form.control });
   const [currency, isRefund, taxAmount, tagNames, note] = useWatch({
     control: form.control,
     name: ['currency', 'isRefund', 'taxAmount', 'tagNames', 'note'],
   });
-  const error = errors.taxAmount?.message ?? errors.note?.message;
+  const error = errors.taxAmount?.message ?? errors.chargedAmount?.message ?? errors.note?.message;
   const summary = compact([isRefund && 'Refund', taxAmount && `Tax ${currency} ${taxAmount}`, ...tagNames, note]).join(
     ' · ',
   );
@@ -53,6 +58,7 @@ export function DetailsField({ form, isCompact }: ResponsiveFieldProps): ReactNo
       <Sheet title="Details" {...control}>
         <RowGroup>
           <TaxField form={form} />
+          {allowsCharge && (currency !== homeCurrency || errors.chargedAmount) && <ChargedAmountField form={form} />}
           <NoteField form={form} />
           <TagsField form={form} />
           <RefundField form={form} />

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
-import { Card, Divider, SPACING } from '../../ui';
+import { Card, Column, Divider, Row, SPACING } from '../../ui';
 import { AmountDisplay } from './amount-display';
 import { DetailsField } from './details-field';
 import { CategoryChips } from './fields/category-field';
@@ -12,10 +12,10 @@ import { DateField } from './fields/date-field';
 import { MerchantField } from './fields/merchant-field';
 import type { TransactionForm } from './transaction-form';
 
-type EntryFieldsProps = { form: TransactionForm; stored?: Transaction; isCompact: boolean };
+type EntryFieldsProps = { form: TransactionForm; stored?: Transaction; isCompact: boolean; repeatField: ReactNode };
 
 /** Both layouts have the same tree, so that resizing the window keeps the focus and any open sheet. */
-export function EntryFields({ form, stored, isCompact }: EntryFieldsProps): ReactNode {
+export function EntryFields({ form, stored, isCompact, repeatField }: EntryFieldsProps): ReactNode {
   const type = useWatch({ control: form.control, name: 'type' });
   const styles = isCompact ? compactStyles : regularStyles;
   return (
@@ -31,7 +31,12 @@ export function EntryFields({ form, stored, isCompact }: EntryFieldsProps): Reac
         <MerchantField form={form} />
         <View style={isCompact && compactStyles.dateAndDetails}>
           {!isCompact && <Divider isInset />}
-          <DateField form={form} isCompact={isCompact} />
+          <Row gap={isCompact ? 'tight' : undefined}>
+            <Column isFlexible={!isCompact}>
+              <DateField form={form} isCompact={isCompact} />
+            </Column>
+            {repeatField}
+          </Row>
           {!isCompact && <Divider isInset />}
           <DetailsField form={form} isCompact={isCompact} />
         </View>
@@ -53,7 +58,7 @@ const compactStyles = StyleSheet.create({
   amount: { flex: 1 },
   dateAndDetails: {
     flexDirection: 'row',
-    gap: SPACING.small,
+    gap: SPACING.tight,
     paddingHorizontal: SPACING.small,
     paddingBottom: SPACING.tight,
   },

@@ -1,4 +1,4 @@
-import type { Transaction } from '@expense-tracker/domain';
+import type { Frequency, Transaction } from '@expense-tracker/domain';
 import { type ReactNode, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
@@ -15,6 +15,7 @@ import {
   showToast,
   UnsavedChangesGuard,
 } from '../../ui';
+import { RepeatField } from '../recurring/repeat-field';
 import { EntryFields } from './entry-fields';
 import { TypeField } from './fields/type-fields';
 import { Keypad } from './keypad';
@@ -33,7 +34,7 @@ type EntryFormProps = {
   initialPhoto: EntryPhoto | null;
   /** The transaction being edited. */
   stored?: Transaction;
-  onSave: (fields: SubmittedFields, photo: EntryPhoto | null) => Promise<void>;
+  onSave: (fields: SubmittedFields, photo: EntryPhoto | null, frequency: Frequency | null) => Promise<void>;
 };
 
 export function EntryForm({ initialValues, initialPhoto, stored, onSave }: EntryFormProps): ReactNode {
@@ -42,13 +43,14 @@ export function EntryForm({ initialValues, initialPhoto, stored, onSave }: Entry
   const [type, isRefund] = useWatch({ control: form.control, name: ['type', 'isRefund'] });
   const [changedPhoto, setChangedPhoto] = useState<EntryPhoto | null>();
   const photo = changedPhoto === undefined ? initialPhoto : changedPhoto;
+  const [frequency, setFrequency] = useState<Frequency | null>(null);
   const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible);
   const { isLeaving, leaveScreen } = useLeaveScreen();
   const isCompact = useIsCompactLayout();
 
   async function saveEntry(fields: SubmittedFields): Promise<void> {
     try {
-      await onSave(fields, photo);
+      await onSave(fields, photo, frequency);
       playSuccessHaptic();
       leaveScreen(navigateBack);
     } catch {
@@ -78,10 +80,13 @@ export function EntryForm({ initialValues, initialPhoto, stored, onSave }: Entry
       />
     </>
   );
+  const repeatField = !stored && (
+    <RepeatField form={form} isCompact={isCompact} frequency={frequency} onChange={setFrequency} />
+  );
   return (
     <Screen header={header} footer={footer}>
-      <EntryFields form={form} stored={stored} isCompact={isCompact} />
-      <UnsavedChangesGuard hasChanges={(isDirty || changedPhoto !== undefined) && !isLeaving} />
+      <EntryFields form={form} stored={stored} isCompact={isCompact} repeatField={repeatField} />
+      <UnsavedChangesGuard hasChanges={(isDirty || changedPhoto !== undefined || frequency !== null) && !isLeaving} />
     </Screen>
   );
 }

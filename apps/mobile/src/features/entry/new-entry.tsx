@@ -1,4 +1,4 @@
-import { NO_CHARGE } from '@expense-tracker/domain';
+import { type Frequency, NO_CHARGE } from '@expense-tracker/domain';
 import { randomUUID } from 'expo-crypto';
 import { type ReactNode, useState } from 'react';
 
@@ -6,6 +6,7 @@ import { useFormatters } from '../../ui';
 import { useAccount, useReplicaView } from '../account/use-account';
 import { usePhotoUploads } from '../attachments/use-photo-uploads';
 import { getInitialCurrency } from '../currencies/recent-currencies';
+import { buildRepeatMutation } from '../recurring/rule-mutations';
 import { EntryForm } from './entry-form';
 import type { EntryPhoto } from './photo-field';
 import { resolveTags } from './resolve-tags';
@@ -37,10 +38,17 @@ export function NewEntry({ duplicateId, batchId, draftId, attachmentId, source }
       : createBlankValues(getInitialCurrency(view, new Date()), today);
   });
 
-  async function saveEntry(fields: SubmittedFields, photo: EntryPhoto | null): Promise<void> {
+  async function saveEntry(
+    fields: SubmittedFields,
+    photo: EntryPhoto | null,
+    frequency: Frequency | null,
+  ): Promise<void> {
     const keepsScan = photo !== null && photo.kind !== 'new';
     const payload = { ...resolveTags(syncClient, fields), id, draftId: keepsScan ? draftId : undefined };
     syncClient.enqueueMutations({ type: 'createTransaction', payload });
+    if (frequency !== null) {
+      syncClient.enqueueMutations(buildRepeatMutation(payload, frequency, today));
+    }
     if (draftId !== undefined && !keepsScan) {
       syncClient.enqueueMutations({ type: 'discardDrafts', payload: { draftIds: [draftId] } });
     }

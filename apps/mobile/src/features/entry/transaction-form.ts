@@ -12,6 +12,7 @@ import { array, string } from 'yup';
 
 import type { ReplicaView } from '../../sync/replica-view';
 import { useFormatters } from '../../ui';
+import { useStaleChargeRemoval } from '../charged-amount/use-stale-charge-removal';
 import { createAmountResolver } from './amount-resolver';
 
 /** Validated fields. Tags are named, because a new one is created only when the transaction is saved. */
@@ -52,7 +53,9 @@ export function useTransactionForm(defaultValues: TransactionFormValues): Transa
       decimalSeparator,
     );
   }, [decimalSeparator, today]);
-  return useForm({ defaultValues, resolver });
+  const form = useForm({ defaultValues, resolver });
+  useStaleChargeRemoval(form);
+  return form;
 }
 
 export function createBlankValues(currency: string, date: CalendarDate): TransactionFormValues {

@@ -13,6 +13,7 @@ import { LockedChartCards } from '../analytics/locked-chart-cards';
 import { RateCards } from '../analytics/rate-cards';
 import { type PeriodReport, usePeriodReport } from '../analytics/use-period-report';
 import { DeferredContent } from '../charts/deferred-content';
+import { UpcomingCard } from '../recurring/upcoming-card';
 import { BudgetSummaryCard } from './budget-summary-card';
 import { CategoryBreakdownCard } from './category-breakdown-card';
 import { HomeHeader } from './home-header';
@@ -51,6 +52,7 @@ const MonthCards = memo(function MonthCards({ month }: { month: CalendarMonth })
       <SummaryCard month={month} totals={report.totals} currency={view.profile.homeCurrency} />
       {!hasHistory && <NoTransactionsCard />}
       <BudgetSummaryCard month={month} />
+      <UpcomingCard month={month} />
       {hasHistory && (
         <>
           <CashFlowCard report={report} />

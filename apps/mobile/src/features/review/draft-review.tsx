@@ -62,6 +62,7 @@ export function DraftReview({ batch, draft }: { batch: DraftsResponse; draft: Re
         form={form}
         batch={batch}
         draft={draft}
+        onUsedAsCharge={discardDraft}
         onAttach={(transaction) => submitForm((reviewedDraft) => attachDraft(reviewedDraft, transaction))}
       />
       <DraftFieldsCard form={form} draft={draft} />

@@ -12,6 +12,7 @@ import { useWatch } from 'react-hook-form';
 
 import { Banner, Button, Text, useFormatters, useSheet } from '../../ui';
 import { useReplicaView } from '../account/use-account';
+import { ChargedAmountOffer } from '../charged-amount/charged-amount-offer';
 import type { TransactionForm } from '../entry/transaction-form';
 import { hasOwnDocument } from './draft-values';
 import { DuplicateSheet } from './duplicate-sheet';
@@ -22,6 +23,7 @@ type DuplicateWarningProps = {
   batch: DraftsResponse;
   draft: ReadyDraft;
   onAttach: (transaction: Transaction) => void;
+  onUsedAsCharge: () => void;
 };
 
 /** Applies the form's type, amount, currency and date to `fields`, so that a correction updates the warning. */
@@ -39,7 +41,7 @@ function useCorrectedFields({ control }: TransactionForm, fields: DraftFields): 
   );
 }
 
-export function DuplicateWarning({ form, batch, draft, onAttach }: DuplicateWarningProps): ReactNode {
+export function DuplicateWarning({ form, batch, draft, onAttach, onUsedAsCharge }: DuplicateWarningProps): ReactNode {
   const view = useReplicaView();
   const { formatDate } = useFormatters();
   const { openSheet, control } = useSheet();
@@ -69,6 +71,7 @@ export function DuplicateWarning({ form, batch, draft, onAttach }: DuplicateWarn
         onPress={openSheet}
       />
       <DuplicateSheet fields={fields} match={match} {...control}>
+        <ChargedAmountOffer draft={{ ...draft, fields }} transactionId={transaction.id} onAccepted={onUsedAsCharge} />
         {hasOwnDocument(draft) && (
           <>
             <Text variant="caption" color="textSecondary" align="center">

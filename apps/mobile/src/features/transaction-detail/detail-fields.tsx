@@ -4,7 +4,10 @@ import type { ReactNode } from 'react';
 import type { LocalTransaction } from '../../sync/transaction-overlay';
 import { Badge, RowGroup, useFormatters } from '../../ui';
 import { useReplicaView } from '../account/use-account';
+import { ChargedAmountRow } from '../charged-amount/charged-amount-row';
+import { ConversionCostRow } from '../charged-amount/conversion-cost-row';
 import { TYPE_LABELS } from '../entry/fields/type-fields';
+import { RepeatRow } from '../recurring/repeat-row';
 import { DetailRow } from './detail-row';
 import { formatRate } from './format-rate';
 
@@ -55,9 +58,12 @@ export function DetailFields({ transaction }: DetailFieldsProps): ReactNode {
         />
       )}
       {isForeign && <RateRow transaction={transaction} />}
+      {isForeign && <ChargedAmountRow transaction={transaction} />}
+      {isForeign && transaction.chargedAmount !== null && <ConversionCostRow transaction={transaction} />}
       {tagBadges.length > 0 && <DetailRow label="Tags">{tagBadges}</DetailRow>}
       {note !== '' && <DetailRow label="Note" value={note} />}
       {source !== 'manual' && <DetailRow label="Added" value={SOURCE_LABELS[source]} />}
+      <RepeatRow transaction={transaction} />
     </RowGroup>
   );
 }

@@ -22,6 +22,8 @@ type TransactionRowProps = {
   onToggleSelection?: () => void;
 };
 
+type RowAmountsProps = { transaction: Pick<LocalTransaction, 'type' | 'amount' | 'currency' | 'homeMinorUnits'> };
+
 function RowSubtitle({ transaction, text }: { transaction: LocalTransaction; text: string }): ReactNode {
   const { attachmentId, isPending, rejections } = transaction;
   const isSyncDelayed = useIsSyncDelayed();
@@ -41,7 +43,7 @@ function RowSubtitle({ transaction, text }: { transaction: LocalTransaction; tex
   );
 }
 
-function RowAmounts({ transaction }: { transaction: LocalTransaction }): ReactNode {
+export function RowAmounts({ transaction }: RowAmountsProps): ReactNode {
   const { homeCurrency } = useReplicaView().profile;
   const { formatMoney, formatOriginalAmount } = useFormatters();
   const cashFlow = getCashFlow(transaction);

@@ -17,6 +17,8 @@ export type ReviewRow = ReadyDraft & {
   /** The first field that keeps the row from being saved. */
   missingField: keyof typeof MISSING_FIELD_LABELS | null;
   duplicate: DuplicateMatch | undefined;
+  /** True once the row's amount has become the charged amount of `duplicate`. */
+  isUsedAsCharge?: boolean;
 };
 
 type RowFlag = { label: string; tone: 'danger' | 'warning' | 'neutral' };
@@ -41,9 +43,12 @@ export function isSuggested({ duplicate, fields, missingField }: ReviewRow): boo
 }
 
 /** Returns the most important reason for the user to look at a row. */
-export function getRowFlag({ duplicate, fields, missingField }: ReviewRow): RowFlag | null {
+export function getRowFlag({ duplicate, fields, isUsedAsCharge, missingField }: ReviewRow): RowFlag | null {
   if (missingField) {
     return { label: MISSING_FIELD_LABELS[missingField], tone: 'danger' };
+  }
+  if (isUsedAsCharge) {
+    return { label: 'Amount used', tone: 'neutral' };
   }
   if (duplicate) {
     return { label: 'Possible duplicate', tone: 'warning' };

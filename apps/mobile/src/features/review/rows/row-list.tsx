@@ -3,6 +3,7 @@ import { type ReactElement, type ReactNode, useCallback, useState } from 'react'
 import { StyleSheet } from 'react-native';
 
 import { Button, Row, SPACING } from '../../../ui';
+import { ChargedAmountOffer } from '../../charged-amount/charged-amount-offer';
 import { DuplicateSheet } from '../duplicate-sheet';
 import type { ReviewRow } from './review-row';
 import { RowCell } from './row-cell';
@@ -24,6 +25,11 @@ function RowDuplicateSheet({
     actions.setRowSelected(row.id, isSelected);
   }
 
+  function markUsedAsCharge(): void {
+    control.onClose();
+    actions.markUsedAsCharge(row.id);
+  }
+
   function editRow(): void {
     control.onClose();
     openRowEditor(row, actions);
@@ -32,6 +38,7 @@ function RowDuplicateSheet({
   return (
     row.duplicate && (
       <DuplicateSheet fields={row.fields} match={row.duplicate} {...control}>
+        <ChargedAmountOffer draft={row} transactionId={row.duplicate.transaction.id} onAccepted={markUsedAsCharge} />
         <Button label="Skip this row" onPress={() => setSelected(false)} />
         <Row gap="gap">
           <Button isFlexible variant="secondary" label="Edit row" onPress={editRow} />

@@ -13,6 +13,7 @@ export type RowActions = {
   selectRows: (shouldSelect: RowPredicate) => void;
   setRowSelected: (id: string, isSelected: boolean) => void;
   editRows: (shouldEdit: RowPredicate, editFields: (fields: DraftFields) => DraftFields) => void;
+  markUsedAsCharge: (id: string) => void;
   removeSelectedRows: () => void;
 };
 
@@ -48,6 +49,10 @@ export function useReviewRows(batch: DraftsResponse, drafts: ReadyDraft[]): Revi
           shouldEdit(row) ? { ...row, fields: editFields(row.fields) } : row;
         setRows((current) => checkRows(current.map(editRow), context));
       },
+      markUsedAsCharge: (id) =>
+        setRows((current) =>
+          current.map((row) => (row.id === id ? { ...row, isSelected: false, isUsedAsCharge: true } : row)),
+        ),
       removeSelectedRows: () => setRows((current) => current.filter(({ isSelected }) => !isSelected)),
     };
   }, [context]);

@@ -1,0 +1,1 @@
+export { RuleEditorScreen as default } from '../../features/recurring/rule-editor-screen';

@@ -1,0 +1,6 @@
+import { router } from 'expo-router';
+
+/** Without `ruleId`, the editor creates a rule. */
+export function openRuleEditor(ruleId?: string): void {
+  router.push({ pathname: '/recurring-editor', params: { ruleId } });
+}
