@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import Landmark from 'lucide-react-native/icons/landmark';
+import Repeat from 'lucide-react-native/icons/repeat';
 import Tag from 'lucide-react-native/icons/tag';
 import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactNode } from 'react';
@@ -18,6 +19,7 @@ export function SettingsScreen(): ReactNode {
       <SettingsSection title="Money">
         <HomeCurrencyRow />
         <SettingsRow icon={Wallet} title="Budgets" onPress={() => router.navigate('/budgets')} />
+        <SettingsRow icon={Repeat} title="Recurring" onPress={() => router.navigate('/recurring')} />
         <SettingsRow icon={Tag} title="Categories & Tags" onPress={() => router.navigate('/categories')} />
         <SettingsRow icon={Landmark} title="Tax report" onPress={() => router.navigate('/tax-report')} />
       </SettingsSection>
