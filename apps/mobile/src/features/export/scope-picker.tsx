@@ -21,12 +21,11 @@ function TagChip({ tag, onSelectTag }: Pick<ScopeControl, 'tag' | 'onSelectTag'>
     onSelectTag(tagId);
   }
 
-  const label = tag?.name ?? UNFILTERED_LABEL;
   return (
     <>
       <Chip
-        label={label}
-        accessibilityLabel={`Tag: ${label}`}
+        label={tag?.name ?? 'Tag'}
+        accessibilityLabel={`Tag: ${tag?.name ?? UNFILTERED_LABEL}`}
         variant={tag ? 'selected' : 'surface'}
         trailingIcon={ChevronDown}
         onPress={openSheet}

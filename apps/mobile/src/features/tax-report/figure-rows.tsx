@@ -2,7 +2,7 @@ import type { CurrencySubtotal, ReportFigure } from '@expense-tracker/domain';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Column, SIZES, SPACING, Text, Touchable, useColors, useFormatters } from '../../ui';
+import { Column, SIZES, SPACING, Text, Touchable, useFormatters } from '../../ui';
 import { useReplicaView } from '../account/use-account';
 import { BreakdownRow } from '../charts/breakdown-row';
 import { openTransactionList } from '../transactions/transaction-list-route';
@@ -10,9 +10,9 @@ import { openTransactionList } from '../transactions/transaction-list-route';
 type FigureRowProps = { title: string; figure: ReportFigure; leading: ReactNode };
 
 const ICON_TILE_SIZE = 40;
-const GUIDE_LINE_WIDTH = 2;
 
 function SubtotalRow({ title, subtotal }: { title: string; subtotal: CurrencySubtotal }): ReactNode {
+  const colors = useColors();
   const { homeCurrency } = useReplicaView().profile;
   const { formatMoney } = useFormatters();
   const { amount, currency, filter, originalAmount } = subtotal;
@@ -23,7 +23,7 @@ function SubtotalRow({ title, subtotal }: { title: string; subtotal: CurrencySub
     <Touchable
       aria-label={`${listTitle}: ${originalText}, ${homeText}`}
       onPress={() => openTransactionList(filter, listTitle)}
-      style={styles.subtotal}
+      style={[styles.subtotal, { borderColor: colors.border }]}
     >
       <Text variant="label" weight="regular" color="textSecondary" isTabular>
         {originalText}
@@ -52,14 +52,13 @@ export function FigureRow({ title, figure, leading }: FigureRowProps): ReactNode
 
 /** A figure followed by its subtotal in each original currency, unless all of it is in the home currency. */
 export function FigureWithSubtotals(props: FigureRowProps): ReactNode {
-  const colors = useColors();
   const { homeCurrency } = useReplicaView().profile;
   const { subtotals } = props.figure;
   return (
     <>
       <FigureRow {...props} />
       {subtotals.some(({ currency }) => currency !== homeCurrency) && (
-        <Column style={[styles.subtotals, { borderColor: colors.border }]}>
+        <Column style={styles.subtotals}>
           {subtotals.map((subtotal) => (
             <SubtotalRow key={subtotal.currency} title={props.title} subtotal={subtotal} />
           ))}
@@ -70,12 +69,8 @@ export function FigureWithSubtotals(props: FigureRowProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  // The line is centred under the figure's icon, and the texts align with its title.
-  subtotals: {
-    marginLeft: (ICON_TILE_SIZE - GUIDE_LINE_WIDTH) / 2,
-    paddingLeft: (ICON_TILE_SIZE - GUIDE_LINE_WIDTH) / 2 + SPACING.gap,
-    borderLeftWidth: GUIDE_LINE_WIDTH,
-  },
+  // Aligned with the figure's title.
+  subtotals: { paddingLeft: ICON_TILE_SIZE + SPACING.gap },
   subtotal: {
     minHeight: SIZES.touchTarget,
     flexDirection: 'row',
@@ -83,5 +78,6 @@ const styles = StyleSheet.create({
     alignContent: 'center',
     justifyContent: 'space-between',
     columnGap: SPACING.small,
+    borderTopWidth: StyleSheet.hairlineWidth,
   },
 });
