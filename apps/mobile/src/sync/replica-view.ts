@@ -16,12 +16,12 @@ import {
   type Tag,
   type TransactionFilter,
 } from '@expense-tracker/domain';
-import { groupBy, memoize, union } from 'es-toolkit';
+import { memoize, union } from 'es-toolkit';
 
 import { reduceCatalog } from './catalog-reducer';
 import type { QueueEntry } from './mutation-queue';
 import type { Replica } from './replica';
-import { applyBulkEdits, buildTransactionOverlay, type LocalTransaction } from './transaction-overlay';
+import { applyBulkEdits, buildTransactionOverlay, type LocalTransaction, type OverlayRow } from './transaction-overlay';
 import { compareNewestFirst } from './transaction-storage';
 
 /** The replica with the queued mutations applied over it. Each change produces a new view. Lists are newest first. */
@@ -71,14 +71,18 @@ export function createReplicaView(replica: Replica, queueEntries: QueueEntry[]):
 
   // A queue can outlive a corrupt replica. Its rows have no categories to refer to until the next download.
   const isLoaded = generation > 0;
-  const { overlay, bulkEditsById } = buildTransactionOverlay(replica, isLoaded ? queueEntries : []);
-  const overlayRows = [...overlay.values()].filter((row) => row !== null);
-  const overlayRowsByMonth = groupBy(overlayRows, ({ date }) => getMonth(date));
-  const months = union(replica.listMonths(), Object.keys(overlayRowsByMonth)).sort().reverse();
+  const transactionOverlay = buildTransactionOverlay(replica, isLoaded ? queueEntries : []);
+  const { overlay, bulkEditsById, queuedMonths, listQueuedRows, findRow } = transactionOverlay;
+  const months = union(replica.listMonths(), queuedMonths).sort().reverse();
 
   function updateReferences(stored: LocalTransaction): LocalTransaction {
     const row = applyBulkEdits(stored, bulkEditsById.get(stored.id));
     return row === stored && replacementIds.size === 0 ? stored : { ...row, ...resolveReferences(row) };
+  }
+
+  function indexQueuedRow(row: OverlayRow): LocalTransaction {
+    const indexedRow = indexTransaction({ ...row, ...resolveReferences(row) }, profile.homeCurrency);
+    return Object.assign(indexedRow, { isPending: row.isPending, rejections: row.rejections });
   }
 
   const getMonthTransactions = memoize((month: CalendarMonth): LocalTransaction[] => {
@@ -89,15 +93,12 @@ export function createReplicaView(replica: Replica, queueEntries: QueueEntry[]):
     if (replacementIds.size > 0 || bulkEditsById.size > 0) {
       rows = rows.map(updateReferences);
     }
-    const changedRows = overlayRowsByMonth[month]?.map((row) => ({
-      ...row,
-      ...indexTransaction({ ...row, ...resolveReferences(row) }, profile.homeCurrency),
-    }));
-    return changedRows ? rows.concat(changedRows).sort(compareNewestFirst) : rows;
+    const queuedRows = listQueuedRows(month).map(indexQueuedRow);
+    return queuedRows.length > 0 ? rows.concat(queuedRows).sort(compareNewestFirst) : rows;
   });
 
   function findTransaction(id: string): LocalTransaction | undefined {
-    const row = overlay.has(id) ? overlay.get(id) : replica.findTransaction(id);
+    const row = findRow(id);
     return row ? getMonthTransactions(getMonth(row.date)).find((transaction) => transaction.id === id) : undefined;
   }
 

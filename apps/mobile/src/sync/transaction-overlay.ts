@@ -1,10 +1,12 @@
 import {
   type BulkEdit,
   BUNDLED_RATE_SNAPSHOT,
+  type CalendarMonth,
   convertTransactionAmounts,
   type ExchangeRate,
   getBulkEditChanges,
   getExchangeRate,
+  getMonth,
   type IndexedTransaction,
   mergeTransactionChanges,
   type NewTransaction,
@@ -12,6 +14,7 @@ import {
   type TransactionFields,
   type TransactionUpdate,
 } from '@expense-tracker/domain';
+import { groupBy, union } from 'es-toolkit';
 
 import type { QueueEntry } from './mutation-queue';
 import type { Replica } from './replica';
@@ -30,13 +33,19 @@ export type LocalTransaction = IndexedTransaction & SyncState;
 export type OverlayRow = Omit<Transaction, 'categoryId'> & Pick<TransactionFields, 'categoryId'> & SyncState;
 
 type TransactionOverlay = {
-  /** The transactions that were created or edited individually, by id, with null for a deleted one. */
+  /** The transactions that were edited individually, by id, with null for a deleted one. */
   overlay: Map<string, OverlayRow | null>;
   /** The bulk edits of the other transactions, by id. They can span the history, so they apply when a row is read. */
   bulkEditsById: Map<string, QueuedBulkEdit[]>;
+  /** The months for which `listQueuedRows` can return rows. */
+  queuedMonths: CalendarMonth[];
+  /** Returns the created and the individually edited rows. An import has thousands, so they are built on demand. */
+  listQueuedRows: (month: CalendarMonth) => OverlayRow[];
+  findRow: (id: string) => OverlayRow | null | undefined;
 };
 
 type QueuedBulkEdit = { entry: QueueEntry; edit: BulkEdit };
+type QueuedCreation = { entry: QueueEntry; transaction: NewTransaction };
 
 function getSyncState(entry: QueueEntry, previous: SyncState = {}): SyncState {
   const { isPending = false, rejections } = previous;
@@ -59,24 +68,29 @@ export function buildTransactionOverlay(replica: Replica, entries: QueueEntry[])
   const { homeCurrency } = profile;
   const overlay = new Map<string, OverlayRow | null>();
   const bulkEditsById = new Map<string, QueuedBulkEdit[]>();
+  const creationsById = new Map<string, QueuedCreation>();
 
   function findRow(id: string): OverlayRow | null | undefined {
     if (overlay.has(id)) {
       return overlay.get(id);
     }
-    const stored = replica.findTransaction(id);
-    return stored && applyBulkEdits(stored, bulkEditsById.get(id));
+    const creation = creationsById.get(id);
+    const row = replica.findTransaction(id) ?? (creation && buildCreatedRow(creation));
+    return row && applyBulkEdits(row, bulkEditsById.get(id));
   }
 
   function getProvisionalRate({ currency, date }: Pick<TransactionFields, 'currency' | 'date'>): ExchangeRate {
     return getExchangeRate([rateSnapshot, BUNDLED_RATE_SNAPSHOT], { currency, homeCurrency, date });
   }
 
-  function createRow(entry: QueueEntry, { draftId, ...fields }: NewTransaction): void {
-    if (findRow(fields.id) !== undefined) {
-      return;
+  function addCreation(entry: QueueEntry, transaction: NewTransaction): void {
+    if (!creationsById.has(transaction.id)) {
+      creationsById.set(transaction.id, { entry, transaction });
     }
-    overlay.set(fields.id, {
+  }
+
+  function buildCreatedRow({ entry, transaction: { draftId, ...fields } }: QueuedCreation): OverlayRow {
+    return {
       ...fields,
       ...convertTransactionAmounts(fields, getProvisionalRate, homeCurrency),
       ...getSyncState(entry),
@@ -87,7 +101,7 @@ export function buildTransactionOverlay(replica: Replica, entries: QueueEntry[])
       recurringRuleId: null,
       createdAt: entry.createdAt,
       updatedAt: entry.createdAt,
-    });
+    };
   }
 
   function updateRow(entry: QueueEntry, update: TransactionUpdate & { recurringRuleId?: string }): void {
@@ -120,9 +134,9 @@ export function buildTransactionOverlay(replica: Replica, entries: QueueEntry[])
     const { mutation } = entry;
     const { type, payload } = mutation;
     if (type === 'createTransaction') {
-      createRow(entry, payload);
+      addCreation(entry, payload);
     } else if (type === 'createTransactions') {
-      payload.transactions.forEach((transaction) => createRow(entry, transaction));
+      payload.transactions.forEach((transaction) => addCreation(entry, transaction));
     } else if (type === 'updateTransaction') {
       updateRow(entry, payload);
     } else if (entry.status === 'rejected') {
@@ -141,5 +155,19 @@ export function buildTransactionOverlay(replica: Replica, entries: QueueEntry[])
       addBulkEdit({ entry, edit: mutation });
     }
   }
-  return { overlay, bulkEditsById };
+
+  const editedRows = [...overlay.values()].filter((row) => row !== null);
+  const editedRowsByMonth = groupBy(editedRows, ({ date }) => getMonth(date));
+  const uneditedCreations = [...creationsById.values()].filter(({ transaction }) => !overlay.has(transaction.id));
+  const creationsByMonth = groupBy(uneditedCreations, ({ transaction }) => getMonth(transaction.date));
+  const queuedMonths = union(Object.keys(editedRowsByMonth), Object.keys(creationsByMonth));
+
+  function listQueuedRows(month: CalendarMonth): OverlayRow[] {
+    const createdRows = (creationsByMonth[month] ?? [])
+      .filter(({ transaction }) => !replica.findTransaction(transaction.id))
+      .map((creation) => applyBulkEdits(buildCreatedRow(creation), bulkEditsById.get(creation.transaction.id)));
+    return createdRows.concat(editedRowsByMonth[month] ?? []);
+  }
+
+  return { overlay, bulkEditsById, queuedMonths, listQueuedRows, findRow };
 }
