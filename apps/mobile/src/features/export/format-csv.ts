@@ -1,7 +1,7 @@
 import { createCsvWriter, type CsvWriterOptions, type Transaction } from '@expense-tracker/domain';
 import { chunk, delay } from 'es-toolkit';
 
-const ROWS_PER_CHUNK = 2000;
+const ROWS_PER_CHUNK = 1000;
 
 /** Yields to the event loop between chunks, so that the screen responds while a long history is formatted. */
 export async function formatCsv(transactions: readonly Transaction[], options: CsvWriterOptions): Promise<string> {

@@ -4,6 +4,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useDeviceAdapters } from '../../device/device-adapters';
 import { showToast, useFormatters } from '../../ui';
 import { useAccount } from '../account/use-account';
+import { queryHistory } from '../transactions/transaction-query';
 import { formatCsv } from './format-csv';
 
 type CsvExport = { exportCsv: (filter: TransactionFilter) => void; isExporting: boolean };
@@ -16,8 +17,9 @@ export function useCsvExport(): CsvExport {
 
   const csvExport = useMutation({
     async mutationFn(filter: TransactionFilter) {
-      const { profile, categories, tags, queryTransactions } = syncClient.state.getState().view;
-      const transactions = queryTransactions(filter);
+      const { view } = syncClient.state.getState();
+      const { profile, categories, tags } = view;
+      const transactions = await queryHistory(view, filter);
       if (transactions.length === 0) {
         showToast('error', 'There are no transactions to export');
         return;

@@ -1,4 +1,5 @@
 import { calculateTotals, type CalendarMonth, type TransactionFilter } from '@expense-tracker/domain';
+import { delay } from 'es-toolkit';
 
 import type { ReplicaView } from '../../sync/replica-view';
 import type { LocalTransaction } from '../../sync/transaction-overlay';
@@ -42,4 +43,14 @@ export function readFirstSlice(
   months: CalendarMonth[],
 ): TransactionQuery {
   return readNextSlice({ view, filter, unreadMonths: months, isComplete: false, transactions: [], net: 0n });
+}
+
+/** Reads every slice, and yields to the event loop between them. */
+export async function queryHistory(view: ReplicaView, filter: TransactionFilter): Promise<LocalTransaction[]> {
+  let query = readFirstSlice(view, filter, view.months);
+  while (!query.isComplete) {
+    await delay(0);
+    query = readNextSlice(query);
+  }
+  return query.transactions;
 }
