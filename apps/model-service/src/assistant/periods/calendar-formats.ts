@@ -17,13 +17,14 @@ const ORDINALS = ['first|1st|1', 'second|2nd|2', 'third|3rd|3', 'fourth|4th|4|la
 );
 const NORTHERN_SEASON_MONTHS: Record<string, number> = { spring: 3, summer: 6, autumn: 9, fall: 9, winter: 12 };
 const SOUTHERN_COUNTRIES = new Set(['AR', 'AU', 'BO', 'BR', 'CL', 'NZ', 'PE', 'PY', 'UY', 'ZA']);
+// Each key is a pattern.
 const HOLIDAYS: Record<string, [month: number, day: number]> = {
-  'new years day': [1, 1],
+  'new years? day': [1, 1],
   'valentines day': [2, 14],
   'christmas eve': [12, 24],
   'christmas day': [12, 25],
   'boxing day': [12, 26],
-  'new years eve': [12, 31],
+  'new years? eve': [12, 31],
 };
 
 function parseOrdinal(text = ''): number {

@@ -4,7 +4,7 @@ import { hasRole, includesRole, type Term } from '../terms/term';
 import { createUnclearTermError } from '../unclear-question-error';
 import { applyDefaults } from './apply-defaults';
 import { checkQuery } from './check-query';
-import { inheritBaseline, inheritFilter, inheritShape, inheritYear, isFragment } from './follow-up';
+import { inheritBaseline, inheritFilter, inheritShape, anchorPeriods, isFragment } from './follow-up';
 import { isComparison, type QueryFilters, readComparison } from './read-comparison';
 import { readFilter } from './read-filter';
 import { readGrouping } from './read-grouping';
@@ -46,7 +46,7 @@ function readFilters(terms: readonly Term[], { metric, groupBy }: QueryShape, co
 /** Throws `UnclearQuestionError` when no query expresses all of `questionTerms`. */
 export function buildQuery(questionTerms: readonly Term[], context: QuestionContext): AssistantQuery {
   const { previousQuery } = context;
-  const terms = inheritYear(removeThresholdOfTotal(questionTerms), previousQuery);
+  const terms = anchorPeriods(removeThresholdOfTotal(questionTerms), previousQuery);
   const statedShape = readShape(terms);
   const shape = previousQuery && isFragment(terms) ? inheritShape(terms, statedShape, previousQuery) : statedShape;
   const query = applyDefaults({ ...shape, ...readFilters(terms, shape, context) }, context);

@@ -5,6 +5,7 @@ import {
   isScalarMetric,
   isTimeUnit,
   type Metric,
+  TIME_UNITS,
 } from '@expense-tracker/domain';
 import { isEqual, omit } from 'es-toolkit';
 
@@ -23,6 +24,14 @@ function mapExpressedRoles(query: AssistantQuery, terms: readonly Term[]): Parti
   // "My last trip" is not one transaction.
   const namesRow = includesRole(terms, 'item', 'items', 'list', 'when') || !includesRole(terms, 'sum');
   const isShifted = isCompared || (isClosedPeriod(filter) && !terms.some(({ period }) => period));
+  // After a question about a year, "the month before" has no meaning.
+  const periodUnit = isClosedPeriod(filter) ? findPeriodUnit(filter) : undefined;
+  const hasUnitMismatch = terms.some(
+    (term) =>
+      hasRole(term, 'precedingPeriod') &&
+      periodUnit &&
+      TIME_UNITS.some((unit) => unit !== periodUnit && term.text.includes(unit)),
+  );
   return {
     count: isMetric('count'),
     average: isMetric('average', 'savingsRate', 'taxRate') || averageUnit !== undefined,
@@ -39,9 +48,10 @@ function mapExpressedRoles(query: AssistantQuery, terms: readonly Term[]): Parti
     versus: isCompared,
     compare: isCompared,
     change: isCompared,
-    precedingPeriod: isShifted,
+    precedingPeriod: isShifted && !hasUnitMismatch,
     yearEarlier: isShifted,
     budgetState: isMetric('budget'),
+    particle: false,
     size: filter.amountConditions !== undefined,
     above: isCompared,
     below: isCompared,

@@ -38,7 +38,8 @@ function hasReference(terms: readonly Term[]): boolean {
 function isRankingWithoutScope(terms: readonly Term[]): boolean {
   const hasScope = terms.some(
     (term) =>
-      (term.period ?? term.topic) !== undefined || hasRole(term, 'subject', 'expense', 'income', 'item', 'items'),
+      (term.period ?? term.topic) !== undefined ||
+      hasRole(term, 'subject', 'expense', 'income', 'item', 'items', 'budget', 'net', 'savingsRate'),
   );
   return terms[0]?.text === 'which' && !hasScope;
 }
@@ -60,17 +61,23 @@ export function isFragment(terms: readonly Term[]): boolean {
     namesFirstSide ||
     includesRole(terms, 'sum', 'breakdown', 'average', 'frequency', 'precedingPeriod', 'yearEarlier');
   const isComplete = periodCount > 1 || (periodCount === 1 && namesFigure);
+  const isNewFigure =
+    ((hasTopic || includesRole(terms, 'per', 'breakdown')) && includesRole(terms, 'sum', 'count')) ||
+    (hasTopic && includesRole(terms, 'average'));
   const isNewTopic = terms[0]?.topic !== undefined && terms.length > 1;
-  return !namesSubject && !isComplete && !isNewTopic && !(hasTopic && includesRole(terms, 'sum', 'count', 'average'));
+  return !namesSubject && !isComplete && !isNewTopic && !isNewFigure;
 }
 
-/** After a question about March 2025, "and in April?" means April 2025. */
-export function inheritYear(terms: readonly Term[], previousQuery: AssistantQuery | null): readonly Term[] {
+/** After a question about March 2025, "April" means April 2025 and "the previous month" February 2025. */
+export function anchorPeriods(terms: readonly Term[], previousQuery: AssistantQuery | null): readonly Term[] {
   const previousStart = previousQuery?.filter.from;
   if (previousStart === undefined || !(isFragment(terms) || hasReference(terms))) {
     return terms;
   }
   return terms.map((term) => {
+    if (/^(?:previous|prior) /.test(term.text) && terms.filter(({ period }) => period).length === 1) {
+      return { ...term, period: undefined, roles: [term.text.endsWith('year') ? 'yearEarlier' : 'precedingPeriod'] };
+    }
     if (!isClosedPeriod(term.period) || !term.period.isYearInferred) {
       return term;
     }
@@ -88,8 +95,7 @@ function shiftPeriod(terms: readonly Term[], filter: QueryFilter): QueryFilter {
   if (includesRole(terms, 'yearEarlier')) {
     return { ...filter, ...movePeriod(filter, { years: -1 }) };
   }
-  const isPreceding = terms.some((term) => hasRole(term, 'precedingPeriod') || term.text.startsWith('previous '));
-  return isPreceding ? { ...filter, ...getPrecedingPeriod(filter) } : filter;
+  return includesRole(terms, 'precedingPeriod') ? { ...filter, ...getPrecedingPeriod(filter) } : filter;
 }
 
 /** Returns the conditions of `previousQuery` that still apply to the question. */

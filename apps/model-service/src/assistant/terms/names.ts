@@ -2,6 +2,7 @@ import type { AssistantContext, MerchantName } from '@expense-tracker/domain';
 
 import { CATEGORY_SYNONYMS } from '../../lexicon/assistant/category-synonyms';
 import { listKeywordEntries } from '../../lexicon/keyword-list';
+import { findKnownNames } from '../../sentence/tokens/known-names';
 import { findKeywords } from '../../sentence/tokens/vocabulary';
 import { isPeriodWord } from '../periods/period-words';
 import { normalizeQuestion } from './normalize-question';
@@ -38,7 +39,8 @@ function isGrammar(phrase: string): boolean {
 
 /** True for a kind of purchase, such as "taxi", which notes can mention even if a merchant has that name. */
 export function isProductWord(phrase: string): boolean {
-  return findKeywords(phrase, 'en').some(({ text, hints }) => text === phrase && hints.length > 0);
+  const hasCategory = findKeywords(phrase, 'en').some(({ text, hints }) => text === phrase && hints.length > 0);
+  return hasCategory && findKnownNames(phrase, 'en', []).length === 0;
 }
 
 /** Finds the merchant named `phrase`, or else those whose names start with its several words: "whole foods". */

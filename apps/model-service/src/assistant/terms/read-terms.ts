@@ -13,7 +13,7 @@ import { mergeAmountConditions } from './amount-conditions';
 import { resolveKeywords } from './keywords';
 import { findNames, getPhraseKey } from './names';
 import { findPhrases, GRAMMAR_PHRASES, WORD_PATTERN } from './phrases';
-import { createTerm, type Term } from './term';
+import { createTerm, hasRole, type Term } from './term';
 import { correctTypo } from './typos';
 
 const WEEKDAY_PHRASES = new Map<string, Partial<Term>>([
@@ -44,6 +44,20 @@ function findUnknownWords(text: string): Term[] {
   return findSpans(text, WORD_PATTERN).map((span) =>
     createTerm(text, span, { topic: { field: 'keywords', values: [text.slice(span.start, span.end)] } }),
   );
+}
+
+/** Gives each "up" or "down" the role that the rest of the question implies, if any. */
+function resolveParticles(terms: Term[]): Term[] {
+  const hasPhrasalVerb = terms.some(({ text }) => /^(?:break|total|sum|tally)$/.test(text));
+  const asksForState = terms.slice(0, 3).some(({ text }) => /^(?:is|are|was|were)$/.test(text));
+  return terms.map((term, index) => {
+    const previous = terms[index - 1];
+    const followsSubject = hasRole(previous, 'expense', 'income') || previous?.topic?.field === 'categoryIds';
+    if (!hasRole(term, 'particle') || !followsSubject || hasPhrasalVerb === asksForState) {
+      return term;
+    }
+    return { ...term, roles: [hasPhrasalVerb ? 'filler' : 'change'] };
+  });
 }
 
 function splitIntoTerms(text: string, context: AssistantContext): Term[] {
@@ -84,6 +98,8 @@ export function readTerms(text: string, context: AssistantContext): Term[] {
       throw createUnclearTermError(term);
     }
   }
-  const contentTerms = resolveKeywords(terms, context.merchants).filter((term) => term.text !== 'the');
+  const contentTerms = resolveKeywords(resolveParticles(terms), context.merchants).filter(
+    (term) => term.text !== 'the',
+  );
   return mergePeriodRanges(mergeAmountConditions(contentTerms, context.homeCurrency), context.today);
 }
