@@ -21,11 +21,19 @@ import {
 import { useIsOffline } from '../account/use-account';
 import { formatPeriod } from '../charts/chart-formats';
 import { OfflineBanner } from '../settings/offline-banner';
-import type { ArchiveProgress } from './share-archive';
+import { type ArchiveProgress, RejectedChangesError } from './share-archive';
 import { useArchiveExport } from './use-archive-export';
 
-// A failed download does not tell a lost connection from a full disk.
-const DOWNLOAD_ERROR_MESSAGE = "Couldn't export. Check your connection and the free space on your phone.";
+function describeError(error: Error): string {
+  if (error instanceof RejectedChangesError) {
+    return "Some changes in this period weren't saved. Fix or discard them in Transactions first.";
+  }
+  if (error instanceof ApiError) {
+    return error.message;
+  }
+  // A failed download does not distinguish a lost connection from a full disk.
+  return "Couldn't export. Check your connection and the free space on your phone.";
+}
 
 function ProgressCard({ scope, progress }: { scope: ReportScope; progress: ArchiveProgress | null }): ReactNode {
   const formatters = useFormatters();
@@ -82,11 +90,7 @@ export function ArchiveExportButton({ scope, isEmpty }: { scope: ReportScope; is
       <Sheet title="Export with receipts" isOpen={control.isOpen} onClose={handleClose}>
         {error ? (
           <>
-            <Banner
-              icon={CircleAlert}
-              tone="danger"
-              message={error instanceof ApiError ? error.message : DOWNLOAD_ERROR_MESSAGE}
-            />
+            <Banner icon={CircleAlert} tone="danger" message={describeError(error)} />
             <Button label="Try again" onPress={startExport} />
           </>
         ) : (

@@ -5,7 +5,7 @@ import { describe, expect, it, vi } from 'vitest';
 import { createTestDevice } from '../../../test/test-device';
 import { NetworkError } from '../../api/network-error';
 import { PHOTO_FILE_NAME } from '../../sync/upload';
-import { shareArchive } from './share-archive';
+import { RejectedChangesError, shareArchive } from './share-archive';
 
 const testServer = await createTestServer();
 
@@ -44,6 +44,13 @@ describe('shareArchive', () => {
     device.createTransaction();
 
     await expect(exportArchive(device)).rejects.toThrow(NetworkError);
+  });
+
+  it('fails when the server has rejected a transaction of the period', async () => {
+    const device = await createTestDevice(testServer);
+    device.createTransaction({ amount: '10.00', taxAmount: '11.00' });
+
+    await expect(exportArchive(device)).rejects.toThrow(RejectedChangesError);
   });
 
   it("leaves no archive in the app's storage", async () => {

@@ -11,6 +11,11 @@ type ArchiveRequest = {
   onProgress: (progress: ArchiveProgress) => void;
 };
 
+/** A rejected change exists only on the device, so the archive would differ from what the screens show. */
+export class RejectedChangesError extends Error {
+  override readonly name = 'RejectedChangesError';
+}
+
 /** The server builds the archive, so it needs every queued write and photo. A photo follows its transaction. */
 async function pushPendingChanges({ syncClient, uploadQueue }: Account): Promise<void> {
   if (!(await syncClient.runSync())) {
@@ -31,8 +36,12 @@ export async function shareArchive(
   { fileSharing, fileStorage }: DeviceAdapters,
   { scope, controller, onProgress }: ArchiveRequest,
 ): Promise<void> {
-  const { api, profileId } = account;
+  const { api, profileId, syncClient } = account;
   await pushPendingChanges(account);
+  const { view } = syncClient.state.getState();
+  if (view.queryTransactions(scope).some(({ rejections }) => rejections !== undefined)) {
+    throw new RejectedChangesError('scope contains a transaction with a rejected mutation');
+  }
 
   const query = buildQuery(scope);
   const { sizeBytes } = await api.requestJson<ExportEstimate>('GET', `/export/estimate?${query}`);

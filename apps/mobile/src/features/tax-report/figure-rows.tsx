@@ -2,7 +2,7 @@ import type { CurrencySubtotal, ReportFigure } from '@expense-tracker/domain';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Column, SIZES, SPACING, Text, Touchable, useFormatters } from '../../ui';
+import { Column, SIZES, SPACING, Text, Touchable, useColors, useFormatters } from '../../ui';
 import { useReplicaView } from '../account/use-account';
 import { BreakdownRow } from '../charts/breakdown-row';
 import { openTransactionList } from '../transactions/transaction-list-route';
