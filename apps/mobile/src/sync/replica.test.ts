@@ -18,7 +18,7 @@ describe('openReplica', () => {
     const transaction = buildTransaction({ date: '2026-02-28' });
     const { replica } = createReplica([transaction]);
 
-    replica.applyPage(buildPullResponse({ transactions: [{ ...transaction, date: '2026-03-01' }] }));
+    replica.applyPages([buildPullResponse({ transactions: [{ ...transaction, date: '2026-03-01' }] })]);
 
     expect(replica.listMonths()).toEqual(['2026-03']);
   });
@@ -27,10 +27,30 @@ describe('openReplica', () => {
     const { replica } = createReplica([]);
     const page = buildPullResponse({ transactions: [buildTransaction()] });
 
-    replica.applyPage(page);
-    replica.applyPage(page);
+    replica.applyPages([page]);
+    replica.applyPages([page]);
 
     expect(replica.getMonthTransactions('2026-03')).toHaveLength(1);
+  });
+
+  it('keeps the last version of a row that several pages contain', () => {
+    const { replica } = createReplica([]);
+    const transaction = buildTransaction();
+    const pages = ['first', 'second'].map((note) => buildPullResponse({ transactions: [{ ...transaction, note }] }));
+
+    replica.applyPages(pages);
+
+    expect(replica.getMonthTransactions('2026-03')).toMatchObject([{ note: 'second' }]);
+  });
+
+  it('writes a month once for all pages', () => {
+    const { replica, storage } = createReplica([]);
+    const pages = [buildTransaction(), buildTransaction()].map((row) => buildPullResponse({ transactions: [row] }));
+    const setValue = vi.spyOn(storage, 'set');
+
+    replica.applyPages(pages);
+
+    expect(setValue.mock.calls.filter(([key]) => key.endsWith('2026-03'))).toHaveLength(1);
   });
 
   it('reads only the requested month', () => {

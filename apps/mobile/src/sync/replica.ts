@@ -10,7 +10,7 @@ import {
 import { isSubset } from 'es-toolkit';
 
 import { type KeyValueStorage, readJson } from '../device/key-value-storage';
-import { type Catalog, EMPTY_CATALOG, listDeletedIds, mergeCatalog, mergeRows } from './replica-rows';
+import { type Catalog, EMPTY_CATALOG, mergeCatalog, mergePages } from './replica-rows';
 import { readDeletedIds, writeDeletedIds } from './tombstone-storage';
 import { openTransactionStorage } from './transaction-storage';
 
@@ -37,7 +37,8 @@ export type Replica = {
   findTransaction: (id: string) => IndexedTransaction | undefined;
   /** The ids of all deleted rows, which the device deletes again after a database restore. */
   listDeletedIds: () => string[];
-  applyPage: (page: PullResponse) => void;
+  /** Writes each changed month once. Page by page would be quadratic, because one page can change every month. */
+  applyPages: (pages: PullResponse[]) => void;
   /** Replaces the contents with a full download. `pages` includes `lastPage`. */
   replaceContents: (pages: PullResponse[], lastPage: PullResponse) => void;
   saveRateSnapshot: (rateSnapshot: RateSnapshot) => void;
@@ -116,33 +117,29 @@ export function openReplica(storage: KeyValueStorage, initialProfile: Profile, o
     return months.map((month) => getMonthTransactions(month).find((row) => row.id === id)).find(Boolean);
   }
 
-  function applyPage(page: PullResponse): void {
-    // Corruption was found while the page was in flight. Its cursor must not cancel the full download.
-    if (head.cursor === null) {
+  function applyPages(pages: PullResponse[]): void {
+    const lastPage = pages.at(-1);
+    // A null cursor means that corruption was found while the pages were in flight. The full download must follow.
+    if (!lastPage || head.cursor === null) {
       return;
     }
-    const changedMonths = transactionStorage.writeChanges(page.transactions, listDeletedIds(page, 'transaction'));
+    const { transactions, deletedTransactionIds, tombstones } = mergePages(pages);
+    const changedMonths = transactionStorage.writeChanges(transactions, deletedTransactionIds);
     changedMonths.forEach((month) => monthCache.delete(month));
-    writeDeletedIds(storage, getKeyPrefix(head.generation), page.tombstones);
+    writeDeletedIds(storage, getKeyPrefix(head.generation), tombstones);
     const months = changedMonths.length > 0 ? transactionStorage.listMonths() : head.months;
-    updateHead({ cursor: page.cursor, months, profile: page.profile, catalog: mergeCatalog(head.catalog, page) });
+    const { cursor, profile } = lastPage;
+    updateHead({ cursor, months, profile, catalog: pages.reduce(mergeCatalog, head.catalog) });
   }
 
   function replaceContents(pages: PullResponse[], { cursor, profile }: PullResponse): void {
-    const transactions = mergeRows(
-      pages.flatMap((page) => page.transactions),
-      pages.flatMap((page) => listDeletedIds(page, 'transaction')),
-    );
+    const { transactions, tombstones } = mergePages(pages);
     const generation = head.generation + 1;
     // An interrupted download may have left keys in that generation.
     removeOtherGenerations();
     const nextStorage = openTransactionStorage(storage, getKeyPrefix(generation));
     nextStorage.writeChanges(transactions, []);
-    writeDeletedIds(
-      storage,
-      getKeyPrefix(generation),
-      pages.flatMap(({ tombstones }) => tombstones),
-    );
+    writeDeletedIds(storage, getKeyPrefix(generation), tombstones);
 
     const months = nextStorage.listMonths();
     updateHead({ generation, cursor, months, profile, catalog: pages.reduce(mergeCatalog, EMPTY_CATALOG) });
@@ -162,7 +159,7 @@ export function openReplica(storage: KeyValueStorage, initialProfile: Profile, o
     findTransaction,
     listDeletedIds: () =>
       recoverFromCorruption(() => readDeletedIds(storage, getKeyPrefix(head.generation)), requestFullDownload),
-    applyPage: (page) => recoverFromCorruption<unknown>(() => applyPage(page), requestFullDownload),
+    applyPages: (pages) => recoverFromCorruption<unknown>(() => applyPages(pages), requestFullDownload),
     replaceContents,
     saveRateSnapshot: (rateSnapshot) => updateHead({ rateSnapshot }),
   };

@@ -209,6 +209,18 @@ describe('the replica view', () => {
     expect(device.getView().findTransaction(id).homeMinorUnits).toBe(9200n);
   });
 
+  it('receives changes that span several pages', async () => {
+    const device = await createTestDevice(testServer);
+    for (const rowCount of [1000, 1000, 1]) {
+      const transactions = Array.from({ length: rowCount }, () => buildNewTransaction());
+      device.enqueueMutation('createTransactions', { transactions });
+    }
+
+    await device.runSync();
+
+    expect(device.getView().getMonthTransactions('2026-03')).toHaveLength(2001);
+  });
+
   it('is kept by a sync without changes', async () => {
     const device = await createTestDevice(testServer);
     const view = device.getView();

@@ -108,16 +108,26 @@ export function createSyncClient(
     return page;
   }
 
+  /** Returns the last page, or else the first page of a full download, which it does not apply. */
+  async function pullIncrementalPages(): Promise<PullResponse> {
+    let page = await pullPage(replica.getHead().cursor);
+    const pages = [page];
+    while (page.hasMore && page.resetReason === null) {
+      page = await pullPage(page.cursor);
+      pages.push(page);
+    }
+    replica.applyPages(pages.filter(({ resetReason }) => resetReason === null));
+    return page;
+  }
+
   async function pullChanges(): Promise<PullResponse> {
     let page: PullResponse;
     do {
-      page = await pullPage(replica.getHead().cursor);
-      if (page.resetReason === null) {
-        replica.applyPage(page);
-      } else {
+      page = await pullIncrementalPages();
+      if (page.resetReason !== null) {
         page = await completeFullDownload(page);
       }
-    } while (page.hasMore || replica.getHead().cursor === null);
+    } while (replica.getHead().cursor === null);
     return page;
   }
 
