@@ -1,9 +1,15 @@
-import { type CalendarMonth, hasProAccess, selectPeriod } from '@expense-tracker/domain';
+import {
+  type CalendarMonth,
+  getMonthPeriod,
+  hasProAccess,
+  selectPeriod,
+  summarizeCashFlow,
+} from '@expense-tracker/domain';
 import { router } from 'expo-router';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import { memo, type ReactNode, useDeferredValue } from 'react';
 
-import { Chevron, IconTile, ListRow, RowGroup, Screen } from '../../ui';
+import { Chevron, IconTile, ListRow, RowGroup, Screen, Skeleton } from '../../ui';
 import { SyncRefreshControl } from '../account/sync-refresh-control';
 import { usePlan, useReplicaView } from '../account/use-account';
 import { NoTransactionsCard } from '../add/no-transactions-card';
@@ -21,6 +27,8 @@ import { HomeNotices } from './home-notices';
 import { RecentTransactionsCard } from './recent-transactions-card';
 import { SummaryCard } from './summary-card';
 import { useHomeMonth } from './use-home-month';
+
+const CASH_FLOW_CARD_HEIGHT = 276;
 
 function ProChartCards({ report }: { report: PeriodReport }): ReactNode {
   if (!hasProAccess(usePlan())) {
@@ -43,25 +51,35 @@ function ProChartCards({ report }: { report: PeriodReport }): ReactNode {
   );
 }
 
+/** These cards read six months from storage. The cards above them read one, and do not wait for them. */
+function HistoryCards({ month }: { month: CalendarMonth }): ReactNode {
+  const report = usePeriodReport(selectPeriod(`${month}-01`, 'month'));
+  return (
+    <>
+      <CashFlowCard report={report} />
+      <CategoryBreakdownCard period={report.selection} />
+      <RecentTransactionsCard month={month} />
+      <DeferredContent>
+        <ProChartCards report={report} />
+      </DeferredContent>
+    </>
+  );
+}
+
 const MonthCards = memo(function MonthCards({ month }: { month: CalendarMonth }): ReactNode {
   const view = useReplicaView();
-  const report = usePeriodReport(selectPeriod(`${month}-01`, 'month'));
+  const { totals } = summarizeCashFlow(view, getMonthPeriod(month));
   const hasHistory = view.months.some((storedMonth) => view.getMonthTransactions(storedMonth).length > 0);
   return (
     <>
-      <SummaryCard month={month} totals={report.totals} currency={view.profile.homeCurrency} />
+      <SummaryCard month={month} totals={totals} currency={view.profile.homeCurrency} />
       {!hasHistory && <NoTransactionsCard />}
       <BudgetSummaryCard month={month} />
       <UpcomingCard month={month} />
       {hasHistory && (
-        <>
-          <CashFlowCard report={report} />
-          <CategoryBreakdownCard period={report.selection} />
-          <RecentTransactionsCard month={month} />
-          <DeferredContent>
-            <ProChartCards report={report} />
-          </DeferredContent>
-        </>
+        <DeferredContent fallback={<Skeleton height={CASH_FLOW_CARD_HEIGHT} />}>
+          <HistoryCards month={month} />
+        </DeferredContent>
       )}
     </>
   );
