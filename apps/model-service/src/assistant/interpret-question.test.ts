@@ -62,6 +62,8 @@ describe('after a question about groceries in February', () => {
   it.each([
     ['And in January?', { ...previousQuery.filter, ...JANUARY }],
     ['And the month before?', { ...previousQuery.filter, ...JANUARY }],
+    ['And the previous month?', { ...previousQuery.filter, ...JANUARY }],
+    ['Compare that to December', previousQuery.filter],
     ['What about Uber?', { ...FEBRUARY, type: 'expense', merchantKeys: ['uber'] }],
     ['How much of that was at Aldi?', { ...previousQuery.filter, merchantKeys: ['aldi'] }],
     ['And how much did I earn?', { ...FEBRUARY, type: 'income' }],
@@ -75,6 +77,7 @@ it.each([
   'What did I put on my Visa?',
   'What did I spend at New Look?',
   'What did I spend the other day?',
+  'What did I spend over spring break?',
   'What did I spend on February 30?',
   'What did I spend in 2026 except December?',
   'What did I spend on groceries and Uber?',

@@ -1,7 +1,7 @@
 import { type AssistantQuery, TIME_UNITS } from '@expense-tracker/domain';
 
 import type { QuestionRole } from '../lexicon/assistant/question-phrases';
-import { isFragment } from './query/follow-up';
+import { isFragment } from './query/detect-follow-up';
 import { isCondition } from './query/read-conditions';
 import { hasRole, includesRole, type Term } from './terms/term';
 
@@ -20,9 +20,10 @@ export function isAboutHistory(terms: readonly Term[], previousQuery: AssistantQ
   if (keywordCount > MAX_KEYWORD_COUNT) {
     return false;
   }
-  const hasMoneyWord = terms.some(
-    (term) => term.text === 'money' || hasRole(term, ...TRANSACTION_ROLES, ...FINANCE_ROLES, ...REPORT_ROLES),
-  );
+  const contentTerms = terms.filter(({ text }) => !text.startsWith('who'));
+  const hasMoneyWord =
+    terms.some(({ text }) => text === 'money') ||
+    includesRole(contentTerms, ...TRANSACTION_ROLES, ...FINANCE_ROLES, ...REPORT_ROLES);
   if (hasMoneyWord || terms.filter(isCondition).length > keywordCount) {
     return true;
   }

@@ -26,6 +26,8 @@ export type AnswerPoint = {
   filter: TransactionFilter;
   /** The category whose colour the point takes. */
   categoryId?: string;
+  /** Marks the side of a comparison that is only context for the other. */
+  isBaseline?: boolean;
   /** Set for a budget, whose `value` is the spent fraction of its limit. */
   budgetLevel?: BudgetLevel;
 };

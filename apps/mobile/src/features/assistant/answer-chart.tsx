@@ -16,13 +16,15 @@ const COLUMN_CHART_HEIGHT = 120;
 
 type PointBarProps = { point: AnswerPoint; largestValue: number; color: string };
 
-function PointBar({ point: { budgetLevel, value }, largestValue, color }: PointBarProps): ReactNode {
+function PointBar({ point: { budgetLevel, isBaseline, value }, largestValue, color }: PointBarProps): ReactNode {
   if (budgetLevel) {
     const { description, fillColor } = BUDGET_LEVEL_APPEARANCES[budgetLevel];
     return <ProgressBar label={description} fraction={value} color={fillColor} />;
   }
   const width = `${(100 * value) / largestValue}%` as const;
-  return value > 0 && <View style={[styles.bar, { width, backgroundColor: color }]} />;
+  return (
+    value > 0 && <View style={[styles.bar, isBaseline && styles.baselineBar, { width, backgroundColor: color }]} />
+  );
 }
 
 export function AnswerChart({ chart }: { chart: AnswerChartData }): ReactNode {
@@ -73,4 +75,7 @@ export function AnswerChart({ chart }: { chart: AnswerChartData }): ReactNode {
   return <ExpandableRows items={points} itemsName="rows" renderItem={renderRow} />;
 }
 
-const styles = StyleSheet.create({ bar: { height: 8, minWidth: 8, borderRadius: RADII.pill } });
+const styles = StyleSheet.create({
+  bar: { height: 8, minWidth: 8, borderRadius: RADII.pill },
+  baselineBar: { opacity: 0.35 },
+});

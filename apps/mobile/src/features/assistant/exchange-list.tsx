@@ -60,27 +60,31 @@ function ExchangeOutcome({ exchange, canAsk, onAsk }: AskProps & { exchange: Exc
 export function ExchangeList({ exchanges, canAsk, onAsk }: AskProps & { exchanges: Exchange[] }): ReactNode {
   const listRef = useRef<FlashListRef<Exchange>>(null);
   const [isLaidOut, setIsLaidOut] = useState(false);
+  // The largest height so far, so that the keyboard's animation does not render the list on each frame.
+  const [viewportHeight, setViewportHeight] = useState(0);
   const lastIndex = exchanges.length - 1;
-  const lastExchange = exchanges[lastIndex];
+  const [initialIndex] = useState(lastIndex);
 
-  // Scrolls to the question instead of the end, so that a tall answer shows its figure.
+  // The last exchange fills the viewport, so its question can scroll to the top and stay there when the reply arrives.
   useEffect(() => {
     if (isLaidOut) {
       void listRef.current?.scrollToIndex({ index: lastIndex, animated: true });
     }
-  }, [isLaidOut, lastIndex, lastExchange, canAsk]);
+  }, [isLaidOut, lastIndex, viewportHeight]);
 
   return (
     <FlashList
       ref={listRef}
       data={exchanges}
       keyExtractor={({ id }) => id}
+      initialScrollIndex={initialIndex}
+      onLayout={({ nativeEvent: { layout } }) => setViewportHeight(Math.max(viewportHeight, layout.height))}
       onLoad={() => setIsLaidOut(true)}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       showsVerticalScrollIndicator={false}
       renderItem={({ item, index }) => (
-        <Column gap="gap" style={styles.exchange}>
+        <Column gap="gap" style={[styles.exchange, index === lastIndex && { minHeight: viewportHeight }]}>
           <UserBubble text={item.question} />
           {/* The key resets an expanded chart when the list reuses the cell. */}
           <ExchangeOutcome key={item.id} exchange={item} canAsk={canAsk && index === lastIndex} onAsk={onAsk} />

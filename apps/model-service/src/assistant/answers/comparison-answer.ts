@@ -64,7 +64,7 @@ function describeDrivers(
     .slice(0, MAX_DRIVER_COUNT)
     .map(({ key, difference }) => {
       const name = getGroupName(getGroupDimension(query), key, context);
-      return `${name} (${difference.gt(0) ? '+' : ''}${formatValue(difference, aggregates)})`;
+      return `${name} (${difference.gt(0) ? 'up' : 'down'} ${formatValue(difference.abs(), aggregates)})`;
     });
   return keys.length > 1 && drivers.length > 0 ? `What changed most: ${joinWords(drivers)}.` : '';
 }
@@ -105,6 +105,9 @@ export function writeComparisonAnswer(
   return {
     figure: current.text,
     text: compact(sentences).join(' '),
-    chart: { style: 'bars', points: [buildPoint(current, query.filter), buildPoint(previous, baselineFilter)] },
+    chart: {
+      style: 'bars',
+      points: [buildPoint(current, query.filter), { ...buildPoint(previous, baselineFilter), isBaseline: true }],
+    },
   };
 }

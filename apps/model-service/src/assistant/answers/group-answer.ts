@@ -20,7 +20,6 @@ import { formatDateAs, formatDay, formatPercent, joinWords } from './wording';
 const MAX_SERIES_LENGTH = 31;
 const MAX_NAMED_GROUP_COUNT = 20;
 const DEFAULT_RANKING_LENGTH = 5;
-const DEFAULT_RUNNER_UP_COUNT = 2;
 
 const AXIS_FORMATS: Partial<Record<TimeUnit, string>> = { month: 'MMM', quarter: "'Q'q", year: 'yyyy' };
 
@@ -114,11 +113,12 @@ function writeRanking(
     return null;
   }
   const extreme = `${query.order === 'ascending' ? 'lowest' : 'highest'} ${describeRankedValue(query)}`;
-  const runnersUp = others.slice(0, query.limit ?? DEFAULT_RUNNER_UP_COUNT);
-  const lead = `The ${dimension} with the ${extreme} ${describeFilter(query.filter, context)} was ${listPoints([first])}`;
+  const noun = dimension === 'weekday' ? 'day of the week' : dimension;
+  const lead = `The ${noun} with the ${extreme} ${describeFilter(query.filter, context)} was ${listPoints([first])}`;
   return {
     figure: first.valueText,
-    text: runnersUp.length > 0 ? `${lead}, followed by ${listPoints(runnersUp)}.` : `${lead}.`,
+    text: `${lead}.`,
+    chartText: others.length > 0 ? `Next came ${listPoints(others)}.` : undefined,
     filter: first.filter,
     transactionCount: groups[0]?.count,
     chart: others.length > 0 ? buildBars(points, whole, aggregates) : null,

@@ -119,8 +119,8 @@ export const CALENDAR_FORMATS: PeriodFormat[] = [
       selectYear(yearText, today, (year) => getMonths(year, parseOrdinal(ordinal) * 6 - 5, 6)),
   },
   {
-    // "Fall" alone is a verb.
-    pattern: `${MODIFIER}(spring|summer|autumn|winter|(?<=(?:last|this|past|the|in) )fall)${YEAR}`,
+    // "Fall" alone is a verb, and "spring break" has no fixed dates.
+    pattern: `${MODIFIER}(spring|summer|autumn|winter|(?<=(?:last|this|past|the|in) )fall)(?! (?:break|holidays?|term|semester))${YEAR}`,
     readPeriod: ([modifier, season = '', yearText], today, { timeZone }) => {
       const monthOffset = SOUTHERN_COUNTRIES.has(getTimeZoneCountry(timeZone) ?? '') ? 6 : 0;
       const firstMonth = ((NORTHERN_SEASON_MONTHS[season] ?? 0) + monthOffset) % 12 || 12;

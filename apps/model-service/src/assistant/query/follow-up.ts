@@ -1,72 +1,19 @@
-import { type AssistantQuery, countDaysBetween, isScalarMetric, type QueryFilter } from '@expense-tracker/domain';
+import {
+  type AssistantQuery,
+  countDaysBetween,
+  EXCLUSION_FIELDS,
+  isScalarMetric,
+  type QueryFilter,
+} from '@expense-tracker/domain';
 import { omit } from 'es-toolkit';
 
-import type { QuestionRole } from '../../lexicon/assistant/question-phrases';
 import { getPrecedingPeriod, isClosedPeriod, movePeriod, moveToYear } from '../periods/named-period';
 import { hasRole, includesRole, type Term } from '../terms/term';
 import { UnclearQuestionError } from '../unclear-question-error';
+import { hasReference, isFragment, isRankingWithoutScope } from './detect-follow-up';
 import type { QueryShape } from './read-shape';
 
-/** Roles with which a question has a subject of its own. */
-const SUBJECT_ROLES: QuestionRole[] = [
-  'subject',
-  'which',
-  'where',
-  'expense',
-  'income',
-  'refund',
-  'items',
-  'largest',
-  'smallest',
-  'latest',
-  'net',
-  'savingsRate',
-  'tax',
-  'taxRate',
-  'budget',
-];
-
-/** "Were there any refunds?" has no reference, and neither has "list my expenses and sum them". */
-function hasReference(terms: readonly Term[]): boolean {
-  const index = terms.findIndex((term) => hasRole(term, 'reference'));
-  const termsBefore = terms.slice(0, index);
-  const hasAntecedent = termsBefore.some(({ topic }) => topic) && includesRole(termsBefore.slice(1), 'conjunction');
-  return index >= 0 && !hasAntecedent;
-}
-
-/** "Which merchant was the biggest?" does not say among which transactions. */
-function isRankingWithoutScope(terms: readonly Term[]): boolean {
-  const hasScope = terms.some(
-    (term) =>
-      (term.period ?? term.topic) !== undefined ||
-      hasRole(term, 'subject', 'expense', 'income', 'item', 'items', 'budget', 'net', 'savingsRate'),
-  );
-  return terms[0]?.text === 'which' && !hasScope;
-}
-
-/** True for a question that only changes a part of the previous one: "and in January?", "by merchant". */
-export function isFragment(terms: readonly Term[]): boolean {
-  const isSentence = terms.some(({ text }) => /^(?:i|ive|we)\b/.test(text));
-  if (hasRole(terms[0], 'continuation', 'narrowing') || hasRole(terms.at(-1), 'continuation', 'narrowing')) {
-    return !isSentence && !includesRole(terms, 'which');
-  }
-  const namesSubject = includesRole(terms, ...SUBJECT_ROLES);
-  const hasTopic = terms.some(({ topic }) => topic);
-  const periodCount = terms.filter(({ period }) => period).length;
-  // "Groceries last month", "total last month" and "May vs June" are complete.
-  const comparisonIndex = terms.findIndex((term) => hasRole(term, 'versus', 'compare', 'change'));
-  const namesFirstSide = terms.some(({ period }, index) => period && index < comparisonIndex);
-  const namesFigure =
-    hasTopic ||
-    namesFirstSide ||
-    includesRole(terms, 'sum', 'breakdown', 'average', 'frequency', 'precedingPeriod', 'yearEarlier');
-  const isComplete = periodCount > 1 || (periodCount === 1 && namesFigure);
-  const isNewFigure =
-    ((hasTopic || includesRole(terms, 'per', 'breakdown')) && includesRole(terms, 'sum', 'count')) ||
-    (hasTopic && includesRole(terms, 'average'));
-  const isNewTopic = terms[0]?.topic !== undefined && terms.length > 1;
-  return !namesSubject && !isComplete && !isNewTopic && !isNewFigure;
-}
+const TOPIC_FIELDS = ['categoryIds', 'merchantKeys', 'keywords', 'tagIds'] as const;
 
 /** After a question about March 2025, "April" means April 2025 and "the previous month" February 2025. */
 export function anchorPeriods(terms: readonly Term[], previousQuery: AssistantQuery | null): readonly Term[] {
@@ -122,18 +69,8 @@ export function inheritFilter(terms: readonly Term[], previousQuery: AssistantQu
   const replacesTopic =
     terms.some(({ topic }) => topic && topic.field !== 'currencies') &&
     !includesRole(terms, 'reference', 'narrowing', 'exclusion', 'versus', 'compare');
-  return replacesTopic
-    ? omit(filter, [
-        'categoryIds',
-        'merchantKeys',
-        'keywords',
-        'tagIds',
-        'excludedCategoryIds',
-        'excludedMerchantKeys',
-        'excludedKeywords',
-        'excludedTagIds',
-      ])
-    : filter;
+  const topicFields = TOPIC_FIELDS.flatMap((field) => [field, EXCLUSION_FIELDS[field]]);
+  return replacesTopic ? omit(filter, topicFields) : filter;
 }
 
 /** A fragment keeps the previous metric and grouping unless it names its own. */

@@ -50,4 +50,4 @@ export const ADVICE_HINT_PATTERN = new RegExp(
 
 /** Marks a question about recorded transactions, which outweighs `ADVICE_HINT_PATTERN`. */
 export const HISTORY_PATTERN =
-  /\b(?:did|(?:have|has) (?:i|we|my)|was|were|spent|paid|earned|transactions?|purchases|payments|total|show|list|(?:last|this) (?:week|month)|last year|how much do (?:i|we) (?:spend|pay)|like to (?:know|see))\b/;
+  /\b(?:did|(?:have|has) (?:i|we|my)|was|were|spent|paid|earned|transactions?|purchases|payments|total|show|list|(?:last|this) (?:week|month)|last year|what(?:s| is) my|how much do (?:i|we) (?:spend|pay)|like to (?:know|see))\b/;

@@ -24,9 +24,9 @@ export const QUESTION_PHRASES = {
   items: `transactions, purchases, payments, charges, expenses, entries, items, things, orders, deposits, refunds,
     visits, times, activity, debits, ones, paychecks, transaction history, payments to`,
   list: `list, transactions, transaction, purchases, purchased, payments, charges, entries, items, activity, buy,
-    bought, transaction history, payments to`,
+    bought, transaction history, payments to, list out`,
   sum: `how much, total, totals, totalled, totaled, sum, amount, add up, added up, altogether, combined, overall, tally,
-    what kind of money, how much cash`,
+    what kind of money, how much cash, sum up`,
 
   // Metrics
   count:
@@ -137,18 +137,18 @@ export const QUESTION_PHRASES = {
     during, throughout, about, regarding, related, relating, as, all, any, anything, some, something, everything, if,
     whether, show, see, view, tell, give, get, got, display, find, find out, look, look up, looking, looked, check,
     pull up, bring up, read, read off, retrieve, fetch, review, hear, access, know, let, lets, need, want, wanna, like,
-    wonder, wondering, curious, remind, calculate, work out, figure, figure out, sum up, advise me of, provide, report,
-    help me, money, dough, funds, dollar amount, value, worth, size, much, a lot, lot, lots, a ton, too much,
-    excessively, how expensive, how big, how large, information, info, more information, details, detail, history,
-    record, records, recorded, logged, log, entered, happened, occurred, took place, accrued, incurred, racked up,
-    rack up, put, go, goes, going, gone, went, use, used, take, takes, took, taken, take up, takes up, eats up,
-    eating up, ate up, come, came, end up, ended up, manage, managed, visited, so far, thus far, to date, yet, already,
-    still, exact, roughly, approximately, actually, really, current, currently, right now, at this time, at the moment,
-    entire, whole, full, grand, together, both, stuff, very, gross, included, collect, collected, quick, quickly, again,
-    day to day, is there, are there, was there, were there, there was, there were, by how much, my account,
-    my bank account, new, makes up, made up, account for, accounts for, accounted for, number of my, receipt, receipts,
-    running, run, sitting at, stand, stands, say, list out, gimme, um, yo, actual, cumulative, aggregate, involved,
-    mind telling, telling, showing, open, data, equals, how far`,
+    wonder, wondering, curious, remind, calculate, work out, figure, figure out, advise me of, provide, report, help me,
+    money, dough, funds, dollar amount, value, worth, size, much, a lot, lot, lots, a ton, too much, excessively,
+    how expensive, how big, how large, information, info, more information, details, detail, history, record, records,
+    recorded, logged, log, entered, happened, occurred, took place, accrued, incurred, racked up, rack up, put, go,
+    goes, going, gone, went, use, used, take, takes, took, taken, take up, takes up, eats up, eating up, ate up, come,
+    came, end up, ended up, manage, managed, visited, so far, thus far, to date, yet, already, still, exact, roughly,
+    approximately, actually, really, current, currently, right now, at this time, at the moment, entire, whole, full,
+    grand, together, both, stuff, very, gross, included, collect, collected, quick, quickly, again, day to day,
+    is there, are there, was there, were there, there was, there were, by how much, my account, my bank account, new,
+    makes up, made up, account for, accounts for, accounted for, number of my, receipt, receipts, running, run,
+    sitting at, stand, stands, say, gimme, um, yo, actual, cumulative, aggregate, involved, mind telling, telling,
+    showing, open, data, equals, how far`,
 };
 
 export type QuestionRole = keyof typeof QUESTION_PHRASES;

@@ -1,0 +1,47 @@
+import type { QuestionRole } from '../../lexicon/assistant/question-phrases';
+import { hasRole, includesRole, type Term } from '../terms/term';
+
+/** Roles with which a question says itself which transactions it is about. */
+const SCOPE_ROLES: QuestionRole[] = ['subject', 'expense', 'income', 'refund', 'items', 'net', 'savingsRate', 'budget'];
+const QUESTION_ROLES: QuestionRole[] = ['which', 'where', 'largest', 'smallest', 'latest', 'tax', 'taxRate'];
+const FIGURE_ROLES: QuestionRole[] = ['sum', 'count', 'average'];
+const GROUPING_ROLES: QuestionRole[] = ['breakdown', 'per', 'frequency'];
+
+/** True for "how much of that", but not for "list my groceries and sum them", which has its own antecedent. */
+export function hasReference(terms: readonly Term[]): boolean {
+  const index = terms.findIndex((term) => hasRole(term, 'reference'));
+  const termsBefore = terms.slice(0, index);
+  const hasAntecedent = termsBefore.some(({ topic }) => topic) && includesRole(termsBefore.slice(1), 'conjunction');
+  return index >= 0 && !hasAntecedent;
+}
+
+/** "Which merchant was the biggest?" does not say among which transactions. */
+export function isRankingWithoutScope(terms: readonly Term[]): boolean {
+  const hasScope = terms.some(({ period, topic }) => period ?? topic) || includesRole(terms, ...SCOPE_ROLES);
+  return terms[0]?.text === 'which' && !hasScope;
+}
+
+/** True for a terse question that stands alone: "groceries last month", "total by tag", "May vs June". */
+function isComplete(terms: readonly Term[]): boolean {
+  const periodCount = terms.filter(({ period }) => period).length;
+  const comparisonIndex = terms.findIndex((term) => hasRole(term, 'versus', 'compare', 'change'));
+  const namesFirstSide = terms.some(({ period }, index) => period && index < comparisonIndex);
+  const startsWithTopic = terms[0]?.topic !== undefined && terms.length > 1;
+  const parts = [
+    periodCount > 0,
+    terms.some(({ topic }) => topic),
+    includesRole(terms, ...FIGURE_ROLES),
+    includesRole(terms, ...GROUPING_ROLES),
+    includesRole(terms, 'precedingPeriod', 'yearEarlier'),
+  ];
+  return periodCount > 1 || namesFirstSide || startsWithTopic || parts.filter(Boolean).length > 1;
+}
+
+/** True for a question that only changes a part of the previous one: "and in January?", "by merchant". */
+export function isFragment(terms: readonly Term[]): boolean {
+  if (hasRole(terms[0], 'continuation', 'narrowing') || hasRole(terms.at(-1), 'continuation', 'narrowing')) {
+    const isSentence = terms.some(({ text }) => /^(?:i|ive|we)\b/.test(text));
+    return !isSentence && !includesRole(terms, 'which');
+  }
+  return !includesRole(terms, ...SCOPE_ROLES, ...QUESTION_ROLES) && !isComplete(terms);
+}
