@@ -5,6 +5,7 @@ import path from 'node:path';
 import type { Evaluator, Label } from './data-set';
 import { amountEvaluator } from './evaluators/amounts';
 import { invoiceEvaluator } from './evaluators/invoices';
+import { questionEvaluator } from './evaluators/questions';
 import { receiptEvaluator } from './evaluators/receipts';
 import { sentenceEvaluator } from './evaluators/sentences';
 import { speechEvaluator } from './evaluators/speech';
@@ -14,6 +15,7 @@ const EVALUATORS: Evaluator[] = [
   statementEvaluator,
   amountEvaluator,
   invoiceEvaluator,
+  questionEvaluator,
   receiptEvaluator,
   sentenceEvaluator,
   speechEvaluator,

@@ -56,6 +56,13 @@ it('compares an unfinished month with as many days of the previous one', () => {
   });
 });
 
+it.each(['What caused my spending to rise in February?', 'How did my spending change from January to February?'])(
+  'compares February with January for "%s"',
+  (question) => {
+    expect(interpretTestQuestion(question).query).toMatchObject({ filter: FEBRUARY, baselineFilter: JANUARY });
+  },
+);
+
 describe('after a question about groceries in February', () => {
   const previousQuery = { metric: 'total', filter: { ...FEBRUARY, type: 'expense', categoryIds: ['groceries'] } };
 
@@ -78,6 +85,7 @@ it.each([
   'What did I spend at New Look?',
   'What did I spend the other day?',
   'What did I spend over spring break?',
+  'What did I pay by check?',
   'What did I spend on February 30?',
   'What did I spend in 2026 except December?',
   'What did I spend on groceries and Uber?',

@@ -72,11 +72,11 @@ const WORD_AFTER_PREPOSITION_PATTERN =
 
 /** True when `term` is a known word that is used as a name or a quantity that the query does not have. */
 function hasOtherMeaning(term: Term, previous: Term | undefined): boolean {
-  // "At New Look", "at Total" and "on records", when the user has no such names.
+  // "At New Look", "on records" and "by check", when the user has no such names.
   const isName =
     previous?.text === 'at'
       ? hasRole(term, 'filler', 'sum', 'budget')
-      : previous?.text === 'on' && hasRole(term, 'filler');
+      : /^(?:on|by)$/.test(previous?.text ?? '') && hasRole(term, 'filler');
   const isUnknownTag = hasRole(previous, 'tag') && term.topic?.field === 'keywords';
   // "How many merchants" does not count transactions.
   const isCountedGroup =

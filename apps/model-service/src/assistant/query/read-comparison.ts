@@ -31,13 +31,36 @@ export function isComparison(terms: readonly Term[]): boolean {
     : hasComparisonWord && !contrastsIncomeWithExpenses(terms);
 }
 
+function isSide(term: Term | undefined): boolean {
+  return term !== undefined && (term.period !== undefined || isCondition(term));
+}
+
+/** False for the "to" of "what caused it to rise in May" and the "from" of "did I earn more from Acme in May". */
+function isLinkBetweenSides(terms: readonly Term[], index: number): boolean {
+  if (index === 0 || !terms.slice(index).some(isSide)) {
+    return false;
+  }
+  const precedesPeriod = terms[index + 1]?.period !== undefined;
+  switch (terms[index]?.text) {
+    case 'and':
+      // In "have food and travel gone up", both categories are on one side.
+      return includesRole(terms, 'compare') || terms.slice(0, index).some(({ period }) => period);
+    case 'or':
+      return terms.slice(0, index).some(isSide);
+    case 'with':
+    case 'to':
+      return precedesPeriod || includesRole(terms, 'compare');
+    case 'from':
+      return precedesPeriod;
+    default:
+      return false;
+  }
+}
+
 /** Splits at "vs" or "than", or else at the last "and", "or", "with" or "to" between two periods or conditions. */
 function splitSides(terms: readonly Term[]): [Term[], Term[]] {
-  const isSide = (term: Term): boolean => term.period !== undefined || isCondition(term);
   const versusIndex = terms.findIndex((term) => hasRole(term, 'versus'));
-  const linkIndex = terms.findLastIndex(
-    (term, index) => index > 0 && /^(?:and|or|with|to|from)$/.test(term.text) && terms.slice(index).some(isSide),
-  );
+  const linkIndex = terms.findLastIndex((_, index) => isLinkBetweenSides(terms, index));
   const splitIndex = [versusIndex, linkIndex].find((index) => index >= 0) ?? terms.length;
   const [leftTerms, rightTerms] = [terms.slice(0, splitIndex), terms.slice(splitIndex + 1)];
   // "From January to February" names the baseline first.

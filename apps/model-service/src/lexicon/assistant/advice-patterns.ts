@@ -4,7 +4,7 @@ const IMPROVEMENT_VERB =
   |minimi[sz]e|fix|repair|rebuild|protect|maintain|keep|prevent|start|stick|roll ?over|refinance|consolidate|trim|decide
   |choose|prepare|deduct|claim|cancel|curb|control|diversify|become)`.replace(/\n */g, '');
 const JUDGEMENT =
-  '(?:good|bad|better|best|worth|ok|okay|(?:wis|saf)e(?:r|st)?|smart(?:er|est)?|sensible|reasonable|risky|healthy|realistic)';
+  '(?:good(?! (?:morning|afternoon|evening|night))|bad|better|best|worth|ok|okay|(?:wis|saf)e(?:r|st)?|smart(?:er|est)?|sensible|reasonable|risky|healthy|realistic)';
 const PRODUCT =
   `(?:invest\\w*|stocks?|shares|etfs?|bonds?|crypto\\w*|bitcoin|ethereum|index funds?|mutual funds?|401 ?k|ira
   |roth|pension|retire\\w*|portfolio|mortgage|loans?|debts?|credit(?! card| limit)|annuit(?:y|ies)|emergency fund|gold|real estate)`.replace(
