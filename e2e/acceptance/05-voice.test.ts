@@ -1,20 +1,18 @@
 import { describe, expect, it } from 'vitest';
 
-import { expectText, findInput, getSamplePath, openAppAsUser } from '../support/actions';
+import { expectText, findInput, openAppAsUser } from '../support/actions';
 import { startBackend } from '../support/backend';
-import { recordSentence } from '../support/draft-actions';
+import { MICROPHONE_OPTIONS, recordSentence } from '../support/draft-actions';
 
 const SAMPLE_DURATION_SECONDS = 5;
 const hasSpeechModel = Boolean(process.env.SPEECH_MODEL_DIRECTORY);
 const backend = await startBackend();
 const speechBackend = hasSpeechModel ? await startBackend({ hasSpeechModel }) : null;
 
-/** The browser's microphone plays "Paid 80 dollars for groceries at a supermarket". */
 async function speakSampleSentence(selectedBackend) {
   const { page } = await openAppAsUser(selectedBackend, {
     homeCurrency: 'EUR',
-    permissions: ['microphone'],
-    browserArguments: [`--use-file-for-fake-audio-capture=${getSamplePath('voice-groceries.wav')}%noloop`],
+    ...MICROPHONE_OPTIONS,
   });
   await recordSentence(page, SAMPLE_DURATION_SECONDS);
   return page;

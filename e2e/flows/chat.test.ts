@@ -2,7 +2,7 @@ import { expect, it } from 'vitest';
 
 import { expectText, findInput, openAddOption, openAppAsUser, tapControl } from '../support/actions';
 import { startBackend } from '../support/backend';
-import { recordSentence, sendMessage } from '../support/draft-actions';
+import { MICROPHONE_OPTIONS, recordSentence, sendMessage } from '../support/draft-actions';
 
 const backend = await startBackend();
 
@@ -44,7 +44,7 @@ it('sends a message again after a failed request', async () => {
 });
 
 it('replaces a voice draft when its transcript is corrected', async () => {
-  const { page, user } = await openAppAsUser(backend, { permissions: ['microphone'] });
+  const { page, user } = await openAppAsUser(backend, MICROPHONE_OPTIONS);
   await recordSentence(page);
 
   await tapControl(page, /^You said/);

@@ -1,11 +1,11 @@
+import { ExtractionError, UNREADABLE_DOCUMENT_MESSAGE } from '@expense-tracker/domain';
+import { buildDraftFields } from '@expense-tracker/domain/test';
 import { it, vi } from 'vitest';
 
 import { chooseFiles, getSamplePath, openAddOption, openAppAsUser, tapControl } from '../support/actions';
 import { startBackend } from '../support/backend';
 import { buildCsvFile, importCsv, importPdf } from '../support/draft-actions';
 import { createStateRecorder } from './capture';
-import { ExtractionError, UNREADABLE_DOCUMENT_MESSAGE } from '@expense-tracker/domain';
-import { buildDraftFields } from '@expense-tracker/domain/test';
 
 const backend = await startBackend();
 const captureState = createStateRecorder('import');

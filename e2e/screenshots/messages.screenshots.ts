@@ -1,8 +1,8 @@
 import { it, vi } from 'vitest';
 
-import { expectText, findControl, getSamplePath, openAddOption, openAppAsUser, tapControl } from '../support/actions';
+import { expectText, findControl, openAddOption, openAppAsUser, tapControl } from '../support/actions';
 import { startBackend } from '../support/backend';
-import { holdRecordButton, sendMessage } from '../support/draft-actions';
+import { holdRecordButton, MICROPHONE_OPTIONS, sendMessage } from '../support/draft-actions';
 import { createStateRecorder } from './capture';
 
 const backend = await startBackend();
@@ -40,10 +40,7 @@ it('captures Voice', async () => {
   vi.spyOn(backend.transcriber, 'transcribe').mockReturnValueOnce(
     new Promise((_resolve, reject) => (failTranscription = reject)),
   );
-  const { page } = await openAppAsUser(backend, {
-    permissions: ['microphone'],
-    browserArguments: [`--use-file-for-fake-audio-capture=${getSamplePath('voice-groceries.wav')}`],
-  });
+  const { page } = await openAppAsUser(backend, MICROPHONE_OPTIONS);
   await openAddOption(page, 'Voice');
   await captureState(page, 'voice-idle', '0:00');
   await findControl(page, 'Record').click({ delay: 200 });

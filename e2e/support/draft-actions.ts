@@ -1,4 +1,14 @@
-import { chooseFiles, findControl, findInput, openAddOption, tapControl } from './actions';
+import { chooseFiles, findControl, findInput, getSamplePath, openAddOption, tapControl } from './actions';
+
+/** Options for `openApp`: the microphone plays "Paid 80 dollars for groceries at a supermarket" once. */
+export const MICROPHONE_OPTIONS = {
+  permissions: ['microphone'],
+  browserArguments: [
+    // Without it, Chromium's headless shell refuses to open a microphone.
+    '--use-fake-ui-for-media-stream',
+    `--use-file-for-fake-audio-capture=${getSamplePath('voice-groceries.wav')}%noloop`,
+  ],
+};
 
 export async function importPdf(page, file) {
   await openAddOption(page, 'Import PDF');

@@ -20,7 +20,7 @@ export type RowActions = {
 type ReviewRows = { rows: ReviewRow[]; hasChanges: boolean; actions: RowActions };
 
 function toUncheckedRow(draft: ReadyDraft): ReviewRow {
-  return { ...draft, isSelected: true, missingField: null, duplicate: undefined };
+  return { ...draft, isSelected: !draft.fields.transferKind, missingField: null, duplicate: undefined };
 }
 
 /** Holds the selection and the edits. Its inputs are read once, so that a sync never changes what the user has chosen. */
