@@ -21,14 +21,19 @@ const MAX_RECORD_COUNT = MAX_CSV_ROWS + 1000;
 /** Workbooks, archives and images have a zero byte within this many. */
 const FILE_SIGNATURE_LENGTH = 16;
 
+/** Detection takes seconds on a large file, so it reads only this far to each side of the first non-ASCII byte. */
+const ENCODING_SAMPLE_BYTES = 65_536;
+
 const TOO_LARGE_MESSAGE = `This file is larger than the limit of ${MAX_CSV_BYTES / BYTES_PER_MEGABYTE} MB.`;
 const TOO_MANY_ROWS_MESSAGE = `This file has more than ${MAX_CSV_ROWS.toLocaleString('en')} rows. Export a shorter period.`;
 const NOT_TEXT_MESSAGE = "This isn't a CSV file. If it's a spreadsheet, save it as CSV first.";
 const NO_TABLE_MESSAGE = 'No transactions found. The file needs a column of dates and a column of amounts.';
 
 function decodeText(bytes: Uint8Array): string {
+  const index = bytes.findIndex((byte) => byte > 0x7f);
+  const sample = bytes.subarray(Math.max(index - ENCODING_SAMPLE_BYTES, 0), index + ENCODING_SAMPLE_BYTES);
   try {
-    return iconv.decode(Buffer.from(bytes), String(chardet.detect(bytes)));
+    return iconv.decode(Buffer.from(bytes), String(chardet.detect(sample)));
   } catch (error) {
     throw new ExtractionError('invalid_file', NOT_TEXT_MESSAGE, { cause: error });
   }

@@ -7,10 +7,12 @@ export type KeywordEntry<Label> = { label: Label; allowsPrefix: boolean; allowsS
 /** Keywords by key, which is their folded text. */
 export type KeywordIndex<Label> = {
   entriesByKey: Map<string, KeywordEntry<Label>[]>;
-  /** The lengths of the keys that start with the same PREFIX_LENGTH characters. */
-  keyLengthsByPrefix: Map<string, Set<number>>;
+  /** The lengths of the keys that start with the same PREFIX_LENGTH characters, longest first. */
+  keyLengthsByPrefix: Map<string, number[]>;
   /** The prefixes of the keys that may start inside a word. */
   innerPrefixes: Set<string>;
+  /** False when every key must end with a word. */
+  allowsInnerEnd: boolean;
   /** Maps each key that allows an edit, and each variant of it with one character deleted, to that key. */
   keysByDeletion: Map<string, string>;
   toleratesOcrErrors: boolean;
@@ -18,6 +20,8 @@ export type KeywordIndex<Label> = {
 
 const PREFIX_LENGTH = 2;
 const MIN_EDITED_KEY_LENGTH = 6;
+// A key of one character is shorter than its prefix, so it can start at any prefix.
+const DEFAULT_KEY_LENGTHS = [1];
 
 function listDeletions(key: string): string[] {
   return [key, ...key.split('').map((_, index) => key.slice(0, index) + key.slice(index + 1))];
@@ -31,6 +35,7 @@ export function buildKeywordIndex<Label>(
     entriesByKey: new Map(),
     keyLengthsByPrefix: new Map(),
     innerPrefixes: new Set(),
+    allowsInnerEnd: toleratesOcrErrors,
     keysByDeletion: new Map(),
     toleratesOcrErrors,
   };
@@ -44,7 +49,14 @@ export function buildKeywordIndex<Label>(
       isPhrase: boundaries.size > 2,
     };
     index.entriesByKey.set(key, [...(index.entriesByKey.get(key) ?? []), entry]);
-    index.keyLengthsByPrefix.set(prefix, (index.keyLengthsByPrefix.get(prefix) ?? new Set<number>()).add(key.length));
+    const keyLengths = index.keyLengthsByPrefix.get(prefix) ?? DEFAULT_KEY_LENGTHS;
+    if (!keyLengths.includes(key.length)) {
+      index.keyLengthsByPrefix.set(
+        prefix,
+        [...keyLengths, key.length].sort((first, second) => second - first),
+      );
+    }
+    index.allowsInnerEnd ||= entry.allowsSuffix;
     if (toleratesOcrErrors || entry.allowsPrefix) {
       index.innerPrefixes.add(prefix);
     }
@@ -61,9 +73,10 @@ export function listKeyLengths(index: KeywordIndex<unknown>, text: FoldedText, s
   if (!text.boundaries.has(start) && !index.innerPrefixes.has(prefix)) {
     return [];
   }
-  // A key of one character is shorter than its prefix.
-  const lengths = [1, ...(index.keyLengthsByPrefix.get(prefix) ?? [])];
-  return lengths.filter((length) => start + length <= text.characters.length).sort((first, second) => second - first);
+  const lengths = index.keyLengthsByPrefix.get(prefix) ?? DEFAULT_KEY_LENGTHS;
+  return lengths.filter((length) =>
+    index.allowsInnerEnd ? start + length <= text.characters.length : text.boundaries.has(start + length),
+  );
 }
 
 /** Returns the entries of a key that is one edit away from `characters`. */
