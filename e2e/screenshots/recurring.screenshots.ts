@@ -5,6 +5,7 @@ import { it } from 'vitest';
 import { openSettings } from '../support/account-actions';
 import { getToday, openAddOption, openAppAsUser, tapControl, typeOnKeypad } from '../support/actions';
 import { startBackend } from '../support/backend';
+import { scrollToCard } from '../support/chart-actions';
 import { openAppWithDemoData } from '../support/demo-user';
 import { createStateRecorder } from './capture';
 
@@ -23,6 +24,7 @@ async function seedData(user) {
 
 it('captures the recurring entries', async () => {
   const { page } = await openAppWithDemoData(backend, { seedData });
+  await scrollToCard(page, 'Still to come');
   await captureState(page, 'home');
   await openSettings(page, 'Recurring');
   await captureState(page, 'filled');

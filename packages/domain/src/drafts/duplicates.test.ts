@@ -44,6 +44,18 @@ describe('matchDuplicates', () => {
     expect(listReasons([{}], [saved])).toEqual([expectedReason]);
   });
 
+  it("matches a charged amount that is far from the day's rate", () => {
+    const saved = {
+      currency: 'EUR',
+      amount: '70.00',
+      rateToHome: '1.25',
+      chargedAmount: '100.00',
+      amountHome: '100.00',
+    };
+
+    expect(listReasons([{}], [saved])).toEqual(['otherCurrency']);
+  });
+
   it('matches an invoice to its later payment', () => {
     const payment = { ...STATEMENT, date: '2026-07-20', merchant: 'ACH HARBOR' };
 

@@ -67,6 +67,11 @@ function canDateDiffer(draft: PaymentSource, transaction: PaymentSource): boolea
   return getOrigin(draft) !== 'tableRow' || getOrigin(transaction) !== 'tableRow';
 }
 
+/** A bank's fee can put the charged amount outside the tolerance around the day's rate. */
+function getPaidRate({ amount, amountHome, chargedAmount, rateToHome }: IndexedTransaction): string {
+  return chargedAmount === null ? rateToHome : String(Number(amountHome) / Number(amount));
+}
+
 function listSavedPayments(drafts: ReadyDraft[], history: TransactionHistory): SavedPayment[] {
   const period = findDraftPeriod(drafts);
   const [firstDraft] = drafts;
@@ -80,7 +85,7 @@ function listSavedPayments(drafts: ReadyDraft[], history: TransactionHistory): S
     })
     .filter((transaction) => isDateInPeriod(transaction.date, period) || canDateDiffer(firstDraft, transaction))
     .map((transaction) => ({
-      payment: toPayment(transaction, transaction, transaction.merchantKey, transaction.rateToHome),
+      payment: toPayment(transaction, transaction, transaction.merchantKey, getPaidRate(transaction)),
       transaction,
       isMatched: false,
     }));

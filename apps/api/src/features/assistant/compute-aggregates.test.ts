@@ -44,6 +44,7 @@ function generateRows(categories, tagIds) {
     categoryId: category.id,
     amount: toDecimalString(minorUnits, fields.currency),
     taxAmount: hasTax ? toDecimalString(minorUnits / 7n, fields.currency) : null,
+    ...(minorUnits % 3n === 0n && { chargedAmount: toDecimalString(minorUnits, 'EUR'), chargedCurrency: 'EUR' }),
   }));
 }
 

@@ -16,7 +16,7 @@ type CategoryDeletionSheetProps = SheetControl & {
 
 export function CategoryDeletionSheet({ category, usageCount, ...control }: CategoryDeletionSheetProps): ReactNode {
   const { syncClient } = useAccount();
-  const { budgets, categories } = useReplicaView();
+  const { budgets, categories, recurringRules } = useReplicaView();
   const { formatCount, formatMoney } = useFormatters();
   const replacementSheet = useSheet();
   const [replacementId, setReplacementId] = useState<string | null>(null);
@@ -24,11 +24,14 @@ export function CategoryDeletionSheet({ category, usageCount, ...control }: Cate
   const replacement = resolveCategory(candidates, replacementId, category.kind);
 
   const isInUse = usageCount !== 0;
+  const ruleCount = recurringRules.filter(({ categoryId }) => categoryId === category.id).length;
   const usageLabel = usageCount === null ? 'transactions' : formatCount(usageCount, 'transaction');
   const budget = budgets.find(({ categoryId }) => categoryId === category.id);
   const budgetLabel = budget && formatMoney(toMinorUnits(budget.monthlyAmount, budget.currency), budget.currency);
   const consequences = compact([
     isInUse ? `Its ${usageLabel} will move to the category you choose.` : 'No transaction uses it.',
+    ruleCount > 0 &&
+      `Its ${formatCount(ruleCount, 'recurring entry', 'recurring entries')} will continue in the new category.`,
     budgetLabel && `Its monthly budget of ${budgetLabel} will be deleted too.`,
   ]);
 
@@ -47,7 +50,7 @@ export function CategoryDeletionSheet({ category, usageCount, ...control }: Cate
       confirmLabel="Delete category"
       onConfirm={() => tryWrite(deleteCategory)}
     >
-      {isInUse && (
+      {(isInUse || ruleCount > 0) && (
         <RowGroup>
           <PickerRow
             label="Move to"

@@ -1,6 +1,7 @@
 import {
   BUNDLED_RATE_SNAPSHOT,
   convertAmount,
+  findAmountError,
   getExchangeRate,
   isSnapshotStale,
   needsNewRate,
@@ -25,7 +26,7 @@ type ConvertedAmountProps = {
 
 /** Shows a foreign amount in the home currency as it is typed. */
 export function ConvertedAmount({ form, stored }: ConvertedAmountProps): ReactNode {
-  const { decimalSeparator, formatDate, formatMoney, today } = useFormatters();
+  const { decimalSeparator, formatDate, formatMoney, formatOriginalAmount, today } = useFormatters();
   const { profile, rateSnapshot } = useReplicaView();
   const [amountText, currency, date] = useWatch({ control: form.control, name: ['amount', 'currency', 'date'] });
   const [type, isRefund, chargedText, chargedCurrency] = useWatch({
@@ -36,10 +37,11 @@ export function ConvertedAmount({ form, stored }: ConvertedAmountProps): ReactNo
   if (currency === homeCurrency) {
     return null;
   }
-  if (chargedText !== '' && chargedCurrency !== null) {
+  const chargedAmount = parseAmountInput(chargedText, decimalSeparator) ?? '';
+  if (chargedCurrency !== null && findAmountError(chargedAmount, chargedCurrency) === null) {
     return (
       <Text variant="label" weight="regular" color="textSecondary">
-        {`${getChargeLabel({ type, isRefund })} ${chargedCurrency} ${chargedText}`}
+        {`${getChargeLabel({ type, isRefund })} ${formatOriginalAmount(chargedAmount, chargedCurrency)}`}
       </Text>
     );
   }

@@ -45,7 +45,7 @@ export function DetailsField({ form, isCompact, allowsCharge = true }: DetailsFi
       {isCompact ? (
         <Column isFlexible align="flex-start">
           <Chip
-            label={error ?? (summary || LABEL)}
+            label={error ?? (summary || 'Tax, tags')}
             accessibilityLabel={`${LABEL}: ${error ?? summary}`}
             variant={error ? 'danger' : 'muted'}
             leading={<Icon icon={SlidersHorizontal} color="textSecondary" size={16} />}

@@ -43,7 +43,7 @@ export function FrequencySheet({ date, selected, onSelect, ...control }: Frequen
         ))}
       </RowGroup>
       <Text variant="caption" color="textSecondary" align="center">
-        Each entry is added on its date. Past dates are not filled in.
+        Past dates are not filled in.
       </Text>
     </Sheet>
   );

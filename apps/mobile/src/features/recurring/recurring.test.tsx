@@ -105,6 +105,22 @@ describe('making a transaction recurring', () => {
   });
 });
 
+describe('a category that only a recurring entry uses', () => {
+  it('is replaced by the chosen one when it is deleted', async () => {
+    const { getAccount } = await renderRules([RENT], '/categories');
+
+    await tapControl(/^Housing/);
+    await tapControl('Delete');
+    await tapControl('Move to: Other');
+    await tapControl('Office', 'radio');
+    await tapControl('Delete category');
+
+    expect(getAccount().syncClient.state.getState().view.recurringRules).toMatchObject([
+      { categoryId: TEST_IDS.office },
+    ]);
+  });
+});
+
 describe('the recurring entries on Home', () => {
   it('sums what is still to come this month', async () => {
     await renderRules([RENT, CLEANER], '/');

@@ -2,18 +2,18 @@ import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
-import { Column, Row, RowGroup, SPACING } from '../../ui';
+import { Column, Row, RowGroup, SIZES, SPACING } from '../../ui';
+import { DetailsField } from '../entry/details-field';
 import { CategoryField } from '../entry/fields/category-field';
 import { CurrencyField } from '../entry/fields/currency-field';
 import { InputRow } from '../entry/fields/field-row';
 import { MerchantField } from '../entry/fields/merchant-field';
-import { DetailsField } from '../entry/details-field';
 import type { FieldProps } from '../entry/transaction-form';
 
 function AmountField({ form }: FieldProps): ReactNode {
   const { field, fieldState } = useController({ control: form.control, name: 'amount' });
   return (
-    <Row style={styles.amountField}>
+    <Row align="flex-start">
       <Column isFlexible>
         <InputRow
           label="Amount"
@@ -25,7 +25,9 @@ function AmountField({ form }: FieldProps): ReactNode {
           selectTextOnFocus
         />
       </Column>
-      <CurrencyField form={form} variant="muted" />
+      <Column justify="center" style={styles.currency}>
+        <CurrencyField form={form} variant="muted" />
+      </Column>
     </Row>
   );
 }
@@ -42,4 +44,4 @@ export function TemplateFields({ form }: FieldProps): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ amountField: { paddingRight: SPACING.gap, paddingVertical: SPACING.tight } });
+const styles = StyleSheet.create({ currency: { minHeight: SIZES.fieldRow, paddingRight: SPACING.gap } });

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 
 import { RowGroup } from '../../ui';
+import { ChargedAmountField } from '../charged-amount/charged-amount-field';
 import { CategoryField } from '../entry/fields/category-field';
 import { DateField } from '../entry/fields/date-field';
 import { MerchantField } from '../entry/fields/merchant-field';
@@ -37,6 +38,7 @@ export function DraftFieldsCard({ form, draft }: { form: TransactionForm; draft:
         placeholder={fields.newCategoryName && `${fields.newCategoryName} (new)`}
       />
       <TaxField form={form} mark={marks.taxAmount} />
+      {Boolean(fields.chargedAmount) && <ChargedAmountField form={form} />}
       <TagsField form={form} />
       <NoteField form={form} />
     </RowGroup>
