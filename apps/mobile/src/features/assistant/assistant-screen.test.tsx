@@ -2,7 +2,7 @@ import { ApiError, buildTextReply } from '@expense-tracker/domain';
 import { buildTransaction } from '@expense-tracker/domain/test';
 import { act, screen } from '@testing-library/react-native';
 
-import { buildProfile, TODAY } from '../../../test/build-pull-response';
+import { buildProfile, TEST_IDS, TODAY } from '../../../test/build-pull-response';
 import { fillInput, renderApp, tapControl } from '../../../test/render-app';
 
 const REPLY = {
@@ -10,7 +10,7 @@ const REPLY = {
   id: 'reply-id',
   role: 'assistant',
   figure: '$120.00',
-  filter: { from: '2027-02-01', to: '2027-02-28', type: 'expense', excludedCategoryIds: ['housing'] },
+  filter: { from: '2027-02-01', to: '2027-02-28', type: 'expense', excludedCategoryIds: [TEST_IDS.housing] },
   transactionCount: 1,
 };
 const STORED_MESSAGES = [{ id: 'question-id', role: 'user', text: 'Stored question' }, REPLY];

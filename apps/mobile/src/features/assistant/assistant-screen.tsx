@@ -22,7 +22,8 @@ import {
 import { usePlan } from '../account/use-account';
 import { LockedFeature } from '../charts/locked-feature';
 import { OfflineBanner } from '../settings/offline-banner';
-import { ExchangeList, ReplySkeleton } from './exchange-list';
+import { ExchangeList } from './exchange-list';
+import { ReplySkeleton } from './exchange-view';
 import { QuestionList } from './question-list';
 import { ThreadIntro } from './thread-intro';
 import { useThread } from './use-thread';

@@ -1,96 +1,66 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
-import { getErrorMessage } from '../../api/network-error';
-import { Banner, Button, Card, Chip, ChipGroup, Column, RADII, Skeleton, SPACING, UserBubble } from '../../ui';
-import { QuestionList } from './question-list';
-import { ReplyCard } from './reply-card';
+import { Button, Column, SPACING } from '../../ui';
+import { type AskProps, ExchangeView } from './exchange-view';
 import type { Exchange } from './use-thread';
 
-type AskProps = { canAsk: boolean; onAsk: (question: string) => void };
+// Paged instead of virtualised: a virtual list estimates the heights above its last item, and answers vary too much.
+const PAGE_SIZE = 8;
 
-export function ReplySkeleton({ label }: { label: string }): ReactNode {
-  return (
-    <Card accessible role="progressbar" aria-label={label}>
-      <Skeleton height={36} width="50%" borderRadius={RADII.control} />
-      <Skeleton height={14} />
-      <Skeleton height={14} width="70%" />
-    </Card>
-  );
-}
-
-function ExchangeOutcome({ exchange, canAsk, onAsk }: AskProps & { exchange: Exchange }): ReactNode {
-  const { question, reply, error } = exchange;
-  if (error) {
-    return (
-      <Card>
-        <Banner icon={CircleAlert} tone="danger" message={getErrorMessage(error)} />
-        <Button
-          isCompact
-          variant="secondary"
-          icon={RefreshCw}
-          label="Retry"
-          isDisabled={!canAsk}
-          onPress={() => onAsk(question)}
-        />
-      </Card>
-    );
-  }
-  if (!reply) {
-    return <ReplySkeleton label="Working out the answer" />;
-  }
-  return (
-    <Column gap="small">
-      <ReplyCard reply={reply} />
-      {canAsk && reply.kind === 'answer' && (
-        <ChipGroup>
-          {reply.suggestions.map((suggestion) => (
-            <Chip key={suggestion} label={suggestion} onPress={() => onAsk(suggestion)} />
-          ))}
-        </ChipGroup>
-      )}
-      {canAsk && reply.kind !== 'answer' && <QuestionList questions={reply.suggestions} onAsk={onAsk} />}
-    </Column>
-  );
-}
-
+/** Keeps the latest question at the top of the viewport, so that even a tall answer shows its figure. */
 export function ExchangeList({ exchanges, canAsk, onAsk }: AskProps & { exchanges: Exchange[] }): ReactNode {
-  const listRef = useRef<FlashListRef<Exchange>>(null);
-  const [isLaidOut, setIsLaidOut] = useState(false);
+  const scrollViewRef = useRef<ScrollView>(null);
+  const exchangeCountAtLastTouch = useRef(0);
+  const [hiddenCount, setHiddenCount] = useState(Math.max(exchanges.length - PAGE_SIZE, 0));
+  const [earlierHeight, setEarlierHeight] = useState(0);
   // The largest height so far, so that the keyboard's animation does not render the list on each frame.
   const [viewportHeight, setViewportHeight] = useState(0);
-  const lastIndex = exchanges.length - 1;
-  const [initialIndex] = useState(lastIndex);
+  const latestExchange = exchanges.at(-1);
 
-  // The last exchange fills the viewport, so its question can scroll to the top and stay there when the reply arrives.
   useEffect(() => {
-    if (isLaidOut) {
-      void listRef.current?.scrollToIndex({ index: lastIndex, animated: true });
+    if (exchangeCountAtLastTouch.current !== exchanges.length) {
+      scrollViewRef.current?.scrollTo({ y: earlierHeight, animated: false });
     }
-  }, [isLaidOut, lastIndex, viewportHeight]);
+  }, [earlierHeight, viewportHeight, exchanges.length]);
+
+  /** Stops following the latest question while the user reads earlier ones. It leaves the touch to the children. */
+  function recordTouch(): boolean {
+    exchangeCountAtLastTouch.current = exchanges.length;
+    return false;
+  }
 
   return (
-    <FlashList
-      ref={listRef}
-      data={exchanges}
-      keyExtractor={({ id }) => id}
-      initialScrollIndex={initialIndex}
+    <ScrollView
+      ref={scrollViewRef}
       onLayout={({ nativeEvent: { layout } }) => setViewportHeight(Math.max(viewportHeight, layout.height))}
-      onLoad={() => setIsLaidOut(true)}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       showsVerticalScrollIndicator={false}
-      renderItem={({ item, index }) => (
-        <Column gap="gap" style={[styles.exchange, index === lastIndex && { minHeight: viewportHeight }]}>
-          <UserBubble text={item.question} />
-          {/* The key resets an expanded chart when the list reuses the cell. */}
-          <ExchangeOutcome key={item.id} exchange={item} canAsk={canAsk && index === lastIndex} onAsk={onAsk} />
+    >
+      <Column
+        onLayout={({ nativeEvent: { layout } }) => setEarlierHeight(layout.height)}
+        onStartShouldSetResponderCapture={recordTouch}
+      >
+        {hiddenCount > 0 && (
+          <Button
+            variant="plain"
+            label="Show earlier questions"
+            onPress={() => setHiddenCount(Math.max(hiddenCount - PAGE_SIZE, 0))}
+          />
+        )}
+        {exchanges.slice(hiddenCount, -1).map((exchange) => (
+          <Column key={exchange.id} style={styles.exchange}>
+            <ExchangeView exchange={exchange} canAsk={false} onAsk={onAsk} />
+          </Column>
+        ))}
+      </Column>
+      {latestExchange && (
+        <Column style={[styles.exchange, { minHeight: viewportHeight }]}>
+          <ExchangeView key={latestExchange.id} exchange={latestExchange} canAsk={canAsk} onAsk={onAsk} />
         </Column>
       )}
-    />
+    </ScrollView>
   );
 }
 
