@@ -36,6 +36,8 @@ it.each([
 
 it.each([
   ['February vs January', '$140.00 in February 2027, compared with $50.00 in January 2027. That is $90.00 (180%) more'],
+  ['How many payments did I make last month?', 'You had 3 expenses'],
+  ['What did I spend in January and in March?', '$50.00 in January 2027, compared with $0.00 in March 2027'],
   ['February vs January', 'Groceries (up $40.00), Dining (up $30.00) and Transport (up $20.00)'],
   ['Top merchants last month', 'was Aldi ($90.00).\nNext came Uber Eats ($30.00) and Uber ($20.00)'],
   ['Spending by month this year', 'January 2027 ($50.00), February 2027 ($140.00) and March 2027 ($0.00)'],

@@ -7,7 +7,7 @@ import {
   type QueryFilter,
 } from '@expense-tracker/domain';
 import Big from 'big.js';
-import { compact, union, upperFirst } from 'es-toolkit';
+import { compact, partition, union, upperFirst } from 'es-toolkit';
 
 import type { AnswerContent } from './answer-content';
 import { describeConditions, describeFilter, getGroupName } from './describe-filter';
@@ -58,10 +58,13 @@ function describeDrivers(
       measureTotals(baselineGroups.get(key) ?? EMPTY_TOTALS, baselineFilter, aggregates)?.value ?? 0;
     return { key, difference: currentValue.minus(baselineValue) };
   });
-  const drivers = changes
+  const largestFirst = changes
     .filter(({ difference }) => !difference.eq(0))
-    .toSorted((left, right) => right.difference.abs().cmp(left.difference.abs()))
-    .slice(0, MAX_DRIVER_COUNT)
+    .toSorted((left, right) => right.difference.abs().cmp(left.difference.abs()));
+  // A question such as "which category rose most" needs the largest changes of each direction.
+  const lists = query.groupBy ? partition(largestFirst, ({ difference }) => difference.gt(0)) : [largestFirst];
+  const drivers = lists
+    .flatMap((list) => list.slice(0, MAX_DRIVER_COUNT))
     .map(({ key, difference }) => {
       const name = getGroupName(getGroupDimension(query), key, context);
       return `${name} (${difference.gt(0) ? 'up' : 'down'} ${formatValue(difference.abs(), aggregates)})`;

@@ -117,7 +117,7 @@ function writeRanking(
   const lead = `The ${noun} with the ${extreme} ${describeFilter(query.filter, context)} was ${listPoints([first])}`;
   return {
     figure: first.valueText,
-    text: `${lead}.`,
+    text: query.order === 'ascending' ? `${lead}, among those with any transactions.` : `${lead}.`,
     chartText: others.length > 0 ? `Next came ${listPoints(others)}.` : undefined,
     filter: first.filter,
     transactionCount: groups[0]?.count,

@@ -54,7 +54,9 @@ function describeDerivation(aggregates: AssistantAggregates): string {
   const { income, expenses, expenseTax } = toPeriodTotals(totals, context);
   const totalText = formatAmount(getTotalAmount(totals, query.filter, context), context);
   if (query.averageUnit) {
-    const unitsText = formatCount(countUnits(query.filter, query.averageUnit, context), query.averageUnit, context);
+    const isUnfinished = query.filter.to === undefined || query.filter.to > context.today;
+    const countText = formatCount(countUnits(query.filter, query.averageUnit, context), query.averageUnit, context);
+    const unitsText = isUnfinished ? `${countText} so far` : countText;
     return query.metric === 'total' ? `: ${totalText} over ${unitsText}` : `, over ${unitsText}`;
   }
   if (query.metric === 'net' || query.metric === 'savingsRate') {

@@ -23,12 +23,17 @@ export type QueryFilters = Pick<AssistantQuery, 'filter' | 'baselineFilter'>;
 
 const UNCLEAR_SIDES_MESSAGE = 'Which two periods should I compare?';
 
+function hasComparisonWord(terms: readonly Term[]): boolean {
+  return includesRole(terms, 'versus', 'compare', 'change');
+}
+
+/** Also true for "in January and in May", which gets both totals. */
 export function isComparison(terms: readonly Term[]): boolean {
   const hasTwoPeriods = terms.filter(({ period }) => isClosedPeriod(period)).length === 2;
-  const hasComparisonWord = includesRole(terms, 'versus', 'compare', 'change');
+  const asksForOneSum = terms.some(({ text }) => /^(?:combined|together|altogether)$/.test(text));
   return hasTwoPeriods
-    ? hasComparisonWord || includesRole(terms, 'conjunction')
-    : hasComparisonWord && !contrastsIncomeWithExpenses(terms);
+    ? hasComparisonWord(terms) || (includesRole(terms, 'conjunction') && !asksForOneSum)
+    : hasComparisonWord(terms) && !contrastsIncomeWithExpenses(terms);
 }
 
 function isSide(term: Term | undefined): boolean {
@@ -102,6 +107,9 @@ function selectPeriods(terms: readonly Term[], baseFilter: QueryFilter, today: C
   // In "March vs the previous month", "previous" counts from March.
   const isRelative = rightTerms.some((term) => term.period && /^(?:previous|prior) /.test(term.text));
   const other = isRelative ? getPrecedingPeriod(period) : baseline;
+  if (!hasComparisonWord(terms)) {
+    return [period, other];
+  }
   if (isDateInPeriod(today, other)) {
     const [cutOther, cutPeriod] = cutToElapsedDays(other, period, today);
     return [cutPeriod, cutOther];

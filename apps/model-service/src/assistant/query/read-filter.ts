@@ -45,7 +45,9 @@ function readType(
 ): TransactionType | undefined {
   const statedType = readStatedType(terms);
   const categories = context.categories.filter(({ id }) => categoryIds.includes(id));
-  const type = statedType ?? categories[0]?.kind;
+  const namesOwnPayments =
+    terms.some(({ text }) => /^payments?$/.test(text)) && !terms.some(({ text }) => /\b(?:from|get|got)\b/.test(text));
+  const type = statedType ?? categories[0]?.kind ?? (namesOwnPayments ? 'expense' : undefined);
   // An expense category and an income category may share a name.
   const conflict = categories.find(
     ({ name }) => !categories.some((other) => other.name === name && other.kind === type),
