@@ -40,7 +40,9 @@ it('captures Voice', async () => {
   vi.spyOn(backend.transcriber, 'transcribe').mockReturnValueOnce(
     new Promise((_resolve, reject) => (failTranscription = reject)),
   );
-  const { page } = await openAppAsUser(backend, MICROPHONE_OPTIONS);
+  // The sample repeats, so that the meter shows speech in each variant.
+  const browserArguments = MICROPHONE_OPTIONS.browserArguments.map((argument) => argument.replace('%noloop', ''));
+  const { page } = await openAppAsUser(backend, { ...MICROPHONE_OPTIONS, browserArguments });
   await openAddOption(page, 'Voice');
   await captureState(page, 'voice-idle', '0:00');
   await findControl(page, 'Record').click({ delay: 200 });

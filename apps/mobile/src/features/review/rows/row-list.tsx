@@ -15,9 +15,6 @@ type RowListProps = { header: ReactElement; rows: ReviewRow[]; actions: RowActio
 /** `row` stays while the sheet closes. */
 type Comparison = { row: ReviewRow; isOpen: boolean };
 
-// FlashList lays out every item again after a change, so it receives the rows a page at a time.
-const PAGE_ROW_COUNT = 200;
-
 function RowDuplicateSheet({
   row,
   actions,
@@ -54,12 +51,11 @@ function RowDuplicateSheet({
 
 export function RowList({ header, rows, actions }: RowListProps): ReactNode {
   const [comparison, setComparison] = useState<Comparison | null>(null);
-  const [rowCount, setRowCount] = useState(PAGE_ROW_COUNT);
   const compareRow = useCallback((row: ReviewRow) => setComparison({ row, isOpen: true }), []);
   return (
     <>
       <FlashList
-        data={rows.slice(0, rowCount)}
+        data={rows}
         keyExtractor={({ id }) => id}
         renderItem={({ item, index }) => (
           <RowCell
@@ -70,8 +66,6 @@ export function RowList({ header, rows, actions }: RowListProps): ReactNode {
             onCompare={compareRow}
           />
         )}
-        onEndReached={() => setRowCount(rowCount + PAGE_ROW_COUNT)}
-        onEndReachedThreshold={4}
         ListHeaderComponent={header}
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.content}
