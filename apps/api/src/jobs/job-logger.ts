@@ -4,7 +4,7 @@ import type { Logger } from 'pino';
 /** Forwards graphile-worker's errors. Its own text is dropped, because it quotes error messages. */
 export function createJobLogger(logger: Logger): JobLogger {
   return new JobLogger((scope) => (_level, message, details) => {
-    const error: unknown = details?.error;
+    const error: unknown = details?.error ?? details?.fatalError;
     if (error === undefined) {
       logger.debug(message);
     } else {

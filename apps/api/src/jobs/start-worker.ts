@@ -42,7 +42,13 @@ export async function startWorker(
 
   // Extraction has its own runner, so that slow background jobs never occupy its slots.
   const { extract, ...backgroundTasks } = createTaskList(dependencies);
-  const options = { pgPool: createPool(databaseUrl, logger), logger: createJobLogger(logger), noHandleSignals: true };
+  const options = {
+    pgPool: createPool(databaseUrl, logger),
+    logger: createJobLogger(logger),
+    noHandleSignals: true,
+    // Only in batch mode does graphile-worker retry recording a job's result after its connection was dropped.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
+  };
   const runners = [
     await run({ ...options, taskList: { extract }, concurrency: extractionConcurrency, parsedCronItems: [] }),
     await run({ ...options, taskList: backgroundTasks, concurrency: BACKGROUND_CONCURRENCY, crontab: CRONTAB }),

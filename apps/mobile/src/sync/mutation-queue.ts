@@ -8,6 +8,7 @@ import {
 } from '@expense-tracker/domain';
 
 import { type KeyValueStorage, readJson } from '../device/key-value-storage';
+import { omitLostDrafts } from './recovery/draft-recovery';
 
 export type QueueEntry = {
   mutation: Mutation;
@@ -28,7 +29,7 @@ export type MutationQueue = {
    * After a database restore: puts `requests` before every entry, and makes the applied entries pending again, because
    * neither the replica nor the restored database necessarily has them.
    */
-  addRecoveryMutations: (requests: MutationRequest[]) => void;
+  addRecoveryMutations: (requests: MutationRequest[], serverDraftIds: Set<string>) => void;
   /** Returns the oldest pending mutations that fit into one push. */
   getNextBatch: () => Mutation[];
   recordResult: (result: MutationResult) => void;
@@ -67,12 +68,12 @@ export function openMutationQueue(storage: KeyValueStorage, generateId: () => st
     saveRequest(request, lastSequenceNumber);
   }
 
-  function addRecoveryMutations(requests: MutationRequest[]): void {
+  function addRecoveryMutations(requests: MutationRequest[], serverDraftIds: Set<string>): void {
     const entries = listEntries();
     const firstSequenceNumber = (entries[0]?.sequenceNumber ?? lastSequenceNumber) - requests.length;
     requests.forEach((request, index) => saveRequest(request, firstSequenceNumber + index));
-    for (const entry of entries.filter(({ status }) => status === 'applied')) {
-      saveEntry({ ...entry, status: 'pending' });
+    for (const entry of entries.filter(({ status }) => status !== 'rejected')) {
+      saveEntry({ ...entry, mutation: omitLostDrafts(entry.mutation, serverDraftIds), status: 'pending' });
     }
   }
 

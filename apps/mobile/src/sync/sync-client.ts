@@ -1,5 +1,6 @@
 import {
   ApiError,
+  type DraftsResponse,
   type MutationRequest,
   type PullResponse,
   type PushResponse,
@@ -80,7 +81,9 @@ export function createSyncClient(
     isDeviceAhead: boolean,
   ): Promise<void> {
     const profileUpdate = isDeviceAhead && findProfileUpdate(replica.getHead().profile, lastPage.profile);
-    queue.addRecoveryMutations(listRecoveryMutations(replica, pages, isDeviceAhead));
+    const { drafts } = await requestJson<DraftsResponse>('GET', '/drafts');
+    const serverDraftIds = new Set(drafts.map(({ id }) => id));
+    queue.addRecoveryMutations(listRecoveryMutations(replica, pages, isDeviceAhead), serverDraftIds);
     onDatabaseRestore();
     if (profileUpdate) {
       await requestJson('PATCH', '/profile', profileUpdate);

@@ -6,7 +6,7 @@ import { createTestServer } from '@expense-tracker/api/test/test-server';
 import { buildRecurringRule } from '@expense-tracker/domain/test';
 import { describe, expect, it } from 'vitest';
 
-import { createTestDevice } from '../../../test/test-device';
+import { buildNewTransaction, createTestDevice } from '../../../test/test-device';
 
 const testServer = await createTestServer();
 
@@ -98,6 +98,30 @@ describe('after a restore from an older backup, a device', () => {
     const { transactions } = await reconnectDevice(device);
 
     expect(transactions).toContainEqual(expect.objectContaining({ id, note: 'Queued' }));
+  });
+
+  it('delivers a queued save of a draft that the server lacks', async () => {
+    const { device, restoreBackup } = await createBackedUpDevice();
+    await restoreBackup();
+    device.network.mode = 'losesRequests';
+    const id = device.createTransaction({ draftId: randomUUID() });
+
+    const { transactions } = await reconnectDevice(device);
+
+    expect(transactions).toContainEqual(expect.objectContaining({ id }));
+  });
+
+  it('uploads more transactions than fit into one push', async () => {
+    const { device, restoreBackup } = await createBackedUpDevice();
+    device.enqueueMutation('createTransactions', {
+      transactions: Array.from({ length: 1000 }, () => buildNewTransaction()),
+    });
+    device.createTransaction();
+    await restoreBackup();
+
+    const { transactions } = await reconnectDevice(device);
+
+    expect(transactions).toHaveLength(1002);
   });
 
   it('uploads a scan again that awaited review', async () => {
