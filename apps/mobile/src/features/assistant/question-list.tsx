@@ -1,7 +1,7 @@
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import type { ReactNode } from 'react';
 
-import { Icon, RowGroup, ListRow } from '../../ui';
+import { Icon, ListRow, RowGroup } from '../../ui';
 
 type QuestionListProps = { questions: readonly string[]; isDisabled?: boolean; onAsk: (question: string) => void };
 

@@ -5,7 +5,7 @@ import { createUnclearTermError } from '../unclear-question-error';
 import { applyDefaults } from './apply-defaults';
 import { checkQuery } from './check-query';
 import { isFragment } from './detect-follow-up';
-import { inheritBaseline, inheritFilter, inheritShape, anchorPeriods } from './follow-up';
+import { anchorPeriods, inheritBaseline, inheritFilter, inheritShape } from './follow-up';
 import { isComparison, type QueryFilters, readComparison } from './read-comparison';
 import { readFilter } from './read-filter';
 import { readGrouping } from './read-grouping';

@@ -1,7 +1,7 @@
 import {
   AMOUNT_OPERATOR_LABELS,
-  EXCLUSION_FIELDS,
   type ExcludableField,
+  EXCLUSION_FIELDS,
   getCurrency,
   getWeekdayName,
   type TransactionFilter,
