@@ -70,7 +70,8 @@ export function registerSyncRoutes(app: FastifyInstance, { database }: Dependenc
     return { results };
   });
 
-  app.get('/sync/pull', { preHandler: saveTimeZone }, ({ session, query }) => {
+  // A full page is over 1 MB of repetitive JSON.
+  app.get('/sync/pull', { compress: { encodings: ['gzip'] }, preHandler: saveTimeZone }, ({ session, query }) => {
     const cursor = findCursor(query);
     return runAsUser(database, session.userId, (scope) => pullChanges(scope, cursor));
   });
