@@ -121,7 +121,8 @@ export function parseDate(text: string, options: DateOptions = {}): DateMatch | 
   return selectReadings(findWrittenDates(text, formats, options), options)[0] ?? null;
 }
 
-const END_OF_LEAP_YEAR = '2000-12-31';
+/** Until its year is known, a date without one is read in this leap year, in which every day is valid. */
+export const END_OF_LEAP_YEAR = '2000-12-31';
 
 /**
  * Returns the order in which most numeric dates of a document are valid, or null when day first and month first tie.

@@ -24,8 +24,15 @@ const HEADING_LINE_COUNT = 80;
 const MAX_LABEL_LENGTH = 70;
 
 /** Tells a statement from an invoice or a hotel bill, whose line items can be dated too. */
-export function isStatement({ textLines, tables }: StatementDocument, { rows, balances }: TableContent): boolean {
-  const labels = [...textLines.slice(0, HEADING_LINE_COUNT).flat(), ...tables.flatMap(({ titles }) => titles)];
+export function isStatement(
+  { textLines, tables }: StatementDocument,
+  { rows, balances, summaryTexts }: TableContent,
+): boolean {
+  const labels = [
+    ...textLines.slice(0, HEADING_LINE_COUNT).flat(),
+    ...tables.flatMap(({ titles }) => titles),
+    ...summaryTexts.slice(0, HEADING_LINE_COUNT),
+  ];
   const terms = labels
     .filter((text) => text.length <= MAX_LABEL_LENGTH)
     .flatMap((text) =>

@@ -45,7 +45,8 @@ export function interpretStatement(
   const readCurrency = createCurrencyReader(findDocumentCurrency(headingLines, country, context), context);
   const currency = (rows[0] && readCurrency(rows[0]))?.currency ?? null;
 
-  const localOrder = findLocalDateOrder(titles, country, currency);
+  const tableLabels = titles.some((title) => title !== '') ? titles : summaryTexts;
+  const localOrder = findLocalDateOrder(tableLabels, country, currency);
   const dates = readRowDates(
     rows,
     { heading, localOrder, today: context.today, usesBuddhistYears: currency === 'THB' },

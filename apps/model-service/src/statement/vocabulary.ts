@@ -20,11 +20,12 @@ export const findPrefixes = createKeywordMatcher(
   LEXICONS.flatMap(({ prefixes }) => splitKeywords(prefixes).map((prefix) => [prefix, 'prefix'] as const)),
 );
 
-/** Finds the words of column titles, each labelled with the BCP 47 tags of its languages. */
-export const findTitleLanguages = createKeywordMatcher(
-  Object.entries(STATEMENT_LEXICONS).flatMap(([language, { titles }]) =>
-    listKeywordEntries(titles).map(([keyword]) => [keyword, language] as const),
-  ),
+/** Finds column titles and balance labels, each labelled with the BCP 47 tags of its languages. */
+export const findLabelLanguages = createKeywordMatcher(
+  Object.entries(STATEMENT_LEXICONS).flatMap(([language, { titles, phrases }]) => {
+    const keywordLists = [...Object.values(titles), phrases.opening, phrases.closing];
+    return splitKeywords(keywordLists.join(',')).map((keyword) => [keyword, language] as const);
+  }),
 );
 
 export function readTitle(text: string): Title {

@@ -13,6 +13,17 @@ export const IRREGULAR_FILES = [
       "Card","1319.45","USD"`,
   },
   {
+    name: 'two current balances above the header',
+    text: `
+      Available Balance,"2,300.00"
+      Ledger Balance,"2,315.25"
+
+      Date,Description,Withdrawals,Deposits
+      03/09/2026,Corner Cafe,4.20,
+      15/09/2026,Acme,,2500.00
+      21/09/2026,Rent,1180.55,`,
+  },
+  {
     name: 'a time and a conversion rate',
     text: `
       "Type","Date","Set Time","Title","Amount","Currency","Exchange Rate","Category Group Name","Category","Account","Notes","Labels","Status"

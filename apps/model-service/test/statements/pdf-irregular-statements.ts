@@ -22,6 +22,26 @@ export const IRREGULAR_STATEMENTS = [
       09/03   POS PURCHASE CORNER CAFE                            4.20`,
   },
   {
+    name: 'a count and a sum under a section of one row',
+    text: `
+      Checking statement     For the period 09/01/2026 to 09/30/2026
+
+      Other Debits
+      Date          Description                            Amount
+      09/21/2026    WIRE FEE                               $25.00
+                                        1 item(s) totaling $25.00`,
+    expected: ['2026-09-21 -25.00'],
+  },
+  {
+    name: 'card terms only in a dated total',
+    text: `
+      Fatura 09/2026
+      03/09 PADARIA SOL 4,20
+      21/09 POSTO NORTE 80,55
+      30/09 TOTAL DA FATURA 84,75`,
+    expected: ['2026-09-03 -4.20', '2026-09-21 -80.55'],
+  },
+  {
     name: 'amounts before the descriptions',
     text: `
       Checking statement     For the period 09/01/2026 to 09/30/2026

@@ -65,7 +65,7 @@ export const ENGLISH: StatementLexicon = {
       outstanding balance, total balance`,
     total: `total, totals, subtotal, grand total, sum, balance, summary, turnover, net change, net movement,
       amount due, minimum payment, credit limit, available balance, available credit, average balance,
-      transactions this cycle`,
+      transactions this cycle, totaling, totalling`,
     ignoredSection: `daily balance*, daily ending balance*, daily ledger balance*, balance by date, summary of checks,
       upcoming payments, upcoming transactions, scheduled payments, interest charge calculation,
       instalment plan summary, installment plan summary`,

@@ -2,10 +2,9 @@ import { MAX_MERCHANT_LENGTH } from '@expense-tracker/domain';
 
 import { findBrands } from '../../category/brands';
 import { findPlaces } from '../../country/country-words';
-import { findDates } from '../../readers/dates';
+import { END_OF_LEAP_YEAR, findDates } from '../../readers/dates';
 import { countLetters, maskSpans } from '../../readers/text-span';
 import { formatMerchantName } from '../../receipt/merchant-name';
-import { END_OF_LEAP_YEAR } from '../formats/date-cell';
 import { findPrefixes } from '../vocabulary';
 
 const MAX_DESCRIPTION_LENGTH = 160;

@@ -39,7 +39,7 @@ function readBalances(
   if (openings.length === 0 && closings.length === 0) {
     return { openings: unspecified.slice(0, -1), closings: unspecified.slice(1) };
   }
-  return { openings, closings: [...unspecified, ...closings] };
+  return { openings, closings: [...readKind('qualified'), ...unspecified, ...closings] };
 }
 
 /** Returns the corrected entry, followed by its fee when that was charged on top of the amount. */

@@ -2,11 +2,8 @@ import { addDays, getCalendarDate, normalizeText } from '@expense-tracker/domain
 import { range } from 'es-toolkit';
 
 import { STATEMENT_LEXICONS } from '../../lexicon/statement';
-import { type DateMatch, type DateOptions, parseDate } from '../../readers/dates';
+import { type DateMatch, type DateOptions, END_OF_LEAP_YEAR, parseDate } from '../../readers/dates';
 import { maskSpans } from '../../readers/text-span';
-
-/** Until its year is known, a date without one is read in this leap year, in which every day is valid. */
-export const END_OF_LEAP_YEAR = '2000-12-31';
 
 const MAX_CELL_LENGTH = 48;
 // "T09:30:00.000Z", " 9:30 PM" or " 09:30:00 GMT+02:00".

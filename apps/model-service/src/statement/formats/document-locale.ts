@@ -10,7 +10,7 @@ import { maskSpans } from '../../readers/text-span';
 import { CONFIDENCE } from '../confidence';
 import { findMostFrequent } from '../majority';
 import type { TextCells } from '../statement-document';
-import { findTitleLanguages, findTitleWords, hasLabel, listPhraseLabels, readTitle } from '../vocabulary';
+import { findLabelLanguages, findTitleWords, hasLabel, listPhraseLabels, readTitle } from '../vocabulary';
 
 const IBAN_PATTERN = /\b([A-Z]{2})\d{2} ?[A-Z\d]{4}(?: ?\d{4}){2}/;
 const MAX_DECLARATION_LENGTH = 100;
@@ -91,19 +91,21 @@ export function findDocumentCurrency(
   );
 }
 
-function findLanguageCountry(titles: string[]): string | undefined {
-  const languages = titles.flatMap(findTitleLanguages).flatMap(({ labels }) => (labels.includes('en') ? [] : labels));
+function findLanguageCountry(tableLabels: string[]): string | undefined {
+  const languages = tableLabels
+    .flatMap(findLabelLanguages)
+    .flatMap(({ labels }) => (labels.includes('en') ? [] : labels));
   const language = findMostFrequent(languages);
   return language && new Intl.Locale(language).maximize().region;
 }
 
-/** Returns the date order of the titles' language unless it is English, else that of the country or the currency. */
+/** Returns the date order of the language of `tableLabels` unless it is English, else of `country` or `currency`. */
 export function findLocalDateOrder(
-  titles: string[],
+  tableLabels: string[],
   country: InferredCountry | null,
   currency: string | null,
 ): DateOrder | null {
   const currencyCountry = currency === 'EUR' ? 'DE' : currency?.slice(0, 2);
-  const countryCode = findLanguageCountry(titles) ?? country?.code ?? currencyCountry;
+  const countryCode = findLanguageCountry(tableLabels) ?? country?.code ?? currencyCountry;
   return countryCode && CURRENCIES_BY_COUNTRY.has(countryCode) ? getCountryDateOrder(countryCode) : null;
 }

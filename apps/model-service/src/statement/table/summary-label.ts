@@ -1,8 +1,7 @@
 import { findBrands } from '../../category/brands';
 import { findCurrencies } from '../../readers/currencies';
-import { findDates } from '../../readers/dates';
+import { END_OF_LEAP_YEAR, findDates } from '../../readers/dates';
 import { countLetters, maskSpans, type TextSpan } from '../../readers/text-span';
-import { END_OF_LEAP_YEAR } from '../formats/date-cell';
 import { findPhrases, findPrefixes, getTitleDirection, readTitle } from '../vocabulary';
 
 export type SummaryLabel = 'opening' | 'closing' | 'total';
