@@ -1,13 +1,15 @@
 import { readFileSync } from 'node:fs';
 
-import { type CategoryKey, getMerchantKey, MAX_NOTE_LENGTH } from '@expense-tracker/domain';
+import { type CategoryKey, getMerchantKey, MAX_MERCHANT_LENGTH, MAX_NOTE_LENGTH } from '@expense-tracker/domain';
 import { distance } from 'fastest-levenshtein';
 
+import { BRAND_OPERATORS } from '../lexicon/brands/brand-operators';
 import { getShopTypeCategories } from '../lexicon/brands/shop-types';
 import { WELL_KNOWN_BRANDS } from '../lexicon/brands/well-known-brands';
-import { listKeywordEntries } from '../lexicon/keyword-list';
+import { listKeywordEntries, splitKeywords } from '../lexicon/keyword-list';
 import { createKeywordMatcher } from '../lexicon/keyword-matcher';
-import { countLetters, hasOverlap, type TextSpan } from '../readers/text-span';
+import { RECEIPT_LEXICONS } from '../lexicon/receipt';
+import { getLetterShare, hasOverlap, maskSpans, type TextSpan } from '../readers/text-span';
 
 export type BrandMatch = TextSpan & {
   /** As the brand spells it. */
@@ -20,7 +22,7 @@ export type BrandMatch = TextSpan & {
   countries: string[];
   /** True for a name that identifies the brand wherever it appears. Many others are also ordinary words. */
   isWellKnown: boolean;
-  /** True when the brand makes up most of the text. */
+  /** True when the brand makes up most of the text, apart from a legal form. */
   isWholeName: boolean;
 };
 
@@ -54,6 +56,29 @@ const findWellKnownEntries = createKeywordMatcher(
   KEYED_ENTRIES.filter(({ key }) => WELL_KNOWN_KEYS.has(key)).map(({ entry }) => [entry.name, entry] as const),
 );
 
+const WELL_KNOWN_NAMES_BY_SHAPE = new Map(
+  listKeywordEntries(WELL_KNOWN_BRANDS).map(([name]) => [mergeLookalikes(name), name]),
+);
+const findOperators = createKeywordMatcher(listKeywordEntries(BRAND_OPERATORS));
+const findLegalForms = createKeywordMatcher(
+  Object.values(RECEIPT_LEXICONS).flatMap(({ legalForm = '' }) =>
+    splitKeywords(legalForm).map((keyword) => [keyword, null] as const),
+  ),
+);
+
+function mergeLookalikes(word: string): string {
+  return word.toLowerCase().replace(/[i1]/g, 'l').replaceAll('0', 'o');
+}
+
+/** Corrects the well-known brands in which OCR confused i, l and 1, or o and 0. Positions in `text` stay the same. */
+export function restoreBrandLetters(text: string): string {
+  return text.replace(/[a-z01]{4,}/gi, (word) => WELL_KNOWN_NAMES_BY_SHAPE.get(mergeLookalikes(word)) ?? word);
+}
+
+function isWholeName(text: string, brand: TextSpan): boolean {
+  return getLetterShare(maskSpans(text, findLegalForms(text)), [brand]) >= MIN_WHOLE_NAME_SHARE;
+}
+
 function tradesIn({ countries }: Pick<BrandEntry, 'countries'>, country: string): boolean {
   return countries.length === 0 || countries.includes(country);
 }
@@ -83,9 +108,14 @@ export function findBrands(fullText: string, country?: string): BrandMatch[] {
       shopType: shops.find(({ categoryKey }) => categoryKey === mainEntry.categoryKey)?.shopType ?? null,
       countries: isInternational ? [] : [...new Set(shops.flatMap(({ countries }) => countries))],
       isWellKnown: mainEntry.shopType === null,
-      isWholeName: countLetters(mainEntry.name) >= MIN_WHOLE_NAME_SHARE * countLetters(text),
+      isWholeName: text.length <= MAX_MERCHANT_LENGTH && isWholeName(text, { start, end }),
     };
   });
+}
+
+/** Returns the chain that the company `name` operates. */
+export function findOperatedBrand(name: string): string | undefined {
+  return findOperators(name)[0]?.labels[0];
 }
 
 /** Returns a long brand name of `country` that differs from `name` in one character, as a misread logo does. */

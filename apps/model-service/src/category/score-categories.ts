@@ -1,10 +1,12 @@
 import type { CategoryKey } from '@expense-tracker/domain';
 
 import { maskSpans } from '../readers/text-span';
+import { findApproximateWords } from './approximate-words';
 import { type BrandMatch, findBrands } from './brands';
 import { type CategoryWord, findBusinessWords, findItemWords } from './category-words';
 
 type Vote = { key: CategoryKey; weight: number };
+type WordWeights = { business: number; item: number };
 
 const WEIGHTS = {
   brand: 10,
@@ -12,15 +14,15 @@ const WEIGHTS = {
   leadingBrand: 7,
   shortLeadingBrand: 3.5,
   innerBrand: 0.8,
-  businessInMerchant: 8,
-  itemInMerchant: 3,
   /** A franchise prints its own company name above the brand. */
   brandInDetails: 3,
-  businessInDetails: 2.5,
-  itemInDetails: 1,
 };
+const MERCHANT_WORD_WEIGHTS: WordWeights = { business: 8, item: 3 };
+const DETAIL_WORD_WEIGHTS: WordWeights = { business: 2.5, item: 1 };
+/** The share of a word's weight that an approximate match gets. */
+const APPROXIMATE_FACTOR = 0.5;
 /** The share of a brand's weight that its side businesses get, so that the items can select one. */
-const SIDE_BUSINESS_FACTOR = 0.75;
+const SIDE_BUSINESS_FACTOR = 0.8;
 /** The details alone approach this score, which is below that of a brand. */
 const MAX_DETAILS_SCORE = 9;
 const MIN_PARTIAL_BRAND_LENGTH = 4;
@@ -50,6 +52,21 @@ function listWordVotes(words: CategoryWord[], weight: number): Vote[] {
   return [...keysByWord.values()].flatMap((keys) => keys.map((key) => ({ key, weight: weight / keys.length })));
 }
 
+function listTextVotes(text: string, weights: WordWeights, country: string | undefined): Vote[] {
+  const businessWords = findBusinessWords(text, country);
+  const itemWords = findItemWords(text, country);
+  const exactVotes = [...listWordVotes(businessWords, weights.business), ...listWordVotes(itemWords, weights.item)];
+  if (!country) {
+    return exactVotes;
+  }
+  const { merchants, items } = findApproximateWords(maskSpans(text, [...businessWords, ...itemWords]), country);
+  return [
+    ...exactVotes,
+    ...listWordVotes(merchants, weights.business * APPROXIMATE_FACTOR),
+    ...listWordVotes(items, weights.item * APPROXIMATE_FACTOR),
+  ];
+}
+
 function sumVotes(votes: Vote[]): Map<CategoryKey, number> {
   const scores = new Map<CategoryKey, number>();
   votes.forEach(({ key, weight }) => scores.set(key, (scores.get(key) ?? 0) + weight));
@@ -71,13 +88,11 @@ export function scoreCategories(
   const detailBrandKeys = new Set(detailBrands.flatMap(({ categoryKeys }) => categoryKeys.slice(0, 1)));
   const detailScores = sumVotes([
     ...(brands.length === 0 ? [...detailBrandKeys].map((key) => ({ key, weight: WEIGHTS.brandInDetails })) : []),
-    ...listWordVotes(findBusinessWords(details, country), WEIGHTS.businessInDetails),
-    ...listWordVotes(findItemWords(details, country), WEIGHTS.itemInDetails),
+    ...listTextVotes(details, DETAIL_WORD_WEIGHTS, country),
   ]);
   return sumVotes([
     ...brands.flatMap(listBrandVotes),
-    ...listWordVotes(findBusinessWords(otherWords, country), WEIGHTS.businessInMerchant),
-    ...listWordVotes(findItemWords(otherWords, country), WEIGHTS.itemInMerchant),
+    ...listTextVotes(otherWords, MERCHANT_WORD_WEIGHTS, country),
     ...[...detailScores].map(([key, score]) => ({
       key,
       weight: MAX_DETAILS_SCORE * Math.tanh(score / MAX_DETAILS_SCORE),

@@ -23,7 +23,7 @@ describe('suggestCategory', () => {
     ['Star Dental', 'health'],
     ['Harbour Parking', 'transport'],
     ['Monthly fee', 'fees'],
-  ])('files %s under %s', (merchant, expected) => {
+  ])('categorises %s as %s', (merchant, expected) => {
     expect(suggestCategoryId({ merchant })).toBe(expected);
   });
 
@@ -31,7 +31,7 @@ describe('suggestCategory', () => {
     ['ACME PAYROLL', 'salary'],
     ['Upwork', 'freelance'],
     ['Interest paid', 'interest'],
-  ])('files income from %s under %s', (merchant, expected) => {
+  ])('categorises income from %s as %s', (merchant, expected) => {
     expect(suggestCategoryId({ type: 'income', merchant })).toBe(expected);
   });
 
@@ -45,6 +45,18 @@ describe('suggestCategory', () => {
 
   it("ignores a short word of another country's language", () => {
     expect(suggestCategoryId({ details: 'Cena', country: 'CZ' })).toBeUndefined();
+  });
+
+  it('ignores a short word that parts of other words spell', () => {
+    expect(suggestCategoryId({ merchant: 'Pop-In-N-Go' })).toBeUndefined();
+  });
+
+  it('knows the kinds of business of a language that has only a derived vocabulary', () => {
+    expect(suggestCategoryId({ merchant: 'Bensínstöð Marlow', country: 'IS' })).toBe('transport');
+  });
+
+  it("accepts a misread word of the country's language", () => {
+    expect(suggestCategoryId({ details: 'Ziemniakt', country: 'PL' })).toBe('groceries');
   });
 
   it('suggests nothing without evidence', () => {

@@ -57,16 +57,27 @@ function matchWords(kind: 'term' | 'place', text: string): CountryEvidence[] {
   );
 }
 
+function isEnglish({ languages }: ReceiptKeyword): boolean {
+  return languages.includes('en');
+}
+
 function matchLanguages({ text, keywords }: EvidenceLine): CountryEvidence[] {
-  const exactKeywords = keywords.filter(({ isExact }) => isExact);
-  // English appears on receipts everywhere, so all its words count as one.
-  return exactKeywords.map(({ start, end, languages }) =>
-    languages.includes('en')
-      ? createEvidence('language', 'en', (country) => country.languages.includes('en'))
-      : createWordEvidence('language', text.slice(start, end), (country) =>
-          country.languages.some((language) => languages.includes(language)),
-        ),
-  );
+  return keywords
+    .filter((keyword) => keyword.isExact && !isEnglish(keyword))
+    .map(({ start, end, languages }) =>
+      createWordEvidence('language', text.slice(start, end), (country) =>
+        country.languages.some((language) => languages.includes(language)),
+      ),
+    );
+}
+
+/** English appears on receipts everywhere, so all its words count as one, and "Tel" or "Visa" alone as none. */
+function matchEnglish(lines: readonly EvidenceLine[]): CountryEvidence[] {
+  const hasEnglishWords = lines
+    .flatMap(({ keywords }) => keywords)
+    .filter((keyword) => keyword.isExact && isEnglish(keyword))
+    .some(({ roles }) => !roles.includes('metadata') && !roles.includes('card'));
+  return hasEnglishWords ? [createEvidence('language', 'en', ({ languages }) => languages.includes('en'))] : [];
 }
 
 function matchScripts(text: string): CountryEvidence[] {
@@ -108,8 +119,12 @@ function matchBrands({ text }: EvidenceLine): CountryEvidence[] {
     .map(({ name, countries }) => createWordEvidence('brand', name, ({ code }) => countries.includes(code)));
 }
 
+function hasTaxRate({ taxRates, localTaxRates }: CountryProfile, rate: number): boolean {
+  return localTaxRates ? rate >= localTaxRates.min && rate <= localTaxRates.max : taxRates.includes(rate);
+}
+
 function matchTaxRates({ percentages }: EvidenceLine): CountryEvidence[] {
-  return percentages.map((rate) => createEvidence('taxRate', String(rate), ({ taxRates }) => taxRates.includes(rate)));
+  return percentages.map((rate) => createEvidence('taxRate', String(rate), (country) => hasTaxRate(country, rate)));
 }
 
 export function collectCountryEvidence(lines: readonly EvidenceLine[]): CountryEvidence[] {
@@ -120,6 +135,7 @@ export function collectCountryEvidence(lines: readonly EvidenceLine[]): CountryE
     ...matchScripts(text),
     ...matchWords('term', text),
     ...matchWords('place', text),
+    ...matchEnglish(lines),
     ...lines.flatMap(matchLanguages),
     ...lines.flatMap(matchCurrencies),
     ...lines.flatMap(matchTaxRates),

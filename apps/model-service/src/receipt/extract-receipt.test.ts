@@ -31,6 +31,19 @@ describe('extractReceipt', () => {
     expect(extractReceiptText('Total  9.50').confidence).toMatchObject({ date: 0, merchant: 0, taxAmount: 0 });
   });
 
+  it('does not take the category from an advertisement', () => {
+    const text = 'Marlow Yard\nMilk  1.20\nTotal  1.20\nAsk about flu shots at our pharmacy';
+
+    expect(extractReceiptText(text).categoryId).toBe('groceries');
+  });
+
+  it.each([
+    ['7%  0,70', 'groceries'],
+    ['19%  1,71', 'shopping'],
+  ])('takes the category from the German tax line "%s"', (tax, expected) => {
+    expect(extractReceiptText(`Marlow\n10115 Berlin\nXqz  10,70\nSumme  10,70\nMwSt ${tax}`).categoryId).toBe(expected);
+  });
+
   it('does not take the category from the address', () => {
     expect(extractReceiptText('Marlow Yard\n12 College Road\nMilk  1.20\nTotal  1.20').categoryId).toBe('groceries');
   });
@@ -39,6 +52,8 @@ describe('extractReceipt', () => {
     ['0,845 kg x 2,99  2,53', 'groceries'],
     ['40063813 Xqz  2,53', 'shopping'],
     ['1 x Xqz  2,53', 'dining'],
+    ['Xqz 1,5 l  2,53', 'groceries'],
+    ['Xqz 20 tabs  2,53', 'health'],
     ['1,749 EUR/l  2,53', 'transport'],
   ])('takes the category from the form of the line "%s"', (line, expected) => {
     expect(extractReceiptText(`Marlow Yard\n${line}\nTotal  2,53`).categoryId).toBe(expected);

@@ -1,6 +1,7 @@
 import type { ExtractionContext } from '@expense-tracker/domain';
 
 import { getFormerCurrency } from '../country/country-currencies';
+import { listDocumentLanguages } from '../country/document-languages';
 import { inferCountry, type InferredCountry } from '../country/infer-country';
 import type { TextLine } from '../layout/text-page';
 import { COUNTRY_PROFILES } from '../lexicon/countries';
@@ -37,7 +38,7 @@ function inferDatedCountry(lines: DocumentLine[], context: DocumentContext): Inf
 
 /** A short or misread keyword of another country is a coincidence: "bar" means cash only in German. */
 function isPlausibleKeyword(keyword: ReceiptKeyword, word: string, country: InferredCountry | null): boolean {
-  const languages = ['en', ...(COUNTRY_PROFILES[country?.code ?? '']?.languages ?? [])];
+  const languages = listDocumentLanguages(country?.code);
   if (keyword.languages.some((language) => languages.includes(language))) {
     return true;
   }

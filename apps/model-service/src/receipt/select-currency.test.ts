@@ -8,6 +8,8 @@ describe('the currency', () => {
     ['a code beside the total', 'Berlin\nTotal USD  9.50', 'USD'],
     ['a symbol', 'Total  £9.50', 'GBP'],
     ['a dollar sign alone', 'Total  $9.50', 'USD'],
+    ['a dollar sign with a local tax rate', 'Tax 8%  0.70\nTotal  $9.50', 'USD'],
+    ['Arabic beside an English abbreviation', 'مخبز النور الجديد\nTel 555\nالإجمالي  9.50', 'EGP'],
     ['a postcode', 'K1A 0B1\nTotal  $9.50', 'CAD'],
     ['a tax number', 'ABN 12 345 678 901\nTotal  $9.50', 'AUD'],
     ['a calling code', 'Tel +64 9 555 0100\nTotal  $9.50', 'NZD'],

@@ -25,12 +25,32 @@ describe('the merchant', () => {
     ['is a brand with one misread letter', 'STARBUGKS', 'Starbucks'],
     ['has no digit misread inside a word', 'MARL0W YARD', 'Marlow Yard'],
     ['regains spaces around its kind of business', 'MARLOWHARDWARE', 'Marlow Hardware'],
+    [
+      'continues on a line that starts with a legal form',
+      'MARLOW YARD\nTRADING (NORTH\nSIDE) LTD',
+      'Marlow Yard Trading (North Side) Ltd',
+    ],
+    ['is not a brand that names a street', 'Marlow Yard\n40 5th Avenue\nAustin, TX 78701', 'Marlow Yard'],
+    ['is a short brand with a lookalike letter', 'A1DI', 'Aldi'],
+    ['is the chain that its company operates', 'Arcos Dorados S.A.', "McDonald's"],
+    ['has no Japanese legal form', '株式会社みどり商事', 'みどり商事'],
+    ['has no Korean branch name', '초록마당 강남점', '초록마당'],
   ])('%s', (_, header, expected) => {
     expect(extractReceiptText(`${header}\n${BODY}`).merchant).toBe(expected);
   });
 
   it('comes from the domain when the logo is unreadable', () => {
     expect(extractReceiptText(`12 Mill Road\n${BODY}\nwww.decathlon.co.uk`).merchant).toBe('Decathlon');
+  });
+
+  it('has the spelling that other lines agree on', () => {
+    expect(extractReceiptText(`# Marlaw\n${BODY}\nMarlow points: 12\nwww.marlow.com`).merchant).toBe('Marlow');
+  });
+
+  it('is not a brand in an item of two lines', () => {
+    const text = '12 Mill Road\nMug\n1 x 4.00  4.00\nSticker of Starbucks\n1 x 5.50  5.50\nTotal  9.50';
+
+    expect(extractReceiptText(text).merchant).not.toBe('Starbucks');
   });
 
   it('is not the domain of a mail provider', () => {

@@ -1,5 +1,6 @@
 import { type ExtractionContext, getMerchantKey } from '@expense-tracker/domain';
 
+import { correctSpelling } from './merchant/correct-spelling';
 import { scoreMerchantLines } from './merchant/merchant-features';
 import { listMerchantMentions } from './merchant/merchant-mentions';
 import { formatMerchantName, indexKnownNames } from './merchant-name';
@@ -16,14 +17,14 @@ export function selectMerchant(
   context: Pick<ExtractionContext, 'merchants'>,
 ): Selection<string> | null {
   const knownNames = indexKnownNames(context.merchants);
-  const [best] = rankCandidates([
-    ...scoreMerchantLines(document, new Set(knownNames.keys())),
-    ...listMerchantMentions(document),
-  ]);
+  const mentions = [...scoreMerchantLines(document, new Set(knownNames.keys())), ...listMerchantMentions(document)];
+  const [best] = rankCandidates(mentions);
   if (!best || best.score < MIN_SCORE) {
     return null;
   }
-  const name = best.isBrand ? best.name : formatMerchantName(best.name, document.country?.code);
+  const name = best.isBrand
+    ? best.name
+    : formatMerchantName(correctSpelling(best.name, document.lines), document.country?.code);
   const isSpellingReliable =
     best.isBrand || best.segments.every(({ confidence }) => confidence >= MIN_LEGIBLE_CONFIDENCE);
   return {

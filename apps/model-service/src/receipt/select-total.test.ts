@@ -18,6 +18,12 @@ describe('the total', () => {
     ],
     ['includes tax that is added after a first total', 'Total  40.00\nTax  3.30\nVisa  43.30', '43.30'],
     ['includes cash rounding', 'Total  10.02\nRounding  0.02\nTotal  10.00', '10.00'],
+    [
+      'includes cash rounding whose amount is unreadable',
+      'Grand Total  12.48\nRounding  002\nNet Total  12.50',
+      '12.50',
+    ],
+    ['is the net amount plus an unreadable tax', 'Soup  20.00\nNet  20.00\nVAT 19%\nXq  23.80\n02.10.2026', '23.80'],
     ['includes a tip that was given', 'Total  40.00\nTip  6.00\nVisa  46.00', '46.00'],
     ['excludes suggested tips', 'Total  40.00\n18% Tip  7.20  Total  47.20\n20% Tip  8.00  Total  48.00', '40.00'],
     ['excludes a discount that follows a first total', 'Total  50.00\nCoupon  5.00\nTotal  45.00', '45.00'],

@@ -30,6 +30,8 @@ const CATEGORY_KEYS_BY_SHOP_TYPE = new Map(
 // The items decide whether a purchase at these shops belongs to another category.
 const SIDE_CATEGORY_KEYS: Partial<Record<string, CategoryKey[]>> = {
   bakery: ['groceries'],
+  fuel: ['groceries'],
+  newsagent: ['groceries'],
   chemist: ['health', 'groceries'],
   department_store: ['groceries'],
   variety_store: ['groceries'],

@@ -2,14 +2,14 @@ import type { CategoryLexicon } from './category-lexicon';
 
 export const SWEDISH: CategoryLexicon = {
   merchants: {
-    groceries: 'livs, livsmedel, bageri, matvaror',
-    dining: 'café, restaurang*, krog, konditori',
-    transport: 'parkering*, bensin*, drivmedel',
-    travel: 'hotell, vandrarhem',
-    shopping: 'bokhandel, järnhandel, kläder, varuhus, byggvaru*',
+    groceries: 'livs, livsmedel, bageri, matvaror, livsmedel*, matbutik, närbutik, stormarknad, systembolaget',
+    dining: 'café, restaurang*, krog, konditori, värdshus, gatukök, servering, servitör, dricks, äta här',
+    transport: 'parkering*, bensin*, drivmedel, biljettautomat, enkelbiljett, trängselskatt',
+    travel: 'hotell, vandrarhem, logi',
+    shopping: 'bokhandel, järnhandel, kläder, varuhus, byggvaru*, bygghandel, leksaker, blommor',
     health: 'apotek*, tandläkare, vårdcentral',
     housing: 'hyra',
-    entertainment: 'biograf*, *museet',
+    entertainment: 'biograf*, *museet, biograf, entré, inträde',
     office: 'kontorsmaterial, frimärk*',
     insurance: '*försäkring',
     salary: 'lön',
@@ -17,9 +17,12 @@ export const SWEDISH: CategoryLexicon = {
   },
   items: {
     groceries: `*mjölk, *bröd, ägg, smör, pant, potatis, ost, grädde, filmjölk, äpple*, banan, tomat, gurka, lök,
-      kyckling*, *färs, korv, skinka, godis, choklad, bärkasse, eko`,
-    dining: 'bord, kaffe, dricks, dagens, öl, lunch, fika, bulle, smörgås, varmrätt',
-    transport: 'biljett, resa, enkel, vuxen, reskassa, tåg',
-    shopping: 'tröja, byxor, skor, strumpor, jacka, bok, leksak*, batteri*, skruv*, öppet köp, bytesrätt',
+      kyckling*, *färs, korv, skinka, godis, choklad, bärkasse, eko, *grädde, *korv, tomater, morötter, banan*,
+      havregryn, *kasse, lösvikt`,
+    dining: 'bord, kaffe, dagens, öl, lunch, fika, bulle, smörgås, varmrätt, förrätt, läsk, ta med, kanelbulle',
+    transport: 'biljett, resa, enkel, vuxen, reskassa, tåg, blyfri, bensin, zon',
+    shopping: `tröja, byxor, skor, strumpor, jacka, bok, leksak*, batteri*, skruv*, öppet köp, bytesrätt, byxa,
+      klänning, färg`,
+    health: 'tabletter, recept, egenavgift',
   },
 };

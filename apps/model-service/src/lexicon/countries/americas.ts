@@ -14,6 +14,7 @@ export const AMERICAS: CountryProfiles = {
     languages: ['en'],
     callingCode: 1,
     taxRates: [],
+    localTaxRates: { min: 4, max: 11 },
     terms: 'sales tax, state tax, county tax, usa, llc, ebt, crv, us debit, pkwy',
     places: `new york, brooklyn, los angeles, chicago, houston, phoenix, san antonio, san diego, dallas, austin,
       san francisco, seattle, denver, boston, las vegas, portland, miami, atlanta, orlando, nashville, detroit,

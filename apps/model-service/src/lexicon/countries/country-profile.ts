@@ -7,6 +7,8 @@ export type CountryProfile = {
   callingCode: number;
   /** Current and recent rates of its sales tax, in percent. */
   taxRates: number[];
+  /** The range of the rates, where each state or city sets its own. */
+  localTaxRates?: { min: number; max: number };
   /** Tax names, registers, legal forms and payment systems. */
   terms?: KeywordList;
   /** Cities and regions whose names are not ordinary words. */

@@ -20,9 +20,10 @@ export const CZECH: ReceiptLexicon = {
   date: 'datum',
   otherDate: 'splatnost*, platnost',
   taxId: 'dič, ičo, ič',
-  heading: 'účtenka, daňový doklad, doklad, účet',
-  greeting: 'děkujeme, vítejte',
+  heading: 'účtenka, daňový doklad, doklad, účet, zjednodušený daňový doklad, pokladní doklad, prodejka, stvrzenka',
+  greeting: 'děkujeme, vítejte, děkujeme za nákup, děkujeme za návštěvu',
   address: 'náměstí, nám, třída',
   metadata: 'pokladna, pokladní, obsluha, stůl, provozovna',
   legalForm: 's r o, spol',
+  merchantLabel: 'vítá vás',
 };

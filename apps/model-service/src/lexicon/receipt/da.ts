@@ -19,9 +19,10 @@ export const DANISH: ReceiptLexicon = {
   date: 'dato',
   otherDate: 'gyldig, forfald*',
   taxId: 'cvr, se nr',
-  heading: 'kvittering',
+  heading: 'kvittering, kassebon, faktura, regning',
   greeting: 'tak, tak for besøget, på gensyn, velkommen',
   address: '*gade, *vej, *torv',
   metadata: 'betjent af, ekspedient, åbningstider, tlf',
   legalForm: 'aps, a/s',
+  merchantLabel: 'velkommen til, velkommen i',
 };

@@ -21,9 +21,9 @@ export const FRENCH: ReceiptLexicon = {
   otherDate: "valable, jusqu'au, échéance",
   taxId: 'siret, siren, rcs, naf, tva intra*, n tva',
   heading: 'facture, ticket de caisse, ticket, ticket client, addition, duplicata, justificatif',
-  greeting: 'merci, bienvenue, à bientôt, bonjour',
-  merchantLabel: 'bienvenue chez, bienvenue au',
+  greeting: 'merci, bienvenue, à bientôt, bonjour, merci de votre visite',
+  merchantLabel: 'bienvenue chez, bienvenue au, bienvenue dans votre magasin',
   address: 'rue, bd, av, chemin, quai, route, cedex, centre commercial',
   metadata: 'caisse, caissier, serveur, vendeur, ouvert, horaires, lundi, heure',
-  legalForm: 'sarl, sas, eurl, snc, sprl',
+  legalForm: 'sarl, sas, eurl, snc, sprl, sasu',
 };

@@ -19,9 +19,10 @@ export const HEBREW: ReceiptLexicon = {
   date: 'תאריך',
   otherDate: 'תוקף',
   taxId: 'ח.פ, ע.מ, עוסק מורשה',
-  heading: 'חשבונית, חשבונית מס, קבלה, העתק, מקור',
-  greeting: 'תודה',
+  heading: 'חשבונית, חשבונית מס, קבלה, העתק, מקור, חשבונית מס קבלה',
+  greeting: 'תודה, בס"ד, תודה ולהתראות, ברוכים הבאים',
   address: 'רחוב, רח',
   metadata: 'טלפון, טל, קופה, שולחן, פקס',
   legalForm: 'בע"מ',
+  merchantLabel: 'שם העסק, שם בית העסק',
 };

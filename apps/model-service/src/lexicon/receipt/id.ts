@@ -18,9 +18,10 @@ export const INDONESIAN: ReceiptLexicon = {
   date: 'tanggal, tgl',
   otherDate: 'berlaku',
   taxId: 'npwp',
-  heading: 'struk, nota, faktur',
+  heading: 'struk, nota, faktur, struk pembelian, nota penjualan, kwitansi',
   greeting: 'terima kasih, selamat datang',
   address: 'jl, jalan, kec, kel, kab, ruko',
   metadata: 'kasir, meja, telp',
   legalForm: 'pt, cv, tbk',
+  merchantLabel: 'selamat datang di',
 };

@@ -21,9 +21,11 @@ export const ITALIAN: ReceiptLexicon = {
   date: 'data',
   otherDate: 'scadenza, fino al, entro',
   taxId: 'p iva, partita iva, part iva, codice fiscale',
-  heading: 'scontrino, documento commerciale, di vendita o prestazione, ricevuta, ricevuta fiscale, fattura, preconto',
+  heading: `scontrino, documento commerciale, di vendita o prestazione, ricevuta, ricevuta fiscale, fattura, preconto,
+    documento gestionale, scontrino fiscale, copia cliente`,
   greeting: 'grazie, arrivederci, benvenuti',
   address: 'via, viale, piazza, corso, largo',
   metadata: 'cassa, tavolo, operatore, descrizione, prezzo',
-  legalForm: 'srl, spa, snc, sas',
+  legalForm: 'srl, spa, snc, sas, gruppo, srls',
+  merchantLabel: 'benvenuti da, benvenuti al',
 };

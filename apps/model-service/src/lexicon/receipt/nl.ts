@@ -21,7 +21,7 @@ export const DUTCH: ReceiptLexicon = {
   otherDate: 'geldig, vervaldatum',
   taxId: 'btw nr, btw nummer, kvk',
   heading: 'kassabon, factuur, rekening, klantenbon, kasticket, kopie',
-  greeting: 'bedankt, welkom, tot ziens',
+  greeting: 'bedankt, welkom, tot ziens, bedankt voor uw bezoek, bedankt en tot ziens',
   merchantLabel: 'welkom bij',
   address: '*straat, *laan, *plein, *gracht, *kade',
   metadata: 'tafel, kassa, medewerker, omschrijving, tijd',

@@ -20,9 +20,10 @@ export const POLISH: ReceiptLexicon = {
   date: 'data, data wystawienia',
   otherDate: 'ważny, ważna, termin',
   taxId: 'nip, regon, bdo',
-  heading: 'paragon, paragon fiskalny, niefiskalny, faktura, rachunek',
-  greeting: 'dziękujemy, zapraszamy',
+  heading: 'paragon, paragon fiskalny, niefiskalny, faktura, rachunek, potwierdzenie',
+  greeting: 'dziękujemy, zapraszamy, zapraszamy ponownie',
   address: 'ul, ulica, aleja',
   metadata: 'kasa, kasjer, nr wydr',
   legalForm: 'sp z o o, sp j, sp k, spółka',
+  merchantLabel: 'witamy w',
 };

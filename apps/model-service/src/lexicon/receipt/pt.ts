@@ -21,10 +21,11 @@ export const PORTUGUESE: ReceiptLexicon = {
   date: 'data, emissão',
   otherDate: 'validade, válido, até, vencimento',
   taxId: 'cnpj, cpf, nif, nipc, contribuinte',
-  heading: 'fatura, fatura simplificada, cupom fiscal, nota fiscal, documento auxiliar, danfe, extrato, talão',
+  heading: `fatura, fatura simplificada, cupom fiscal, nota fiscal, documento auxiliar, danfe, extrato, talão,
+    fatura recibo, nota fiscal de consumidor eletrônica, comprovante, via do cliente`,
   greeting: 'obrigado, obrigada, volte sempre, bem vindo',
   merchantLabel: 'bem vindo ao, razão social, nome fantasia',
   address: 'rua, avenida, praça, rodovia, estrada, bairro',
   metadata: 'fone, telefone, caixa, operador, consumidor, mesa',
-  legalForm: 'ltda, lda, eireli, unipessoal, sa',
+  legalForm: 'ltda, lda, eireli, unipessoal, sa, grupo',
 };

@@ -18,9 +18,10 @@ export const ROMANIAN: ReceiptLexicon = {
   date: 'data',
   otherDate: 'valabil, scadență',
   taxId: 'cif, cui, cod fiscal, cod identificare fiscală',
-  heading: 'bon fiscal, factură, notă de plată, chitanță',
+  heading: 'bon fiscal, factură, notă de plată, chitanță, bon nefiscal',
   greeting: 'mulțumim, bine ați venit',
   address: 'strada, calea, șos, jud, bulevardul',
   metadata: 'casier, masa',
   legalForm: 'srl',
+  merchantLabel: 'bine ați venit la',
 };

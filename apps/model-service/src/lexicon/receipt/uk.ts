@@ -15,9 +15,10 @@ export const UKRAINIAN: ReceiptLexicon = {
   refund: 'повернення',
   date: 'дата',
   taxId: 'єдрпоу, іпн',
-  heading: 'фіскальний чек',
-  greeting: 'дякуємо',
+  heading: 'фіскальний чек, касовий чек, товарний чек',
+  greeting: 'дякуємо, дякуємо за покупку',
   address: 'вул',
   metadata: 'касир',
   legalForm: 'тов, фоп',
+  merchantLabel: 'вас вітає',
 };

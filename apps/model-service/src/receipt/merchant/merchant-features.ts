@@ -1,12 +1,14 @@
 import { getMerchantKey } from '@expense-tracker/domain';
+import { clamp } from 'es-toolkit';
 
-import { type BrandMatch, findBrands, findSimilarBrand } from '../../category/brands';
+import { findBrands } from '../../category/brands';
 import { findBusinessWords } from '../../category/category-words';
-import { getLetterShare, maskSpans } from '../../readers/text-span';
+import { getLetterShare } from '../../readers/text-span';
 import { findPriceLines } from '../document-amounts';
 import { getTextHeight, hasRole } from '../document-line';
 import type { ParsedDocument } from '../read-document';
 import { scoreFeatures } from '../selection';
+import { findBrandName, MIN_HEADER_LINE_COUNT } from './brand-name';
 import { getAddressStrength, isMetadata } from './line-kinds';
 import { listMerchantCandidates, type MerchantCandidate } from './merchant-candidates';
 import { listOwnDomains, type MerchantMention } from './merchant-mentions';
@@ -23,6 +25,10 @@ const NAME_WEIGHTS = {
   addressStrength: -5,
   isMetadata: -6,
   isVeryShort: -2.5,
+  /** A slogan or a notice. */
+  isSentence: -3,
+  /** It names only the branch: "新宿店". */
+  isBranchOnly: -2,
   /** From 0 for a confident OCR result to 1 at ILLEGIBLE_CONFIDENCE. */
   illegibility: -5,
 };
@@ -47,43 +53,17 @@ const NAME_DECAY = 0.8;
 const LINE_DECAY = 0.95;
 const ILLEGIBLE_CONFIDENCE = 0.6;
 const MIN_KEY_LENGTH = 4;
-const MIN_DISTINCTIVE_BRAND_LENGTH = 7;
 const VERY_SHORT_KEY_PATTERN = /^\P{Lo}{1,3}$/u;
-const MIN_HEADER_LINE_COUNT = 3;
-const LOGO_LINE_COUNT = 8;
+// Four words in lower case after a capital.
+const SENTENCE_PATTERN = /\p{Lu}\p{Ll}*(?:,? \p{Ll}+){4}/u;
+const BRANCH_PATTERN = /[^商本][店점]$/u;
 const MAX_LINE_COUNT = 150;
-
-function clampToUnit(value: number): number {
-  return Math.min(1, Math.max(0, value));
-}
 
 function sharesName(key: string, otherKey: string): boolean {
   return (
     key === otherKey ||
     (Math.min(key.length, otherKey.length) >= MIN_KEY_LENGTH && (key.includes(otherKey) || otherKey.includes(key)))
   );
-}
-
-/** "Shell Mill Road" is a branch of Shell, while "Shell Beach Cafe" is another business. */
-function isBranchName(name: string, brand: BrandMatch, country: string | undefined): boolean {
-  const businessWords = findBusinessWords(maskSpans(name, [brand]), country);
-  const isSameBusiness = businessWords.every(({ categoryKeys }) =>
-    categoryKeys.some((key) => brand.categoryKeys.includes(key)),
-  );
-  return brand.isWellKnown && brand.start === 0 && isSameBusiness;
-}
-
-function findBrandName(candidate: MerchantCandidate, country: string | undefined): string | undefined {
-  const { name, line } = candidate;
-  const exactBrand = findBrands(name, country).find((brand) => {
-    // Below the logo, a short international name such as "Mini" or "Next" is an ordinary word.
-    const isDistinctive =
-      brand.name.length >= MIN_DISTINCTIVE_BRAND_LENGTH ||
-      line.index < MIN_HEADER_LINE_COUNT ||
-      brand.countries.includes(country ?? '');
-    return (brand.isWholeName && isDistinctive && !isMetadata(candidate)) || isBranchName(name, brand, country);
-  });
-  return exactBrand?.name ?? (line.index < LOGO_LINE_COUNT ? findSimilarBrand(name, country) : undefined);
 }
 
 function describeName(candidate: MerchantCandidate, isBrand: boolean, country: string | undefined): NameFeatures {
@@ -103,7 +83,9 @@ function describeName(candidate: MerchantCandidate, isBrand: boolean, country: s
     addressStrength: isBrand ? 0 : getAddressStrength(candidate),
     isMetadata: isMetadata(candidate),
     isVeryShort: !isBrand && VERY_SHORT_KEY_PATTERN.test(getMerchantKey(name)),
-    illegibility: clampToUnit((1 - ocrConfidence) / (1 - ILLEGIBLE_CONFIDENCE)),
+    isSentence: SENTENCE_PATTERN.test(name),
+    isBranchOnly: availableBrands.length === 0 && businessShare === 0 && BRANCH_PATTERN.test(name),
+    illegibility: clamp((1 - ocrConfidence) / (1 - ILLEGIBLE_CONFIDENCE), 0, 1),
   };
 }
 
@@ -123,7 +105,7 @@ export function scoreMerchantLines(document: ParsedDocument, knownKeys: Readonly
     const nameFeatures = describeName(candidate, isBrand, document.country?.code);
     const documentFeatures = {
       closenessToTop: NAME_DECAY ** precedingNameCount * LINE_DECAY ** line.index,
-      typeSize: clampToUnit(getTextHeight(segments) / document.medianTextHeight - 1),
+      typeSize: clamp(getTextHeight(segments) / document.medianTextHeight - 1, 0, 1),
       isKnownMerchant: knownKeys.has(key),
       matchesDomain: domainKeys.some((domainKey) => sharesName(key, domainKey)),
       isRepeated:

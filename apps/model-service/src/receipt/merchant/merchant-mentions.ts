@@ -1,15 +1,15 @@
 import { getMerchantKey } from '@expense-tracker/domain';
 
-import { findBrands } from '../../category/brands';
+import { type BrandMatch, findBrands, restoreBrandLetters } from '../../category/brands';
 import type { TextSegment } from '../../layout/text-page';
 import { splitKeywords } from '../../lexicon/keyword-list';
 import { findDomains } from '../../readers/domains';
 import { findPriceLines } from '../document-amounts';
 import { type DocumentLine, getSegments } from '../document-line';
+import { findItemLines } from '../item-lines';
 import type { ParsedDocument } from '../read-document';
 import { groupItems } from '../selection';
 
-/** A name that the document mentions outside a line of its own, for when the logo is unreadable. */
 export type MerchantMention = { name: string; isBrand: boolean; segments: TextSegment[]; score: number };
 
 const SCORES = {
@@ -19,9 +19,11 @@ const SCORES = {
   wellKnownBrand: 5,
   localBrand: 3.5,
   internationalBrand: 2,
+  acronym: 2,
   repetition: 2,
 };
-const MIN_BRAND_LENGTH = 4;
+const MIN_BRAND_LENGTH = 3;
+const ACRONYM_PATTERN = /^(?:\p{LC}\P{L}?){3}$/u;
 const MIN_SUFFIX_LENGTH = 6;
 const THIRD_PARTY_NAMES = new Set(
   splitKeywords(`gmail, hotmail, yahoo, outlook, icloud, mail, gmx, web, naver, yandex, google, facebook, instagram, twitter,
@@ -60,31 +62,38 @@ function listDomainMentions(line: DocumentLine, country: string | undefined): Me
   });
 }
 
-function listBrandMentions(line: DocumentLine, country: string | undefined): MerchantMention[] {
-  return findBrands(line.text, country)
-    .filter(
-      ({ name }) =>
-        (getMerchantKey(name).length >= MIN_BRAND_LENGTH || /\p{Lo}{3}/u.test(name)) &&
-        !THIRD_PARTY_NAMES.has(getMerchantKey(name)),
-    )
-    .filter((brand) => !line.keywords.some(({ start, end }) => start <= brand.start && end >= brand.end))
-    .map((brand) => {
-      const regionalScore =
-        country && brand.countries.includes(country) ? SCORES.localBrand : SCORES.internationalBrand;
-      return {
-        name: brand.name,
-        isBrand: true,
-        segments: getSegments(line, brand),
-        score: brand.isWellKnown ? SCORES.wellKnownBrand : regionalScore,
-      };
-    });
+function scoreBrand(brand: BrandMatch, line: DocumentLine, country: string | undefined): number {
+  const isLocal = brand.countries.includes(country ?? '');
+  if (ACRONYM_PATTERN.test(brand.name)) {
+    // Three letters also occur by chance, above all in codes.
+    return (isLocal || brand.isWellKnown) && !/\d/.test(line.text) ? SCORES.acronym : 0;
+  }
+  if (brand.isWellKnown) {
+    return SCORES.wellKnownBrand;
+  }
+  return isLocal ? SCORES.localBrand : SCORES.internationalBrand;
 }
 
-/** Finds brands and domains anywhere but in the items, which name the brands of goods. */
+function listBrandMentions(line: DocumentLine, country: string | undefined): MerchantMention[] {
+  return findBrands(restoreBrandLetters(line.text), country)
+    .filter(
+      ({ name }) => getMerchantKey(name).length >= MIN_BRAND_LENGTH && !THIRD_PARTY_NAMES.has(getMerchantKey(name)),
+    )
+    .filter((brand) => !line.keywords.some(({ start, end }) => start <= brand.start && end >= brand.end))
+    .map((brand) => ({
+      name: brand.name,
+      isBrand: true,
+      segments: getSegments(line, brand),
+      score: scoreBrand(brand, line, country),
+    }))
+    .filter(({ score }) => score > 0);
+}
+
+/** Finds brands and domains, for when the logo is unreadable. It skips the items, which name the brands of goods. */
 export function listMerchantMentions({ lines, amounts, country }: ParsedDocument): MerchantMention[] {
-  const priceLines = findPriceLines(amounts);
+  const skippedLines = new Set([...findPriceLines(amounts), ...findItemLines(lines, amounts)]);
   const mentions = lines
-    .filter((line) => !priceLines.has(line))
+    .filter((line) => !skippedLines.has(line))
     .flatMap((line) =>
       [...listDomainMentions(line, country?.code), ...listBrandMentions(line, country?.code)].map((mention) => ({
         ...mention,

@@ -1,4 +1,5 @@
 import { type DocumentAmount, hasLabel } from '../document-amounts';
+import { isTaxAtRate } from '../tax-rate';
 import { THOUSANDTHS_PER_CENT } from '../thousandths';
 
 /** `after` is `before` plus tax, service, tip or rounding, or minus a discount. Both are in thousandths. */
@@ -26,31 +27,45 @@ function canBeTotal(amount: DocumentAmount): boolean {
   );
 }
 
-/** Some tills round without a line for the difference: "Total 477.76", then "Total 478". */
-function isRoundedTotal(total: DocumentAmount, base: DocumentAmount): boolean {
+/** The difference may be misread, or not printed at all: "Total 477.76", then "Total 478". */
+function isRoundedTotal(total: DocumentAmount, base: DocumentAmount, amountsBetween: DocumentAmount[]): boolean {
   const isRounded = ROUNDING_STEPS.some((step) => Math.round(base.thousandths / step) * step === total.thousandths);
-  return (
-    isRounded &&
-    total.label?.isClear === true &&
-    hasLabel(total, 'payable', 'total') &&
-    hasLabel(base, 'payable', 'total', 'subtotal')
-  );
+  // An amount without tax neither exceeds a total nor follows the rounding, so this "net total" is the final one.
+  const isFinalNet =
+    hasLabel(total, 'net') && (total.thousandths > base.thousandths || hasLabel(amountsBetween.at(-1), 'rounding'));
+  const isFinal = isFinalNet || hasLabel(total, 'payable', 'total');
+  return isRounded && total.label?.isClear === true && isFinal && hasLabel(base, 'payable', 'total', 'subtotal');
 }
 
-function isAdjusted(total: DocumentAmount, base: DocumentAmount, amountsBetween: DocumentAmount[]): boolean {
+/** The rate confirms a total whose tax line is unreadable. */
+function isNetPlusTax(total: DocumentAmount, base: DocumentAmount, taxRates: number[]): boolean {
+  const tax = { thousandths: total.thousandths - base.thousandths, decimalCount: total.decimalCount };
+  return hasLabel(base, 'net') && !total.label && taxRates.some((rate) => isTaxAtRate(tax, base.thousandths, rate));
+}
+
+function isAdjusted(
+  total: DocumentAmount,
+  base: DocumentAmount,
+  amountsBetween: DocumentAmount[],
+  taxRates: number[],
+): boolean {
   const difference = total.thousandths - base.thousandths;
   if (difference === 0 || difference > MAX_ADDITION_SHARE * base.thousandths || ![base, total].every(canBeTotal)) {
     return false;
   }
-  return isRoundedTotal(total, base) || listAdjustmentSums(amountsBetween).includes(difference);
+  return (
+    isRoundedTotal(total, base, amountsBetween) ||
+    isNetPlusTax(total, base, taxRates) ||
+    listAdjustmentSums(amountsBetween).includes(difference)
+  );
 }
 
 /** `column` holds the last price of each line. */
-export function findAdjustments(column: DocumentAmount[]): Adjustment[] {
+export function findAdjustments(column: DocumentAmount[], taxRates: number[]): Adjustment[] {
   return column.flatMap((total, totalIndex) => {
     const amountsAbove = column.slice(Math.max(0, totalIndex - MAX_DISTANCE), totalIndex);
     return amountsAbove
-      .filter((base, index) => isAdjusted(total, base, amountsAbove.slice(index + 1)))
+      .filter((base, index) => isAdjusted(total, base, amountsAbove.slice(index + 1), taxRates))
       .map((base) => ({ before: base.thousandths, after: total.thousandths }));
   });
 }

@@ -16,12 +16,12 @@ export type Identities = {
   supersededTotals: Set<number>;
 };
 
-export function findIdentities(amounts: DocumentAmount[]): Identities {
+export function findIdentities(amounts: DocumentAmount[], taxRates: number[]): Identities {
   const prices = amounts.filter((amount) => amount.isMoney || !hasLabel(amount, 'count'));
   const column = prices.filter((amount, index) => prices[index + 1]?.line !== amount.line);
   const payments = findCashPayments(prices);
   const sums = findColumnSums(column);
-  const adjustments = findAdjustments(column);
+  const adjustments = findAdjustments(column, taxRates);
   return {
     netPayments: new Set(payments.map(({ paid }) => paid)),
     tendered: new Set(payments.map(({ tendered }) => tendered)),

@@ -49,7 +49,7 @@ const MAX_TAX_CANDIDATES = 100;
 /** Returns the distinct positive values of a document, each with its features and score. */
 export function listTotalCandidates(document: ParsedDocument): TotalCandidate[] {
   const amounts = document.amounts.filter(({ thousandths }) => thousandths > 0);
-  const identities = findIdentities(document.amounts);
+  const identities = findIdentities(document.amounts, document.taxRates);
   const taxCandidates = amounts
     .filter((amount) => !amount.label || hasLabel(amount, 'tax', 'taxTotal'))
     .slice(-MAX_TAX_CANDIDATES);
