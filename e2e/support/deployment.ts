@@ -44,8 +44,12 @@ export async function createDeployment() {
   };
   const servers = [];
 
+  function killServers() {
+    return Promise.all(servers.map((server) => server.stopProcess('SIGKILL')));
+  }
+
   afterAll(async () => {
-    await Promise.all(servers.map((server) => server.stopProcess('SIGKILL')));
+    await killServers();
     await smtpServer.closeServer();
     await pool.end();
     await database.dropDatabase();
@@ -64,7 +68,13 @@ export async function createDeployment() {
     async startServer(kind, settings = {}) {
       const server = createServerProcess(kind, { ...sharedSettings, PGAPPNAME: kind, ...settings });
       servers.push(server);
-      await server.startProcess();
+      try {
+        await server.startProcess();
+      } catch (error) {
+        // Vitest does not run afterAll when the top level of a test file throws.
+        await killServers();
+        throw error;
+      }
       return server;
     },
     waitForRunningExtractions: (count) =>
