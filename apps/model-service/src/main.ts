@@ -24,6 +24,7 @@ function parseConfigOrExit(): Config {
 const config = parseConfigOrExit();
 const pool = await startInferencePool({
   workerUrl: new URL('server/inference-worker.ts', import.meta.url),
+  preloadUrls: [new URL('pdf/load-pdfjs.js', import.meta.url)],
   workerCount: config.workerCount,
   maxQueueSize: config.workerCount * MAX_QUEUE_SIZE_PER_WORKER,
   timeoutMs: TASK_TIMEOUT_MS,

@@ -1,6 +1,3 @@
-// The real worker loads PDF.js, whose polyfills change how errors are serialised.
-import 'pdfjs-dist/legacy/build/pdf.mjs';
-
 import { ApiError, ExtractionError } from '@expense-tracker/domain';
 
 import { registerTasks } from '../src/server/register-tasks';

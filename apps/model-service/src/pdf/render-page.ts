@@ -17,5 +17,8 @@ export async function renderPage(page: PDFPageProxy, pixelCount: number): Promis
 
 export async function renderJpeg(page: PDFPageProxy, { pixelCount, quality }: JpegFormat): Promise<Buffer> {
   const canvas = await renderPage(page, pixelCount);
-  return canvas.encode('jpeg', quality);
+  const jpeg = await canvas.encode('jpeg', quality);
+  // Frees the pixels now. Otherwise the canvases of all pages would stay until the next garbage collection.
+  canvas.height = 1;
+  return jpeg;
 }

@@ -19,7 +19,10 @@ export type InferencePool = {
 };
 
 type InferencePoolOptions = {
+  /** The TypeScript module that registers the tasks. */
   workerUrl: URL;
+  /** JavaScript modules that each process imports before it registers tsx. */
+  preloadUrls?: URL[];
   workerCount: number;
   maxQueueSize: number;
   /** Includes the time in the queue, because the caller's own timeout does. */
@@ -27,23 +30,22 @@ type InferencePoolOptions = {
 };
 
 const WORKER_TERMINATE_TIMEOUT_MS = 250;
+/** Each thread has its own V8 heap, which by default keeps tens of megabytes of garbage. */
+const V8_FLAGS = ['--max-semi-space-size=2', '--heap-growing-percent=50'];
 /** With glibc's defaults, a worker's threads keep about 300 MB that they have freed. Other allocators ignore these. */
 const ALLOCATOR_SETTINGS = { MALLOC_ARENA_MAX: '2', MALLOC_MMAP_THRESHOLD_: '262144' };
 const TIMEOUT_MESSAGE = 'Reading this took too long';
 
 /** Starts the child processes and resolves when each has loaded its models. */
 export async function startInferencePool(options: InferencePoolOptions): Promise<InferencePool> {
-  const { workerUrl, workerCount, maxQueueSize, timeoutMs } = options;
-  const pool = workerpool.pool(fileURLToPath(workerUrl), {
+  const { workerUrl, preloadUrls = [], workerCount, maxQueueSize, timeoutMs } = options;
+  const pool = workerpool.pool(fileURLToPath(new URL('worker-process.js', import.meta.url)), {
     workerType: 'process',
     minWorkers: workerCount,
     maxWorkers: workerCount,
     workerTerminateTimeout: WORKER_TERMINATE_TIMEOUT_MS,
-    forkOpts: {
-      execArgv: ['--import', import.meta.resolve('tsx')],
-      env: { ...ALLOCATOR_SETTINGS, ...process.env },
-      serialization: 'advanced',
-    },
+    forkArgs: [...preloadUrls, import.meta.resolve('tsx/esm'), workerUrl].map(String),
+    forkOpts: { execArgv: V8_FLAGS, env: { ...ALLOCATOR_SETTINGS, ...process.env }, serialization: 'advanced' },
   });
   // `proxy` asks a worker for its task names, which it can answer only after its start-up.
   await Promise.all(Array.from({ length: workerCount }, async () => pool.proxy()));

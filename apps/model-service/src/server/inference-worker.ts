@@ -1,4 +1,4 @@
-// The entry point of each child process of the inference pool.
+// Runs in each child process of the OCR pool.
 import type { ExtractionRequest, ExtractionResult, TextInput } from '@expense-tracker/domain';
 
 import { createOcrEngine } from '../ocr/ocr-engine';

@@ -4,10 +4,7 @@ import workerpool from 'workerpool';
 
 type Task = (request: never) => unknown;
 
-/**
- * workerpool sends an error through `JSON.stringify`. PDF.js replaces that function with a polyfill that omits
- * non-enumerable properties, so the error states its own JSON form.
- */
+/** Without `toJSON`, workerpool sends an error's own properties, which omit the `name` of a built-in error. */
 function preserveErrorFields(task: Task): Task {
   return async (request) => {
     try {

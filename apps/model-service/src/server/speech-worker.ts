@@ -1,4 +1,4 @@
-// The entry point of the child process of the speech pool.
+// Runs in the child process of the speech pool.
 import type { Transcription, TranscriptionRequest } from '@expense-tracker/domain';
 
 import { createTranscriber } from '../speech/transcriber';

@@ -9,6 +9,7 @@ const session = await InferenceSession.create(modelPath, { intraOpNumThreads: 1,
 workerpool.worker({
   async runInference({ values, dimensions }) {
     const { probabilities, indexes } = await session.run({ x: new Tensor(values, dimensions) });
-    return { probabilities: probabilities.data, indexes: indexes.data };
+    // The input buffer goes back to the caller, because this thread collects garbage too seldom to free it.
+    return new workerpool.Transfer({ probabilities: probabilities.data, indexes: indexes.data }, [values.buffer]);
   },
 });

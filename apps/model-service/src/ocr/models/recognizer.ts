@@ -55,8 +55,7 @@ function startThreads(modelBytes: Uint8Array, threadCount: number): Promise<Pool
     const pool = workerpool.pool(fileURLToPath(new URL('recognizer-thread.js', import.meta.url)), {
       workerType: 'thread',
       maxWorkers: threadCount,
-      // A small young generation is collected often, which frees the input tensors sooner.
-      workerThreadOpts: { workerData: modelPath, execArgv: [], resourceLimits: { maxYoungGenerationSizeMb: 1 } },
+      workerThreadOpts: { workerData: modelPath, execArgv: [] },
     });
     await Promise.all(Array.from({ length: threadCount }, async () => pool.proxy()));
     return pool;
