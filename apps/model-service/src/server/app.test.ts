@@ -53,12 +53,14 @@ describe('POST /extract', () => {
   });
 
   it.each([
-    ['no token', {}],
-    ['a wrong token', { authorization: `Bearer ${'x'.repeat(32)}` }],
-  ])('responds with 401 to %s', async (_description, headers) => {
+    ['no token', {}, 'missing authorization header'],
+    ['a wrong token', { authorization: `Bearer ${'x'.repeat(32)}` }, 'invalid authorization header'],
+  ])('responds with 401 to %s', async (_description, headers, message) => {
     const { postExtraction } = await createTestApp();
 
-    expect((await postExtraction(REQUEST, headers)).statusCode).toBe(401);
+    const response = await postExtraction(REQUEST, headers);
+
+    expect([response.statusCode, response.json()]).toEqual([401, { code: 'unauthorized', message }]);
   });
 
   it.each([

@@ -1,3 +1,5 @@
+import assert from 'node:assert';
+
 import {
   type AnswerRequest,
   BYTES_PER_MEGABYTE,
@@ -34,6 +36,13 @@ type AppDependencies = {
 /** The largest file in base64, plus an allowance for the context. */
 const MAX_BODY_BYTES = Math.ceil(MAX_IMAGE_BYTES / 3) * 4 + 2 * BYTES_PER_MEGABYTE;
 
+/** The plugin's own hook would send its own error body. This one passes a failure to the error handler. */
+async function requireBearerToken(routes: FastifyInstance, token: string): Promise<void> {
+  await routes.register(bearerAuth, { keys: [token], addHook: false });
+  assert(routes.verifyBearerAuth, '@fastify/bearer-auth must add verifyBearerAuth when addHook is false');
+  routes.addHook('onRequest', routes.verifyBearerAuth);
+}
+
 export async function createApp({ token, logLevel, pool, speechPool }: AppDependencies): Promise<FastifyInstance> {
   const app = Fastify({ logger: { level: logLevel }, bodyLimit: MAX_BODY_BYTES });
   app.setErrorHandler(handleError);
@@ -46,7 +55,7 @@ export async function createApp({ token, logLevel, pool, speechPool }: AppDepend
   app.get('/health', { logLevel: 'silent' }, () => ({ status: 'ok' }));
 
   await app.register(async (routes) => {
-    await routes.register(bearerAuth, { keys: [token] });
+    await requireBearerToken(routes, token);
     routes.post<{ Body: ExtractionRequest }>('/extract', { schema: { body: extractionRequestSchema } }, ({ body }) => {
       const { input, context } = body;
       // A message takes milliseconds, so it is parsed here and does not wait behind OCR tasks.

@@ -9,6 +9,8 @@ import type { FastifyReply, FastifyRequest } from 'fastify';
 
 type RequestError = Error & { statusCode?: number };
 
+const SPECIFIC_CLIENT_ERROR_CODES = ['unauthorized', 'too_large'] as const;
+
 /** Responds with `{ code, message }`. Only an unexpected error is logged, and its message is not sent. */
 export function handleError(error: RequestError, request: FastifyRequest, reply: FastifyReply): FastifyReply {
   if (error instanceof ExtractionError) {
@@ -29,5 +31,6 @@ function convertToApiError(error: RequestError): ApiError {
   if (statusCode >= API_ERROR_STATUSES.internal_error) {
     return new ApiError('internal_error', 'internal server error');
   }
-  return new ApiError(statusCode === API_ERROR_STATUSES.too_large ? 'too_large' : 'invalid_request', error.message);
+  const specificCode = SPECIFIC_CLIENT_ERROR_CODES.find((code) => API_ERROR_STATUSES[code] === statusCode);
+  return new ApiError(specificCode ?? 'invalid_request', error.message);
 }
