@@ -16,6 +16,14 @@ import { listTombstones } from './tombstone-repository';
 type Changes = Pick<PullResponse, 'transactions' | 'categories' | 'tags' | 'budgets' | 'recurringRules' | 'tombstones'>;
 
 const PULL_PAGE_SIZE = 2000;
+const NO_CHANGES: Changes = {
+  transactions: [],
+  tombstones: [],
+  categories: [],
+  tags: [],
+  budgets: [],
+  recurringRules: [],
+};
 
 function getResetReason(cursor: Cursor | null, head: SyncHead): PullResponse['resetReason'] {
   if (cursor === null) {
@@ -44,11 +52,14 @@ export async function pullChanges(scope: UserScope, cursor: Cursor | null): Prom
   const head = await getSyncHead(scope);
   const resetReason = getResetReason(cursor, head);
   const start = cursor !== null && resetReason === null ? cursor : START_POSITION;
-  const pageEnd = await findPageEnd(scope, start, PULL_PAGE_SIZE);
-  const end = pageEnd ?? getVersionEnd(head.version);
+  const headEnd = getVersionEnd(head.version);
+  // Every write increments the version, so the common pull without changes needs none of the row queries.
+  const isUpToDate = start.version === headEnd.version && start.id === headEnd.id;
+  const pageEnd = isUpToDate ? undefined : await findPageEnd(scope, start, PULL_PAGE_SIZE);
+  const end = pageEnd ?? headEnd;
 
   return {
-    ...(await listChanges(scope, start, end)),
+    ...(isUpToDate ? NO_CHANGES : await listChanges(scope, start, end)),
     profile,
     latestRateDate: await getLatestRateDate(scope),
     resetReason,
