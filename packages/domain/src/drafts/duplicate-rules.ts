@@ -65,7 +65,7 @@ function isPaidAfterIssue(draft: Payment, saved: Payment): boolean {
 }
 
 /** Strongest evidence first, so that a weak match never takes the transaction of a strong one. */
-export const DUPLICATE_RULES: DuplicateRule[] = [
+export const SAME_AMOUNT_RULES: DuplicateRule[] = [
   { reason: 'sameDate', maxDayDistance: 0, listKeys: listAmountAndMerchantKeys, isMatch: () => true },
   { reason: 'sameDate', maxDayDistance: 0, listKeys: listAmountKeys, isMatch: hasSimilarMerchant },
   { reason: 'nearbyDate', maxDayDistance: MAX_BOOKING_DAYS, listKeys: listAmountKeys, isMatch: hasSimilarMerchant },
@@ -78,6 +78,10 @@ export const DUPLICATE_RULES: DuplicateRule[] = [
     isMatch: (draft, saved) =>
       isPaidAfterIssue(draft, saved) && (hasSimilarMerchant(draft, saved) || draft.categoryId === saved.categoryId),
   },
+];
+
+/** These apply after `SAME_AMOUNT_RULES`, also with the strongest evidence first. */
+export const OTHER_CURRENCY_RULES: DuplicateRule[] = [
   {
     reason: 'otherCurrency',
     maxDayDistance: MAX_BOOKING_DAYS,

@@ -9,11 +9,12 @@ import type { IndexedTransaction } from '../transactions/indexed-transaction';
 import type { Transaction, TransactionFields } from '../transactions/transaction';
 import { type DraftFields, findDraftPeriod, isMoneyIn, type ReadyDraft } from './draft';
 import {
-  DUPLICATE_RULES,
   type DuplicateReason,
   type DuplicateRule,
   MAX_INVOICE_PAYMENT_DAYS,
+  OTHER_CURRENCY_RULES,
   type Payment,
+  SAME_AMOUNT_RULES,
 } from './duplicate-rules';
 
 export type DuplicateMatch = { reason: DuplicateReason; transaction: IndexedTransaction };
@@ -141,10 +142,20 @@ export function matchDuplicates(drafts: ReadyDraft[], history: TransactionHistor
   });
   const savedPayments = listSavedPayments(datedDrafts, history);
   const isInvoiceBatch = drafts.some(({ documentType }) => documentType === 'invoice');
-  const invoiceCounterparts = savedPayments.filter(({ payment }) => (payment.origin === 'invoice') !== isInvoiceBatch);
-  for (const rule of DUPLICATE_RULES) {
-    applyRule(rule, draftPayments, rule.reason === 'invoicePayment' ? invoiceCounterparts : savedPayments);
+  const amountKeys = new Set(draftPayments.map(({ payment }) => payment.amountKey));
+
+  // Each rule indexes its candidates, so the payments that none of `rules` can match are removed first.
+  function applyRules(rules: DuplicateRule[], isCandidate: (payment: Payment) => boolean): void {
+    const candidates = savedPayments.filter(({ payment }) => isCandidate(payment));
+    const invoiceCounterparts = candidates.filter(({ payment }) => (payment.origin === 'invoice') !== isInvoiceBatch);
+    for (const rule of rules) {
+      applyRule(rule, draftPayments, rule.reason === 'invoicePayment' ? invoiceCounterparts : candidates);
+    }
   }
+
+  applyRules(SAME_AMOUNT_RULES, ({ amountKey }) => amountKeys.has(amountKey));
+  const currencies = [...new Set(draftPayments.filter(({ match }) => !match).map(({ payment }) => payment.currency))];
+  applyRules(OTHER_CURRENCY_RULES, (payment) => currencies.some((currency) => currency !== payment.currency));
   return new Map(draftPayments.flatMap(({ draftId, match }) => (match ? [[draftId, match]] : [])));
 }
 
