@@ -8,7 +8,7 @@ import { useReplicaView } from '../account/use-account';
 import { BarChart } from '../charts/bar-chart';
 import { ChartCard } from '../charts/chart-card';
 import { LegendDot } from '../charts/chart-marks';
-import { openTransactionList } from '../transactions/transaction-list-route';
+import { openTransactionList } from '../history/transaction-list-route';
 import type { PeriodReport, TrendStep } from './use-period-report';
 import { usePointFormatters } from './use-point-formatters';
 

@@ -11,11 +11,11 @@ import type { ReactNode } from 'react';
 
 import { Column, Text, useFormatters } from '../../ui';
 import { useReplicaView } from '../account/use-account';
-import { getConversionCostLabel } from '../charged-amount/charge-texts';
 import { BreakdownRow } from '../charts/breakdown-row';
 import { ChartCard, ChartNote, ExpandableRows } from '../charts/chart-card';
 import { LegendDot } from '../charts/chart-marks';
 import { ShareBar } from '../charts/share-bar';
+import { getConversionCostLabel } from '../transaction-form/charge-texts';
 import { usePointFormatters } from './use-point-formatters';
 
 type CurrencySectionProps = {

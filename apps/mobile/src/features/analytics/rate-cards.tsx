@@ -12,7 +12,7 @@ import { StyleSheet } from 'react-native';
 import { Card, LargeFigure, Row, SPACING, Touchable, useColors, useFormatters } from '../../ui';
 import { ChartNote } from '../charts/chart-card';
 import { Sparkline } from '../charts/line-chart';
-import { openTransactionList } from '../transactions/transaction-list-route';
+import { openTransactionList } from '../history/transaction-list-route';
 import type { PeriodReport, TrendStep } from './use-period-report';
 import { usePointFormatters } from './use-point-formatters';
 

@@ -5,9 +5,8 @@ import { useStore } from 'zustand';
 
 import { getErrorMessage } from '../../api/network-error';
 import { useDeviceAdapters } from '../../device/device-adapters';
-import { Icon, showToast, SwitchRow } from '../../ui';
+import { Icon, SettingsSection, showToast, SwitchRow } from '../../ui';
 import { useAccount } from '../account/use-account';
-import { SettingsSection } from '../settings/settings-section';
 
 export function AppLockSection(): ReactNode {
   const { deviceSecurity } = useDeviceAdapters();

@@ -19,9 +19,9 @@ import {
   Text,
   useSheet,
 } from '../../ui';
+import { OfflineBanner } from '../account/offline-banner';
 import { usePlan } from '../account/use-account';
 import { LockedFeature } from '../charts/locked-feature';
-import { OfflineBanner } from '../settings/offline-banner';
 import { ExchangeList } from './exchange-list';
 import { ReplySkeleton } from './exchange-view';
 import { QuestionList } from './question-list';

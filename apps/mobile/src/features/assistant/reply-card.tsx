@@ -20,8 +20,8 @@ import {
   useFormatters,
 } from '../../ui';
 import { useReplicaView } from '../account/use-account';
+import { openTransactionList } from '../history/transaction-list-route';
 import { listFilterChips } from '../transactions/filters/filter-chips';
-import { openTransactionList } from '../transactions/transaction-list-route';
 import { AnswerChart } from './answer-chart';
 
 const FIGURE_FONT_SIZE = 36;

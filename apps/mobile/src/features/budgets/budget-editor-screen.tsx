@@ -23,11 +23,11 @@ import {
   TextField,
   UnsavedChangesGuard,
   useFormatters,
+  useLeaveScreen,
   useSheet,
 } from '../../ui';
 import { useAccount, useReplicaView } from '../account/use-account';
-import { createAmountResolver } from '../entry/amount-resolver';
-import { useLeaveScreen } from '../entry/use-leave-screen';
+import { createAmountResolver } from '../transaction-form/amount-resolver';
 import { BudgetHistoryCard } from './budget-history-card';
 import { useBudgetRoute } from './budget-routes';
 import { BudgetScopeField, listUnbudgetedCategoryIds } from './budget-scope-field';

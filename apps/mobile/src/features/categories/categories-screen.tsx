@@ -4,7 +4,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
 
 import { IconButton, Screen, ScreenHeader, SegmentedControl } from '../../ui';
-import { RejectionsBanner } from '../transactions/rejections/rejections-banner';
+import { RejectionsBanner } from '../rejections/rejections-banner';
 import { CategoryList, TagList } from './catalog-lists';
 import { CategoryEditor } from './category-editor';
 import { TagEditor } from './tag-editor';

@@ -2,10 +2,17 @@ import { type Category, resolveCategory, toMinorUnits } from '@expense-tracker/d
 import { compact } from 'es-toolkit';
 import { type ReactNode, useState } from 'react';
 
-import { CategoryGlyph, ConfirmSheet, RowGroup, type SheetControl, useFormatters, useSheet } from '../../ui';
+import {
+  CategoryGlyph,
+  ConfirmSheet,
+  PickerRow,
+  RowGroup,
+  type SheetControl,
+  tryWrite,
+  useFormatters,
+  useSheet,
+} from '../../ui';
 import { useAccount, useReplicaView } from '../account/use-account';
-import { PickerRow } from '../entry/fields/field-row';
-import { tryWrite } from '../entry/try-write';
 import { CategorySheet } from './category-sheet';
 
 type CategoryDeletionSheetProps = SheetControl & {

@@ -12,9 +12,8 @@ import type { ReactNode } from 'react';
 import { useController, useForm, useWatch } from 'react-hook-form';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
-import { playSuccessHaptic, Sheet, TextField } from '../../ui';
+import { playSuccessHaptic, Sheet, TextField, tryWrite } from '../../ui';
 import { useAccount, useReplicaView } from '../account/use-account';
-import { tryWrite } from '../entry/try-write';
 import { ColorPicker, IconPicker } from './appearance-pickers';
 import { CategoryDeletionSheet } from './category-deletion-sheet';
 import { EditorButtons } from './editor-buttons';

@@ -9,9 +9,8 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import type { ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 
-import { ConfirmSheet, playSuccessHaptic, Sheet, TextField, useFormatters } from '../../ui';
+import { ConfirmSheet, playSuccessHaptic, Sheet, TextField, tryWrite, useFormatters } from '../../ui';
 import { useAccount, useReplicaView } from '../account/use-account';
-import { tryWrite } from '../entry/try-write';
 import { EditorButtons } from './editor-buttons';
 import type { Editor } from './use-editor';
 import type { UsageCounter } from './use-usage-counter';

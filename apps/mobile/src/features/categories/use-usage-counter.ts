@@ -1,7 +1,7 @@
 import type { Transaction } from '@expense-tracker/domain';
 import { useMemo } from 'react';
 
-import { useTransactionQuery } from '../transactions/use-transaction-query';
+import { useTransactionQuery } from '../history/use-transaction-query';
 
 /** Returns the number of transactions that use a category or tag, or null while the history is being read. */
 export type UsageCounter = (id: string) => number | null;

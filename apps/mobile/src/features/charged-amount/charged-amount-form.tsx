@@ -5,13 +5,22 @@ import { StyleSheet } from 'react-native';
 
 import { editTransaction } from '../../sync/edit-transaction';
 import type { LocalTransaction } from '../../sync/transaction-overlay';
-import { Button, playSuccessHaptic, playWarningHaptic, Row, RowGroup, SPACING, Text, useFormatters } from '../../ui';
+import {
+  Button,
+  DetailRow,
+  playSuccessHaptic,
+  playWarningHaptic,
+  Row,
+  RowGroup,
+  SPACING,
+  Text,
+  tryWrite,
+  useFormatters,
+} from '../../ui';
 import { useAccount, useReplicaView } from '../account/use-account';
-import { resolveTags } from '../entry/resolve-tags';
-import { type SubmittedFields, toFormValues, useTransactionForm } from '../entry/transaction-form';
-import { tryWrite } from '../entry/try-write';
-import { DetailRow } from '../transaction-detail/detail-row';
-import { ChargedAmountField } from './charged-amount-field';
+import { ChargedAmountField } from '../transaction-form/charged-amount-field';
+import { resolveTags } from '../transaction-form/resolve-tags';
+import { type SubmittedFields, toFormValues, useTransactionForm } from '../transaction-form/transaction-form';
 import { ConversionCostRow } from './conversion-cost-row';
 
 type ChargedAmountFormProps = { transaction: LocalTransaction; onSaved: () => void };

@@ -8,9 +8,8 @@ import {
 } from '@expense-tracker/domain';
 import type { ReactNode } from 'react';
 
-import { Button, Card, playSuccessHaptic, showToast, Text, useFormatters } from '../../ui';
+import { Button, Card, playSuccessHaptic, showToast, Text, tryWrite, useFormatters } from '../../ui';
 import { useAccount, useReplicaView } from '../account/use-account';
-import { tryWrite } from '../entry/try-write';
 
 type ChargedAmountOfferProps = { draft: ReadyDraft; transactionId: string; onAccepted: () => void };
 

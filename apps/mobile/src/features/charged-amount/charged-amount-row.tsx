@@ -2,10 +2,9 @@ import { isMoneyIn, toMinorUnits } from '@expense-tracker/domain';
 import type { ReactNode } from 'react';
 
 import type { LocalTransaction } from '../../sync/transaction-overlay';
-import { Sheet, useFormatters, useSheet } from '../../ui';
+import { PickerRow, Sheet, useFormatters, useSheet } from '../../ui';
 import { useReplicaView } from '../account/use-account';
-import { PickerRow } from '../entry/fields/field-row';
-import { getChargeLabel } from './charge-texts';
+import { getChargeLabel } from '../transaction-form/charge-texts';
 import { ChargedAmountForm } from './charged-amount-form';
 
 /** The row in Detail that shows and edits the charged amount of a foreign transaction. */

@@ -7,10 +7,9 @@ import {
 } from '@expense-tracker/domain';
 import type { ReactNode } from 'react';
 
-import { useFormatters } from '../../ui';
+import { DetailRow, useFormatters } from '../../ui';
 import { useReplicaView } from '../account/use-account';
-import { DetailRow } from '../transaction-detail/detail-row';
-import { getConversionCostLabel } from './charge-texts';
+import { getConversionCostLabel } from '../transaction-form/charge-texts';
 
 /** The difference between the charged amount and the amount at the day's rate. */
 export function ConversionCostRow({ transaction }: { transaction: Transaction }): ReactNode {

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Column, Row, SIZES, Text, Touchable } from '../../ui';
-import { openTransactionList } from '../transactions/transaction-list-route';
+import { openTransactionList } from '../history/transaction-list-route';
 
 type BreakdownRowProps = {
   title: string;

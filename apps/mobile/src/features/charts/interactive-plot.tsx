@@ -4,7 +4,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { applyOpacity, playSelectionHaptic, useColors } from '../../ui';
-import { openTransactionList } from '../transactions/transaction-list-route';
+import { openTransactionList } from '../history/transaction-list-route';
 import { PointMarker } from './chart-marks';
 import { type ChartTarget, findNearestTarget } from './chart-target';
 import { ChartTooltip } from './chart-tooltip';

@@ -9,8 +9,8 @@ import { memoize } from 'es-toolkit';
 import { randomUUID } from 'expo-crypto';
 
 import type { SyncClient } from '../../sync/sync-client';
-import { resolveTagIds } from '../entry/resolve-tags';
-import type { SubmittedFields } from '../entry/transaction-form';
+import { resolveTagIds } from '../transaction-form/resolve-tags';
+import type { SubmittedFields } from '../transaction-form/transaction-form';
 
 export type ReviewedFields = SubmittedFields & Pick<DraftFields, 'newCategoryName'>;
 export type ReviewedDraft = { id: string; fields: ReviewedFields };

@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 
 import { FieldError, LargeFigure, useFormatters } from '../../ui';
-import { ConvertedAmount } from './converted-amount';
-import type { ResponsiveFieldProps } from './transaction-form';
+import { ConvertedAmount } from '../transaction-form/converted-amount';
+import type { ResponsiveFieldProps } from '../transaction-form/transaction-form';
 
 type AmountDisplayProps = ResponsiveFieldProps & { stored?: Transaction };
 

@@ -5,11 +5,11 @@ import type { LocalTransaction } from '../../sync/transaction-overlay';
 import { useFormatters } from '../../ui';
 import { useAccount, useReplicaView } from '../account/use-account';
 import { usePendingPhoto, usePhotoUploads } from '../attachments/use-photo-uploads';
-import { NotFoundScreen } from '../shell/not-found-screen';
+import { NotFoundScreen } from '../not-found/not-found-screen';
+import { resolveTags } from '../transaction-form/resolve-tags';
+import { type SubmittedFields, toFormValues } from '../transaction-form/transaction-form';
 import { EntryForm } from './entry-form';
 import type { EntryPhoto } from './photo-field';
-import { resolveTags } from './resolve-tags';
-import { type SubmittedFields, toFormValues } from './transaction-form';
 
 function getEntryPhoto(
   { id, attachmentId, documentType }: LocalTransaction,

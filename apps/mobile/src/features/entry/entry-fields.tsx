@@ -4,13 +4,13 @@ import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import { Card, Column, Divider, Row, SPACING } from '../../ui';
+import { CategoryChips } from '../transaction-form/category-field';
+import { CurrencyField } from '../transaction-form/currency-field';
+import { DateField } from '../transaction-form/date-field';
+import { DetailsField } from '../transaction-form/details-field';
+import { MerchantField } from '../transaction-form/merchant-field';
+import type { TransactionForm } from '../transaction-form/transaction-form';
 import { AmountDisplay } from './amount-display';
-import { DetailsField } from './details-field';
-import { CategoryChips } from './fields/category-field';
-import { CurrencyField } from './fields/currency-field';
-import { DateField } from './fields/date-field';
-import { MerchantField } from './fields/merchant-field';
-import type { TransactionForm } from './transaction-form';
 
 type EntryFieldsProps = { form: TransactionForm; stored?: Transaction; isCompact: boolean; repeatField: ReactNode };
 

@@ -10,24 +10,24 @@ import {
   navigateBack,
   playSuccessHaptic,
   playWarningHaptic,
+  SAVE_FAILED_MESSAGE,
   Screen,
   ScreenHeader,
   showToast,
   UnsavedChangesGuard,
+  useIsCompactLayout,
+  useLeaveScreen,
 } from '../../ui';
 import { RepeatField } from '../recurring/repeat-field';
-import { EntryFields } from './entry-fields';
-import { TypeField } from './fields/type-fields';
-import { Keypad } from './keypad';
-import { type EntryPhoto, PhotoField } from './photo-field';
 import {
-  SAVE_FAILED_MESSAGE,
   type SubmittedFields,
   type TransactionFormValues,
   useTransactionForm,
-} from './transaction-form';
-import { useIsCompactLayout } from './use-is-compact-layout';
-import { useLeaveScreen } from './use-leave-screen';
+} from '../transaction-form/transaction-form';
+import { TypeField } from '../transaction-form/type-fields';
+import { EntryFields } from './entry-fields';
+import { Keypad } from './keypad';
+import { type EntryPhoto, PhotoField } from './photo-field';
 
 type EntryFormProps = {
   initialValues: TransactionFormValues;

@@ -16,8 +16,8 @@ import {
   useColors,
   useFormatters,
 } from '../../ui';
+import type { ResponsiveFieldProps } from '../transaction-form/transaction-form';
 import { applyKey, BACKSPACE_KEY } from './keypad-input';
-import type { ResponsiveFieldProps } from './transaction-form';
 
 const KEY_HEIGHT_TO_WINDOW_RATIO = 0.066;
 

@@ -7,10 +7,10 @@ import { useAccount, useReplicaView } from '../account/use-account';
 import { usePhotoUploads } from '../attachments/use-photo-uploads';
 import { getInitialCurrency } from '../currencies/recent-currencies';
 import { buildRepeatMutation } from '../recurring/rule-mutations';
+import { resolveTags } from '../transaction-form/resolve-tags';
+import { createBlankValues, type SubmittedFields, toFormValues } from '../transaction-form/transaction-form';
 import { EntryForm } from './entry-form';
 import type { EntryPhoto } from './photo-field';
-import { resolveTags } from './resolve-tags';
-import { createBlankValues, type SubmittedFields, toFormValues } from './transaction-form';
 
 export type NewEntryParameters = {
   /** Starts from a copy of this transaction, dated today. */

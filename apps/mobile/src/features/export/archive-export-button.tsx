@@ -18,9 +18,9 @@ import {
   useFormatters,
   useSheet,
 } from '../../ui';
+import { OfflineBanner } from '../account/offline-banner';
 import { useIsOffline } from '../account/use-account';
 import { formatPeriod } from '../charts/chart-formats';
-import { OfflineBanner } from '../settings/offline-banner';
 import { type ArchiveProgress, RejectedChangesError } from './share-archive';
 import { useArchiveExport } from './use-archive-export';
 

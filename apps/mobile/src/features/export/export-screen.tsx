@@ -3,10 +3,9 @@ import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { type ReactNode, useMemo } from 'react';
 
-import { Chevron, IconTile, ListRow, useFormatters } from '../../ui';
+import { Chevron, IconTile, ListRow, SettingsSection, useFormatters } from '../../ui';
 import { useReplicaView } from '../account/use-account';
-import { SettingsSection } from '../settings/settings-section';
-import { openTransactionList } from '../transactions/transaction-list-route';
+import { openTransactionList } from '../history/transaction-list-route';
 import { ScopedScreen } from './scoped-screen';
 
 function ArchiveContents({ scope }: { scope: ReportScope }): ReactNode {

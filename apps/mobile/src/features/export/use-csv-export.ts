@@ -4,7 +4,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useDeviceAdapters } from '../../device/device-adapters';
 import { showToast, useFormatters } from '../../ui';
 import { useAccount } from '../account/use-account';
-import { queryHistory } from '../transactions/transaction-query';
+import { queryHistory } from '../history/transaction-query';
 import { formatCsv } from './format-csv';
 
 type CsvExport = { exportCsv: (filter: TransactionFilter) => void; isExporting: boolean };

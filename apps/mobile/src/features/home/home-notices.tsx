@@ -8,7 +8,7 @@ import type { ReactNode } from 'react';
 import { Banner, useFormatters } from '../../ui';
 import { useIsOffline, useReplicaView } from '../account/use-account';
 import { useReviewItems } from '../drafts/use-review-items';
-import { RejectionsBanner } from '../transactions/rejections/rejections-banner';
+import { RejectionsBanner } from '../rejections/rejections-banner';
 import { TrialNotice } from './trial-notice';
 
 export function HomeNotices(): ReactNode {

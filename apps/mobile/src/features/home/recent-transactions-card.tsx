@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { Button, Card, Row, SPACING, Text, useFormatters } from '../../ui';
 import { useReplicaView } from '../account/use-account';
-import { openTransactionList } from '../transactions/transaction-list-route';
+import { openTransactionList } from '../history/transaction-list-route';
 import { TransactionRow } from '../transactions/transaction-row';
 
 const RECENT_TRANSACTION_COUNT = 5;

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 
 import { Button, Screen, ScreenHeader, ScreenIntro, TextField, useFormatters } from '../../ui';
-import { createAmountResolver } from '../entry/amount-resolver';
+import { createAmountResolver } from '../transaction-form/amount-resolver';
 import { useOnboardingCompletion } from './use-onboarding-completion';
 
 export function BudgetStepScreen(): ReactNode {

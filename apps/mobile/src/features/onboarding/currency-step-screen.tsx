@@ -5,9 +5,9 @@ import { type ReactNode, useState } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 
 import { Button, Column, Row, ScreenFrame, ScreenIntro, SPACING, Text, useBottomPadding } from '../../ui';
+import { SignOutButton } from '../account/sign-out-button';
 import { useReplicaView } from '../account/use-account';
 import { CurrencyList } from '../currencies/currency-list';
-import { SignOutButton } from '../settings/sign-out-button';
 
 const COMMON_CURRENCIES = ['USD', 'EUR', 'GBP'];
 

@@ -6,9 +6,19 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 
 import { useDeviceAdapters } from '../../device/device-adapters';
-import { ConfirmSheet, IconButton, IconTile, ListRow, Row, Skeleton, SPACING, useFormatters, useSheet } from '../../ui';
-import { SettingsRow } from '../settings/settings-row';
-import { SettingsSection } from '../settings/settings-section';
+import {
+  ConfirmSheet,
+  IconButton,
+  IconTile,
+  ListRow,
+  Row,
+  SettingsRow,
+  SettingsSection,
+  Skeleton,
+  SPACING,
+  useFormatters,
+  useSheet,
+} from '../../ui';
 import { usePasskeyRegistration, usePasskeyRemoval, usePasskeys } from './passkey-requests';
 
 function PasskeyRow({ passkey }: { passkey: Passkey }): ReactNode {

@@ -16,11 +16,11 @@ import {
   Row,
   Screen,
   ScreenHeader,
+  SettingsSection,
   Text,
   useFormatters,
 } from '../../ui';
 import { useReplicaView } from '../account/use-account';
-import { SettingsSection } from '../settings/settings-section';
 import { openRuleEditor } from './recurring-routes';
 import { RuleRow } from './rule-row';
 

@@ -5,7 +5,7 @@ import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import { Chip, Icon, IconButton, SPACING, useSheet } from '../../ui';
-import type { ResponsiveFieldProps } from '../entry/transaction-form';
+import type { ResponsiveFieldProps } from '../transaction-form/transaction-form';
 import { FREQUENCY_LABELS } from './frequency-labels';
 import { FrequencySheet } from './frequency-sheet';
 

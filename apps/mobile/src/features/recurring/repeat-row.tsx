@@ -1,10 +1,8 @@
 import type { Frequency, Transaction } from '@expense-tracker/domain';
 import type { ReactNode } from 'react';
 
-import { useFormatters, useSheet } from '../../ui';
+import { PickerRow, tryWrite, useFormatters, useSheet } from '../../ui';
 import { useAccount, useReplicaView } from '../account/use-account';
-import { PickerRow } from '../entry/fields/field-row';
-import { tryWrite } from '../entry/try-write';
 import { FREQUENCY_LABELS } from './frequency-labels';
 import { FrequencySheet } from './frequency-sheet';
 import { openRuleEditor } from './recurring-routes';

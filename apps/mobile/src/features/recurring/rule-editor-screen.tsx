@@ -5,7 +5,7 @@ import { type ReactNode, useState } from 'react';
 
 import { useFormatters } from '../../ui';
 import { useAccount, useReplicaView } from '../account/use-account';
-import { NotFoundScreen } from '../shell/not-found-screen';
+import { NotFoundScreen } from '../not-found/not-found-screen';
 import { RuleForm } from './rule-form';
 import { buildRuleUpdate, type RuleValues } from './rule-mutations';
 

@@ -19,16 +19,21 @@ import {
   ScreenHeader,
   showToast,
   SwitchRow,
+  tryWrite,
   UnsavedChangesGuard,
   useFormatters,
+  useLeaveScreen,
   useSheet,
 } from '../../ui';
 import { useAccount, useReplicaView } from '../account/use-account';
-import { TypeField } from '../entry/fields/type-fields';
-import { resolveTags } from '../entry/resolve-tags';
-import { createBlankValues, type SubmittedFields, toFormValues, useTransactionForm } from '../entry/transaction-form';
-import { tryWrite } from '../entry/try-write';
-import { useLeaveScreen } from '../entry/use-leave-screen';
+import { resolveTags } from '../transaction-form/resolve-tags';
+import {
+  createBlankValues,
+  type SubmittedFields,
+  toFormValues,
+  useTransactionForm,
+} from '../transaction-form/transaction-form';
+import { TypeField } from '../transaction-form/type-fields';
 import { type RuleValues, toTransactionFields } from './rule-mutations';
 import { ScheduleFields } from './schedule-fields';
 import { TemplateFields } from './template-fields';

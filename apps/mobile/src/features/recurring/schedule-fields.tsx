@@ -9,9 +9,7 @@ import {
 import type { ReactNode } from 'react';
 
 import { useDeviceAdapters } from '../../device/device-adapters';
-import { RowGroup, SegmentedControl, useFormatters, useSheet } from '../../ui';
-import { PickerRow } from '../entry/fields/field-row';
-import { DetailRow } from '../transaction-detail/detail-row';
+import { DetailRow, PickerRow, RowGroup, SegmentedControl, useFormatters, useSheet } from '../../ui';
 import { FREQUENCY_LABELS } from './frequency-labels';
 
 type ScheduleFieldsProps = {

@@ -2,13 +2,12 @@ import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
-import { Column, Row, RowGroup, SIZES, SPACING } from '../../ui';
-import { DetailsField } from '../entry/details-field';
-import { CategoryField } from '../entry/fields/category-field';
-import { CurrencyField } from '../entry/fields/currency-field';
-import { InputRow } from '../entry/fields/field-row';
-import { MerchantField } from '../entry/fields/merchant-field';
-import type { FieldProps } from '../entry/transaction-form';
+import { Column, InputRow, Row, RowGroup, SIZES, SPACING } from '../../ui';
+import { CategoryField } from '../transaction-form/category-field';
+import { CurrencyField } from '../transaction-form/currency-field';
+import { DetailsField } from '../transaction-form/details-field';
+import { MerchantField } from '../transaction-form/merchant-field';
+import type { FieldProps } from '../transaction-form/transaction-form';
 
 function AmountField({ form }: FieldProps): ReactNode {
   const { field, fieldState } = useController({ control: form.control, name: 'amount' });

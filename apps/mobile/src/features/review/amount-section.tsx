@@ -11,6 +11,8 @@ import {
   type ChipVariant,
   Column,
   FieldError,
+  FieldFrame,
+  type FieldMark,
   FONT_FAMILIES,
   Row,
   RowGroup,
@@ -18,14 +20,14 @@ import {
   SPACING,
   Text,
   TextInput,
+  UncertaintyNotice,
   useFormatters,
   useSheet,
 } from '../../ui';
-import { ConvertedAmount } from '../entry/converted-amount';
-import { CurrencyField } from '../entry/fields/currency-field';
-import { FieldFrame, UncertaintyNotice } from '../entry/fields/field-row';
-import { RefundField, TYPE_LABELS, TypeField } from '../entry/fields/type-fields';
-import type { FieldMark, FieldProps, TransactionForm } from '../entry/transaction-form';
+import { ConvertedAmount } from '../transaction-form/converted-amount';
+import { CurrencyField } from '../transaction-form/currency-field';
+import type { FieldProps, TransactionForm } from '../transaction-form/transaction-form';
+import { RefundField, TYPE_LABELS, TypeField } from '../transaction-form/type-fields';
 
 type AmountSectionProps = {
   form: TransactionForm;

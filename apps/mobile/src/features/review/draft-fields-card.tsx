@@ -4,14 +4,14 @@ import type { ReactNode } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 
 import { RowGroup } from '../../ui';
-import { ChargedAmountField } from '../charged-amount/charged-amount-field';
-import { CategoryField } from '../entry/fields/category-field';
-import { DateField } from '../entry/fields/date-field';
-import { MerchantField } from '../entry/fields/merchant-field';
-import { NoteField } from '../entry/fields/note-field';
-import { TagsField } from '../entry/fields/tags-field';
-import { TaxField } from '../entry/fields/tax-field';
-import type { TransactionForm } from '../entry/transaction-form';
+import { CategoryField } from '../transaction-form/category-field';
+import { ChargedAmountField } from '../transaction-form/charged-amount-field';
+import { DateField } from '../transaction-form/date-field';
+import { MerchantField } from '../transaction-form/merchant-field';
+import { NoteField } from '../transaction-form/note-field';
+import { TagsField } from '../transaction-form/tags-field';
+import { TaxField } from '../transaction-form/tax-field';
+import type { TransactionForm } from '../transaction-form/transaction-form';
 import { AmountSection } from './amount-section';
 import { getFieldMark, hasOwnDocument, REQUIRED_FIELDS } from './draft-values';
 

@@ -8,15 +8,15 @@ import {
   playWarningHaptic,
   Row,
   Screen,
+  tryWrite,
   UnsavedChangesGuard,
   useFormatters,
+  useLeaveScreen,
   useSheet,
 } from '../../ui';
 import type { ReviewedDraft } from '../drafts/resolve-draft';
 import { useDraftActions } from '../drafts/use-draft-actions';
-import { type SubmittedFields, useTransactionForm } from '../entry/transaction-form';
-import { tryWrite } from '../entry/try-write';
-import { useLeaveScreen } from '../entry/use-leave-screen';
+import { type SubmittedFields, useTransactionForm } from '../transaction-form/transaction-form';
 import { BatchSummary } from './batch-summary';
 import { DiscardSheet } from './discard-sheet';
 import { DraftFieldsCard } from './draft-fields-card';

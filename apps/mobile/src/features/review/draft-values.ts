@@ -7,8 +7,9 @@ import {
   isLowConfidence,
 } from '@expense-tracker/domain';
 
+import type { FieldMark } from '../../ui';
 import type { ReviewedFields } from '../drafts/resolve-draft';
-import type { FieldMark, SubmittedFields, TransactionFormValues } from '../entry/transaction-form';
+import type { SubmittedFields, TransactionFormValues } from '../transaction-form/transaction-form';
 
 type FieldState = { value: string | null; isConfirmed: boolean };
 

@@ -13,7 +13,7 @@ import { useWatch } from 'react-hook-form';
 import { Banner, Button, Text, useFormatters, useSheet } from '../../ui';
 import { useReplicaView } from '../account/use-account';
 import { ChargedAmountOffer } from '../charged-amount/charged-amount-offer';
-import type { TransactionForm } from '../entry/transaction-form';
+import type { TransactionForm } from '../transaction-form/transaction-form';
 import { hasOwnDocument } from './draft-values';
 import { DuplicateSheet } from './duplicate-sheet';
 import { findDuplicates } from './find-duplicates';

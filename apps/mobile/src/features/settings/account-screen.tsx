@@ -6,12 +6,23 @@ import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
 import type { ReactNode } from 'react';
 
 import { getErrorMessage } from '../../api/network-error';
-import { Card, Column, ConfirmSheet, IconTile, Row, Screen, ScreenHeader, showToast, Text, useSheet } from '../../ui';
+import {
+  Card,
+  Column,
+  ConfirmSheet,
+  IconTile,
+  Row,
+  Screen,
+  ScreenHeader,
+  SettingsRow,
+  SettingsSection,
+  showToast,
+  Text,
+  useSheet,
+} from '../../ui';
+import { SignOutSheet } from '../account/sign-out-sheet';
 import { useAccount, useReplicaView } from '../account/use-account';
 import { BusinessNameSheet } from './business-name-sheet';
-import { SettingsRow } from './settings-row';
-import { SettingsSection } from './settings-section';
-import { SignOutSheet } from './sign-out-sheet';
 
 function OtherDevicesRow(): ReactNode {
   const { api } = useAccount();

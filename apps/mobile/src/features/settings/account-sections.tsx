@@ -6,9 +6,8 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 
+import { SettingsRow, SettingsSection } from '../../ui';
 import { useReplicaView } from '../account/use-account';
-import { SettingsRow } from './settings-row';
-import { SettingsSection } from './settings-section';
 
 export function AccountSections(): ReactNode {
   const { email } = useReplicaView().profile;

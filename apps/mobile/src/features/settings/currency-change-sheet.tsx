@@ -5,11 +5,21 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { getErrorMessage } from '../../api/network-error';
-import { Button, Column, ListRow, Sheet, type SheetControl, showToast, SPACING, Text, useFormatters } from '../../ui';
+import {
+  Button,
+  Column,
+  ListRow,
+  SettingsSection,
+  Sheet,
+  type SheetControl,
+  showToast,
+  SPACING,
+  Text,
+  useFormatters,
+} from '../../ui';
+import { OfflineBanner } from '../account/offline-banner';
 import { saveProfile } from '../account/save-profile';
 import { useAccount, useIsOffline, useReplicaView } from '../account/use-account';
-import { OfflineBanner } from './offline-banner';
-import { SettingsSection } from './settings-section';
 
 function ConvertedBudgetRow({ budget, currency }: { budget: Budget; currency: string }): ReactNode {
   const { formatOriginalAmount } = useFormatters();

@@ -4,10 +4,8 @@ import FolderArchive from 'lucide-react-native/icons/folder-archive';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
 
-import { Screen, ScreenHeader } from '../../ui';
+import { Screen, ScreenHeader, SettingsRow, SettingsSection } from '../../ui';
 import { useCsvExport } from '../export/use-csv-export';
-import { SettingsRow } from './settings-row';
-import { SettingsSection } from './settings-section';
 
 export function DataScreen(): ReactNode {
   const { exportCsv, isExporting } = useCsvExport();

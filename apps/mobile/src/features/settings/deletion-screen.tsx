@@ -15,14 +15,14 @@ import {
   Screen,
   ScreenHeader,
   ScreenIntro,
+  SettingsRow,
   showToast,
   TextField,
 } from '../../ui';
+import { OfflineBanner } from '../account/offline-banner';
 import { useAccount, useIsOffline, useReplicaView } from '../account/use-account';
 import { useSessionManager } from '../account/use-session';
 import { useCsvExport } from '../export/use-csv-export';
-import { OfflineBanner } from './offline-banner';
-import { SettingsRow } from './settings-row';
 
 export function DeletionScreen(): ReactNode {
   const { billing } = useDeviceAdapters();

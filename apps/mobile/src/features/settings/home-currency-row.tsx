@@ -1,11 +1,10 @@
 import Globe from 'lucide-react-native/icons/globe';
 import { type ReactNode, useState } from 'react';
 
-import { useSheet } from '../../ui';
+import { SettingsRow, useSheet } from '../../ui';
 import { useReplicaView } from '../account/use-account';
 import { CurrencySheet } from '../currencies/currency-sheet';
 import { CurrencyChangeSheet } from './currency-change-sheet';
-import { SettingsRow } from './settings-row';
 
 export function HomeCurrencyRow(): ReactNode {
   const { homeCurrency } = useReplicaView().profile;

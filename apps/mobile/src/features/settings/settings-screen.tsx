@@ -5,12 +5,10 @@ import Tag from 'lucide-react-native/icons/tag';
 import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactNode } from 'react';
 
-import { Screen, ScreenHeader } from '../../ui';
+import { Screen, ScreenHeader, SettingsRow, SettingsSection } from '../../ui';
 import { AccountSections } from './account-sections';
 import { HomeCurrencyRow } from './home-currency-row';
 import { PlanCard } from './plan-card';
-import { SettingsRow } from './settings-row';
-import { SettingsSection } from './settings-section';
 
 export function SettingsScreen(): ReactNode {
   return (

@@ -4,8 +4,8 @@ import { useStore } from 'zustand';
 
 import { getErrorMessage } from '../../api/network-error';
 import { Button, Column, EmptyState, IconTile, Screen, Skeleton, TabHeader } from '../../ui';
+import { SignOutButton } from '../account/sign-out-button';
 import { useAccount } from '../account/use-account';
-import { SignOutButton } from '../settings/sign-out-button';
 
 export function FirstSyncScreen(): ReactNode {
   const { syncClient } = useAccount();

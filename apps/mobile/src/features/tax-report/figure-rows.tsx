@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { Column, SIZES, SPACING, Text, Touchable, useColors, useFormatters } from '../../ui';
 import { useReplicaView } from '../account/use-account';
 import { BreakdownRow } from '../charts/breakdown-row';
-import { openTransactionList } from '../transactions/transaction-list-route';
+import { openTransactionList } from '../history/transaction-list-route';
 
 type FigureRowProps = { title: string; figure: ReportFigure; leading: ReactNode };
 

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { BrandCard, Divider, MoneyFigure, Row, SIZES, Text, Touchable, useFormatters } from '../../ui';
 import { useReplicaView } from '../account/use-account';
 import { formatPeriod } from '../charts/chart-formats';
-import { openTransactionList } from '../transactions/transaction-list-route';
+import { openTransactionList } from '../history/transaction-list-route';
 
 function TaxFigure({ title, figure }: { title: string; figure: ReportFigure }): ReactNode {
   const { homeCurrency } = useReplicaView().profile;

@@ -8,7 +8,7 @@ import { useAccount } from '../account/use-account';
 import { PdfCard } from '../attachments/pdf-card';
 import { StoredPhotoCard } from '../attachments/photo-card';
 import { usePendingPhoto } from '../attachments/use-photo-uploads';
-import { RejectionCard } from '../transactions/rejections/rejection-card';
+import { RejectionCard } from '../rejections/rejection-card';
 
 function PendingPhoto({ upload: { id, status, error } }: { upload: Upload }): ReactNode {
   const { uploadQueue } = useAccount();

@@ -2,13 +2,12 @@ import { getAbsoluteValue, resolveCategory, type TransactionSource } from '@expe
 import type { ReactNode } from 'react';
 
 import type { LocalTransaction } from '../../sync/transaction-overlay';
-import { Badge, RowGroup, useFormatters } from '../../ui';
+import { Badge, DetailRow, RowGroup, useFormatters } from '../../ui';
 import { useReplicaView } from '../account/use-account';
 import { ChargedAmountRow } from '../charged-amount/charged-amount-row';
 import { ConversionCostRow } from '../charged-amount/conversion-cost-row';
-import { TYPE_LABELS } from '../entry/fields/type-fields';
 import { RepeatRow } from '../recurring/repeat-row';
-import { DetailRow } from './detail-row';
+import { TYPE_LABELS } from '../transaction-form/type-fields';
 import { formatRate } from './format-rate';
 
 type DetailFieldsProps = { transaction: LocalTransaction };

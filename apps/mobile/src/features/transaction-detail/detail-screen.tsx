@@ -15,11 +15,11 @@ import {
   Screen,
   ScreenHeader,
   showToast,
+  tryWrite,
   useSheet,
 } from '../../ui';
 import { useAccount, useReplicaView } from '../account/use-account';
-import { tryWrite } from '../entry/try-write';
-import { RejectionCard } from '../transactions/rejections/rejection-card';
+import { RejectionCard } from '../rejections/rejection-card';
 import { DetailAttachment } from './detail-attachment';
 import { DetailFields } from './detail-fields';
 import { DetailSummary } from './detail-summary';

@@ -4,8 +4,8 @@ import { StyleSheet } from 'react-native';
 
 import { Button, Card, EmptyState, IconTile, SIZES, Skeleton, SPACING } from '../../ui';
 import { NoTransactionsCard } from '../add/no-transactions-card';
+import type { TransactionQuery } from '../history/transaction-query';
 import { isFilterEmpty } from './filters/filter-chips';
-import type { TransactionQuery } from './transaction-query';
 
 type ListEmptyStateProps = { query: TransactionQuery; onClearFilter: () => void };
 

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Row, SIZES, Skeleton, Text, Touchable, useFormatters } from '../../ui';
+import type { TransactionQuery } from '../history/transaction-query';
 import type { Selection } from './bulk-edit/use-selection';
-import type { TransactionQuery } from './transaction-query';
 
 type ListSummaryProps = { query: TransactionQuery; selection: Selection };
 

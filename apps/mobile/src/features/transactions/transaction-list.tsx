@@ -5,9 +5,9 @@ import { StyleSheet, View } from 'react-native';
 import { Divider, RADII, Row, SPACING, Text, useBottomPadding, useColors, useFormatters } from '../../ui';
 import { SyncRefreshControl } from '../account/sync-refresh-control';
 import { useReplicaView } from '../account/use-account';
+import type { TransactionQuery } from '../history/transaction-query';
 import type { Selection } from './bulk-edit/use-selection';
 import { buildListItems, type DayItem, type ListItem, type TransactionItem } from './list-items';
-import type { TransactionQuery } from './transaction-query';
 import { TransactionRow } from './transaction-row';
 
 type TransactionListProps = { query: TransactionQuery; selection: Selection; emptyState: ReactElement };

@@ -4,7 +4,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { TEST_IDS, TODAY } from '../../../test/build-pull-response';
 import { failConnection, rejectMutations } from '../../../test/fake-api';
 import { advanceTimers, fillInput, renderApp, tapControl } from '../../../test/render-app';
-import { openTransactionList } from './transaction-list-route';
+import { openTransactionList } from '../history/transaction-list-route';
 
 const CAFE = buildTransaction({
   merchant: 'Café Linden',

@@ -4,7 +4,10 @@ import { type ReactNode, useDeferredValue, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Column, ScreenFrame, ScreenHeader, SearchField, SPACING, TabHeader, useBottomPadding } from '../../ui';
-import { NotFoundScreen } from '../shell/not-found-screen';
+import { useTransactionListRoute } from '../history/transaction-list-route';
+import { EMPTY_FILTER, useTransactionQuery } from '../history/use-transaction-query';
+import { NotFoundScreen } from '../not-found/not-found-screen';
+import { RejectionsBanner } from '../rejections/rejections-banner';
 import { BulkActions } from './bulk-edit/bulk-actions';
 import { SelectionHeader } from './bulk-edit/selection-header';
 import { useSelection } from './bulk-edit/use-selection';
@@ -13,10 +16,7 @@ import { FilterBar } from './filters/filter-bar';
 import { isFilterEmpty } from './filters/filter-chips';
 import { ListEmptyState } from './list-empty-state';
 import { ListSummary } from './list-summary';
-import { RejectionsBanner } from './rejections/rejections-banner';
 import { TransactionList } from './transaction-list';
-import { useTransactionListRoute } from './transaction-list-route';
-import { EMPTY_FILTER, useTransactionQuery } from './use-transaction-query';
 
 type TransactionsViewProps = { initialTitle?: string; initialFilter: TransactionFilter; isTab?: boolean };
 

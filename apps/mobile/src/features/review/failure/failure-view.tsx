@@ -3,8 +3,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Column, EmptyState, Icon, IconTile, RADII, useColors } from '../../../ui';
-import { useIsCompactLayout } from '../../entry/use-is-compact-layout';
+import { Column, EmptyState, Icon, IconTile, RADII, useColors, useIsCompactLayout } from '../../../ui';
 import { BatchIllustration } from '../batch-illustration';
 import { TranscriptCard } from '../transcript-card';
 import { FailureActions, type Retry } from './failure-actions';

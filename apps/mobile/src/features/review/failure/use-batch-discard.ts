@@ -1,8 +1,8 @@
 import type { Draft } from '@expense-tracker/domain';
 
+import { tryWrite } from '../../../ui';
 import { useAccount } from '../../account/use-account';
 import { useDraftActions } from '../../drafts/use-draft-actions';
-import { tryWrite } from '../../entry/try-write';
 import { useReviewRoute } from '../review-route';
 
 /** Returns a function that discards the failed batch, then navigates. Without `draft`, the upload itself failed. */

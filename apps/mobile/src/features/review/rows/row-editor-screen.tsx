@@ -11,9 +11,9 @@ import {
   ScreenHeader,
   UnsavedChangesGuard,
   useFormatters,
+  useLeaveScreen,
 } from '../../../ui';
-import { type SubmittedFields, useTransactionForm } from '../../entry/transaction-form';
-import { useLeaveScreen } from '../../entry/use-leave-screen';
+import { type SubmittedFields, useTransactionForm } from '../../transaction-form/transaction-form';
 import { DraftFieldsCard } from '../draft-fields-card';
 import { toDraftFormValues, toReviewedFields } from '../draft-values';
 import { type RowEditorRequest, rowEditorStore } from './row-editor-route';

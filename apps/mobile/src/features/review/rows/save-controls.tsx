@@ -8,14 +8,14 @@ import {
   Row,
   showToast,
   Text,
+  tryWrite,
   UnsavedChangesGuard,
   useFormatters,
+  useIsCompactLayout,
+  useLeaveScreen,
   useSheet,
 } from '../../../ui';
 import { useDraftActions } from '../../drafts/use-draft-actions';
-import { tryWrite } from '../../entry/try-write';
-import { useIsCompactLayout } from '../../entry/use-is-compact-layout';
-import { useLeaveScreen } from '../../entry/use-leave-screen';
 import { useReviewRoute } from '../review-route';
 import { type ReviewRow, toReviewedDraft } from './review-row';
 import type { RowActions } from './use-review-rows';

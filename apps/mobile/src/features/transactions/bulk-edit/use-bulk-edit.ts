@@ -2,10 +2,9 @@ import type { Category } from '@expense-tracker/domain';
 import { difference } from 'es-toolkit';
 
 import { categorizeTransactions, deleteTransactions, tagTransactions } from '../../../sync/bulk-mutations';
-import { showToast, useFormatters } from '../../../ui';
+import { showToast, tryWrite, useFormatters } from '../../../ui';
 import { useAccount } from '../../account/use-account';
-import { resolveTagIds } from '../../entry/resolve-tags';
-import { tryWrite } from '../../entry/try-write';
+import { resolveTagIds } from '../../transaction-form/resolve-tags';
 import type { Selection } from './use-selection';
 
 type BulkEditActions = {

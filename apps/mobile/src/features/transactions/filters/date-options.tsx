@@ -11,8 +11,7 @@ import type { ReactNode } from 'react';
 
 import { useDeviceAdapters } from '../../../device/device-adapters';
 import type { DatePickerProps } from '../../../device/native-date-picker';
-import { Button, Chip, ChipGroup, RowGroup, useFormatters, useSheet } from '../../../ui';
-import { PickerRow } from '../../entry/fields/field-row';
+import { Button, Chip, ChipGroup, PickerRow, RowGroup, useFormatters, useSheet } from '../../../ui';
 import type { FilterOptionsProps } from './filter-options';
 
 type BoundaryRowProps = Omit<DatePickerProps, 'isOpen' | 'onClose'> & { isSet: boolean };

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 
 import { Button, CategoryGlyph, Chip, ChipGroup, OptionRow, RowGroup, Text } from '../../../ui';
 import { useReplicaView } from '../../account/use-account';
-import { useTransactionQuery } from '../use-transaction-query';
+import { useTransactionQuery } from '../../history/use-transaction-query';
 import { type FilterProps, type ListField, TYPE_PLURAL_LABELS } from './filter-chips';
 
 export type FilterOptionsProps = FilterProps & { onDone: () => void };

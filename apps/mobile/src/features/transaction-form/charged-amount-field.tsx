@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 
+import { InputRow } from '../../ui';
 import { useReplicaView } from '../account/use-account';
-import { InputRow } from '../entry/fields/field-row';
-import type { TransactionForm } from '../entry/transaction-form';
 import { getChargeLabel } from './charge-texts';
+import type { TransactionForm } from './transaction-form';
 
 export function ChargedAmountField({ form, autoFocus }: { form: TransactionForm; autoFocus?: boolean }): ReactNode {
   const { homeCurrency } = useReplicaView().profile;

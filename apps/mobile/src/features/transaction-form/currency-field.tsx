@@ -2,9 +2,9 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
-import { Chip, type ChipVariant, useSheet } from '../../../ui';
-import { CurrencySheet } from '../../currencies/currency-sheet';
-import { type TransactionForm, USER_CHOICE_OPTIONS } from '../transaction-form';
+import { Chip, type ChipVariant, useSheet } from '../../ui';
+import { CurrencySheet } from '../currencies/currency-sheet';
+import { type TransactionForm, USER_CHOICE_OPTIONS } from './transaction-form';
 
 export function CurrencyField({ form, variant }: { form: TransactionForm; variant?: ChipVariant }): ReactNode {
   const currency = useWatch({ control: form.control, name: 'currency' });

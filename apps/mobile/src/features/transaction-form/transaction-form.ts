@@ -11,9 +11,9 @@ import { useForm, type UseFormReturn } from 'react-hook-form';
 import { array, string } from 'yup';
 
 import type { ReplicaView } from '../../sync/replica-view';
-import { useFormatters } from '../../ui';
-import { useStaleChargeRemoval } from '../charged-amount/use-stale-charge-removal';
+import { type FieldMark, useFormatters } from '../../ui';
 import { createAmountResolver } from './amount-resolver';
+import { useStaleChargeRemoval } from './use-stale-charge-removal';
 
 /** Validated fields. Tags are named, because a new one is created only when the transaction is saved. */
 export type SubmittedFields = Omit<TransactionFields, 'tagIds'> & { tagNames: string[] };
@@ -27,9 +27,6 @@ export type TransactionFormValues = Omit<SubmittedFields, 'type' | 'taxAmount' |
 
 export type TransactionForm = UseFormReturn<TransactionFormValues, unknown, SubmittedFields>;
 
-/** How Review marks a field that the user has not changed yet. */
-export type FieldMark = 'uncertain' | 'missing';
-
 export type FieldProps = { form: TransactionForm; mark?: FieldMark };
 
 /** For a field that has a smaller form on a short screen. */
@@ -37,8 +34,6 @@ export type ResponsiveFieldProps = FieldProps & { isCompact?: boolean };
 
 /** `setValue` options for a value that the user picked. Picking the current value again confirms it. */
 export const USER_CHOICE_OPTIONS = { shouldDirty: true, shouldTouch: true, shouldValidate: true };
-
-export const SAVE_FAILED_MESSAGE = "Couldn't save. Check your phone's free space and try again.";
 
 /** The form behind manual entry, editing and Review. */
 export function useTransactionForm(defaultValues: TransactionFormValues): TransactionForm {

@@ -3,15 +3,14 @@ import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { type ReactNode, useState } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 
-import { Button, Chip, Column, Icon, RowGroup, Sheet, useSheet } from '../../ui';
+import { Button, Chip, Column, Icon, PickerRow, RowGroup, Sheet, useSheet } from '../../ui';
 import { useReplicaView } from '../account/use-account';
-import { ChargedAmountField } from '../charged-amount/charged-amount-field';
-import { PickerRow } from './fields/field-row';
-import { NoteField } from './fields/note-field';
-import { TagsField } from './fields/tags-field';
-import { TaxField } from './fields/tax-field';
-import { RefundField } from './fields/type-fields';
+import { ChargedAmountField } from './charged-amount-field';
+import { NoteField } from './note-field';
+import { TagsField } from './tags-field';
+import { TaxField } from './tax-field';
 import type { ResponsiveFieldProps } from './transaction-form';
+import { RefundField } from './type-fields';
 
 type DetailsFieldProps = ResponsiveFieldProps & { allowsCharge?: boolean };
 

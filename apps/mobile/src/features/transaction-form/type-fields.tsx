@@ -2,8 +2,8 @@ import { TRANSACTION_TYPES, type TransactionType } from '@expense-tracker/domain
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
-import { SegmentedControl, SwitchRow } from '../../../ui';
-import { type FieldProps, USER_CHOICE_OPTIONS } from '../transaction-form';
+import { SegmentedControl, SwitchRow } from '../../ui';
+import { type FieldProps, USER_CHOICE_OPTIONS } from './transaction-form';
 
 type TypeFieldProps = FieldProps & { onChange?: (type: TransactionType) => void };
 

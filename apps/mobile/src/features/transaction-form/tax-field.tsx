@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 
-import type { FieldProps } from '../transaction-form';
-import { InputRow } from './field-row';
+import { InputRow } from '../../ui';
+import type { FieldProps } from './transaction-form';
 
 export function TaxField({ form, mark }: FieldProps): ReactNode {
   const { field, fieldState } = useController({ control: form.control, name: 'taxAmount' });

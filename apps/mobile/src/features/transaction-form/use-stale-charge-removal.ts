@@ -2,7 +2,7 @@ import { isSameMoney, parseAmountInput } from '@expense-tracker/domain';
 import { useEffect } from 'react';
 
 import { useFormatters } from '../../ui';
-import type { TransactionForm } from '../entry/transaction-form';
+import type { TransactionForm } from './transaction-form';
 
 /** Blanks a stored charged amount while the amount or currency differs from the stored one. A typed one stays. */
 export function useStaleChargeRemoval(form: TransactionForm): void {

@@ -18,9 +18,9 @@ import {
   useColors,
   useFormatters,
 } from '../../ui';
-import { getReviewHref } from '../review/review-route';
-import { DRAFT_SOURCES } from './draft-sources';
-import { useReviewItems } from './use-review-items';
+import { DRAFT_SOURCES } from '../drafts/draft-sources';
+import { useReviewItems } from '../drafts/use-review-items';
+import { getReviewHref } from './review-route';
 
 function getBatchTitle({ source, openDraftCount, firstDraft }: OpenBatch): string {
   const sourceName = firstDraft.documentType === 'statement' ? 'Statement' : DRAFT_SOURCES[source].name;

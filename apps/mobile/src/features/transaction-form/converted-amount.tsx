@@ -12,10 +12,9 @@ import {
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
-import { Text, useFormatters } from '../../ui';
+import { Text, UncertaintyNotice, useFormatters } from '../../ui';
 import { useReplicaView } from '../account/use-account';
-import { getChargeLabel } from '../charged-amount/charge-texts';
-import { UncertaintyNotice } from './fields/field-row';
+import { getChargeLabel } from './charge-texts';
 import type { TransactionForm } from './transaction-form';
 
 type ConvertedAmountProps = {

@@ -3,10 +3,9 @@ import Calendar from 'lucide-react-native/icons/calendar';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 
-import { useDeviceAdapters } from '../../../device/device-adapters';
-import { Chip, Icon, useFormatters, useSheet } from '../../../ui';
-import { type ResponsiveFieldProps, USER_CHOICE_OPTIONS } from '../transaction-form';
-import { PickerRow } from './field-row';
+import { useDeviceAdapters } from '../../device/device-adapters';
+import { Chip, Icon, PickerRow, useFormatters, useSheet } from '../../ui';
+import { type ResponsiveFieldProps, USER_CHOICE_OPTIONS } from './transaction-form';
 
 export function DateField({ form, mark, isCompact }: ResponsiveFieldProps): ReactNode {
   const { DatePicker } = useDeviceAdapters();

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { Button, Card, Column, FieldError, Row, Text } from '../../../ui';
+import { Button, Card, Column, FieldError, Row, Text } from '../../ui';
 
 export type RejectionCardProps = {
   title: string;

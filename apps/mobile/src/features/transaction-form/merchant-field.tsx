@@ -4,11 +4,10 @@ import { type ReactNode, useMemo, useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
-import { Chip, ChipBar, SPACING } from '../../../ui';
-import { EMPTY_FILTER, useTransactionQuery } from '../../transactions/use-transaction-query';
-import { listLatestByMerchant, suggestMerchants } from '../merchant-history';
-import type { FieldProps } from '../transaction-form';
-import { InputRow } from './field-row';
+import { Chip, ChipBar, InputRow, SPACING } from '../../ui';
+import { EMPTY_FILTER, useTransactionQuery } from '../history/use-transaction-query';
+import { listLatestByMerchant, suggestMerchants } from './merchant-history';
+import type { FieldProps } from './transaction-form';
 
 export function MerchantField({ form, mark }: FieldProps): ReactNode {
   const { field, fieldState } = useController({ control: form.control, name: 'merchant' });

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 
-import type { FieldProps } from '../transaction-form';
-import { InputRow } from './field-row';
+import { InputRow } from '../../ui';
+import type { FieldProps } from './transaction-form';
 
 export function NoteField({ form }: FieldProps): ReactNode {
   const { field, fieldState } = useController({ control: form.control, name: 'note' });

@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Row, SIZES, SPACING, Text } from '../../ui';
+import { Row } from './layout';
+import { Text } from './text';
+import { SIZES, SPACING } from './theme';
 
 type DetailRowProps = {
   label: string;

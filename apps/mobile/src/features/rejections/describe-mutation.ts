@@ -1,7 +1,7 @@
 import { countMutationRows, type Mutation } from '@expense-tracker/domain';
 
-import type { ReplicaView } from '../../../sync/replica-view';
-import type { Formatters } from '../../../ui';
+import type { ReplicaView } from '../../sync/replica-view';
+import type { Formatters } from '../../ui';
 
 function quoteName(name: string | undefined, fallback: string): string {
   return name ? `“${name}”` : fallback;

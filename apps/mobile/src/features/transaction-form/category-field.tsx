@@ -3,11 +3,10 @@ import { sortBy } from 'es-toolkit';
 import { type ReactNode, useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 
-import { CategoryGlyph, Chip, ChipBar, playSelectionHaptic, useSheet } from '../../../ui';
-import { useReplicaView } from '../../account/use-account';
-import { CategorySheet } from '../../categories/category-sheet';
-import { type FieldProps, type TransactionForm, USER_CHOICE_OPTIONS } from '../transaction-form';
-import { PickerRow } from './field-row';
+import { CategoryGlyph, Chip, ChipBar, PickerRow, playSelectionHaptic, useSheet } from '../../ui';
+import { useReplicaView } from '../account/use-account';
+import { CategorySheet } from '../categories/category-sheet';
+import { type FieldProps, type TransactionForm, USER_CHOICE_OPTIONS } from './transaction-form';
 
 type CategoryChoice = {
   options: Category[];

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactNode } from 'react';
 
-import { Banner, Sheet, useFormatters, useSheet } from '../../../ui';
+import { Banner, Sheet, useFormatters, useSheet } from '../../ui';
 import { RejectionCard } from './rejection-card';
 import { type Rejection, useRejections } from './use-rejections';
 

@@ -1,5 +1,6 @@
-import { showToast } from '../../ui';
-import { SAVE_FAILED_MESSAGE } from './transaction-form';
+import { showToast } from './toast';
+
+export const SAVE_FAILED_MESSAGE = "Couldn't save. Check your phone's free space and try again.";
 
 /** Runs `write`, which queues mutations, and tells the user when the device cannot store them. */
 export function tryWrite(write: () => void): void {

@@ -1,8 +1,8 @@
 import { useStore } from 'zustand';
 
-import type { QueueEntry } from '../../../sync/mutation-queue';
-import { useFormatters } from '../../../ui';
-import { useAccount, useReplicaView } from '../../account/use-account';
+import type { QueueEntry } from '../../sync/mutation-queue';
+import { useFormatters } from '../../ui';
+import { useAccount, useReplicaView } from '../account/use-account';
 import { describeMutation } from './describe-mutation';
 import type { RejectionCardProps } from './rejection-card';
 

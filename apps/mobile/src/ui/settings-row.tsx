@@ -2,7 +2,10 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
-import { Chevron, Icon, ListRow, Text, useColors } from '../../ui';
+import { Icon } from './icon';
+import { Chevron, ListRow } from './list-row';
+import { Text } from './text';
+import { useColors } from './theme';
 
 type SettingsRowProps = {
   icon: LucideIcon;

@@ -3,22 +3,18 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import {
-  Chevron,
-  Column,
-  FieldError,
-  FONT_FAMILIES,
-  Icon,
-  Row,
-  SIZES,
-  SPACING,
-  Text,
-  TextInput,
-  type TextInputProps,
-  Touchable,
-  useColors,
-} from '../../../ui';
-import type { FieldMark } from '../transaction-form';
+import { Icon } from './icon';
+import { Column, Row } from './layout';
+import { Chevron } from './list-row';
+import { Text } from './text';
+import { FieldError } from './text-field';
+import { TextInput, type TextInputProps } from './text-input';
+import { SIZES, SPACING, useColors } from './theme';
+import { Touchable } from './touchable';
+import { FONT_FAMILIES } from './typography';
+
+/** How Review marks a field that the user has not changed yet. */
+export type FieldMark = 'uncertain' | 'missing';
 
 type FieldFrameProps = { mark?: FieldMark; error?: string; children: ReactNode };
 type FieldRowProps = FieldFrameProps & { label: string };

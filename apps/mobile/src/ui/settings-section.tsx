@@ -1,7 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Column, RowGroup, SPACING, Text } from '../../ui';
+import { RowGroup } from './card';
+import { Column } from './layout';
+import { Text } from './text';
+import { SPACING } from './theme';
 
 type SettingsSectionProps = { title?: string; footnote?: string; children: ReactNode };
 

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
 import { ConfirmSheet, type SheetControl, useFormatters } from '../../ui';
-import { useAccount, useReplicaView } from '../account/use-account';
-import { useSessionManager } from '../account/use-session';
+import { useAccount, useReplicaView } from './use-account';
+import { useSessionManager } from './use-session';
 
 /** Counts the writes and files that exist only on this device. */
 function useUnsyncedCount(): number {

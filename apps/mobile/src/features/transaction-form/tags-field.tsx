@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 
-import { Sheet, useSheet } from '../../../ui';
-import { TagPicker } from '../../categories/tag-picker';
-import type { FieldProps } from '../transaction-form';
-import { PickerRow } from './field-row';
+import { PickerRow, Sheet, useSheet } from '../../ui';
+import { TagPicker } from '../categories/tag-picker';
+import type { FieldProps } from './transaction-form';
 
 export function TagsField({ form }: FieldProps): ReactNode {
   const { field } = useController({ control: form.control, name: 'tagNames' });
