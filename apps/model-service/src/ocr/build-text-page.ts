@@ -1,8 +1,9 @@
+import { clamp } from 'es-toolkit';
+
 import { groupSegmentsIntoLines } from '../layout/group-segments';
 import type { TextPage, TextSegment } from '../layout/text-page';
 import { createPageFlattener } from './flatten-page';
 import { getMeanConfidence, getText, type Recognition } from './recognition/recognition';
-import { clampValue } from './statistics';
 import { getRegionCorners } from './text-region';
 
 const MIN_SEGMENT_CONFIDENCE = 0.5;
@@ -15,8 +16,8 @@ export function buildTextPage(recognitions: Recognition[], imageSize: { width: n
     box: flattenRegion(region),
     confidence: getMeanConfidence(glyphs),
     corners: getRegionCorners(region).map(({ x, y }) => ({
-      x: clampValue(x / imageSize.width, 0, 1),
-      y: clampValue(y / imageSize.height, 0, 1),
+      x: clamp(x / imageSize.width, 0, 1),
+      y: clamp(y / imageSize.height, 0, 1),
     })),
   }));
   const legibleSegments = moveToOrigin(segments.filter(({ confidence }) => confidence >= MIN_SEGMENT_CONFIDENCE));

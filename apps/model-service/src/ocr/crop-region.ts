@@ -1,5 +1,6 @@
+import { clamp } from 'es-toolkit';
+
 import type { GrayImage } from './gray-image';
-import { clampValue } from './statistics';
 import { rotatePoint, type TextRegion } from './text-region';
 
 /** A bilinear sample covers two source pixels, so a greater reduction would skip thin strokes. */
@@ -36,7 +37,7 @@ function interpolatePixel({ pixels, width, height }: GrayImage, x: number, y: nu
   const column = Math.floor(x);
   const row = Math.floor(y);
   if (column < 0 || row < 0 || column >= width - 1 || row >= height - 1) {
-    return pixels[clampValue(row, 0, height - 1) * width + clampValue(column, 0, width - 1)] ?? 0;
+    return pixels[clamp(row, 0, height - 1) * width + clamp(column, 0, width - 1)] ?? 0;
   }
   const index = row * width + column;
   const rightWeight = x - column;

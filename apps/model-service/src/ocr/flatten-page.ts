@@ -26,7 +26,7 @@ export function createPageFlattener(regions: TextRegion[]): (region: TextRegion)
 
   return ({ center, width, height }) => {
     const start = rotatePoint(center, -pageAngle);
-    const y = followRow(field, start, middleX);
+    const y = integrateRowSlope(field, start, middleX);
     return { left: start.x - width / 2, top: y - height / 2, right: start.x + width / 2, bottom: y + height / 2 };
   };
 }
@@ -47,7 +47,7 @@ function sampleSlopes({ center, width, height, angle, curvature }: TextRegion, p
 }
 
 /** Returns the y coordinate at `endX` of the row through `start`. */
-function followRow(field: SlopeField, start: Point, endX: number): number {
+function integrateRowSlope(field: SlopeField, start: Point, endX: number): number {
   const stepWidth = (endX - start.x) / INTEGRATION_STEP_COUNT;
   let y = start.y;
   for (let step = 0; step < INTEGRATION_STEP_COUNT; step++) {

@@ -21,16 +21,18 @@ export function isReliableWord({ conf }: RecognizedWord): boolean {
 }
 
 /** True for a merchant of the user where the open decoding has similar words: "blue bottle" for "blue model". */
-function isMisheardMerchant(token: SpokenToken, openWords: RecognizedWord[]): boolean {
-  const heardText = joinWords(openWords.filter((word) => isCovered(word, token.words)));
-  return (
-    token.knownName?.isSaved === true && distance(heardText, token.text) <= MAX_NAME_EDIT_SHARE * token.text.length
-  );
+function isMisrecognizedMerchant(token: SpokenToken, openWords: RecognizedWord[]): boolean {
+  const openText = joinWords(openWords.filter((word) => isCovered(word, token.words)));
+  return token.knownName?.isSaved === true && distance(openText, token.text) <= MAX_NAME_EDIT_SHARE * token.text.length;
 }
 
 /** A decoding that loses an amount usually loses the verb before it too: "payday the" for "paid eighty". */
-function isVerbOfLostAmount(token: SpokenToken, next: SpokenToken | undefined, lostAmounts: SpokenToken[]): boolean {
-  return hasRole(token, 'expense') && next !== undefined && lostAmounts.includes(next);
+function isVerbOfMissedAmount(
+  token: SpokenToken,
+  next: SpokenToken | undefined,
+  missedAmounts: SpokenToken[],
+): boolean {
+  return hasRole(token, 'expense') && next !== undefined && missedAmounts.includes(next);
 }
 
 /**
@@ -45,22 +47,22 @@ export function mergeDecodings(
   const listWords = (tokens: SpokenToken[]): RecognizedWord[] => uniq(tokens.flatMap(({ words }) => words));
   const openWords = listWords(openTokens.filter(({ number }) => !number));
   const biasedWords = listWords(biasedTokens.filter(({ number }) => !number));
-  const lostAmounts = amounts.filter(
+  const missedAmounts = amounts.filter(
     (amount) => !openTokens.some((token) => token.number && hasOverlap(token, amount)),
   );
   const corrections = biasedTokens.filter(
     (token, index) =>
-      isMisheardMerchant(token, openWords) || isVerbOfLostAmount(token, biasedTokens[index + 1], lostAmounts),
+      isMisrecognizedMerchant(token, openWords) || isVerbOfMissedAmount(token, biasedTokens[index + 1], missedAmounts),
   );
-  const layers = [
+  const wordListsByPrecedence = [
     listWords(corrections),
     openWords.filter(isReliableWord),
     biasedWords.filter((word) => word.word !== UNKNOWN_WORD && isReliableWord(word)),
     openWords,
   ];
-  const words = layers.reduce(
-    (kept, layer) => [...kept, ...layer.filter((word) => !isCovered(word, kept))],
-    listWords(amounts),
-  );
-  return sortBy(words, ['start']);
+  const mergedWords = listWords(amounts);
+  for (const words of wordListsByPrecedence) {
+    mergedWords.push(...words.filter((word) => !isCovered(word, mergedWords)));
+  }
+  return sortBy(mergedWords, ['start']);
 }

@@ -21,7 +21,7 @@ const OTHER_CURRENCIES = splitKeywords(
   `euros, euros, euros, euros, pounds, pounds, bucks, bucks, quid, yen, rupees, pesos, francs, rand, baht, yuan,
   canadian dollars, australian dollars, swiss francs`,
 );
-const OPENINGS = splitKeywords(
+const PREFIXES = splitKeywords(
   `paid, paid, paid, i paid, i paid, spent, spent, i spent, just spent, got paid, received, earned, refund of, it was,
   it's, it cost, that was, the total is, the amount is, the bill is, a payment of, about, for, add, charged,
   transferred, bought, the price is, the balance is`,
@@ -38,37 +38,44 @@ const DATES = splitKeywords('today, yesterday, yesterday, last night');
 const PHRASE_COUNT = 5 * NUMBERS.length;
 const UNKNOWN_WORD_COUNT = 100;
 
-function getCyclic(list: readonly string[], index: number): string {
+function getCyclicItem(list: readonly string[], index: number): string {
   return list[index % list.length] ?? '';
 }
 
 function buildAmount(index: number): string {
-  const number = getCyclic(NUMBERS, index);
-  const unit = getCyclic(['a', 'one', 'one', 'a', ...UNITS], index);
-  const currency = index % 3 === 0 ? getCyclic(OTHER_CURRENCIES, index) : 'dollars';
+  const number = getCyclicItem(NUMBERS, index);
+  const unit = getCyclicItem(['a', 'one', 'one', 'a', ...UNITS], index);
+  const currency = index % 3 === 0 ? getCyclicItem(OTHER_CURRENCIES, index) : 'dollars';
   const rareForms = [
     `${unit} hundred ${currency}`,
-    `${number} ${currency} and ${getCyclic(NUMBERS, 2 * index)} cents`,
+    `${number} ${currency} and ${getCyclicItem(NUMBERS, 2 * index)} cents`,
     `${unit} thousand ${currency}`,
-    `${unit} thousand ${getCyclic(UNITS, index)} hundred ${currency}`,
-    `${number} ${getCyclic(['fifty', 'ninety nine', 'point five'], index)}`,
+    `${unit} thousand ${getCyclicItem(UNITS, index)} hundred ${currency}`,
+    `${number} ${getCyclicItem(['fifty', 'ninety nine', 'point five'], index)}`,
   ];
   const plainForm = `${number} ${currency}`;
   const hundreds = [`${unit} hundred and ${plainForm}`, `${unit} hundred ${plainForm}`];
-  return getCyclic([plainForm, plainForm, plainForm, plainForm, ...hundreds, getCyclic(rareForms, index)], index);
+  return getCyclicItem(
+    [plainForm, plainForm, plainForm, plainForm, ...hundreds, getCyclicItem(rareForms, index)],
+    index,
+  );
 }
 
 function buildPhrase(index: number): string {
-  const [opening, amount, purchase] = [getCyclic(OPENINGS, index), buildAmount(index), getCyclic(PURCHASES, index)];
-  const venue = `at ${getCyclic(['a', 'the'], index)} ${getCyclic(VENUES, index)}`;
+  const [prefix, amount, purchase] = [
+    getCyclicItem(PREFIXES, index),
+    buildAmount(index),
+    getCyclicItem(PURCHASES, index),
+  ];
+  const venue = `at ${getCyclicItem(['a', 'the'], index)} ${getCyclicItem(VENUES, index)}`;
   const forms = [
-    `${opening} ${amount} for ${purchase} ${venue}`,
-    `${opening} ${amount} ${getCyclic([`on ${purchase}`, `for ${purchase}`, venue], index)}`,
-    `${opening} ${amount}`,
-    `${purchase} ${amount} ${index % 3 === 1 ? getCyclic(DATES, index) : ''}`.trim(),
+    `${prefix} ${amount} for ${purchase} ${venue}`,
+    `${prefix} ${amount} ${getCyclicItem([`on ${purchase}`, `for ${purchase}`, venue], index)}`,
+    `${prefix} ${amount}`,
+    `${purchase} ${amount} ${index % 3 === 1 ? getCyclicItem(DATES, index) : ''}`.trim(),
     amount,
   ];
-  return getCyclic(forms, index);
+  return getCyclicItem(forms, index);
 }
 
 /** Typical spoken entries, such as "spent twelve dollars for lunch at the cafe". */

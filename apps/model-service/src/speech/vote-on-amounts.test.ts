@@ -9,7 +9,7 @@ function buildTokens(text) {
   return tokenizeSpeech(buildWords(text), buildExtractionContext());
 }
 
-function listWinners(openText, biasedTexts) {
+function listSelectedAmounts(openText, biasedTexts) {
   return voteOnAmounts(buildTokens(openText), biasedTexts.map(buildTokens)).map(({ text }) => text);
 }
 
@@ -26,30 +26,34 @@ describe('haveSameAmounts', () => {
 
 describe('voteOnAmounts', () => {
   it('replaces an amount that two biased decodings read otherwise', () => {
-    expect(listWinners('nine dollars', ['ninety dollars', 'ninety dollars', '[unk]'])).toEqual(['ninety dollars']);
+    expect(listSelectedAmounts('nine dollars', ['ninety dollars', 'ninety dollars', '[unk]'])).toEqual([
+      'ninety dollars',
+    ]);
   });
 
   it('keeps the open amount in a tie', () => {
-    expect(listWinners('nine dollars', ['ninety dollars', 'ninety dollars', 'nine dollars'])).toEqual(['nine dollars']);
+    expect(listSelectedAmounts('nine dollars', ['ninety dollars', 'ninety dollars', 'nine dollars'])).toEqual([
+      'nine dollars',
+    ]);
   });
 
   it('prefers a well-formed amount to two numbers in a row', () => {
     const biasedTexts = Array(3).fill('eight eighty dollars');
 
-    expect(listWinners('is eighty dollars', biasedTexts)).toEqual(['eighty dollars']);
+    expect(listSelectedAmounts('is eighty dollars', biasedTexts)).toEqual(['eighty dollars']);
   });
 
   it('finds an amount in doubtful words', () => {
-    expect(listWinners('payday? learn?', ['eighty dollars', 'eighty dollars'])).toEqual(['eighty dollars']);
+    expect(listSelectedAmounts('payday? learn?', ['eighty dollars', 'eighty dollars'])).toEqual(['eighty dollars']);
   });
 
   it('does not find an amount in certain words without a unanimous vote', () => {
-    expect(listWinners('for scholars', ['four dollars', 'four dollars', '[unk]'])).toEqual([]);
+    expect(listSelectedAmounts('for scholars', ['four dollars', 'four dollars', '[unk]'])).toEqual([]);
   });
 
   it('votes on each amount of a recording separately', () => {
     const biasedTexts = Array(2).fill('[unk] [unk] and sixty euros');
 
-    expect(listWinners('ten dollars and sixteen euros', biasedTexts)).toEqual(['sixty euros', 'ten dollars']);
+    expect(listSelectedAmounts('ten dollars and sixteen euros', biasedTexts)).toEqual(['sixty euros', 'ten dollars']);
   });
 });

@@ -13,19 +13,19 @@ function listAmounts(tokens: SpokenToken[]): SpokenToken[] {
   return tokens.filter(({ number }) => number);
 }
 
-function getReading({ number }: SpokenToken): { value?: string; currency?: string } {
+function getValueAndCurrency({ number }: SpokenToken): { value?: string; currency?: string } {
   return { value: number?.value.toFixed(), currency: number?.currencies?.[0] };
 }
 
 export function haveSameAmounts(first: SpokenToken[], second: SpokenToken[]): boolean {
-  return isEqual(listAmounts(first).map(getReading), listAmounts(second).map(getReading));
+  return isEqual(listAmounts(first).map(getValueAndCurrency), listAmounts(second).map(getValueAndCurrency));
 }
 
 /** Misheard speech often gives a number without a currency, or two numbers in a row, so these count less. */
 function calculateSupport(amount: SpokenToken, allAmounts: SpokenToken[]): number {
-  const { value, currency } = getReading(amount);
+  const { value, currency } = getValueAndCurrency(amount);
   const isWellFormed = currency !== undefined && !amount.number?.isAmbiguous;
-  const readings = allAmounts.filter((other) => hasOverlap(amount, other)).map(getReading);
+  const readings = allAmounts.filter((other) => hasOverlap(amount, other)).map(getValueAndCurrency);
   return sumBy(
     readings.filter((reading) => reading.value === value),
     (reading) => (isWellFormed && reading.currency === currency ? 1 : PARTIAL_SUPPORT),
@@ -33,12 +33,12 @@ function calculateSupport(amount: SpokenToken, allAmounts: SpokenToken[]): numbe
 }
 
 function getMinSupport(amount: SpokenToken, openTokens: SpokenToken[]): number {
-  const isDoubtful = openTokens.some(
+  const isReplaceable = openTokens.some(
     (token) =>
       hasOverlap(token, amount) &&
       (token.number !== undefined || token.words.some(({ conf }) => conf < CERTAIN_WORD_CONFIDENCE)),
   );
-  return isDoubtful ? MIN_SUPPORT : MIN_SUPPORT_AGAINST_CERTAIN_WORDS;
+  return isReplaceable ? MIN_SUPPORT : MIN_SUPPORT_AGAINST_CERTAIN_WORDS;
 }
 
 /** Returns, for each time at which a number was heard, the reading that most decodings support. */
@@ -46,11 +46,11 @@ export function voteOnAmounts(openTokens: SpokenToken[], biasedDecodings: Spoken
   const [openAmounts, biasedAmounts] = [listAmounts(openTokens), biasedDecodings.flatMap(listAmounts)];
   const getSupport = (amount: SpokenToken): number => calculateSupport(amount, [...openAmounts, ...biasedAmounts]);
   const alternatives = biasedAmounts.filter((amount) => getSupport(amount) >= getMinSupport(amount, openTokens));
-  const winners: SpokenToken[] = [];
+  const selectedAmounts: SpokenToken[] = [];
   for (const amount of orderBy([...openAmounts, ...alternatives], [getSupport], ['desc'])) {
-    if (!winners.some((winner) => hasOverlap(winner, amount))) {
-      winners.push(amount);
+    if (!selectedAmounts.some((selected) => hasOverlap(selected, amount))) {
+      selectedAmounts.push(amount);
     }
   }
-  return winners;
+  return selectedAmounts;
 }

@@ -16,7 +16,7 @@ const MAX_SCALE = 2.5;
 const MIN_LINE_HEIGHT = 17.5;
 const TARGET_LINE_HEIGHT = 24;
 const MIN_SECOND_PASS_MAGNIFICATION = 1.2;
-const MAX_LEVEL_ANGLE = Math.PI / 15;
+const MAX_HORIZONTAL_ANGLE = Math.PI / 15;
 const TEXT_AREA_MARGIN_IN_LINES = 4;
 
 /** Detects at a low resolution, which suffices for most receipts. Small or rotated text gets a second pass. */
@@ -27,13 +27,13 @@ export async function detectTextRegions(detector: ImageModel, image: GrayImage):
   const regions = await detectInArea(detector, image, imageArea, firstScale);
 
   const lineHeight = calculateMedian(regions.map((region) => region.height));
-  const isLevel = Math.abs(getPageAngle(regions)) <= MAX_LEVEL_ANGLE;
-  if (isLevel && lineHeight * firstScale >= MIN_LINE_HEIGHT) {
+  const isHorizontal = Math.abs(getPageAngle(regions)) <= MAX_HORIZONTAL_ANGLE;
+  if (isHorizontal && lineHeight * firstScale >= MIN_LINE_HEIGHT) {
     return regions;
   }
   const textArea = regions.length > 0 ? findTextArea(regions, TEXT_AREA_MARGIN_IN_LINES * lineHeight) : imageArea;
   const secondScale = Math.min(TARGET_LINE_HEIGHT / lineHeight, calculateMaxScale(textArea, MAX_PASS_PIXELS));
-  if (isLevel && secondScale < MIN_SECOND_PASS_MAGNIFICATION * firstScale) {
+  if (isHorizontal && secondScale < MIN_SECOND_PASS_MAGNIFICATION * firstScale) {
     return regions;
   }
   return detectInArea(detector, image, textArea, secondScale);

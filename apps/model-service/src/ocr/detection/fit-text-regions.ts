@@ -1,4 +1,6 @@
-import { calculateMean, calculateSum } from '../statistics';
+import { sum } from 'es-toolkit';
+
+import { calculateMean } from '../statistics';
 import { fitRegion, type Point, rotatePoint, type TextRegion } from '../text-region';
 
 type Shape = { outline: Point[]; region: TextRegion };
@@ -53,8 +55,8 @@ function fitCore(outline: Point[], pageAngle: number, pixelSize: number): TextRe
 function fitCurvedCore(outline: Point[], { center, angle }: TextRegion): TextRegion {
   const points = outline.map(({ x, y }) => rotatePoint({ x: x - center.x, y: y - center.y }, -angle));
   const meanSquare = calculateMean(points.map(({ x }) => x ** 2));
-  const covariance = calculateSum(points.map(({ x, y }) => (x ** 2 - meanSquare) * y));
-  const curvature = covariance / calculateSum(points.map(({ x }) => (x ** 2 - meanSquare) ** 2));
+  const covariance = sum(points.map(({ x, y }) => (x ** 2 - meanSquare) * y));
+  const curvature = covariance / sum(points.map(({ x }) => (x ** 2 - meanSquare) ** 2));
   const straightOutline = points
     .map(({ x, y }) => rotatePoint({ x, y: y - curvature * x ** 2 }, angle))
     .map(({ x, y }) => ({ x: center.x + x, y: center.y + y }));
@@ -86,14 +88,14 @@ function getElongation(core: TextRegion, pixelSize: number): number {
 function calculatePrincipalAngle(points: Point[]): number {
   const meanX = calculateMean(points.map(({ x }) => x));
   const meanY = calculateMean(points.map(({ y }) => y));
-  const covariance = calculateSum(points.map(({ x, y }) => (x - meanX) * (y - meanY)));
-  const varianceDifference = calculateSum(points.map(({ x, y }) => (x - meanX) ** 2 - (y - meanY) ** 2));
+  const covariance = sum(points.map(({ x, y }) => (x - meanX) * (y - meanY)));
+  const varianceDifference = sum(points.map(({ x, y }) => (x - meanX) ** 2 - (y - meanY) ** 2));
   return Math.atan2(2 * covariance, varianceDifference) / 2;
 }
 
 /** Averages doubled angles, weighted by width, because an axis is the same after a half turn. */
 function calculateMeanAxis(regions: TextRegion[]): number {
-  const sine = calculateSum(regions.map(({ width, angle }) => width * Math.sin(2 * angle)));
-  const cosine = calculateSum(regions.map(({ width, angle }) => width * Math.cos(2 * angle)));
+  const sine = sum(regions.map(({ width, angle }) => width * Math.sin(2 * angle)));
+  const cosine = sum(regions.map(({ width, angle }) => width * Math.cos(2 * angle)));
   return Math.atan2(sine, cosine) / 2;
 }

@@ -1,7 +1,8 @@
+import { clamp } from 'es-toolkit';
+
 import { cropRegion } from '../crop-region';
 import { type GrayImage, padImage } from '../gray-image';
 import type { Recognizer } from '../models/recognizer';
-import { clampValue } from '../statistics';
 import type { TextRegion } from '../text-region';
 import { decodeGlyphs } from './decode-glyphs';
 import type { Recognition } from './recognition';
@@ -23,7 +24,7 @@ const PADDING_GRAY = 128;
 export function createRegionReader(recognizer: Recognizer, image: GrayImage): RegionReader {
   return async (region, { height, stretch }) => {
     const stepCount = Math.round((stretch * height * region.width) / region.height / PIXELS_PER_TIME_STEP);
-    const width = clampValue(stepCount, MIN_STEP_COUNT, MAX_STEP_COUNT) * PIXELS_PER_TIME_STEP;
+    const width = clamp(stepCount, MIN_STEP_COUNT, MAX_STEP_COUNT) * PIXELS_PER_TIME_STEP;
     const crop = cropRegion(image, { ...region, height: CROP_HEIGHT_RATIO * region.height }, width, height);
     const steps = await recognizer.runInference(padImage(crop, { right: PADDING_WIDTH }, PADDING_GRAY));
     const positionScale = (width + PADDING_WIDTH) / width;

@@ -1,6 +1,7 @@
 import { ExtractionError } from '@expense-tracker/domain';
+import { clamp, sum } from 'es-toolkit';
 
-import { calculateMedian, calculateSum, clampValue } from '../statistics';
+import { calculateMedian } from '../statistics';
 import { getPageAngle, rotatePoint, type TextRegion } from '../text-region';
 import { orientRegions, SAMPLE_RESOLUTION } from './orient-regions';
 import { getCharacterAspectRatio, getText, type Glyph, type Recognition, removeSpaces } from './recognition';
@@ -25,21 +26,21 @@ const EXCESS_TEXT_MESSAGE = 'This page has too much text. Scan one receipt at a 
 
 /** Reads `regions` whichever way up the page is, and returns them from top to bottom. */
 export async function recognizeText(readRegion: RegionReader, regions: TextRegion[]): Promise<Recognition[]> {
-  if (calculateSum(regions.map(({ width, height }) => width / height)) > MAX_TOTAL_ELONGATION) {
+  if (sum(regions.map(({ width, height }) => width / height)) > MAX_TOTAL_ELONGATION) {
     throw new ExtractionError('limit_exceeded', EXCESS_TEXT_MESSAGE);
   }
   const { uprightRegions, sample } = await orientRegions(readRegion, regions);
   const resolution = fitResolution(sample, FAST_QUALITY);
 
   return Promise.all(
-    sortFromTop(uprightRegions).map(async (region, index) => {
+    sortRegionsFromTop(uprightRegions).map(async (region, index) => {
       const sampled = sample.find((recognition) => recognition.region === region);
       const recognition = sampled ?? (await readRegion(region, resolution));
       const fieldGlyphs = index < HEADER_REGION_COUNT ? recognition.glyphs : selectNumberGlyphs(recognition.glyphs);
-      const isDoubtful =
+      const needsHighResolution =
         fieldGlyphs.some(({ confidence }) => confidence < MIN_ACCEPTED_CONFIDENCE) ||
         (fieldGlyphs.length > 0 && isTooCondensed(recognition, sampled ? SAMPLE_RESOLUTION : resolution));
-      return isDoubtful ? readAccurately(readRegion, recognition) : recognition;
+      return needsHighResolution ? rereadAtHighResolution(readRegion, recognition) : recognition;
     }),
   );
 }
@@ -51,7 +52,7 @@ function fitResolution(recognitions: Recognition[], { height, characterWidth }: 
     return { height, stretch: 1 };
   }
   const stretch = characterWidth / (height * calculateMedian(measurable.map(getCharacterAspectRatio)));
-  return { height, stretch: clampValue(stretch, MIN_STRETCH, MAX_STRETCH) };
+  return { height, stretch: clamp(stretch, MIN_STRETCH, MAX_STRETCH) };
 }
 
 /** Returns the digits and the characters next to them. */
@@ -64,15 +65,15 @@ function isTooCondensed(recognition: Recognition, { height, stretch }: Resolutio
 }
 
 /** Reads a region again at a higher resolution, and keeps the first result only when it explains more characters. */
-async function readAccurately(readRegion: RegionReader, first: Recognition): Promise<Recognition> {
+async function rereadAtHighResolution(readRegion: RegionReader, first: Recognition): Promise<Recognition> {
   const second = await readRegion(first.region, fitResolution([first], ACCURATE_QUALITY));
   // A character counts for its result when it is more likely right than wrong.
   const sumEvidence = ({ glyphs }: Recognition): number =>
-    calculateSum(removeSpaces(glyphs).map(({ confidence }) => confidence - 0.5));
+    sum(removeSpaces(glyphs).map(({ confidence }) => confidence - 0.5));
   return sumEvidence(first) > sumEvidence(second) ? first : second;
 }
 
-function sortFromTop(regions: TextRegion[]): TextRegion[] {
+function sortRegionsFromTop(regions: TextRegion[]): TextRegion[] {
   const pageAngle = getPageAngle(regions);
   const getPageY = ({ center }: TextRegion): number => rotatePoint(center, -pageAngle).y;
   return regions.toSorted((first, second) => getPageY(first) - getPageY(second));

@@ -5,7 +5,7 @@ import { getText, isReliable, type Recognition } from '../recognition/recognitio
 import { recoverCurrencySymbols } from './currency-symbols';
 import { mergeTokens } from './merge-tokens';
 import { classifyScriptFamily } from './page-evidence';
-import { selectForScript } from './relevant-regions';
+import { selectRegionsForScript } from './relevant-regions';
 import type { Script } from './scripts';
 import { selectScript } from './select-script';
 import type { TokenReader } from './tesseract-tokens';
@@ -25,10 +25,10 @@ export async function completeRecognitions(
   const family = classifyScriptFamily(recognitions);
   const script = await selectScript(readTokens, recognitions, family, locale);
   if (script) {
-    const selected = selectForScript(recognitions);
+    const selected = selectRegionsForScript(recognitions);
     return Promise.all(
       recognitions.map(async (recognition) =>
-        selected.includes(recognition) ? readInScript(readTokens, recognition, script) : recognition,
+        selected.includes(recognition) ? readRegionInScript(readTokens, recognition, script) : recognition,
       ),
     );
   }
@@ -36,7 +36,11 @@ export async function completeRecognitions(
   return isLatin ? recoverCurrencySymbols(readTokens, recognitions.map(removeUnreliableHan)) : recognitions;
 }
 
-async function readInScript(readTokens: TokenReader, recognition: Recognition, script: Script): Promise<Recognition> {
+async function readRegionInScript(
+  readTokens: TokenReader,
+  recognition: Recognition,
+  script: Script,
+): Promise<Recognition> {
   const merged = mergeTokens(recognition, await readTokens(recognition.region, script.language), script);
   // PaddleOCR is better at the bold, double-width "合計" of a Japanese receipt.
   return containsHanKeyword(recognition) && !containsHanKeyword(merged) ? recognition : merged;

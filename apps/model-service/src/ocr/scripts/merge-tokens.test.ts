@@ -31,7 +31,7 @@ describe('mergeTokens', () => {
     expect(mergeTexts('      DENSO', 'Щетка ОЕМЗО', 'bul')).toBe('Щетка DENSO');
   });
 
-  it("prefers Tesseract's word to its Latin lookalike", () => {
+  it("prefers Tesseract's word to its Latin homoglyph", () => {
     expect(mergeTexts('CYMMA', 'СУММА', 'bul')).toBe('СУММА');
   });
 

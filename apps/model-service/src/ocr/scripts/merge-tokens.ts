@@ -32,11 +32,14 @@ export function mergeTokens(recognition: Recognition, tesseractTokens: Token[], 
   ];
   const accepted: ScoredToken[] = [];
   for (const candidate of candidates.sort((first, second) => second.score - first.score)) {
-    if (candidate.score >= MIN_SCORE && !accepted.some((token) => isCompeting(token, candidate, minSpaceWidth))) {
+    if (
+      candidate.score >= MIN_SCORE &&
+      !accepted.some((token) => coverSameCharacters(token, candidate, minSpaceWidth))
+    ) {
       accepted.push(candidate);
     }
   }
-  return { region, glyphs: joinTokens(sortLogically(accepted, script), minSpaceWidth, script) };
+  return { region, glyphs: joinTokens(sortInLogicalOrder(accepted, script), minSpaceWidth, script) };
 }
 
 function splitPaddleTokens({ region, glyphs }: Recognition): Token[] {
@@ -63,7 +66,7 @@ function repairExtents(leftToRight: Token[]): Token[] {
 }
 
 /** Whether two tokens are the engines' readings of the same characters. */
-function isCompeting(first: ScoredToken, second: ScoredToken, tolerance: number): boolean {
+function coverSameCharacters(first: ScoredToken, second: ScoredToken, tolerance: number): boolean {
   const isSimilar = first.text === second.text || (/\d/.test(first.text) && /\d/.test(second.text));
   const narrowerWidth = Math.min(first.right - first.left, second.right - second.left);
   return (
@@ -78,7 +81,7 @@ function measureGap(first: Token, second: Token): number {
 }
 
 /** In a right-to-left line, each run of Latin words still reads from left to right. */
-function sortLogically(tokens: ScoredToken[], { isRightToLeft, letterPattern }: Script): ScoredToken[] {
+function sortInLogicalOrder(tokens: ScoredToken[], { isRightToLeft, letterPattern }: Script): ScoredToken[] {
   const leftToRight = tokens.toSorted((first, second) => first.left + first.right - second.left - second.right);
   if (!isRightToLeft || !tokens.some(({ text }) => text.match(letterPattern))) {
     return leftToRight;

@@ -1,5 +1,6 @@
+import { sum } from 'es-toolkit';
+
 import { getText, type Glyph, isReliable, type Recognition, removeSpaces } from '../recognition/recognition';
-import { calculateSum } from '../statistics';
 
 /** What PaddleOCR's result suggests about the script of a page. */
 export type ScriptFamily = 'latin' | 'han' | 'cyrillic' | 'greek' | 'other';
@@ -11,12 +12,12 @@ const MAX_UNRELIABLE_LETTER_SHARE = 0.24;
 const MIN_READ_CONFIDENCE = 0.6;
 
 /** Letters that PaddleOCR substitutes for Cyrillic and Greek ones: "CyMMa" for "Сумма", "EYNOAO" for "ΣΥΝΟΛΟ". */
-const LOOKALIKE_WORD_PATTERN = /^[ABCEHIJKMNOPTWXYZabcenopruxy∑△\p{sc=Greek}\p{sc=Cyrillic}]+$/u;
-const CYRILLIC_LOOKALIKE_PATTERN = /[CWbcy]/;
-const GREEK_LOOKALIKE_PATTERN = /[IYZ∑△\p{sc=Greek}]/u;
+const HOMOGLYPH_WORD_PATTERN = /^[ABCEHIJKMNOPTWXYZabcenopruxy∑△\p{sc=Greek}\p{sc=Cyrillic}]+$/u;
+const CYRILLIC_HOMOGLYPH_PATTERN = /[CWbcy]/;
+const GREEK_HOMOGLYPH_PATTERN = /[IYZ∑△\p{sc=Greek}]/u;
 const MIN_WORD_LENGTH = 4;
-const MIN_LOOKALIKE_WORD_COUNT = 4;
-const MIN_LOOKALIKE_WORD_SHARE = 0.14;
+const MIN_HOMOGLYPH_WORD_COUNT = 4;
+const MIN_HOMOGLYPH_WORD_SHARE = 0.14;
 
 export function classifyScriptFamily(recognitions: Recognition[]): ScriptFamily {
   const letters = recognitions.flatMap(({ glyphs }) => glyphs).filter(isLetter);
@@ -24,27 +25,27 @@ export function classifyScriptFamily(recognitions: Recognition[]): ScriptFamily 
   if (hanCount >= Math.max(MIN_HAN_COUNT, MIN_HAN_SHARE * letters.length)) {
     return 'han';
   }
-  const totalWidth = calculateSum(recognitions.map(({ region }) => region.width / region.height));
-  if (calculateSum(recognitions.map(measureUnreadWidth)) > MAX_UNREAD_WIDTH_SHARE * totalWidth) {
+  const totalWidth = sum(recognitions.map(({ region }) => region.width / region.height));
+  if (sum(recognitions.map(measureUnreadWidth)) > MAX_UNREAD_WIDTH_SHARE * totalWidth) {
     return 'other';
   }
   const words = recognitions.flatMap(({ glyphs }) => splitWords(glyphs));
-  const lookalikeWords = words.filter(isLookalikeWord);
-  if (lookalikeWords.length >= Math.max(MIN_LOOKALIKE_WORD_COUNT, MIN_LOOKALIKE_WORD_SHARE * words.length)) {
+  const homoglyphWords = words.filter(isHomoglyphWord);
+  if (homoglyphWords.length >= Math.max(MIN_HOMOGLYPH_WORD_COUNT, MIN_HOMOGLYPH_WORD_SHARE * words.length)) {
     const countLetters = (pattern: RegExp): number =>
-      lookalikeWords.flat().filter(({ text }) => pattern.test(text)).length;
-    return countLetters(GREEK_LOOKALIKE_PATTERN) > countLetters(CYRILLIC_LOOKALIKE_PATTERN) ? 'greek' : 'cyrillic';
+      homoglyphWords.flat().filter(({ text }) => pattern.test(text)).length;
+    return countLetters(GREEK_HOMOGLYPH_PATTERN) > countLetters(CYRILLIC_HOMOGLYPH_PATTERN) ? 'greek' : 'cyrillic';
   }
   const unreliableCount = letters.filter((letter) => !isReliable(letter)).length;
   return unreliableCount > MAX_UNRELIABLE_LETTER_SHARE * letters.length ? 'other' : 'latin';
 }
 
-export function hasLookalikeWord({ glyphs }: Recognition): boolean {
-  return splitWords(glyphs).some(isLookalikeWord);
+export function hasHomoglyphWord({ glyphs }: Recognition): boolean {
+  return splitWords(glyphs).some(isHomoglyphWord);
 }
 
-function isLookalikeWord(word: Glyph[]): boolean {
-  return LOOKALIKE_WORD_PATTERN.test(getText(word)) && !word.every(isReliable);
+function isHomoglyphWord(word: Glyph[]): boolean {
+  return HOMOGLYPH_WORD_PATTERN.test(getText(word)) && !word.every(isReliable);
 }
 
 function splitWords(glyphs: Glyph[]): Glyph[][] {
@@ -68,5 +69,5 @@ export function measureUnreadWidth({ region, glyphs }: Recognition): number {
   const readGlyphs = removeSpaces(glyphs).filter(({ confidence }) => confidence >= MIN_READ_CONFIDENCE);
   const positions = [...readGlyphs.map(({ position }) => position), 1];
   const gaps = positions.map((position, index) => position - (positions[index - 1] ?? 0));
-  return calculateSum(gaps.map((gap) => Math.max(0, (gap * region.width) / region.height - 1)));
+  return sum(gaps.map((gap) => Math.max(0, (gap * region.width) / region.height - 1)));
 }

@@ -1,7 +1,7 @@
 // Tesseract takes several times as long as PaddleOCR for a line, so it reads only the regions that can add something.
 import { getText, isReliable, type Recognition } from '../recognition/recognition';
 import { rotatePoint, type TextRegion } from '../text-region';
-import { hasLookalikeWord, measureUnreadWidth } from './page-evidence';
+import { hasHomoglyphWord, measureUnreadWidth } from './page-evidence';
 
 /** A shorter region is one character, and a longer one is often a dashed rule. */
 const [MIN_TEXT_ELONGATION, MAX_TEXT_ELONGATION] = [1.5, 14];
@@ -13,7 +13,7 @@ const HEADER_REGION_COUNT = 30;
 const FOOTER_REGION_COUNT = 70;
 
 /** Returns the regions to read in the page's script. On a very long receipt, it skips the middle of the item list. */
-export function selectForScript(recognitions: Recognition[]): Recognition[] {
+export function selectRegionsForScript(recognitions: Recognition[]): Recognition[] {
   const candidates = recognitions.filter(canContainWords);
   return candidates.filter(
     (_, index) => index < HEADER_REGION_COUNT || index >= candidates.length - FOOTER_REGION_COUNT,
@@ -34,7 +34,7 @@ export function isPoorlyReadText(recognition: Recognition): boolean {
   return (
     elongation >= MIN_TEXT_ELONGATION &&
     elongation <= MAX_TEXT_ELONGATION &&
-    (hasUnreliableLetters || hasLookalikeWord(recognition) || measureUnreadWidth(recognition) >= MIN_UNREAD_WIDTH)
+    (hasUnreliableLetters || hasHomoglyphWord(recognition) || measureUnreadWidth(recognition) >= MIN_UNREAD_WIDTH)
   );
 }
 

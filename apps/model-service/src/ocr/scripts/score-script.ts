@@ -1,7 +1,8 @@
+import { sum } from 'es-toolkit';
+
 import { listKeywordEntries } from '../../lexicon/keyword-list';
 import { createKeywordMatcher } from '../../lexicon/keyword-matcher';
 import { RECEIPT_LEXICONS } from '../../lexicon/receipt';
-import { calculateSum } from '../statistics';
 import type { TextRegion } from '../text-region';
 import { type Script, SCRIPTS } from './scripts';
 import type { TokenReader } from './tesseract-tokens';
@@ -25,8 +26,8 @@ export async function scoreScript(readTokens: TokenReader, script: Script, regio
   const lines = await Promise.all(
     regions.map(async (region) => ({ width: region.width, tokens: await readTokens(region, script.language) })),
   );
-  const readWidth = calculateSum(lines.map(({ width, tokens }) => width * measureReadShare(tokens, script)));
-  const readShare = readWidth / calculateSum(lines.map(({ width }) => width));
+  const readWidth = sum(lines.map(({ width, tokens }) => width * measureReadShare(tokens, script)));
+  const readShare = readWidth / sum(lines.map(({ width }) => width));
   const keywords = new Set(lines.flatMap(({ tokens }) => findKeywords(tokens, script)));
   return (script.weight ?? 1) * readShare + KEYWORD_SCORE * keywords.size;
 }
@@ -34,7 +35,7 @@ export async function scoreScript(readTokens: TokenReader, script: Script, regio
 function measureReadShare(tokens: Token[], script: Script): number {
   const words = tokens.filter(({ text }) => countLetters(text, script) >= (script.isUnspaced ? 1 : 2));
   // A wrong script often reaches a confidence of 0.6 and seldom 0.9; the fourth power separates the two.
-  return calculateSum(words.map(({ left, right, confidence }) => (right - left) * confidence ** 4));
+  return sum(words.map(({ left, right, confidence }) => (right - left) * confidence ** 4));
 }
 
 function findKeywords(tokens: Token[], script: Script): string[] {

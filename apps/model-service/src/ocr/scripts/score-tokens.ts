@@ -3,7 +3,7 @@ import type { Script } from './scripts';
 import type { Token } from './token';
 
 const LATIN_WORD_PATTERN = /^(?:[A-Z]{2,}|[A-Za-z][a-z]{2,}(?:[A-Z][a-z]{2,})*)$/;
-/** Latin letters without a Cyrillic or Greek lookalike. */
+/** Latin letters without a Cyrillic or Greek homoglyph. */
 const DISTINCTLY_LATIN_PATTERN = /[DFGLQRSUVdfghijlmqstvwz]/;
 const FORMATTED_NUMBER_PATTERN = /\d[.,:/-]\d/;
 const DATE_UNIT_PATTERN = /[年月日時分]/;
@@ -14,7 +14,7 @@ const IMPLAUSIBLE_WORD_WEIGHT = 0.45;
 const SCRIPT_WORD_SCORE = { base: 0.3, confidenceWeight: 0.6 };
 const OTHER_TESSERACT_TOKEN_WEIGHT = 0.4;
 
-export function scorePaddleToken({ text, confidence }: Token, { language, lookalikeFamily }: Script): number {
+export function scorePaddleToken({ text, confidence }: Token, { language, homoglyphFamily }: Script): number {
   if (FORMATTED_NUMBER_PATTERN.test(text) || (language === 'jpn' && DATE_UNIT_PATTERN.test(text))) {
     return confidence;
   }
@@ -22,7 +22,7 @@ export function scorePaddleToken({ text, confidence }: Token, { language, lookal
   if (/\p{sc=Han}/u.test(text)) {
     return 0;
   }
-  const isLatinWord = LATIN_WORD_PATTERN.test(text) && (!lookalikeFamily || DISTINCTLY_LATIN_PATTERN.test(text));
+  const isLatinWord = LATIN_WORD_PATTERN.test(text) && (!homoglyphFamily || DISTINCTLY_LATIN_PATTERN.test(text));
   // For letters outside its alphabet, PaddleOCR invents characters with a confidence of up to about 0.8.
   const score = confidence ** 4;
   if (isLatinWord || NUMBER_OR_SYMBOL_PATTERN.test(text)) {

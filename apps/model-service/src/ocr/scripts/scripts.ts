@@ -8,7 +8,7 @@ export type Script = {
   /** Languages that are written in it, as BCP 47 subtags. */
   locales: string[];
   /** Set when PaddleOCR confidently misreads many of its letters as Latin ones. */
-  lookalikeFamily?: 'cyrillic' | 'greek';
+  homoglyphFamily?: 'cyrillic' | 'greek';
   isRightToLeft?: boolean;
   /** Tesseract's word breaks are not spaces. */
   isUnspaced?: boolean;
@@ -34,14 +34,14 @@ export const SCRIPTS: Script[] = [
     language: 'bul',
     letterPattern: /\p{sc=Cyrillic}/gu,
     locales: ['bg', 'mk', 'ru', 'sr'],
-    lookalikeFamily: 'cyrillic',
+    homoglyphFamily: 'cyrillic',
   },
   {
     language: 'ukr',
     letterPattern: /\p{sc=Cyrillic}/gu,
     locales: ['kk', 'uk'],
-    lookalikeFamily: 'cyrillic',
+    homoglyphFamily: 'cyrillic',
     weight: 0.8,
   },
-  { language: 'ell', letterPattern: /\p{sc=Greek}/gu, locales: ['el'], lookalikeFamily: 'greek' },
+  { language: 'ell', letterPattern: /\p{sc=Greek}/gu, locales: ['el'], homoglyphFamily: 'greek' },
 ];

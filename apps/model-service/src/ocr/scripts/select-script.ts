@@ -1,6 +1,6 @@
 import type { Recognition } from '../recognition/recognition';
 import { sampleEvenly } from '../statistics';
-import { hasLookalikeWord, type ScriptFamily } from './page-evidence';
+import { hasHomoglyphWord, type ScriptFamily } from './page-evidence';
 import { findLabels, isPoorlyReadText } from './relevant-regions';
 import { scoreScript } from './score-script';
 import { JAPANESE, type Script, SCRIPTS } from './scripts';
@@ -10,9 +10,9 @@ type ScoredScript = { script: Script; score: number };
 
 const SAMPLE_SIZE = 6;
 const LABEL_SAMPLE_SIZE = 8;
-const FINALIST_COUNT = 3;
+const RESCORED_SCRIPT_COUNT = 3;
 const MIN_KANA_SCORE = 0.025;
-const MIN_FINALIST_SCORE = 0.04;
+const MIN_SCORE_TO_RESCORE = 0.04;
 const MIN_ACCEPTED_SCORE = 0.17;
 const MIN_DECISIVE_SCORE = 0.25;
 const LOCALE_SCORE = 0.03;
@@ -25,7 +25,7 @@ export async function selectScript(
   family: ScriptFamily,
   locale: string,
 ): Promise<Script | null> {
-  const isInformative = family === 'cyrillic' || family === 'greek' ? hasLookalikeWord : isPoorlyReadText;
+  const isInformative = family === 'cyrillic' || family === 'greek' ? hasHomoglyphWord : isPoorlyReadText;
   const sample = sampleEvenly(recognitions.filter(isInformative), SAMPLE_SIZE).map(({ region }) => region);
   if (family === 'latin' || sample.length === 0) {
     return null;
@@ -35,12 +35,12 @@ export async function selectScript(
   }
 
   const getPrior = (script: Script): number => calculatePrior(script, family, locale);
-  const plausibleScripts = SCRIPTS.filter(({ lookalikeFamily }) => family === 'other' || lookalikeFamily);
+  const plausibleScripts = SCRIPTS.filter(({ homoglyphFamily }) => family === 'other' || homoglyphFamily);
   const candidates: ScoredScript[] = [];
   for (const script of plausibleScripts.sort((first, second) => getPrior(second) - getPrior(first))) {
     const score = getPrior(script) + (await scoreScript(readTokens, script, sample));
     // Cyrillic and Greek share many capitals, so neither can win without a comparison.
-    if (score >= MIN_DECISIVE_SCORE && !script.lookalikeFamily) {
+    if (score >= MIN_DECISIVE_SCORE && !script.homoglyphFamily) {
       return script;
     }
     candidates.push({ script, score });
@@ -51,20 +51,20 @@ export async function selectScript(
     .slice(-LABEL_SAMPLE_SIZE)
     .map(({ region }) => region);
   const largerSample = [...new Set([...sample, ...labels])];
-  const finalists = await Promise.all(
-    rankScripts(candidates, MIN_FINALIST_SCORE)
-      .slice(0, FINALIST_COUNT)
+  const rescoredCandidates = await Promise.all(
+    rankScripts(candidates, MIN_SCORE_TO_RESCORE)
+      .slice(0, RESCORED_SCRIPT_COUNT)
       .map(async ({ script }) => ({
         script,
         score: getPrior(script) + (await scoreScript(readTokens, script, largerSample)),
       })),
   );
-  return rankScripts(finalists, MIN_ACCEPTED_SCORE)[0]?.script ?? null;
+  return rankScripts(rescoredCandidates, MIN_ACCEPTED_SCORE)[0]?.script ?? null;
 }
 
-function calculatePrior({ locales, lookalikeFamily }: Script, family: ScriptFamily, locale: string): number {
+function calculatePrior({ locales, homoglyphFamily }: Script, family: ScriptFamily, locale: string): number {
   const isDeviceLanguage = locales.includes(locale.split('-')[0] ?? '');
-  const contradictsFamily = family !== 'other' && lookalikeFamily !== family;
+  const contradictsFamily = family !== 'other' && homoglyphFamily !== family;
   return (isDeviceLanguage ? LOCALE_SCORE : 0) - (contradictsFamily ? OTHER_FAMILY_PENALTY : 0);
 }
 

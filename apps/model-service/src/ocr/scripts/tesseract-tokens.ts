@@ -1,3 +1,4 @@
+import { clamp } from 'es-toolkit';
 import type Tesseract from 'tesseract.js';
 
 import { cropRegion } from '../crop-region';
@@ -5,7 +6,7 @@ import { type GrayImage, padImage } from '../gray-image';
 import type { TesseractPool } from '../models/tesseract';
 import type { TesseractLanguage } from '../models/tesseract-worker';
 import { getCharacterAspectRatio, getText, type Recognition } from '../recognition/recognition';
-import { calculateMedian, clampValue } from '../statistics';
+import { calculateMedian } from '../statistics';
 import type { TextRegion } from '../text-region';
 import { correctJapaneseWords } from './japanese-words';
 import { splitIntoTokens, type Token } from './token';
@@ -33,7 +34,7 @@ export function createTokenReader(
   const cache = new Map<string, Promise<Token[]>>();
 
   async function readTokens(region: TextRegion, language: TesseractLanguage): Promise<Token[]> {
-    const width = clampValue(
+    const width = clamp(
       Math.round((stretch * CROP_HEIGHT * region.width) / region.height),
       MIN_CROP_WIDTH,
       MAX_CROP_WIDTH,
@@ -57,7 +58,7 @@ export function createTokenReader(
 function calculateStretch(recognitions: Recognition[]): number {
   const numbers = recognitions.filter(({ glyphs }) => /[\d.,]{4}/.test(getText(glyphs)));
   const digitAspectRatio = calculateMedian(numbers.map(getCharacterAspectRatio)) || NORMAL_DIGIT_ASPECT_RATIO;
-  return clampValue(NORMAL_DIGIT_ASPECT_RATIO / digitAspectRatio, 1, MAX_STRETCH);
+  return clamp(NORMAL_DIGIT_ASPECT_RATIO / digitAspectRatio, 1, MAX_STRETCH);
 }
 
 /** Makes the ink black and the paper white, also in a shadow or on faded paper. */
@@ -66,7 +67,7 @@ function stretchContrast(image: GrayImage): GrayImage {
   const ink = sortedPixels[Math.floor(INK_QUANTILE * sortedPixels.length)] ?? 0;
   const paper = sortedPixels[Math.floor(PAPER_QUANTILE * sortedPixels.length)] ?? WHITE;
   const gain = WHITE / Math.max(MIN_CONTRAST, paper - ink);
-  return { ...image, pixels: image.pixels.map((value) => clampValue(WHITE - (paper - value) * gain, 0, WHITE)) };
+  return { ...image, pixels: image.pixels.map((value) => clamp(WHITE - (paper - value) * gain, 0, WHITE)) };
 }
 
 function splitWord({ symbols, confidence }: Tesseract.Word, cropWidth: number): Token[] {
