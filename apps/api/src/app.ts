@@ -25,6 +25,11 @@ export async function createApp(dependencies: Dependencies, trustedProxies?: str
   await app.register(helmet);
   await app.register(compress, { global: false });
   await app.register(multipart);
+  // iOS would write responses to its HTTP cache, which the app does not encrypt and which outlives the account.
+  app.addHook('onRequest', (_request, reply, done) => {
+    reply.header('cache-control', 'no-store');
+    done();
+  });
   registerAccessControl(app, dependencies);
 
   registerAssistantRoutes(app, dependencies);

@@ -26,8 +26,7 @@ export function registerAttachmentRoutes(app: FastifyInstance, { attachmentStora
 
   async function sendFile(reply: FastifyReply, storageKey: string, contentType: string): Promise<FastifyReply> {
     const bytes = await attachmentStorage.readFile(storageKey);
-    // The app keeps its own copy, which it can delete. The system's HTTP cache would outlive the account.
-    return reply.type(contentType).header('cache-control', 'no-store').send(bytes);
+    return reply.type(contentType).send(bytes);
   }
 
   app.get('/attachments/:id', async (request, reply) => {

@@ -7,14 +7,12 @@ import type { Dependencies } from '../../dependencies';
 import { createArchiveStream, estimateArchiveBytes } from './export-archive';
 import { type ExportManifest, getExportManifest } from './export-queries';
 
-const dateSchema = string()
-  .required()
-  .test({
-    name: 'date',
-    message: '${path} must be a date in the form YYYY-MM-DD',
-    skipAbsent: true,
-    test: isCalendarDate,
-  });
+const dateSchema = string().required().test({
+  name: 'date',
+  message: '${path} must be a date in the form YYYY-MM-DD',
+  skipAbsent: true,
+  test: isCalendarDate,
+});
 
 // A misspelled parameter would otherwise widen the export to private transactions.
 const exportQuerySchema = object({ from: dateSchema, to: dateSchema, tagId: idSchema }).exact();
@@ -36,7 +34,6 @@ export function registerExportRoutes(app: FastifyInstance, dependencies: Depende
     return reply
       .type('application/zip')
       .header('content-disposition', 'attachment; filename="transactions.zip"')
-      .header('cache-control', 'no-store')
       .send(createArchiveStream(dependencies, request.session.userId, manifest));
   });
 }
