@@ -50,6 +50,33 @@ describe('a receipt upload', () => {
   });
 });
 
+describe('an upload whose file is missing', () => {
+  async function loseQueuedFile() {
+    const device = await createTestDevice(testServer);
+    device.network.mode = 'losesRequests';
+    await addUpload(device, { kind: 'receipt' });
+    device.fileStorage.files.clear();
+    device.network.mode = 'online';
+    return device;
+  }
+
+  it('is rejected with the reason', async () => {
+    const device = await loseQueuedFile();
+
+    await device.getAccount().uploadQueue.runUploads();
+
+    expect(listUploads(device)).toMatchObject([{ status: 'rejected', error: 'This file is no longer on your phone.' }]);
+  });
+
+  it('does not block a later upload', async () => {
+    const device = await loseQueuedFile();
+
+    const id = await addUpload(device, { kind: 'receipt' });
+
+    expect(listUploads(device)).toContainEqual(expect.objectContaining({ id, status: 'uploaded' }));
+  });
+});
+
 describe('a photo attached offline', () => {
   it('reaches its transaction after reconnecting', async () => {
     const { device, transactionId, attachmentId } = await attachPhotoOffline();

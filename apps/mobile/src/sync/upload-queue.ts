@@ -95,9 +95,15 @@ export function openUploadQueue({
   }
 
   async function sendFile(upload: Upload): Promise<void> {
+    const filePath = getFilePath(storageId, upload);
+    // The upload would fail like a lost connection, and its retries would block every later one.
+    if ((await fileStorage.findFileUri(filePath)) === null) {
+      setStatus(upload.id, 'rejected', 'This file is no longer on your phone.');
+      return;
+    }
     const reportProgress = (progress: number): void => state.setState({ transfer: { uploadId: upload.id, progress } });
     try {
-      await api.uploadFile(getUploadRoute(upload), getFilePath(storageId, upload), reportProgress);
+      await api.uploadFile(getUploadRoute(upload), filePath, reportProgress);
       setStatus(upload.id, 'uploaded');
       if (!isKeptAfterUpload(upload)) {
         await fileStorage.deleteDirectory(getFileDirectory(storageId, upload.id));
