@@ -1,4 +1,5 @@
 import { formatMoneyParts } from '@expense-tracker/domain';
+import { clamp } from 'es-toolkit';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, type TextStyle, View } from 'react-native';
 
@@ -21,7 +22,8 @@ const CHARACTER_WIDTH_EM = 0.62;
 
 /** Returns the largest font size, up to `maxFontSize`, at which `characterCount` digits fit into `width`. */
 export function calculateFittingFontSize(characterCount: number, width: number, maxFontSize: number): number {
-  return Math.min(maxFontSize, Math.floor(width / (characterCount * CHARACTER_WIDTH_EM)));
+  // Android throws for a font size of 0.
+  return clamp(Math.floor(width / (characterCount * CHARACTER_WIDTH_EM)), 1, maxFontSize);
 }
 
 /** The main figure of a screen. It shrinks to fit its width and never wraps. */

@@ -31,6 +31,7 @@ export function Text({
         TEXT_STYLES[variant],
         weight && { fontFamily: FONT_FAMILIES[weight] },
         isTabular && styles.tabular,
+        props.adjustsFontSizeToFit && styles.fitted,
         { color: colors[color], textAlign: align },
         style,
       ]}
@@ -39,4 +40,9 @@ export function Text({
   );
 }
 
-const styles = StyleSheet.create({ text: { flexShrink: 1 }, tabular: { fontVariant: ['tabular-nums'] } });
+const styles = StyleSheet.create({
+  text: { flexShrink: 1 },
+  tabular: { fontVariant: ['tabular-nums'] },
+  // iOS scales the font but not a fixed line height, so a frame that rounding made shorter reduces the font to 4 pt.
+  fitted: { lineHeight: undefined },
+});
