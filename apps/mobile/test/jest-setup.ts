@@ -11,6 +11,7 @@ jest.mock('expo-audio', () => ({
   getRecordingPermissionsAsync: jest.fn(),
   requestRecordingPermissionsAsync: jest.fn(),
   setAudioModeAsync: jest.fn(),
+  setIsAudioActiveAsync: jest.fn(),
   useAudioRecorder: jest.fn(),
 }));
 jest.mock('expo-crypto', () => ({
@@ -24,7 +25,7 @@ jest.mock('expo-localization', () => {
 });
 jest.mock('expo-network', () => ({
   useNetworkState: () => ({ isConnected: true }),
-  addNetworkStateListener: () => ({ remove: jest.fn() }),
+  addNetworkStateListener: jest.fn(() => ({ remove: jest.fn() })),
 }));
 
 // FlashList renders no rows until it has measured itself, and the set-up file that it ships does not load.

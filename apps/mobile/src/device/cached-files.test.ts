@@ -2,7 +2,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
 import { Platform } from 'react-native';
 
-import { deleteCachedFiles } from './cached-files';
+import { deleteCachedFile, deleteCachedFiles } from './cached-files';
 
 jest.mock('expo-image', () => ({ Image: { clearDiskCache: jest.fn(), clearMemoryCache: jest.fn() } }));
 
@@ -47,5 +47,31 @@ describe('deleteCachedFiles', () => {
     await deleteCachedFiles();
 
     expect(Image.clearDiskCache).toHaveBeenCalledTimes(1);
+  });
+});
+
+describe('deleteCachedFile', () => {
+  it("deletes a picker's copy", () => {
+    const file = createFile(Paths.cache, 'ImagePicker/photo.jpg');
+
+    deleteCachedFile(file.uri);
+
+    expect(file.exists).toBe(false);
+  });
+
+  it("deletes the compressor's output", () => {
+    const file = createFile(Platform.select({ ios: temporaryDirectory, android: Paths.cache }), 'output.jpg');
+
+    deleteCachedFile(file.uri.replace('file:///', Platform.select({ ios: 'file:///private/', android: 'file:/' })));
+
+    expect(file.exists).toBe(false);
+  });
+
+  it('keeps a file outside the cache', () => {
+    const file = createFile(Paths.document, 'receipt.jpg');
+
+    deleteCachedFile(file.uri);
+
+    expect(file.exists).toBe(true);
   });
 });

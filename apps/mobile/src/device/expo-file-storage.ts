@@ -1,6 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths, UploadType } from 'expo-file-system';
 
+import { deleteCachedFile } from './cached-files';
 import type { FileStorage } from './file-storage';
 
 function getFile(filePath: string): File {
@@ -18,12 +19,7 @@ export const expoFileStorage: FileStorage = {
     await new File(sourceUri).copy(prepareDestination(filePath));
   },
 
-  deleteCachedFile(uri) {
-    const file = new File(uri);
-    if (uri.startsWith(Paths.cache.uri) && file.exists) {
-      file.delete();
-    }
-  },
+  deleteCachedFile,
 
   findFileUri(filePath) {
     const file = getFile(filePath);

@@ -1,15 +1,18 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
 import { NativeDatePicker } from './native-date-picker';
 
-jest.mock('@react-native-community/datetimepicker', () => jest.fn(() => null));
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: jest.fn(() => null),
+  DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },
+}));
 
-function renderPicker() {
-  const onSelect = jest.fn();
-  render(
+function TestPicker({ onSelect }) {
+  return (
     <SafeAreaInsetsContext value={{ top: 0, right: 0, bottom: 0, left: 0 }}>
       <NativeDatePicker
         isOpen
@@ -20,9 +23,15 @@ function renderPicker() {
         onSelect={onSelect}
         onClose={jest.fn()}
       />
-    </SafeAreaInsetsContext>,
+    </SafeAreaInsetsContext>
   );
-  return { onSelect, nativeProps: DateTimePicker.mock.lastCall[0] };
+}
+
+function renderPicker() {
+  const onSelect = jest.fn();
+  render(<TestPicker onSelect={onSelect} />);
+  const nativePicker = Platform.select({ ios: DateTimePicker, android: DateTimePickerAndroid.open });
+  return { onSelect, nativeProps: nativePicker.mock.lastCall[0] };
 }
 
 describe('NativeDatePicker', () => {
@@ -41,5 +50,14 @@ describe('NativeDatePicker', () => {
     }
 
     expect(onSelect.mock.calls).toEqual([['2026-03-09']]);
+  });
+
+  it("does not open Android's dialog again when its parent renders", () => {
+    renderPicker();
+    DateTimePickerAndroid.open.mockClear();
+
+    screen.rerender(<TestPicker onSelect={jest.fn()} />);
+
+    expect(DateTimePickerAndroid.open).not.toHaveBeenCalled();
   });
 });

@@ -1,7 +1,7 @@
 import { type CalendarDate, getCalendarDate } from '@expense-tracker/domain';
-import DateTimePicker from '@react-native-community/datetimepicker';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { DateTime } from 'luxon';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 
 import { Button, Sheet, useColors } from '../ui';
@@ -22,19 +22,26 @@ function toLocalNoon(date: CalendarDate): Date {
   return DateTime.fromISO(date).set({ hour: 12 }).toJSDate();
 }
 
+/** Uses the imperative API, because the component resets the open dialog to `date` on each render. */
 function AndroidDateDialog({ date, minDate, maxDate, onSelect, onClose }: DatePickerProps): ReactNode {
-  return (
-    <DateTimePicker
-      value={toLocalNoon(date)}
-      minimumDate={toLocalNoon(minDate)}
-      maximumDate={toLocalNoon(maxDate)}
-      onValueChange={(_event, instant) => {
+  const openDialog = useEffectEvent(() =>
+    DateTimePickerAndroid.open({
+      value: toLocalNoon(date),
+      minimumDate: toLocalNoon(minDate),
+      maximumDate: toLocalNoon(maxDate),
+      onValueChange(_event, instant) {
         onClose();
         onSelect(getCalendarDate(instant));
-      }}
-      onDismiss={onClose}
-    />
+      },
+      onDismiss: onClose,
+    }),
   );
+
+  useEffect(() => {
+    openDialog();
+    return () => void DateTimePickerAndroid.dismiss('date');
+  }, []);
+  return null;
 }
 
 /** Needs Done, because the calendar also reports a change when the user only turns to another month or year. */

@@ -32,7 +32,12 @@ export function usePhotoUploads(): PhotoUploads {
       const uri = await compressPhoto(photo);
       return uploadBatch({ kind: 'receipt', fileName: PHOTO_FILE_NAME, uri, originalUri: photo.uri });
     },
-    attachPhoto: async (transactionId, photo) => addAttachment(transactionId, await compressPhoto(photo)),
+    async attachPhoto(transactionId, photo) {
+      const uri = await compressPhoto(photo);
+      await addAttachment(transactionId, uri);
+      fileStorage.deleteCachedFile(uri);
+      fileStorage.deleteCachedFile(photo.uri);
+    },
     async attachScannedPhoto(transactionId, batchId) {
       const uri = await fileStorage.findFileUri(getFilePath(storageId, { id: batchId, fileName: PHOTO_FILE_NAME }));
       if (uri !== null) {

@@ -1,4 +1,3 @@
-import type { PermissionResponse } from 'expo-camera';
 import Camera from 'lucide-react-native/icons/camera';
 import CameraOff from 'lucide-react-native/icons/camera-off';
 import Images from 'lucide-react-native/icons/images';
@@ -9,7 +8,7 @@ import { Linking } from 'react-native';
 import { Button, EmptyState, IconTile, Screen, ScreenHeader } from '../../ui';
 
 type CameraAccessViewProps = {
-  permission: PermissionResponse;
+  status: keyof typeof EXPLANATIONS;
   isBusy: boolean;
   onRequestPermission: () => void;
   onOpenGallery: () => void;
@@ -35,12 +34,11 @@ const EXPLANATIONS = {
 
 /** Shown instead of the camera: before the permission request, after a denial, or when the camera fails to start. */
 export function CameraAccessView({
-  permission,
+  status,
   isBusy,
   onRequestPermission,
   onOpenGallery,
 }: CameraAccessViewProps): ReactNode {
-  const { status } = permission;
   const { icon, title, message } = EXPLANATIONS[status];
   const actions = {
     undetermined: <Button icon={Camera} label="Continue" onPress={onRequestPermission} />,

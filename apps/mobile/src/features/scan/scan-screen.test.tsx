@@ -12,8 +12,8 @@ jest.mock('expo-image-picker', () => ({
   launchImageLibraryAsync: jest.fn(),
 }));
 
-function renderScan(status, routes = {}) {
-  useCameraPermissions.mockReturnValue([{ status, granted: status === 'granted' }, jest.fn(), jest.fn()]);
+function renderScan(status, { canAskAgain = false, routes = {} } = {}) {
+  useCameraPermissions.mockReturnValue([{ status, canAskAgain, granted: status === 'granted' }, jest.fn(), jest.fn()]);
   launchImageLibraryAsync.mockResolvedValue({ assets: [{ uri: 'file:///photo.jpg', width: 300, height: 400 }] });
   return renderApp({ url: '/scan', routes });
 }
@@ -28,6 +28,12 @@ describe('Scan', () => {
     expect(openSettings).toHaveBeenCalledTimes(1);
   });
 
+  it('offers the prompt after a denial when the system can ask again', async () => {
+    await renderScan('denied', { canAskAgain: true });
+
+    expect(await screen.findByRole('button', { name: 'Continue' })).toBeOnTheScreen();
+  });
+
   it('turns the torch on', async () => {
     await renderScan('granted');
 
@@ -37,7 +43,7 @@ describe('Scan', () => {
   });
 
   it('shows the progress of the upload', async () => {
-    await renderScan('granted', { 'POST /extract': holdRequest });
+    await renderScan('granted', { routes: { 'POST /extract': holdRequest } });
 
     await tapControl('Choose from gallery');
 
@@ -45,7 +51,7 @@ describe('Scan', () => {
   });
 
   it('reports a failed upload', async () => {
-    await renderScan('denied', { 'POST /extract': failConnection });
+    await renderScan('denied', { routes: { 'POST /extract': failConnection } });
 
     await tapControl('Choose from gallery');
 

@@ -18,6 +18,7 @@ const MAX_GALLERY_PHOTOS = 10;
 function ScanContent(): ReactNode {
   const { scanPhoto } = usePhotoUploads();
   const [permission, requestPermission, refreshPermission] = useCameraPermissions();
+  const permissionRequest = useMutation({ mutationFn: () => requestPermission() });
   const [hasCameraFailed, setHasCameraFailed] = useState(false);
 
   // The user may return from the system's settings with another answer.
@@ -63,11 +64,13 @@ function ScanContent(): ReactNode {
       />
     );
   }
+  // Android may ask again after an earlier denial or a one-time grant.
+  const canRequest = !permission.granted && permission.canAskAgain && !permissionRequest.isSuccess;
   return (
     <CameraAccessView
-      permission={permission}
+      status={canRequest ? 'undetermined' : permission.status}
       isBusy={scan.isPending}
-      onRequestPermission={() => void requestPermission()}
+      onRequestPermission={() => permissionRequest.mutate()}
       onOpenGallery={openGallery}
     />
   );

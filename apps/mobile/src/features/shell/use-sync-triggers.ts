@@ -1,8 +1,8 @@
 import { focusManager } from '@tanstack/react-query';
-import { addNetworkStateListener } from 'expo-network';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
+import { subscribeToConnectionChanges } from '../../device/connection';
 import { useAccount } from '../account/use-account';
 
 /** Syncs at start, on returning to the foreground and on a change of connection. Queries are refetched with it. */
@@ -16,14 +16,14 @@ export function useSyncTriggers(): void {
     }
 
     void syncClient.runSync();
-    const networkSubscription = addNetworkStateListener(refreshData);
+    const unsubscribeFromConnection = subscribeToConnectionChanges(refreshData);
     const appStateSubscription = AppState.addEventListener('change', (status) => {
       if (status === 'active') {
         refreshData();
       }
     });
     return () => {
-      networkSubscription.remove();
+      unsubscribeFromConnection();
       appStateSubscription.remove();
     };
   }, [syncClient]);

@@ -1,5 +1,11 @@
 import { MAX_AUDIO_SECONDS } from '@expense-tracker/domain';
-import { type AudioRecorder, type RecordingOptions, RecordingPresets, setAudioModeAsync } from 'expo-audio';
+import {
+  type AudioRecorder,
+  type RecordingOptions,
+  RecordingPresets,
+  setAudioModeAsync,
+  setIsAudioActiveAsync,
+} from 'expo-audio';
 
 /** Mono AAC, about 360 kB a minute. The low-quality preset would be narrowband AMR on Android. */
 export const RECORDING_OPTIONS: RecordingOptions = {
@@ -24,8 +30,8 @@ function waitForStop(signal: AbortSignal): Promise<void> {
 
 /** Records until `stopSignal` aborts or `MAX_RECORDING_MS` has passed. Returns the file's URI, or null if too short. */
 export async function recordAudio(recorder: AudioRecorder, stopSignal: AbortSignal): Promise<string | null> {
-  // iOS refuses `allowsRecording` without `playsInSilentMode`.
-  await setAudioModeAsync({ allowsRecording: true, playsInSilentMode: true });
+  // iOS refuses `allowsRecording` without `playsInSilentMode`. By default it would record over the user's music.
+  await setAudioModeAsync({ allowsRecording: true, playsInSilentMode: true, interruptionMode: 'doNotMix' });
   try {
     await recorder.prepareToRecordAsync();
     recorder.record();
@@ -35,6 +41,8 @@ export async function recordAudio(recorder: AudioRecorder, stopSignal: AbortSign
     await recorder.stop();
     return durationMs < MIN_RECORDING_MS ? null : recorder.uri;
   } finally {
+    // Lets the interrupted app resume.
+    await setIsAudioActiveAsync(false);
     await setAudioModeAsync({ allowsRecording: false });
   }
 }

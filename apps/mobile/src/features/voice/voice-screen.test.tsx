@@ -1,6 +1,6 @@
 import { buildDraft, buildDraftFields } from '@expense-tracker/domain/test';
 import { fireEvent, screen } from '@testing-library/react-native';
-import { getRecordingPermissionsAsync, useAudioRecorder } from 'expo-audio';
+import { getRecordingPermissionsAsync, setIsAudioActiveAsync, useAudioRecorder } from 'expo-audio';
 
 import { buildPullResponse } from '../../../test/build-pull-response';
 import { failConnection } from '../../../test/fake-api';
@@ -59,6 +59,15 @@ describe('Voice', () => {
     await recordFor(durationMs, 'pressIn', null);
 
     expect(recorder.stop).toHaveBeenCalledTimes(expectedCount);
+  });
+
+  it('releases the audio session after a recording', async () => {
+    await renderVoice();
+
+    await recordFor(2000);
+    await advanceTimers(0);
+
+    expect(setIsAudioActiveAsync).toHaveBeenCalledWith(false);
   });
 
   it('refuses a recording that is too short', async () => {
