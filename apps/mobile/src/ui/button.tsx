@@ -38,7 +38,9 @@ export function Button({
   isFlexible = false,
 }: ButtonProps): ReactNode {
   const colors = useColors();
-  const { foreground, background } = VARIANTS[variant];
+  const { background } = VARIANTS[variant];
+  // Dimmed text without a background would be illegible, and its label can carry a countdown.
+  const foreground = isDisabled && !background ? 'textSecondary' : VARIANTS[variant].foreground;
   return (
     <Touchable
       aria-label={label}
@@ -50,7 +52,7 @@ export function Button({
         background && { backgroundColor: colors[background] },
         isCompact && styles.compact,
         isFlexible && styles.flexible,
-        isDisabled && styles.disabled,
+        isDisabled && background && styles.disabled,
       ]}
     >
       {isLoading ? <ActivityIndicator color={colors[foreground]} /> : icon && <Icon icon={icon} color={foreground} />}

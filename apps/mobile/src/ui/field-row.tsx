@@ -19,7 +19,13 @@ export type FieldMark = 'uncertain' | 'missing';
 type FieldFrameProps = { mark?: FieldMark; error?: string; children: ReactNode };
 type FieldRowProps = FieldFrameProps & { label: string };
 type InputRowProps = Omit<FieldRowProps, 'children'> & TextInputProps & { unit?: string };
-type PickerRowProps = Omit<FieldRowProps, 'children'> & { value: string; leading?: ReactNode; onPress: () => void };
+type PickerRowProps = Omit<FieldRowProps, 'children'> & {
+  /** Replaces `label` for screen readers. */
+  accessibilityLabel?: string;
+  value: string;
+  leading?: ReactNode;
+  onPress: () => void;
+};
 
 const MARK_BACKGROUNDS = { uncertain: 'warningMuted', missing: 'dangerMuted' } as const;
 
@@ -82,10 +88,13 @@ export function InputRow({ mark, error, unit, ...inputProps }: InputRowProps): R
   );
 }
 
-export function PickerRow({ value, leading, onPress, ...rowProps }: PickerRowProps): ReactNode {
+export function PickerRow({ accessibilityLabel, value, leading, onPress, ...rowProps }: PickerRowProps): ReactNode {
   const { label, mark } = rowProps;
   return (
-    <Touchable aria-label={`${label}: ${value}${mark === 'uncertain' ? '. Check this' : ''}`} onPress={onPress}>
+    <Touchable
+      aria-label={`${accessibilityLabel ?? label}: ${value}${mark === 'uncertain' ? '. Check this' : ''}`}
+      onPress={onPress}
+    >
       <FieldRow {...rowProps}>
         <Row gap="small" justify="flex-end" isFlexible>
           {leading}

@@ -19,6 +19,7 @@ export * from './list-row';
 export * from './message-composer';
 export * from './navigation';
 export * from './progress-bar';
+export * from './retry-card';
 export * from './screen';
 export * from './screen-header';
 export * from './screen-intro';

@@ -17,4 +17,4 @@ export function ScreenIntro({ title, message }: { title: string; message: string
   );
 }
 
-const styles = StyleSheet.create({ intro: { paddingVertical: SPACING.small } });
+const styles = StyleSheet.create({ intro: { paddingHorizontal: SPACING.tight, paddingVertical: SPACING.small } });

@@ -6,6 +6,7 @@ import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboa
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACING, useColors, usePaletteName } from './theme';
+import { useScrollOverflow } from './use-scroll-overflow';
 
 type ScreenProps = {
   header?: ReactNode;
@@ -40,16 +41,24 @@ export function useBottomPadding(): number {
   return Math.max(useSafeAreaInsets().bottom + SPACING.tight, SPACING.margin);
 }
 
+/** Marks the edge at which content scrolls out of view. It takes no space. */
+function ScrollEdge(): ReactNode {
+  return <View style={[styles.scrollEdge, { backgroundColor: useColors().border }]} />;
+}
+
 /** A scrolling screen. The keyboard covers neither the focused input nor the footer. */
 export function Screen({ header, footer, refreshControl, children }: ScreenProps): ReactNode {
   const colors = useColors();
   const bottomPadding = useBottomPadding();
   const [footerHeight, setFooterHeight] = useState(0);
+  const { hasContentAbove, hasContentBelow, scrollViewProps } = useScrollOverflow();
   const hasFooter = Boolean(footer);
   return (
     <ScreenFrame>
       {header}
+      {hasContentAbove && <ScrollEdge />}
       <KeyboardAwareScrollView
+        {...scrollViewProps}
         bottomOffset={footerHeight + FOCUSED_INPUT_CLEARANCE}
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}
@@ -66,6 +75,7 @@ export function Screen({ header, footer, refreshControl, children }: ScreenProps
           offset={{ opened: bottomPadding - SPACING.gap }}
           style={{ backgroundColor: colors.background, paddingBottom: bottomPadding }}
         >
+          {hasContentBelow && <ScrollEdge />}
           <View onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)} style={styles.footer}>
             {footer}
           </View>
@@ -78,5 +88,6 @@ export function Screen({ header, footer, refreshControl, children }: ScreenProps
 const styles = StyleSheet.create({
   frame: { flex: 1 },
   content: { flexGrow: 1, gap: SPACING.gap, paddingHorizontal: SPACING.margin },
+  scrollEdge: { zIndex: 1, height: 1, marginBottom: -1 },
   footer: { gap: SPACING.gap, paddingHorizontal: SPACING.margin, paddingTop: SPACING.gap },
 });

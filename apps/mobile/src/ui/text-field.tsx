@@ -7,6 +7,7 @@ import { Column, Row } from './layout';
 import { Text } from './text';
 import { TextInput, type TextInputProps } from './text-input';
 import { RADII, SIZES, SPACING, useColors } from './theme';
+import { FONT_FAMILIES } from './typography';
 
 type TextFieldProps = Omit<TextInputProps, 'onFocus' | 'onBlur'> & { error?: string };
 
@@ -32,7 +33,7 @@ export function TextField({ error, style, ...props }: TextFieldProps): ReactNode
   const borderColor = error === undefined ? validBorderColor : colors.danger;
   return (
     <Column gap="small">
-      <Text aria-hidden variant="label" color="textSecondary">
+      <Text aria-hidden variant="label" color="textSecondary" style={styles.caption}>
         {props.label}
       </Text>
       <TextInput
@@ -41,12 +42,23 @@ export function TextField({ error, style, ...props }: TextFieldProps): ReactNode
         style={[styles.input, { backgroundColor: colors.surface, borderColor }, style]}
         {...props}
       />
-      <FieldError message={error} />
+      {error !== undefined && (
+        <Column style={styles.caption}>
+          <FieldError message={error} />
+        </Column>
+      )}
     </Column>
   );
 }
 
+/** A `TextField` for the amount that is the main figure of its screen. */
+export function AmountField(props: Omit<TextFieldProps, 'style'>): ReactNode {
+  return <TextField inputMode="decimal" placeholder="0" style={styles.amountInput} {...props} />;
+}
+
 const styles = StyleSheet.create({
+  caption: { paddingHorizontal: SPACING.tight },
+  amountInput: { minHeight: 72, fontFamily: FONT_FAMILIES.semibold, fontSize: 32, letterSpacing: -0.8 },
   input: {
     minHeight: SIZES.button,
     paddingHorizontal: SPACING.margin,

@@ -50,6 +50,9 @@ const styles = StyleSheet.create({
     maxWidth: '90%',
     paddingHorizontal: SPACING.margin,
     paddingVertical: SPACING.small,
+    borderWidth: 1,
+    borderColor: 'rgba(255, 255, 255, 0.16)',
     borderRadius: RADII.card,
+    boxShadow: '0 6px 20px rgba(0, 0, 0, 0.22)',
   },
 });

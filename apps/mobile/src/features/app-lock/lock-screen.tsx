@@ -30,7 +30,7 @@ export function LockScreen({ isLocked, onUnlock }: LockScreenProps): ReactNode {
   return (
     <PaletteContext value="brand">
       <ScreenFrame>
-        <Column isFlexible style={{ paddingHorizontal: SPACING.section, paddingBottom }}>
+        <Column isFlexible style={{ paddingHorizontal: SPACING.margin, paddingBottom }}>
           <EmptyState
             illustration={<IconTile icon={Lock} size={72} />}
             title="Locked"

@@ -72,7 +72,7 @@ export function AnswerChart({ chart }: { chart: AnswerChartData }): ReactNode {
   if (chart.style === 'shares') {
     return <ShareBar summary={summary} segments={points.map(buildSegment)} />;
   }
-  return <ExpandableRows items={points} itemsName="rows" renderItem={renderRow} />;
+  return <ExpandableRows items={points} renderItem={renderRow} />;
 }
 
 const styles = StyleSheet.create({

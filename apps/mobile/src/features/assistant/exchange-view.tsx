@@ -1,9 +1,7 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactNode } from 'react';
 
 import { getErrorMessage } from '../../api/network-error';
-import { Banner, Button, Card, Chip, ChipGroup, Column, RADII, Skeleton, UserBubble } from '../../ui';
+import { Card, Chip, ChipGroup, Column, RADII, RetryCard, Skeleton, UserBubble } from '../../ui';
 import { QuestionList } from './question-list';
 import { ReplyCard } from './reply-card';
 import type { Exchange } from './use-thread';
@@ -23,19 +21,7 @@ export function ReplySkeleton({ label }: { label: string }): ReactNode {
 function ExchangeOutcome({ exchange, canAsk, onAsk }: AskProps & { exchange: Exchange }): ReactNode {
   const { question, reply, error } = exchange;
   if (error) {
-    return (
-      <Card>
-        <Banner icon={CircleAlert} tone="danger" message={getErrorMessage(error)} />
-        <Button
-          isCompact
-          variant="secondary"
-          icon={RefreshCw}
-          label="Retry"
-          isDisabled={!canAsk}
-          onPress={() => onAsk(question)}
-        />
-      </Card>
-    );
+    return <RetryCard message={getErrorMessage(error)} isDisabled={!canAsk} onRetry={() => onAsk(question)} />;
   }
   if (!reply) {
     return <ReplySkeleton label="Working out the answer" />;

@@ -1,10 +1,22 @@
 import type { ImagePoint } from '@expense-tracker/domain';
+import { Image } from 'expo-image';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import Maximize2 from 'lucide-react-native/icons/maximize-2';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Banner, Column, Icon, PaletteContext, RADII, Skeleton, SPACING, Touchable, useColors } from '../../ui';
+import {
+  Banner,
+  Column,
+  Icon,
+  PaletteContext,
+  RADII,
+  Skeleton,
+  SPACING,
+  Touchable,
+  useColors,
+  useIsCompactLayout,
+} from '../../ui';
 import { OutlinedPhoto } from './outlined-photo';
 import { calculatePhotoLayout } from './photo-framing';
 import { PhotoViewer } from './photo-viewer';
@@ -14,23 +26,39 @@ import { type FileReference, useFileUri } from './use-file-uri';
 type PhotoCardProps = { uri: string; regions?: ImagePoint[][] };
 type StoredPhotoCardProps = Omit<PhotoCardProps, 'uri'> & { reference: FileReference };
 
-const CARD_HEIGHT = 186;
+const BACKDROP_BLUR_RADIUS = 24;
+
+/** On a short screen, the photo leaves space for the first fields below it. */
+function useCardHeight(): number {
+  return useIsCompactLayout() ? 120 : 186;
+}
 
 /** A cropped photo that opens the viewer. */
 export function PhotoCard({ uri, regions = [] }: PhotoCardProps): ReactNode {
   const colors = useColors();
+  const cardHeight = useCardHeight();
   const [cardWidth, setCardWidth] = useState(0);
   const [aspectRatio, setAspectRatio] = useState(1);
   const [isViewerOpen, setIsViewerOpen] = useState(false);
-  const { left, top, ...size } = calculatePhotoLayout(aspectRatio, { width: cardWidth, height: CARD_HEIGHT }, regions);
+  const { left, top, ...size } = calculatePhotoLayout(aspectRatio, { width: cardWidth, height: cardHeight }, regions);
   return (
     <>
       <Touchable
         aria-label="View photo"
         onPress={() => setIsViewerOpen(true)}
         onLayout={(event) => setCardWidth(event.nativeEvent.layout.width)}
-        style={[styles.card, { backgroundColor: colors.surfaceMuted }]}
+        style={[styles.card, { height: cardHeight, backgroundColor: colors.surfaceMuted }]}
       >
+        {/* A blurred copy fills the sides of a photo that is narrower than the card. */}
+        {left > 0 && (
+          <Image
+            source={{ uri }}
+            alt=""
+            blurRadius={BACKDROP_BLUR_RADIUS}
+            cachePolicy="memory"
+            style={styles.backdrop}
+          />
+        )}
         <View style={[styles.photo, { left, top }]}>
           <OutlinedPhoto
             uri={uri}
@@ -54,6 +82,7 @@ export function PhotoCard({ uri, regions = [] }: PhotoCardProps): ReactNode {
 
 export function StoredPhotoCard({ reference, regions }: StoredPhotoCardProps): ReactNode {
   const { data: uri, isError, refetch } = useFileUri(reference, 'photo');
+  const cardHeight = useCardHeight();
   if (isError) {
     return (
       <Banner
@@ -64,11 +93,12 @@ export function StoredPhotoCard({ reference, regions }: StoredPhotoCardProps): R
       />
     );
   }
-  return uri === undefined ? <Skeleton height={CARD_HEIGHT} /> : <PhotoCard uri={uri} regions={regions} />;
+  return uri === undefined ? <Skeleton height={cardHeight} /> : <PhotoCard uri={uri} regions={regions} />;
 }
 
 const styles = StyleSheet.create({
-  card: { height: CARD_HEIGHT, borderRadius: RADII.card, overflow: 'hidden' },
+  card: { borderRadius: RADII.card, overflow: 'hidden' },
+  backdrop: { position: 'absolute', inset: -BACKDROP_BLUR_RADIUS },
   photo: { position: 'absolute' },
   expandIcon: {
     position: 'absolute',

@@ -20,7 +20,7 @@ import {
   Screen,
   ScreenHeader,
   showToast,
-  TextField,
+  AmountField,
   UnsavedChangesGuard,
   useFormatters,
   useLeaveScreen,
@@ -84,14 +84,12 @@ export function BudgetEditorScreen(): ReactNode {
   return (
     <Screen header={<ScreenHeader title={savedBudget ? 'Edit budget' : 'New budget'} />} footer={footer}>
       <BudgetScopeField categoryId={scopeField.value} onChange={savedBudget ? undefined : scopeField.onChange} />
-      <TextField
+      <AmountField
         label={`Monthly amount in ${currency}`}
-        placeholder="0"
         value={amountField.value}
         onChangeText={amountField.onChange}
         error={amountState.error?.message}
         autoFocus={!savedBudget}
-        inputMode="decimal"
         selectTextOnFocus
       />
       <BudgetHistoryCard

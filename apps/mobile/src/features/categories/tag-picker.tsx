@@ -44,6 +44,7 @@ export function TagPicker({ selectedNames, doneLabel = 'Done', onChange, onDone 
     <>
       <TextField
         label="Find or create a tag"
+        placeholder="A trip, a client, a project"
         value={text}
         onChangeText={setText}
         onSubmitEditing={addTypedName}

@@ -12,7 +12,7 @@ type ChartCardProps = {
 type ExpandableRowsProps<Item> = {
   items: readonly Item[];
   /** The plural noun in "Show all 12 categories". */
-  itemsName: string;
+  itemsName?: string;
   renderItem: (item: Item) => ReactNode;
 };
 
@@ -47,7 +47,7 @@ export function ChartNote({ children }: { children: ReactNode }): ReactNode {
 }
 
 /** Shows the first rows of a card's list, and the rest on request. */
-export function ExpandableRows<Item>({ items, itemsName, renderItem }: ExpandableRowsProps<Item>): ReactNode {
+export function ExpandableRows<Item>({ items, itemsName = '', renderItem }: ExpandableRowsProps<Item>): ReactNode {
   const [isExpanded, setIsExpanded] = useState(false);
   // The button takes as much space as one more row.
   const isCollapsible = items.length > COLLAPSED_ROW_COUNT + 1;
@@ -61,7 +61,7 @@ export function ExpandableRows<Item>({ items, itemsName, renderItem }: Expandabl
         <Button
           isCompact
           variant="secondary"
-          label={isExpanded ? 'Show fewer' : `Show all ${items.length} ${itemsName}`}
+          label={isExpanded ? 'Show fewer' : `Show all ${items.length} ${itemsName}`.trimEnd()}
           onPress={() => setIsExpanded(!isExpanded)}
         />
       )}

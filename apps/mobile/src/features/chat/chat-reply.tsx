@@ -4,12 +4,12 @@ import PencilLine from 'lucide-react-native/icons/pencil-line';
 import { type ReactNode, useEffect } from 'react';
 
 import { getErrorMessage } from '../../api/network-error';
-import { Button, Row } from '../../ui';
+import { Button, RetryCard, Row } from '../../ui';
 import { useAccount } from '../account/use-account';
 import { useBatchDrafts } from '../drafts/draft-queries';
 import { useExtractionRetry } from '../drafts/use-extraction-retry';
 import { DraftCards } from './draft-cards';
-import { FailedReply, PendingReply, ReplyText } from './reply-parts';
+import { PendingReply, ReplyText } from './reply-parts';
 
 export type ChatMessage = { batchId: string; text: string };
 
@@ -35,7 +35,7 @@ function NoAmountReply({ draft: { id, error }, onEdit }: { draft: Draft; onEdit:
 function FailedDraftReply({ draft, onRetried }: { draft: Draft; onRetried: () => Promise<unknown> }): ReactNode {
   const retry = useExtractionRetry(draft, onRetried);
   return (
-    <FailedReply
+    <RetryCard
       message={draft.error ?? "Couldn't read this message"}
       isRetrying={retry.isPending}
       onRetry={() => retry.mutate({})}
@@ -49,7 +49,7 @@ function BatchReply({ message, onEdit }: ChatReplyProps): ReactNode {
   const [draft] = drafts;
   if (!draft || draft.status === 'processing') {
     return error ? (
-      <FailedReply message={getErrorMessage(error)} isRetrying={isFetching} onRetry={() => void refetch()} />
+      <RetryCard message={getErrorMessage(error)} isRetrying={isFetching} onRetry={() => void refetch()} />
     ) : (
       <PendingReply />
     );
@@ -78,7 +78,7 @@ export function ChatReply({ message, onEdit }: ChatReplyProps): ReactNode {
     return <BatchReply message={message} onEdit={onEdit} />;
   }
   return error ? (
-    <FailedReply message={getErrorMessage(error)} isRetrying={isFetching} onRetry={() => void refetch()} />
+    <RetryCard message={getErrorMessage(error)} isRetrying={isFetching} onRetry={() => void refetch()} />
   ) : (
     <PendingReply />
   );

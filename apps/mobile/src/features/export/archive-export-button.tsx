@@ -91,7 +91,7 @@ export function ArchiveExportButton({ scope, isEmpty }: { scope: ReportScope; is
         {error ? (
           <>
             <Banner icon={CircleAlert} tone="danger" message={describeError(error)} />
-            <Button label="Try again" onPress={startExport} />
+            <Button label="Retry" onPress={startExport} />
           </>
         ) : (
           <ProgressCard scope={scope} progress={progress} />

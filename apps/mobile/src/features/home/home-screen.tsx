@@ -58,6 +58,7 @@ function HistoryCards({ month }: { month: CalendarMonth }): ReactNode {
     <>
       <CashFlowCard report={report} />
       <CategoryBreakdownCard period={report.selection} />
+      <UpcomingCard month={month} />
       <RecentTransactionsCard month={month} />
       <DeferredContent>
         <ProChartCards report={report} />
@@ -75,11 +76,12 @@ const MonthCards = memo(function MonthCards({ month }: { month: CalendarMonth })
       <SummaryCard month={month} totals={totals} currency={view.profile.homeCurrency} />
       {!hasHistory && <NoTransactionsCard />}
       <BudgetSummaryCard month={month} />
-      <UpcomingCard month={month} />
-      {hasHistory && (
+      {hasHistory ? (
         <DeferredContent fallback={<Skeleton height={CASH_FLOW_CARD_HEIGHT} />}>
           <HistoryCards month={month} />
         </DeferredContent>
+      ) : (
+        <UpcomingCard month={month} />
       )}
     </>
   );

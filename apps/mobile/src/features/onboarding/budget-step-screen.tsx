@@ -3,7 +3,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 
-import { Button, Screen, ScreenHeader, ScreenIntro, TextField, useFormatters } from '../../ui';
+import { AmountField, Button, Screen, ScreenHeader, ScreenIntro, useFormatters } from '../../ui';
 import { createAmountResolver } from '../transaction-form/amount-resolver';
 import { useOnboardingCompletion } from './use-onboarding-completion';
 
@@ -35,14 +35,12 @@ export function BudgetStepScreen(): ReactNode {
         title="A monthly budget?"
         message="Home will show how much of it is left. It's optional, and easy to change."
       />
-      <TextField
+      <AmountField
         label={`Monthly budget in ${currency}`}
-        placeholder="0"
         value={field.value}
         onChangeText={field.onChange}
         error={fieldState.error?.message}
         autoFocus
-        inputMode="decimal"
       />
     </Screen>
   );

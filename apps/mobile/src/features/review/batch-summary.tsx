@@ -7,6 +7,7 @@ import { Banner, Card, type Formatters, IconTile, useFormatters } from '../../ui
 import { FileRow } from '../attachments/file-row';
 import { PdfCard } from '../attachments/pdf-card';
 import { StoredPhotoCard } from '../attachments/photo-card';
+import { formatPeriod } from '../charts/chart-formats';
 import { DRAFT_SOURCES } from '../drafts/draft-sources';
 import { BalanceResult } from './balance-result';
 import { TranscriptCard } from './transcript-card';
@@ -14,11 +15,10 @@ import { TranscriptCard } from './transcript-card';
 type BatchProps = { batch: DraftsResponse };
 
 /** "1 Mar – 24 Mar · EUR" */
-function describeRows(drafts: ReadyDraft[], { formatDate }: Formatters): string {
+function describeRows(drafts: ReadyDraft[], formatters: Formatters): string {
   const period = findDraftPeriod(drafts);
-  const dates = uniq(period ? [period.from, period.to] : []).map((date) => formatDate(date, 'short'));
   const currencies = uniq(drafts.map(({ fields }) => fields.currency));
-  return compact([dates.join(' – '), currencies.join(', ')]).join(' · ');
+  return compact([period && formatPeriod(formatters, period), currencies.join(', ')]).join(' · ');
 }
 
 function BatchInput({ batch: { drafts: allDrafts, transcript, fileName, balanceCheck } }: BatchProps): ReactNode {

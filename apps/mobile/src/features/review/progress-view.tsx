@@ -1,7 +1,7 @@
 import type { DraftSource } from '@expense-tracker/domain';
 import { type ReactNode, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useSharedValue, withRepeat, withTiming } from 'react-native-reanimated';
+import Animated, { useReducedMotion, useSharedValue, withRepeat, withTiming } from 'react-native-reanimated';
 
 import { EmptyState, ProgressBar, RADII, Screen, useColors } from '../../ui';
 import { DRAFT_SOURCES } from '../drafts/draft-sources';
@@ -21,10 +21,13 @@ const SWEEP_DURATION_MS = 1200;
 
 function SweepLine(): ReactNode {
   const colors = useColors();
-  const translateY = useSharedValue(0);
+  const isMotionReduced = useReducedMotion();
+  const translateY = useSharedValue(isMotionReduced ? ILLUSTRATION_HEIGHT / 2 : 0);
   useEffect(() => {
-    translateY.set(withRepeat(withTiming(ILLUSTRATION_HEIGHT, { duration: SWEEP_DURATION_MS }), -1, true));
-  }, [translateY]);
+    if (!isMotionReduced) {
+      translateY.set(withRepeat(withTiming(ILLUSTRATION_HEIGHT, { duration: SWEEP_DURATION_MS }), -1, true));
+    }
+  }, [isMotionReduced, translateY]);
   return (
     <Animated.View style={[styles.sweepLine, { backgroundColor: colors.incomeFill, transform: [{ translateY }] }]} />
   );

@@ -13,7 +13,7 @@ export function ErrorScreen({ retry }: ErrorBoundaryProps): ReactNode {
         illustration={<IconTile icon={TriangleAlert} color={colors.warningFill} size={72} />}
         title="Something went wrong"
         message="What you've saved is safe."
-        action={<Button label="Try again" onPress={() => void retry()} />}
+        action={<Button label="Retry" onPress={() => void retry()} />}
       />
     </Column>
   );

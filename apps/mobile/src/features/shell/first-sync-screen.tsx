@@ -3,9 +3,50 @@ import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
 import { getErrorMessage } from '../../api/network-error';
-import { Button, Column, EmptyState, IconTile, Screen, Skeleton, TabHeader } from '../../ui';
+import {
+  BrandCard,
+  Button,
+  Card,
+  Column,
+  Divider,
+  EmptyState,
+  IconTile,
+  RADII,
+  Row,
+  Screen,
+  Skeleton,
+  TabHeader,
+} from '../../ui';
 import { SignOutButton } from '../account/sign-out-button';
 import { useAccount } from '../account/use-account';
+
+const SKELETON_BAR_HEIGHTS = [96, 124, 80, 108, 148, 116];
+
+function HomeSkeleton(): ReactNode {
+  return (
+    <>
+      <BrandCard>
+        <Skeleton width={96} height={14} />
+        <Skeleton width="65%" height={52} borderRadius={RADII.control} />
+        <Divider />
+        <Skeleton height={40} borderRadius={RADII.control} />
+      </BrandCard>
+      <Card>
+        <Skeleton width="40%" height={20} />
+        <Skeleton height={10} />
+        <Skeleton width="55%" height={14} />
+      </Card>
+      <Card>
+        <Skeleton width="50%" height={20} />
+        <Row align="flex-end" justify="space-between">
+          {SKELETON_BAR_HEIGHTS.map((height) => (
+            <Skeleton key={height} width="12%" height={height} borderRadius={8} />
+          ))}
+        </Row>
+      </Card>
+    </>
+  );
+}
 
 export function FirstSyncScreen(): ReactNode {
   const { syncClient } = useAccount();
@@ -31,9 +72,7 @@ export function FirstSyncScreen(): ReactNode {
   return (
     <Screen header={<TabHeader title={<Skeleton width={130} height={30} />} />}>
       <Column accessible role="progressbar" aria-label="Loading your history" gap="gap">
-        <Skeleton height={182} />
-        <Skeleton height={104} />
-        <Skeleton height={236} />
+        <HomeSkeleton />
       </Column>
     </Screen>
   );

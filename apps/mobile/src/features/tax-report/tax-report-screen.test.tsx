@@ -164,7 +164,7 @@ describe('export with receipts', () => {
     const { adapters } = await renderReport({ routes: { 'GET /export': handleExport } });
     await tapControl('Export with receipts');
 
-    await tapControl('Try again');
+    await tapControl('Retry');
 
     expect(adapters.fileSharing.shareFile).toHaveBeenCalledTimes(1);
   });

@@ -52,7 +52,13 @@ export function DetailsField({ form, isCompact, allowsCharge = true }: DetailsFi
           />
         </Column>
       ) : (
-        <PickerRow label={LABEL} value={summary} mark={error ? 'missing' : undefined} onPress={openSheet} />
+        <PickerRow
+          label={summary ? 'Details' : LABEL}
+          accessibilityLabel={LABEL}
+          value={summary}
+          mark={error ? 'missing' : undefined}
+          onPress={openSheet}
+        />
       )}
       <Sheet title="Details" {...control}>
         <RowGroup>

@@ -11,7 +11,7 @@ export function TaxField({ form, mark }: FieldProps): ReactNode {
     <InputRow
       label="Tax"
       placeholder={mark === 'missing' ? 'None found' : 'Included in the amount'}
-      unit={currency}
+      unit={field.value === '' ? undefined : currency}
       mark={mark}
       error={fieldState.error?.message}
       value={field.value}
