@@ -5,7 +5,7 @@ export default defineConfig(({ mode }) => ({
   test: {
     include: [mode === 'screenshots' ? 'screenshots/*.screenshots.ts' : '{acceptance,flows}/*.test.ts'],
     globalSetup: ['../apps/api/test/global-setup.ts', './support/preview-setup.ts', './support/model-service-setup.ts'],
-    fileParallelism: false,
+    maxWorkers: mode === 'screenshots' ? 2 : 1,
     restoreMocks: true,
     testTimeout: 180_000,
     hookTimeout: 60_000,

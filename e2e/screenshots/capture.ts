@@ -1,61 +1,18 @@
-import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import { chunk } from 'es-toolkit';
 import sharp from 'sharp';
-import { afterAll } from 'vitest';
+import { afterAll, expect } from 'vitest';
 
 import { expectText } from '../support/actions';
 import { PHONE_SCREENS } from '../support/browser';
+import { findInaccessibleControls } from './control-check';
+import { emulateColorScheme, emulateScreen } from './emulation';
 
-const OUTPUT_DIRECTORY = path.resolve(import.meta.dirname, '../../screenshots');
+export const OUTPUT_DIRECTORY = path.resolve(import.meta.dirname, '../../screenshots');
 const STATES_PER_CONTACT_SHEET = 4;
 const CONTACT_SHEET_GAP = 16;
-const LAYOUT_FRAME_COUNT = 8;
-
-// A spinner never settles, so the number of captures is bounded.
-const MAX_CAPTURE_ATTEMPTS = 6;
-
-const VARIANTS = {
-  dark: { colorScheme: 'dark', screen: PHONE_SCREENS.regular },
-  small: { colorScheme: 'light', screen: PHONE_SCREENS.small },
-  light: { colorScheme: 'light', screen: PHONE_SCREENS.regular },
-};
-
-const devToolsSessions = new WeakMap();
-
-/** New insets and sizes reach the layout through a CSS transition and resize observers, which take some frames. */
-function waitForFrames(page) {
-  return page.evaluate(async (frameCount) => {
-    for (let frameIndex = 0; frameIndex < frameCount; frameIndex += 1) {
-      await new Promise(requestAnimationFrame);
-    }
-  }, LAYOUT_FRAME_COUNT);
-}
-
-async function applyVariant(page, { colorScheme, screen }) {
-  if (!devToolsSessions.has(page)) {
-    devToolsSessions.set(page, await page.context().newCDPSession(page));
-  }
-  await devToolsSessions.get(page).send('Emulation.setSafeAreaInsetsOverride', { insets: screen.insets });
-  await waitForFrames(page);
-  await page.setViewportSize(screen.viewport);
-  await page.emulateMedia({ colorScheme });
-}
-
-/** Captures until two successive images are equal, when layout has settled. */
-async function captureSettledImage(page) {
-  let image = Buffer.alloc(0);
-  for (let attemptCount = 0; attemptCount < MAX_CAPTURE_ATTEMPTS; attemptCount += 1) {
-    const previousImage = image;
-    await waitForFrames(page);
-    image = await page.screenshot({ animations: 'disabled' });
-    if (image.equals(previousImage)) {
-      break;
-    }
-  }
-  return image;
-}
+const SCREENS_BY_VARIANT = { dark: PHONE_SCREENS.regular, light: PHONE_SCREENS.regular, small: PHONE_SCREENS.small };
 
 function writeContactSheet(filePath, images, { width, height }) {
   const columnWidth = width + CONTACT_SHEET_GAP;
@@ -69,7 +26,7 @@ function writeContactSheet(filePath, images, { width, height }) {
 
 /**
  * Returns `captureState(page, stateName)`, which writes `screenshots/<group>/<state>-<variant>.png` for each variant.
- * With `expectedText` as a third argument, it first waits for that text.
+ * With `expectedText` as a third argument, it first waits for that text. An inaccessible control fails the test.
  * After the file's tests, the contact sheets `screenshots/<group>-<variant>-<number>.png` are written.
  */
 export function createStateRecorder(groupName) {
@@ -82,22 +39,29 @@ export function createStateRecorder(groupName) {
         await writeContactSheet(
           `${groupDirectory}-${variantName}-${index + 1}.png`,
           sheetImages,
-          VARIANTS[variantName].screen.viewport,
+          SCREENS_BY_VARIANT[variantName].viewport,
         );
       }
     }
   });
 
+  async function saveImage(page, stateName, variantName) {
+    const filePath = path.join(groupDirectory, `${stateName}-${variantName}.png`);
+    imagesByVariant[variantName].push(await page.screenshot({ path: filePath }));
+  }
+
   return async function captureState(page, stateName, expectedText?) {
     if (expectedText) {
       await expectText(page, expectedText);
     }
-    await mkdir(groupDirectory, { recursive: true });
-    for (const [variantName, variant] of Object.entries(VARIANTS)) {
-      await applyVariant(page, variant);
-      const image = await captureSettledImage(page);
-      imagesByVariant[variantName].push(image);
-      await writeFile(path.join(groupDirectory, `${stateName}-${variantName}.png`), image);
+    await emulateScreen(page, PHONE_SCREENS.regular);
+    for (const colorScheme of ['dark', 'light']) {
+      await emulateColorScheme(page, colorScheme);
+      await saveImage(page, stateName, colorScheme);
     }
+    await emulateScreen(page, PHONE_SCREENS.small);
+    await saveImage(page, stateName, 'small');
+    expect.soft(await findInaccessibleControls(page), `Inaccessible controls in ${stateName}`).toEqual([]);
+    await emulateScreen(page, PHONE_SCREENS.regular);
   };
 }

@@ -63,4 +63,6 @@ it('captures an edit', async () => {
   await tapControl(page, /^Currency/);
   await tapControl(page, /Japanese Yen/, 'radio');
   await captureState(page, 'decimals-error');
+  await tapControl(page, 'Close');
+  await captureState(page, 'unsaved-changes');
 });

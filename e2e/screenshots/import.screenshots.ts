@@ -67,6 +67,8 @@ it('captures a CSV import on the free plan', async () => {
   await captureState(page, 'csv-unreadable', 'No transactions found');
   await importCsv(page, getSamplePath('ambiguous-dates.csv'));
   await captureState(page, 'date-question', 'How are dates written?');
+  await importCsv(page, buildCsvFile(['Date;Description;Amount', '2026-03-02;Markthalle;-1.250']));
+  await captureState(page, 'decimal-question', 'How are amounts written?');
 });
 
 it('captures the results of a failed or doubtful extraction', async () => {

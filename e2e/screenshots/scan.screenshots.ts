@@ -1,5 +1,10 @@
+import { mkdir } from 'node:fs/promises';
+import path from 'node:path';
+
+import { advanceClock } from '@expense-tracker/api/test/test-clock';
 import { buildDraftFields } from '@expense-tracker/domain/test';
-import { it, vi } from 'vitest';
+import sharp from 'sharp';
+import { expect, it, vi } from 'vitest';
 
 import {
   chooseFiles,
@@ -11,14 +16,39 @@ import {
   tapControl,
 } from '../support/actions';
 import { startBackend } from '../support/backend';
-import { createStateRecorder } from './capture';
+import { createStateRecorder, OUTPUT_DIRECTORY } from './capture';
 
 const backend = await startBackend();
 const captureState = createStateRecorder('scan');
 const RECEIPT_PATH = getSamplePath('receipt-cafe-linden.jpg');
 
+/** Returns options for `openApp` with which the camera shows the sample receipt. */
+async function createCameraOptions() {
+  const videoPath = path.join(OUTPUT_DIRECTORY, 'camera.mjpeg');
+  await mkdir(OUTPUT_DIRECTORY, { recursive: true });
+  // One JPEG is a valid MJPEG video. It is mirrored in advance, because expo-camera mirrors Chromium's camera.
+  await sharp(RECEIPT_PATH).resize(480).flop().jpeg().toFile(videoPath);
+  return {
+    permissions: ['camera'],
+    browserArguments: ['--use-fake-ui-for-media-stream', `--use-file-for-fake-video-capture=${videoPath}`],
+  };
+}
+
+it('captures the Add sheet when options are unavailable', async () => {
+  const { page, user } = await openAppAsUser(backend);
+  await page.context().setOffline(true);
+  await tapControl(page, 'Add');
+  await captureState(page, 'add-sheet-offline', 'Needs connection');
+
+  await user.expireTrial();
+  await page.context().setOffline(false);
+  await page.reload();
+  await tapControl(page, 'Add');
+  await captureState(page, 'add-sheet-free', /Scan receipt.*Pro/);
+});
+
 it('captures a successful scan', async () => {
-  const { page } = await openAppAsUser(backend, { permissions: ['camera'] });
+  const { page } = await openAppAsUser(backend, await createCameraOptions());
   await tapControl(page, 'Add');
   await captureState(page, 'add-sheet');
 
@@ -77,4 +107,17 @@ it('captures a draft with doubts', async () => {
   await tapControl(page, 'Back');
   await tapControl(page, '1 to review');
   await captureState(page, 'drafts');
+});
+
+it('captures an extraction that times out', async () => {
+  let finishExtraction;
+  const extract = vi.spyOn(backend.extractor, 'extract');
+  extract.mockReturnValue(new Promise((resolve) => (finishExtraction = resolve)));
+  const { page } = await openAppAsUser(backend);
+  await scanPhotos(page, RECEIPT_PATH);
+  await expect.poll(() => extract).toHaveBeenCalled();
+
+  advanceClock({ minutes: 10 });
+  await captureState(page, 'timed-out', 'Try again in a moment');
+  finishExtraction({ drafts: [buildDraftFields()] });
 });

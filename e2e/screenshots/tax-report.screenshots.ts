@@ -68,7 +68,7 @@ it('captures an export', async () => {
   await page.getByText(/\d\d% downloaded/).waitFor();
   await captureState(page, 'exporting');
   rejectRead(new Error('EIO'));
-  await findControl(page, 'Try again').waitFor();
+  await findControl(page, 'Retry').waitFor();
   await captureState(page, 'export-failed');
 });
 

@@ -1,0 +1,46 @@
+import path from 'node:path';
+
+import { expect, it } from 'vitest';
+
+import { expectText, getSamplePath, scanPhotos, tapControl } from '../support/actions';
+import { askQuestion } from '../support/assistant-actions';
+import { startBackend } from '../support/backend';
+import { PHONE_SCREENS } from '../support/browser';
+import { openAppWithDemoData } from '../support/demo-user';
+import { importPdf } from '../support/draft-actions';
+import { emulateColorScheme, emulateScreen } from './emulation';
+import { writeImageStrip } from './image-strip';
+
+const OUTPUT_PATH = path.resolve(import.meta.dirname, '../../docs/images/screenshots.png');
+const MAX_OUTPUT_BYTES = 600_000;
+
+const backend = await startBackend();
+
+async function captureImage(page, expectedText, colorScheme = 'light') {
+  await expectText(page, expectedText);
+  await emulateScreen(page, PHONE_SCREENS.regular);
+  await emulateColorScheme(page, colorScheme);
+  return page.screenshot();
+}
+
+it('writes the image strip of the README', async () => {
+  const { page } = await openAppWithDemoData(backend, { deviceScaleFactor: 2 });
+  const home = await captureImage(page, 'of budget');
+
+  await tapControl(page, 'Analytics', 'tab');
+  const analytics = await captureImage(page, 'Merchant trends', 'dark');
+
+  await tapControl(page, 'Assistant', 'tab');
+  await askQuestion(page, 'Where did my money go last month?');
+  const assistant = await captureImage(page, 'See the');
+
+  await scanPhotos(page, getSamplePath('receipt-cafe-linden.jpg'));
+  const receipt = await captureImage(page, 'Check AI-extracted values');
+
+  await tapControl(page, 'Back');
+  await importPdf(page, getSamplePath('statement-september-2026.pdf'));
+  const statement = await captureImage(page, 'Rows add up');
+
+  const { size } = await writeImageStrip(OUTPUT_PATH, [home, receipt, statement, analytics, assistant]);
+  expect(size).toBeLessThan(MAX_OUTPUT_BYTES);
+});
