@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import { expect, it } from 'vitest';
@@ -6,6 +7,7 @@ import { expectText, getSamplePath, scanPhotos, tapControl } from '../support/ac
 import { askQuestion } from '../support/assistant-actions';
 import { startBackend } from '../support/backend';
 import { PHONE_SCREENS } from '../support/browser';
+import { scrollToCard } from '../support/chart-actions';
 import { openAppWithDemoData } from '../support/demo-user';
 import { importPdf } from '../support/draft-actions';
 import { emulateColorScheme, emulateScreen } from './emulation';
@@ -28,17 +30,20 @@ it('writes the image strip of the README', async () => {
   const home = await captureImage(page, 'of budget');
 
   await tapControl(page, 'Analytics', 'tab');
-  const analytics = await captureImage(page, 'Merchant trends', 'dark');
+  await expectText(page, 'Merchant trends');
+  await scrollToCard(page, 'Categories by month');
+  const analytics = await captureImage(page, 'Housing', 'dark');
 
   await tapControl(page, 'Assistant', 'tab');
-  await askQuestion(page, 'Where did my money go last month?');
+  await askQuestion(page, 'Groceries by month for the last 6 full months');
   const assistant = await captureImage(page, 'See the');
 
   await scanPhotos(page, getSamplePath('receipt-cafe-linden.jpg'));
   const receipt = await captureImage(page, 'Check AI-extracted values');
 
   await tapControl(page, 'Back');
-  await importPdf(page, getSamplePath('statement-september-2026.pdf'));
+  const buffer = await readFile(getSamplePath('statement-september-2026.pdf'));
+  await importPdf(page, { name: 'statement.pdf', mimeType: 'application/pdf', buffer });
   const statement = await captureImage(page, 'Rows add up');
 
   const { size } = await writeImageStrip(OUTPUT_PATH, [home, receipt, statement, analytics, assistant]);
