@@ -50,6 +50,9 @@ export type Role =
   | 'plus' // plus
   | 'including' // including
   | 'total' // in total
+  | 'shareOf' // my half of
+  | 'correction' // I mean
+  | 'splitBill' // split; the user's own part of the amount is unknown
   | 'each' // each
   | 'times' // x
   // Dates

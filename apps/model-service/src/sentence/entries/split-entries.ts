@@ -57,8 +57,8 @@ function findBoundary(between: readonly Token[], isFirstDescribed: boolean): num
 function splitAtPrices(tokens: readonly Token[]): Entry[] {
   const prices = [...tokens.entries()].filter(([, token]) => token.usage === 'price');
   let start = 0;
-  return prices.map(([priceIndex, price], position) => {
-    const [nextPriceIndex] = prices[position + 1] ?? [];
+  return prices.map(([priceIndex, price], entryIndex) => {
+    const [nextPriceIndex] = prices[entryIndex + 1] ?? [];
     const isDescribed = tokens.slice(start, priceIndex).some(isContentWord);
     const end =
       nextPriceIndex && priceIndex + 1 + findBoundary(tokens.slice(priceIndex + 1, nextPriceIndex), isDescribed);
@@ -92,9 +92,16 @@ function isTotal({ tokens, price }: Entry): boolean {
   return includesRole(nearby, 'total') && !tokens.some((_, index) => isSubject(tokens, index));
 }
 
+/** True for the second price of "my half of the 90 euro dinner was 45" and of "lunch 14, sorry 15". */
+function replacesPrice(first: Entry, second: Entry): boolean {
+  const isShare = includesRole(first.tokens, 'shareOf') && !second.tokens.some(isSeparator);
+  const tokensBeforePrice = second.tokens.slice(0, second.tokens.indexOf(second.price));
+  return (isShare || includesRole(tokensBeforePrice, 'correction')) && !second.tokens.some(isContentWord);
+}
+
 /** Returns the one price of two adjacent entries that describe the same transaction, or null if they do not. */
 function selectSharedPrice(first: Entry, second: Entry, areDescribed: boolean): Token | null {
-  if (isTotal(second)) {
+  if (isTotal(second) || replacesPrice(first, second)) {
     return second.price;
   }
   const [isFirstBare, isSecondBare] = [isBareNumber(first.price), isBareNumber(second.price)];

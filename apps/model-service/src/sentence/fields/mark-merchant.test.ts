@@ -10,6 +10,7 @@ describe('the merchant', () => {
     ["lunch at Olga's Diner with Sarah 23", "Olga's Diner"],
     ['18 at green heron on coffee', 'Green Heron'],
     ['900 from Hale & Partners', 'Hale & Partners'],
+    ['Payment received: GBP 750 from NORTHWIND LTD', 'NORTHWIND LTD'],
     ['Acme paid me 900', 'Acme'],
     ['Hotel Seeblick 140', 'Hotel Seeblick'],
     ['Xbox at Target 300', 'Target'],

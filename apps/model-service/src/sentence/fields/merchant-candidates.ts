@@ -80,14 +80,16 @@ export function readShop(position: Position): Candidate | null {
   // Many fuel stations are also grocers.
   const hintedKey = brand.categoryKeys.find((key) => listNearbyHints(position).includes(key));
   const candidate = { name: brand.name, tokens: nameTokens, categoryKey: hintedKey ?? brand.categoryKeys[0] };
-  const standsApart = !isUnknownWord(previous) && !isUnknownWord(next);
-  if (standsApart && hasRole(previous, 'venue', 'source')) {
+  const isIsolated = !isUnknownWord(previous) && !isUnknownWord(next);
+  if (isIsolated && hasRole(previous, 'venue', 'source')) {
     return { ...candidate, evidence: 'brandAsVenue' };
   }
+  // "Gap" does not name a shop in "from Cumberland Gap".
+  const continuesName = index > 1 && isCapitalized(previous) && isUnknownWord(previous);
   const isNamed =
     isCapitalized(nameTokens[0]) && index > 0
-      ? !isCapitalized(next)
-      : standsApart && !hasRole(previous, 'article', 'stopWord') && fitsTopics(brand, position);
+      ? !isCapitalized(next) && !continuesName
+      : isIsolated && !hasRole(previous, 'article', 'stopWord') && fitsTopics(brand, position);
   return isNamed && !PLACE_NAMES.has(normalizeText(brand.name)) ? { ...candidate, evidence: 'shop' } : null;
 }
 

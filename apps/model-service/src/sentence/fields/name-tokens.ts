@@ -8,7 +8,7 @@ export function isCapitalized(token: Token | undefined): boolean {
   return isWord(token) && /^\p{Lu}/u.test(token?.text ?? '');
 }
 
-/** A spelling correction is a weak guess, so the word may still be a name. */
+/** A spelling correction has low confidence, so the word may still be a name. */
 export function isUnknownWord(token: Token | undefined): boolean {
   return isContentWord(token) && /\p{L}/u.test(token?.text ?? '') && (!isTopic(token) || token?.isMisspelled === true);
 }

@@ -30,6 +30,8 @@ describe('the total paid', () => {
     ['dinner 60 including 10 tip', '60.00'],
     ['dinner 60, tip 10, total 70', '70.00'],
     ['dinner 90, my share 30', '30.00'],
+    ['my half of the 90 euro dinner was 45', '45.00'],
+    ['lunch 14, sorry 15', '15.00'],
     ['3 coffees at 4.50 each', '13.50'],
     ['2 x 4.50 coffee', '9.00'],
     ['coffee 4.50 x 2', '9.00'],
@@ -39,4 +41,8 @@ describe('the total paid', () => {
   ])('of "%s" is %s', (message, expected) => {
     expect(parseDraft(message).amount).toBe(expected);
   });
+});
+
+it('has low confidence in the amount of a split bill', () => {
+  expect(parseDraft('dinner 120 split 4 ways').confidence.amount).toBe(0.6);
 });

@@ -53,10 +53,11 @@ export function readAmounts(entry: Entry, currency: string): Amounts {
     base,
   );
   const amount = total.e < MAX_AMOUNT_INTEGER_DIGITS ? toCurrencyAmount(total.toFixed(), currency) : null;
-  const hasRival = isBareNumber(price) && tokens.some((token) => token !== price && token.usage === 'price');
+  const hasOtherPrice = isBareNumber(price) && tokens.some((token) => token !== price && token.usage === 'price');
+  const isUncertain = hasOtherPrice || includesRole(tokens, 'splitBill') || price.number?.isAmbiguous;
   return {
     amount,
     taxAmount: amount && tax?.value.lt(total) ? toCurrencyAmount(roundCharge(tax).toFixed(), currency) : null,
-    confidence: hasRival || price.number?.isAmbiguous ? CONFIDENCE.uncertain : CONFIDENCE.stated,
+    confidence: isUncertain ? CONFIDENCE.uncertain : CONFIDENCE.stated,
   };
 }

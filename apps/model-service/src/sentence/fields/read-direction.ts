@@ -53,8 +53,8 @@ function hasOtherPayer({ tokens, price }: Entry, votes: CategoryVote[]): boolean
   return hasRole(tokens[verbIndex], 'transfer') && verbIndex < priceIndex && isContentWord(subject);
 }
 
-/** True for "salary 4200" and "invoice 12 was paid", but not for "paid the cleaner's wages". */
-function hasIncomeTopic(tokens: Token[], [vote]: CategoryVote[]): boolean {
+/** True for "salary 4200" and "invoice 12 was paid", but not for "paid the cleaner's wages" or "factura de la luz". */
+function hasIncomeTopic(tokens: Token[], [vote, ...otherVotes]: CategoryVote[]): boolean {
   if (vote?.kind !== 'income') {
     return false;
   }
@@ -62,7 +62,8 @@ function hasIncomeTopic(tokens: Token[], [vote]: CategoryVote[]): boolean {
   if (verbIndex >= 0) {
     return vote.index < verbIndex;
   }
-  return vote.isStrong || hasRole(tokens[vote.index], 'label') || includesRole(tokens, 'customer');
+  const isIssuedInvoice = hasRole(tokens[vote.index], 'label') && otherVotes[0]?.kind !== 'expense';
+  return vote.isStrong || isIssuedInvoice || includesRole(tokens, 'customer');
 }
 
 /** Returns the direction that `entry` states or implies, or null when it gives no evidence. */

@@ -15,8 +15,8 @@ function sumValues(values: Big[]): Big {
   return values.reduce((sum, value) => sum.plus(value), new Big(0));
 }
 
-/** Returns the place of the last non-zero digit: 100 for 2300. Only a smaller value can follow. */
-function getLowestPlace(value: Big): Big {
+/** Returns the power of ten of the last non-zero digit: 100 for 2300. Only a smaller value can follow. */
+function getLowestMagnitude(value: Big): Big {
   return new Big(10).pow(value.e - value.c.length + 1);
 }
 
@@ -25,7 +25,7 @@ function applyScale(addends: Big[], scale: Big): Big[] | null {
   const smaller = addends.filter((addend) => addend.lt(scale));
   const product = smaller.length > 0 ? sumValues(smaller).times(scale) : scale;
   const previous = larger.at(-1);
-  return !previous || product.lt(getLowestPlace(previous)) ? [...larger, product] : null;
+  return !previous || product.lt(getLowestMagnitude(previous)) ? [...larger, product] : null;
 }
 
 function addValue(addends: Big[], value: Big, hasConnector: boolean, lexicon: NumberLexicon): Big[] | null {
@@ -34,7 +34,7 @@ function addValue(addends: Big[], value: Big, hasConnector: boolean, lexicon: Nu
   if (irregularValue) {
     return [...addends.slice(0, -1), new Big(irregularValue)];
   }
-  return value.lt(getLowestPlace(previous)) ? [...addends, value] : null;
+  return value.lt(getLowestMagnitude(previous)) ? [...addends, value] : null;
 }
 
 /** Returns `number` extended with `part`, or null when `part` starts another number. */

@@ -11,7 +11,7 @@ import { addEnglishFallback, findKeywords } from './vocabulary';
 
 const DIGIT_PATTERN = /\d/;
 
-const getNicknameMatcher = memoize((language: Language) => {
+const getBrandAliasMatcher = memoize((language: Language) => {
   const brands = addEnglishFallback(language).flatMap((tag) => listKeywordEntries(SENTENCE_LEXICONS[tag].brands ?? {}));
   return createKeywordMatcher(brands.map(([name, categoryKey]) => [name, { name, categoryKey, isSaved: false }]));
 });
@@ -49,7 +49,7 @@ export function findKnownNames(text: string, language: Language, merchants: read
     ...brands.map((brand) =>
       createName(brand, { name: brand.name, categoryKey: brand.categoryKeys[0], isSaved: false }),
     ),
-    ...getNicknameMatcher(language)(text).map((match) => createName(match, match.labels[0])),
+    ...getBrandAliasMatcher(language)(text).map((match) => createName(match, match.labels[0])),
   ].filter((token) => isSpelledAsName(text, token));
   // A longer phrase hides a brand: "grab a coffee".
   const names = keepLongest([...candidates, ...findKeywords(text, language)]).filter(({ knownName }) => knownName);

@@ -8,6 +8,7 @@ describe('correctSpelling', () => {
     ['resturaunt', 'restaurant'],
     ['rnet', 'rent'],
     ['taxxi', 'taxi'],
+    ['farmacy', 'pharmacy'],
     ['starbuks', 'starbucks'],
   ])('corrects "%s" to "%s"', (word, expected) => {
     expect(correctSpelling(word, 'en')).toBe(expected);

@@ -15,7 +15,13 @@ const MIN_LENGTH = 4;
 const MIN_CATEGORY_LENGTH_FOR_ONE_EDIT = 5;
 const MIN_LENGTH_FOR_ONE_EDIT = 6;
 const MIN_LENGTH_FOR_TWO_EDITS = 9;
-// Other roles change an amount or a date too much to be guessed: "sundae" is not Sunday.
+// Letters that are typed for others of the same sound: "farmacy", "tacsi", "koffee".
+const PHONETIC_REPLACEMENTS: [RegExp, string][] = [
+  [/f/, 'ph'],
+  [/[ck]s/, 'x'],
+  [/^k/, 'c'],
+];
+// Other roles change an amount or a date too much to be inferred: "sundae" is not Sunday.
 const CORRECTED_ROLES = new Set<Role>([
   'expense',
   'today',
@@ -64,9 +70,17 @@ function isMisspelling(text: string, { word, maxEditCount }: KnownWord): boolean
   return isKeyboardError(text, word) || (!isShortSubstitution && distance(text, word) <= maxEditCount);
 }
 
-/** Returns the known word or brand that `text` probably misspells, or null. The first letter must be right. */
+function findPhoneticMatch(typed: string, language: Language): string | undefined {
+  return PHONETIC_REPLACEMENTS.map(([pattern, replacement]) => typed.replace(pattern, replacement)).find((spelling) =>
+    getWordsByInitial(language)[spelling.charAt(0)]?.some(({ word }) => word === spelling),
+  );
+}
+
+/** Returns the known word or brand that `text` probably misspells, or null. */
 export function correctSpelling(text: string, language: Language): string | null {
   const typed = normalizeText(text);
   const candidates = getWordsByInitial(language)[typed.charAt(0)]?.filter((known) => isMisspelling(typed, known));
-  return minBy(candidates ?? [], ({ word }) => distance(typed, word))?.word ?? null;
+  return (
+    minBy(candidates ?? [], ({ word }) => distance(typed, word))?.word ?? findPhoneticMatch(typed, language) ?? null
+  );
 }
