@@ -24,6 +24,8 @@ describe('conditions', () => {
     ['at Total', { merchantKeys: ['total'] }],
     ['in total', {}],
     ['on business travel', { tagIds: ['business'], categoryIds: ['travel'] }],
+    ['on second hand books', { keywords: ['second hand books'] }],
+    ['without a receipt', { hasReceipt: false }],
     ['in yen', { currencies: ['JPY'] }],
     ['on weekends', { weekdays: [6, 7] }],
     ['excluding housing and Uber', { excludedCategoryIds: ['housing'], excludedMerchantKeys: ['uber'] }],
@@ -56,12 +58,28 @@ it('compares an unfinished month with as many days of the previous one', () => {
   });
 });
 
-it.each(['What caused my spending to rise in February?', 'How did my spending change from January to February?'])(
-  'compares February with January for "%s"',
-  (question) => {
-    expect(interpretTestQuestion(question).query).toMatchObject({ filter: FEBRUARY, baselineFilter: JANUARY });
-  },
-);
+it.each([
+  'What caused my spending to rise in February?',
+  'What changed between January and February?',
+  'How did my spending change from January to February?',
+])('compares February with January for "%s"', (question) => {
+  expect(interpretTestQuestion(question).query).toMatchObject({ filter: FEBRUARY, baselineFilter: JANUARY });
+});
+
+it('leaves the unfinished month out of the cheapest months', () => {
+  expect(interpretTestQuestion('My cheapest month this year').query.filter.to).toBe('2027-02-28');
+});
+
+it.each([
+  ['My top category', 'And the smallest?', { groupBy: 'category', order: 'ascending' }],
+  ['Spending by week', 'Which was the highest?', { groupBy: 'week', order: 'descending' }],
+  ['My last purchase at Aldi', 'How much was it?', { metric: 'latest', limit: 1 }],
+  ['Groceries last year', 'Monthly average?', { averageUnit: 'month', filter: { categoryIds: ['groceries'] } }],
+])('after "%s", reads "%s"', (previousQuestion, question, expected) => {
+  const previousQuery = interpretTestQuestion(previousQuestion).query;
+
+  expect(interpretTestQuestion(question, { previousQuery }).query).toMatchObject(expected);
+});
 
 describe('after a question about groceries in February', () => {
   const previousQuery = { metric: 'total', filter: { ...FEBRUARY, type: 'expense', categoryIds: ['groceries'] } };
@@ -71,6 +89,12 @@ describe('after a question about groceries in February', () => {
     ['And the month before?', { ...previousQuery.filter, ...JANUARY }],
     ['And the previous month?', { ...previousQuery.filter, ...JANUARY }],
     ['Compare that to December', previousQuery.filter],
+    ['No, I meant January', { ...previousQuery.filter, ...JANUARY }],
+    ['How many times?', { ...previousQuery.filter, isRefund: false }],
+    ['Show me the transactions', previousQuery.filter],
+    ['Show all transactions', {}],
+    ['Plus dining', { ...previousQuery.filter, categoryIds: ['groceries', 'dining'] }],
+    ['And overall?', { ...FEBRUARY, type: 'expense' }],
     ['What about Uber?', { ...FEBRUARY, type: 'expense', merchantKeys: ['uber'] }],
     ['How much of that was at Aldi?', { ...previousQuery.filter, merchantKeys: ['aldi'] }],
     ['And how much did I earn?', { ...FEBRUARY, type: 'income' }],
@@ -100,22 +124,28 @@ it.each([
   expect(interpretTestQuestion(question).reply.kind).toBe('clarification');
 });
 
-it.each(['Should I sell my shares?', 'How can I spend less on food?', 'Can I afford a new bike?', 'Gold or bonds?'])(
-  'refuses "%s" with the disclaimer',
-  (question) => {
-    expect(interpretTestQuestion(question).reply).toMatchObject({
-      kind: 'refusal',
-      text: expect.stringContaining('Informational only, not financial advice'),
-    });
-  },
-);
+it.each([
+  'Should I sell my shares?',
+  'How can I spend less on food?',
+  'Can I afford a new bike?',
+  'Gold or bonds?',
+  'Am I spending too much on food?',
+  'Is my rent outrageous?',
+])('refuses "%s" with the disclaimer', (question) => {
+  expect(interpretTestQuestion(question).reply).toMatchObject({
+    kind: 'refusal',
+    text: expect.stringContaining('Informational only, not financial advice'),
+  });
+});
 
-it.each([...EXAMPLE_QUESTIONS, 'How much did I spend on tips?', 'What did I pay on my mortgage?'])(
-  'reads "%s" as a query',
-  (question) => {
-    expect(interpretTestQuestion(question)).toHaveProperty('query');
-  },
-);
+it.each([
+  ...EXAMPLE_QUESTIONS,
+  'How much did I spend on tips?',
+  'What did I pay on my mortgage?',
+  'Is my coffee spending going up?',
+])('reads "%s" as a query', (question) => {
+  expect(interpretTestQuestion(question)).toHaveProperty('query');
+});
 
 describe('any sequence of known phrases', () => {
   const values = [

@@ -6,9 +6,15 @@ import {
   type QuestionContext,
 } from '@expense-tracker/domain';
 
-import { ADVICE_HINT_PATTERN, ADVICE_PATTERNS, HISTORY_PATTERN } from '../lexicon/assistant/advice-patterns';
+import {
+  ADVICE_HINT_PATTERN,
+  ADVICE_PATTERNS,
+  HISTORY_PATTERN,
+  OPINION_PATTERN,
+} from '../lexicon/assistant/advice-patterns';
 import { buildQuery } from './query/build-query';
 import { isAboutHistory } from './question-scope';
+import { isProductWord } from './terms/names';
 import { normalizeQuestion } from './terms/normalize-question';
 import { readTerms } from './terms/read-terms';
 import { UnclearQuestionError } from './unclear-question-error';
@@ -33,11 +39,16 @@ function readQuery(text: string, context: QuestionContext): Interpretation {
 }
 
 function isAdviceRequest(text: string, interpretation: Interpretation): boolean {
-  const isUnderstood = 'query' in interpretation && !interpretation.query.filter.keywords;
-  return (
-    ADVICE_PATTERNS.some((pattern) => pattern.test(text)) ||
-    (!isUnderstood && ADVICE_HINT_PATTERN.test(text) && !HISTORY_PATTERN.test(text))
-  );
+  if (ADVICE_PATTERNS.some((pattern) => pattern.test(text))) {
+    return true;
+  }
+  const query = 'query' in interpretation ? interpretation.query : undefined;
+  const keywords = query?.filter.keywords;
+  if ((query && !keywords) || HISTORY_PATTERN.test(text)) {
+    return false;
+  }
+  const hasKnownMeaning = query?.baselineFilter !== undefined || keywords?.every(isProductWord) === true;
+  return ADVICE_HINT_PATTERN.test(text) || (OPINION_PATTERN.test(text) && !hasKnownMeaning);
 }
 
 /** Turns `question` into a query that accounts for each of its words, or else into a refusal or a clarification. */

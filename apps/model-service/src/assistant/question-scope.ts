@@ -1,7 +1,7 @@
 import { type AssistantQuery, TIME_UNITS } from '@expense-tracker/domain';
 
 import type { QuestionRole } from '../lexicon/assistant/question-phrases';
-import { isFragment } from './query/detect-follow-up';
+import { isFragment, isQuestionWithoutScope } from './query/detect-follow-up';
 import { isCondition } from './query/read-conditions';
 import { hasRole, includesRole, type Term } from './terms/term';
 
@@ -12,7 +12,16 @@ const TRANSACTION_ROLES: QuestionRole[] = ['expense', 'income', 'possibleIncome'
 const FINANCE_ROLES: QuestionRole[] = ['net', 'savingsRate', 'tax', 'taxRate', 'budget'];
 const REPORT_ROLES: QuestionRole[] = ['category', 'merchant', 'tag', 'currency', 'breakdown', 'compare', 'versus'];
 const QUANTITY_ROLES: QuestionRole[] = ['sum', 'count', 'average', 'largest', 'smallest', 'change'];
-const FOLLOW_UP_ROLES: QuestionRole[] = ['latest', 'precedingPeriod', 'yearEarlier', 'reference', 'per', 'frequency'];
+const FOLLOW_UP_ROLES: QuestionRole[] = [
+  'latest',
+  'precedingPeriod',
+  'yearEarlier',
+  'reference',
+  'per',
+  'frequency',
+  'where',
+  'merchant',
+];
 
 /** False for a greeting or a question on another subject, which would otherwise be read as a request for a total. */
 export function isAboutHistory(terms: readonly Term[], previousQuery: AssistantQuery | null): boolean {
@@ -22,7 +31,7 @@ export function isAboutHistory(terms: readonly Term[], previousQuery: AssistantQ
   }
   const contentTerms = terms.filter(({ text }) => !text.startsWith('who'));
   const hasMoneyWord =
-    terms.some(({ text }) => text === 'money') ||
+    terms.some(({ text }) => text === 'money' || text === 'payment') ||
     includesRole(contentTerms, ...TRANSACTION_ROLES, ...FINANCE_ROLES, ...REPORT_ROLES);
   if (hasMoneyWord || terms.filter(isCondition).length > keywordCount) {
     return true;
@@ -32,7 +41,7 @@ export function isAboutHistory(terms: readonly Term[], previousQuery: AssistantQ
   if (keywordCount > 0) {
     return hasPeriod || hasQuantity || hasRole(terms[0], 'continuation', 'narrowing', 'exclusion');
   }
-  if (previousQuery && (isFragment(terms) || includesRole(terms, 'reference'))) {
+  if (previousQuery && (isFragment(terms) || isQuestionWithoutScope(terms) || includesRole(terms, 'reference'))) {
     return hasPeriod || hasQuantity || includesRole(terms, ...FOLLOW_UP_ROLES);
   }
   return hasQuantity && (hasPeriod || includesRole(terms, ...TIME_UNITS, 'weekday'));

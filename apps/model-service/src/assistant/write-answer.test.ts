@@ -21,6 +21,15 @@ it.each([
   ['Average expense last month', 'Your average expense in February 2027 was $50.00: $150.00 in 3 transactions.'],
   ['Average daily spend last month', 'You spent $5.00 a day on average in February 2027: $140.00 over 28 days.'],
   ['Biggest expense last month', 'Your largest expense in February 2027 was $100.00 at Aldi on Feb 3, 2027.'],
+  [
+    'Second biggest expense last month',
+    'Your second largest expense in February 2027 was $30.00 at Uber Eats on Feb 10, 2027.',
+  ],
+  [
+    'Third biggest category last month',
+    'The category with the third highest spending in February 2027 was Transport ($20.00).',
+  ],
+  ['Spending at Aldi and Tesco', 'Nothing matched “tesco” in your merchants.'],
   ['My last purchase this year', 'Your latest expense in 2027 was $20.00 at Uber on Feb 20, 2027.'],
   ['Income last month', 'You received $1,000.00 in February 2027.'],
   ['Refunds last month', 'You got back $10.00 in February 2027.'],
@@ -39,6 +48,7 @@ it.each([
   ['How many payments did I make last month?', 'You had 3 expenses'],
   ['What did I spend in January and in March?', '$50.00 in January 2027, compared with $0.00 in March 2027'],
   ['February vs January', 'Groceries (up $40.00), Dining (up $30.00) and Transport (up $20.00)'],
+  ['January vs February', 'The largest differences: Groceries ($40.00 less)'],
   ['Top merchants last month', 'was Aldi ($90.00).\nNext came Uber Eats ($30.00) and Uber ($20.00)'],
   ['Spending by month this year', 'January 2027 ($50.00), February 2027 ($140.00) and March 2027 ($0.00)'],
   ['What share of my income went on food last month?', 'That is 12% of the $1,000.00 that you received'],

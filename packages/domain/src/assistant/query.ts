@@ -32,6 +32,8 @@ export type AssistantQuery = {
   order?: 'ascending' | 'descending';
   /** The number of groups or transactions to name. */
   limit?: number;
+  /** Names only the entry at this 1-based index of the ranking: 2 for "the second largest". It equals `limit`. */
+  rank?: number;
   /** Divides the metric by the number of these units in the period. The metric `average` divides by transactions. */
   averageUnit?: TimeUnit;
 };
@@ -46,6 +48,7 @@ export const assistantQuerySchema: ObjectSchema<AssistantQuery> = object({
   groupBy: string().oneOf(GROUP_DIMENSIONS),
   order: string().oneOf(['ascending', 'descending'] as const),
   limit: number().integer().min(1).max(MAX_RANKING_LENGTH),
+  rank: number().integer().min(2).max(MAX_RANKING_LENGTH),
   averageUnit: string().oneOf(TIME_UNITS),
 })
   .noUnknown()

@@ -63,13 +63,19 @@ function describeDrivers(
     .toSorted((left, right) => right.difference.abs().cmp(left.difference.abs()));
   // A question such as "which category rose most" needs the largest changes of each direction.
   const lists = query.groupBy ? partition(largestFirst, ({ difference }) => difference.gt(0)) : [largestFirst];
+  // "Up" and "down" imply that the baseline is the earlier period.
+  const isChronological = (baselineFilter.from ?? '') <= (query.filter.from ?? '');
   const drivers = lists
     .flatMap((list) => list.slice(0, MAX_DRIVER_COUNT))
     .map(({ key, difference }) => {
       const name = getGroupName(getGroupDimension(query), key, context);
-      return `${name} (${difference.gt(0) ? 'up' : 'down'} ${formatValue(difference.abs(), aggregates)})`;
+      const amountText = formatValue(difference.abs(), aggregates);
+      return isChronological
+        ? `${name} (${difference.gt(0) ? 'up' : 'down'} ${amountText})`
+        : `${name} (${amountText} ${difference.gt(0) ? 'more' : 'less'})`;
     });
-  return keys.length > 1 && drivers.length > 0 ? `What changed most: ${joinWords(drivers)}.` : '';
+  const heading = isChronological ? 'What changed most' : 'The largest differences';
+  return keys.length > 1 && drivers.length > 0 ? `${heading}: ${joinWords(drivers)}.` : '';
 }
 
 export function writeComparisonAnswer(

@@ -52,6 +52,7 @@ export function describeConditions(filter: QueryFilter, context: AssistantContex
     ['with the tag', listNames('tag', filter.tagIds)],
     ['in', listNames('currency', filter.currencies)],
     ['in amounts of', amounts],
+    [filter.hasReceipt ? 'with' : 'without', filter.hasReceipt === undefined ? [] : ['a receipt']],
     ['on', (filter.weekdays ?? []).map((weekday) => `${getWeekdayName(weekday)}s`)],
     ['excluding', exclusions],
   ];

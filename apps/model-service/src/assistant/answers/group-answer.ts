@@ -10,6 +10,7 @@ import {
 import { upperFirst } from 'es-toolkit';
 import { Interval } from 'luxon';
 
+import { describeRank, selectRanked } from '../ranks';
 import type { AnswerContent } from './answer-content';
 import { describeFilter, getTransactionNoun } from './describe-filter';
 import { buildGroupPoints } from './group-points';
@@ -106,13 +107,15 @@ function writeRanking(
 ): AnswerContent | null {
   const { query, context } = aggregates;
   // Transactions without a merchant form a group, but not a merchant that can be ranked.
-  const groups = aggregates.groups.filter(({ key }) => key !== '').slice(0, query.limit ?? DEFAULT_RANKING_LENGTH);
+  const namedGroups = aggregates.groups.filter(({ key }) => key !== '');
+  const groups = selectRanked(namedGroups.slice(0, query.limit ?? DEFAULT_RANKING_LENGTH), query.rank);
   const points = buildGroupPoints(groups, aggregates);
   const [first, ...others] = points;
   if (!first) {
     return null;
   }
-  const extreme = `${query.order === 'ascending' ? 'lowest' : 'highest'} ${describeRankedValue(query)}`;
+  const superlative = describeRank(query.order === 'ascending' ? 'lowest' : 'highest', query.rank);
+  const extreme = `${superlative} ${describeRankedValue(query)}`;
   const noun = dimension === 'weekday' ? 'day of the week' : dimension;
   const lead = `The ${noun} with the ${extreme} ${describeFilter(query.filter, context)} was ${listPoints([first])}`;
   return {

@@ -1,12 +1,14 @@
 import {
   type AnswerPoint,
   type AssistantAggregates,
+  isMoneyIn,
   type RankedTransaction,
   type RowMetric,
   toMinorUnits,
 } from '@expense-tracker/domain';
 import { compact } from 'es-toolkit';
 
+import { describeRank, selectRanked } from '../ranks';
 import type { AnswerContent } from './answer-content';
 import { describeFilter, getGroupName, getTransactionNoun } from './describe-filter';
 import { getTotalAmount, toPeriodTotals } from './measure';
@@ -19,8 +21,7 @@ function buildRowPoint(
 ): AnswerPoint & { caption: string } {
   const amount = toMinorUnits(row.amountHome, context.homeCurrency);
   // A sign is needed only where money in and money out can be mixed.
-  const isMoneyIn = (row.type === 'income') !== row.isRefund;
-  const needsSign = isMoneyIn && query.filter.type !== 'income' && !query.filter.isRefund;
+  const needsSign = isMoneyIn(row) && query.filter.type !== 'income' && !query.filter.isRefund;
   return {
     label: row.merchant || getGroupName('category', row.categoryId, context),
     caption: formatDate(row.date, context),
@@ -56,11 +57,12 @@ function writeListSummary(aggregates: AssistantAggregates): AnswerContent {
 }
 
 export function writeRowAnswer(metric: RowMetric, aggregates: AssistantAggregates): AnswerContent {
-  const { query, transactions, context } = aggregates;
+  const { query, totals, context } = aggregates;
+  const transactions = selectRanked(aggregates.transactions, query.rank);
   const points = transactions.map((row) => buildRowPoint(row, aggregates));
   const [firstRow] = transactions;
   if (!firstRow) {
-    return { text: describeNoMatch(aggregates) };
+    return totals.count === 0 ? { text: describeNoMatch(aggregates) } : writeListSummary(aggregates);
   }
   if (metric === 'list') {
     return { ...writeListSummary(aggregates), chart: { style: 'list', points } };
@@ -70,7 +72,8 @@ export function writeRowAnswer(metric: RowMetric, aggregates: AssistantAggregate
   const rowsText = joinWords(transactions.map((row) => describeRow(row, aggregates)));
   const link = { filter: { ...query.filter, ids: transactions.map(({ id }) => id) }, transactionCount: points.length };
   if (points.length === 1) {
-    return { ...link, figure: points[0]?.valueText, text: `Your ${metric} ${noun} ${scope} was ${rowsText}.` };
+    const text = `Your ${describeRank(metric, query.rank)} ${noun} ${scope} was ${rowsText}.`;
+    return { ...link, figure: points[0]?.valueText, text };
   }
 
   const lead = `Your ${points.length} ${metric} ${noun}s ${scope}`;

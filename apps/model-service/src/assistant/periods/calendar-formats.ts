@@ -7,7 +7,7 @@ import { getUnitPeriod, type NamedPeriod, toPeriod } from './named-period';
 import { MONTH, parseMonth, type PeriodFormat } from './period-words';
 
 // DAY, MODIFIER and YEAR have one capture group each.
-const DAY = String.raw`(\d{1,2}|first)(?:st|nd|rd|th)?`;
+const DAY = String.raw`(\d{1,2}|first|second|third|fourth)(?:st|nd|rd|th)?`;
 const MODIFIER = '(?:(last|this past|this) )?';
 const YEAR = String.raw`(?:(?: ,| of| in)? ((?:19|20)\d\d|last year|this year|the year))?`;
 const DAY_RANGE = `(?:between (?:the )?${DAY} and (?:the )?|${DAY}(?:-| (?:to|through|until) (?:the )?))${DAY}`;
@@ -19,10 +19,10 @@ const NORTHERN_SEASON_MONTHS: Record<string, number> = { spring: 3, summer: 6, a
 const SOUTHERN_COUNTRIES = new Set(['AR', 'AU', 'BO', 'BR', 'CL', 'NZ', 'PE', 'PY', 'UY', 'ZA']);
 // Each key is a pattern.
 const HOLIDAYS: Record<string, [month: number, day: number]> = {
-  'new years? day': [1, 1],
+  'new years? day|(?<=since (?:the )?)new years?(?! eve)': [1, 1],
   'valentines day': [2, 14],
   'christmas eve': [12, 24],
-  'christmas day': [12, 25],
+  'christmas day|(?<=(?:since|before|after|until) )christmas': [12, 25],
   'boxing day': [12, 26],
   'new years? eve': [12, 31],
 };
@@ -92,7 +92,7 @@ export const CALENDAR_FORMATS: PeriodFormat[] = [
       selectYear(yearText, today, (year) => getDays(year, parseMonth(month), parseOrdinal(day))),
   },
   {
-    pattern: `(${MONTH}) (?:the )?${DAY}${YEAR}`,
+    pattern: String.raw`(${MONTH}) (?:the )?${DAY}(?! (?:most|\w+est)\b)${YEAR}`,
     readPeriod: ([month, day, yearText], today) =>
       selectYear(yearText, today, (year) => getDays(year, parseMonth(month), parseOrdinal(day))),
   },
@@ -128,13 +128,13 @@ export const CALENDAR_FORMATS: PeriodFormat[] = [
     },
   },
   ...Object.entries(HOLIDAYS).map(([name, [month, day]]): PeriodFormat => ({
-    pattern: `${MODIFIER}${name}${YEAR}`,
+    pattern: `${MODIFIER}(?:${name})${YEAR}`,
     readPeriod: ([modifier, yearText], today) =>
       selectYear(yearText ?? modifier, today, (year) => getDays(year, month, day)),
   })),
   {
     // on the 7th; but not "the 2nd largest"
-    pattern: String.raw`(?<=(?:on|since|from|to|until|before|after|between|and) the )(\d\d?)(?:st|nd|rd|th)(?! (?:week|half|most|\w+est)\b)`,
+    pattern: String.raw`(?<=(?:on|for|date of|since|from|to|until|before|after|between|and) the )(\d\d?)(?:st|nd|rd|th)(?! (?:week|half|most|\w+est)\b)`,
     readPeriod: ([day], today) => {
       const { year, month } = today.minus({ months: Number(day) > today.day ? 1 : 0 });
       return getDays(year, month, Number(day));

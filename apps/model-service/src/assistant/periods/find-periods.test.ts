@@ -32,6 +32,8 @@ it.each([
   ['from November to February', '2026-11-01', '2027-02-28'],
   ['in April, May and June 2025', '2025-04-01', '2025-06-30'],
   ['since December', '2026-12-01', '2027-03-24'],
+  ["since New Year's", '2027-01-01', '2027-03-24'],
+  ['on the third of March', '2027-03-03', '2027-03-03'],
   ['before 2027', undefined, '2026-12-31'],
   ['in total', undefined, undefined],
 ])('reads "%s"', (phrase, from, to) => {

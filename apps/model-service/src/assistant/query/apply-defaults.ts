@@ -2,6 +2,7 @@ import {
   type AssistantContext,
   type AssistantQuery,
   getPeriod,
+  isTimeUnit,
   type Metric,
   type Period,
   type QueryFilter,
@@ -24,6 +25,13 @@ function getDefaultAveragePeriod(unit: TimeUnit, { today, firstDate }: Assistant
   const start = toDateTime(firstDate !== null && firstDate < today ? firstDate : today).startOf(unit);
   const lastCompleteDay = toDateTime(today).startOf(unit).minus({ days: 1 });
   return toPeriod(start, unit === 'day' || lastCompleteDay < start ? toDateTime(today) : lastCompleteDay);
+}
+
+/** Leaves out the unfinished `unit`, which would otherwise be "the cheapest month" only because it is shorter. */
+function omitUnfinishedUnit(filter: QueryFilter, unit: TimeUnit, { today, firstDate }: AssistantContext): QueryFilter {
+  const lastCompleteDate = toDateTime(today).startOf(unit).minus({ days: 1 }).toISODate();
+  const { from = firstDate ?? today, to = today } = filter;
+  return from <= lastCompleteDate && lastCompleteDate < to ? { ...filter, from, to: lastCompleteDate } : filter;
 }
 
 function completeFilter(
@@ -52,12 +60,14 @@ function completeFilter(
 /** Fills in what a question leaves unsaid. */
 export function applyDefaults(query: AssistantQuery, context: AssistantContext): AssistantQuery {
   const { filter, baselineFilter, groupBy } = query;
+  const completedFilter = completeFilter(filter, query, context);
+  const ranksLowestPeriod = isTimeUnit(groupBy) && query.order === 'ascending';
   return {
     ...query,
     // "Break down my groceries" asks for more than one group.
     groupBy:
       groupBy === 'category' && filter.categoryIds?.length === 1 && query.metric !== 'budget' ? 'merchant' : groupBy,
-    filter: completeFilter(filter, query, context),
+    filter: ranksLowestPeriod ? omitUnfinishedUnit(completedFilter, groupBy, context) : completedFilter,
     baselineFilter: baselineFilter && completeFilter(baselineFilter, query, context),
   };
 }

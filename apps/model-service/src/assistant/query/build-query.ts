@@ -5,7 +5,8 @@ import { createUnclearTermError } from '../unclear-question-error';
 import { applyDefaults } from './apply-defaults';
 import { checkQuery } from './check-query';
 import { isFragment } from './detect-follow-up';
-import { anchorPeriods, inheritBaseline, inheritFilter, inheritShape } from './follow-up';
+import { addPreviousTopics, anchorPeriods, inheritBaseline, inheritFilter } from './follow-up';
+import { inheritShape } from './inherit-shape';
 import { isComparison, type QueryFilters, readComparison } from './read-comparison';
 import { readFilter } from './read-filter';
 import { readGrouping } from './read-grouping';
@@ -47,9 +48,10 @@ function readFilters(terms: readonly Term[], { metric, groupBy }: QueryShape, co
 /** Throws `UnclearQuestionError` when no query expresses all of `questionTerms`. */
 export function buildQuery(questionTerms: readonly Term[], context: QuestionContext): AssistantQuery {
   const { previousQuery } = context;
-  const terms = anchorPeriods(removeThresholdOfTotal(questionTerms), previousQuery);
+  const anchoredTerms = anchorPeriods(removeThresholdOfTotal(questionTerms), previousQuery);
+  const terms = addPreviousTopics(anchoredTerms, previousQuery);
   const statedShape = readShape(terms);
-  const shape = previousQuery && isFragment(terms) ? inheritShape(terms, statedShape, previousQuery) : statedShape;
+  const shape = previousQuery ? inheritShape(terms, statedShape, previousQuery) : statedShape;
   const query = applyDefaults({ ...shape, ...readFilters(terms, shape, context) }, context);
   checkQuery(query, terms);
   return query;

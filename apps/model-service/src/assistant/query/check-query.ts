@@ -39,6 +39,7 @@ function mapExpressedRoles(query: AssistantQuery, terms: readonly Term[]): Parti
     most: isDescending,
     smallest: isAscending,
     least: isAscending,
+    ordinal: isDescending || isAscending || isMetric('latest', 'earliest'),
     latest: isMetric('latest') && namesRow,
     earliest: isMetric('earliest') && namesRow,
     net: isMetric('net', 'savingsRate', 'budget'),
@@ -68,7 +69,7 @@ function mapExpressedRoles(query: AssistantQuery, terms: readonly Term[]): Parti
 }
 
 const WORD_AFTER_PREPOSITION_PATTERN =
-  /^(?:all|any|anything|everything|stuff|in|on|for|during|so far|to date|this|that|it|please|overall|altogether|receipts)$/;
+  /^(?:all|any|anything|everything|stuff|in|on|for|during|so far|to date|this|that|it|please|overall|altogether|receipts|my account)$/;
 
 /** True when `term` is a known word that is used as a name or a quantity that the query does not have. */
 function hasOtherMeaning(term: Term, previous: Term | undefined): boolean {

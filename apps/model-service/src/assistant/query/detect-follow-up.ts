@@ -2,10 +2,9 @@ import type { QuestionRole } from '../../lexicon/assistant/question-phrases';
 import { hasRole, includesRole, type Term } from '../terms/term';
 
 /** Roles with which a question says itself which transactions it is about. */
-const SCOPE_ROLES: QuestionRole[] = ['subject', 'expense', 'income', 'refund', 'items', 'net', 'savingsRate', 'budget'];
+const SCOPE_ROLES: QuestionRole[] = ['subject', 'expense', 'income', 'refund', 'net', 'savingsRate', 'budget'];
 const QUESTION_ROLES: QuestionRole[] = ['which', 'where', 'largest', 'smallest', 'latest', 'tax', 'taxRate'];
 const FIGURE_ROLES: QuestionRole[] = ['sum', 'count', 'average'];
-const GROUPING_ROLES: QuestionRole[] = ['breakdown', 'per', 'frequency'];
 
 /** True for "how much of that", but not for "list my groceries and sum them", which has its own antecedent. */
 export function hasReference(terms: readonly Term[]): boolean {
@@ -15,10 +14,15 @@ export function hasReference(terms: readonly Term[]): boolean {
   return index >= 0 && !hasAntecedent;
 }
 
-/** "Which merchant was the biggest?" does not say among which transactions. */
-export function isRankingWithoutScope(terms: readonly Term[]): boolean {
+/** "Which merchant was the biggest?", "how many times?" and "show the transactions" do not say which transactions. */
+export function isQuestionWithoutScope(terms: readonly Term[]): boolean {
   const hasScope = terms.some(({ period, topic }) => period ?? topic) || includesRole(terms, ...SCOPE_ROLES);
-  return terms[0]?.text === 'which' && !hasScope;
+  const namesWholeHistory = terms.some(
+    (term, index) => term.text === 'all' || (hasRole(term, 'latest') && hasRole(terms[index + 1], 'list')),
+  );
+  const isListRequest = includesRole(terms, 'list') && terms.every((term) => hasRole(term, 'list', 'filler'));
+  const isQuestion = hasRole(terms[0], 'which', 'where', 'when', 'count', 'sum');
+  return (isQuestion || isListRequest) && !hasScope && !namesWholeHistory;
 }
 
 /** True for a terse question that stands alone: "groceries last month", "total by tag", "May vs June". */
@@ -31,7 +35,8 @@ function isComplete(terms: readonly Term[]): boolean {
     periodCount > 0,
     terms.some(({ topic }) => topic),
     includesRole(terms, ...FIGURE_ROLES),
-    includesRole(terms, ...GROUPING_ROLES),
+    // The unit of "monthly average" belongs to the figure.
+    includesRole(terms, 'breakdown') || (includesRole(terms, 'per', 'frequency') && !includesRole(terms, 'average')),
     includesRole(terms, 'precedingPeriod', 'yearEarlier'),
   ];
   return periodCount > 1 || namesFirstSide || startsWithTopic || parts.filter(Boolean).length > 1;
@@ -43,5 +48,5 @@ export function isFragment(terms: readonly Term[]): boolean {
     const isSentence = terms.some(({ text }) => /^(?:i|ive|we)\b/.test(text));
     return !isSentence && !includesRole(terms, 'which');
   }
-  return !includesRole(terms, ...SCOPE_ROLES, ...QUESTION_ROLES) && !isComplete(terms);
+  return !includesRole(terms, 'items', ...SCOPE_ROLES, ...QUESTION_ROLES) && !isComplete(terms);
 }

@@ -1,17 +1,10 @@
-import {
-  type AssistantQuery,
-  countDaysBetween,
-  EXCLUSION_FIELDS,
-  isScalarMetric,
-  type QueryFilter,
-} from '@expense-tracker/domain';
-import { omit } from 'es-toolkit';
+import { type AssistantQuery, countDaysBetween, EXCLUSION_FIELDS, type QueryFilter } from '@expense-tracker/domain';
+import { omit, union } from 'es-toolkit';
 
 import { getPrecedingPeriod, isClosedPeriod, movePeriod, moveToYear } from '../periods/named-period';
 import { hasRole, includesRole, type Term } from '../terms/term';
-import { UnclearQuestionError } from '../unclear-question-error';
-import { hasReference, isFragment, isRankingWithoutScope } from './detect-follow-up';
-import type { QueryShape } from './read-shape';
+import { createUnclearTermError, UnclearQuestionError } from '../unclear-question-error';
+import { hasReference, isFragment, isQuestionWithoutScope } from './detect-follow-up';
 
 const TOPIC_FIELDS = ['categoryIds', 'merchantKeys', 'keywords', 'tagIds'] as const;
 
@@ -35,7 +28,25 @@ export function anchorPeriods(terms: readonly Term[], previousQuery: AssistantQu
   });
 }
 
-function shiftPeriod(terms: readonly Term[], filter: QueryFilter): QueryFilter {
+/** After a question about groceries, "plus dining" means both categories. */
+export function addPreviousTopics(terms: readonly Term[], previousQuery: AssistantQuery | null): readonly Term[] {
+  const [firstTerm] = terms;
+  if (firstTerm?.text !== 'plus' || !previousQuery) {
+    return terms;
+  }
+  return terms.map((term) => {
+    const previousValues = term.topic && previousQuery.filter[term.topic.field];
+    if (term.topic && previousValues) {
+      return { ...term, topic: { ...term.topic, values: union(previousValues, term.topic.values) } };
+    }
+    if (term.topic ?? term.period) {
+      throw createUnclearTermError(firstTerm);
+    }
+    return term;
+  });
+}
+
+function applyRelativePeriod(terms: readonly Term[], filter: QueryFilter): QueryFilter {
   if (!isClosedPeriod(filter) || includesRole(terms, 'versus', 'compare', 'change')) {
     return filter;
   }
@@ -47,7 +58,7 @@ function shiftPeriod(terms: readonly Term[], filter: QueryFilter): QueryFilter {
 
 /** Returns the conditions of `previousQuery` that still apply to the question. */
 export function inheritFilter(terms: readonly Term[], previousQuery: AssistantQuery | null): QueryFilter {
-  const isDependent = hasReference(terms) || isFragment(terms) || isRankingWithoutScope(terms);
+  const isDependent = hasReference(terms) || isFragment(terms) || isQuestionWithoutScope(terms);
   if (!previousQuery) {
     if (
       hasReference(terms) ||
@@ -58,7 +69,7 @@ export function inheritFilter(terms: readonly Term[], previousQuery: AssistantQu
     }
     return {};
   }
-  const shiftedFilter = shiftPeriod(terms, previousQuery.filter);
+  const shiftedFilter = applyRelativePeriod(terms, previousQuery.filter);
   if (!isDependent) {
     const keepsPeriod = hasRole(terms[0], 'continuation') || includesRole(terms, 'samePeriod', 'precedingPeriod');
     return keepsPeriod ? { from: shiftedFilter.from, to: shiftedFilter.to } : {};
@@ -70,20 +81,11 @@ export function inheritFilter(terms: readonly Term[], previousQuery: AssistantQu
     terms.some(({ topic }) => topic && topic.field !== 'currencies') &&
     !includesRole(terms, 'reference', 'narrowing', 'exclusion', 'versus', 'compare');
   const topicFields = TOPIC_FIELDS.flatMap((field) => [field, EXCLUSION_FIELDS[field]]);
+  // "And overall?" removes the topics, or the period when there is no topic.
+  if (includesRole(terms, 'widening') && !includesRole(terms, 'reference', 'share')) {
+    return omit(filter, topicFields.some((field) => filter[field]) ? topicFields : ['from', 'to']);
+  }
   return replacesTopic ? omit(filter, topicFields) : filter;
-}
-
-/** A fragment keeps the previous metric and grouping unless it names its own. */
-export function inheritShape(terms: readonly Term[], shape: QueryShape, previousQuery: AssistantQuery): QueryShape {
-  const previousShape = omit(previousQuery, ['filter', 'baselineFilter']);
-  const changesType = includesRole(terms, 'income', 'expense') && previousQuery.filter.type === undefined;
-  if (shape.metric !== 'total' || includesRole(terms, 'sum') || changesType) {
-    return shape;
-  }
-  if (shape.groupBy ?? shape.averageUnit ?? includesRole(terms, 'versus', 'compare', 'change')) {
-    return { ...shape, metric: isScalarMetric(previousShape.metric) ? previousShape.metric : 'total' };
-  }
-  return previousShape;
 }
 
 /** Applies a fragment to the second filter of a comparison or share. Returns undefined when it ends the comparison. */

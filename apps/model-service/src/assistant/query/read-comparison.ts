@@ -68,8 +68,9 @@ function splitSides(terms: readonly Term[]): [Term[], Term[]] {
   const linkIndex = terms.findLastIndex((_, index) => isLinkBetweenSides(terms, index));
   const splitIndex = [versusIndex, linkIndex].find((index) => index >= 0) ?? terms.length;
   const [leftTerms, rightTerms] = [terms.slice(0, splitIndex), terms.slice(splitIndex + 1)];
-  // "From January to February" names the baseline first.
-  const isReversed = terms[splitIndex]?.text === 'to' && leftTerms.at(-2)?.text === 'from';
+  // A change "from January to February" or "between January and February" names the baseline first.
+  const rangeWords = `${leftTerms.at(-2)?.text ?? ''} ${terms[splitIndex]?.text ?? ''}`;
+  const isReversed = rangeWords === 'from to' || (rangeWords === 'between and' && includesRole(terms, 'change'));
   return isReversed ? [rightTerms, leftTerms] : [leftTerms, rightTerms];
 }
 

@@ -8,7 +8,8 @@ const ALL_WEEKDAYS = range(1, 8);
 
 export function isCondition(term: Term): boolean {
   return (
-    Boolean(term.topic ?? term.weekdays ?? term.amountConditions) || hasRole(term, 'refund', 'foreign', 'untagged')
+    Boolean(term.topic ?? term.weekdays ?? term.amountConditions) ||
+    hasRole(term, 'refund', 'foreign', 'untagged', 'withReceipt', 'withoutReceipt')
   );
 }
 
@@ -76,6 +77,9 @@ function addCondition(filter: QueryFilter, term: Term, isExcluded: boolean, cont
   }
   if (hasRole(term, 'refund')) {
     return { ...filter, isRefund: !isExcluded };
+  }
+  if (hasRole(term, 'withReceipt', 'withoutReceipt')) {
+    return { ...filter, hasReceipt: hasRole(term, 'withReceipt') !== isExcluded };
   }
   if (hasRole(term, 'foreign')) {
     return addTopic(filter, { field: 'currencies', values: [context.homeCurrency] }, !isExcluded);

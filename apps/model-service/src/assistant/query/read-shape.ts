@@ -6,6 +6,7 @@ import {
   type RowMetric,
 } from '@expense-tracker/domain';
 
+import { findRank } from '../ranks';
 import { hasRole, includesRole, type Term } from '../terms/term';
 import { createUnclearTermError, UnclearQuestionError } from '../unclear-question-error';
 import { type Grouping, readGrouping } from './read-grouping';
@@ -94,17 +95,18 @@ function readLimit(terms: readonly Term[]): number | undefined {
 
 export function readShape(terms: readonly Term[]): QueryShape {
   const grouping = readGrouping(terms);
-  const limit = readLimit(terms);
+  const rank = findRank(terms);
+  const limit = rank ?? readLimit(terms);
   const metric = readNamedMetric(terms, grouping) ?? readRowMetric(terms, grouping) ?? 'total';
   if (isRowMetric(metric)) {
     const isPlural = metric === 'list' || (includesRole(terms, 'items') && !includesRole(terms, 'item'));
-    return { metric, limit: limit ?? (isPlural ? DEFAULT_ROW_COUNT : 1) };
+    return { metric, rank, limit: limit ?? (isPlural ? DEFAULT_ROW_COUNT : 1) };
   }
   if (metric === 'budget' && grouping.averageUnit === 'month') {
     return { metric };
   }
   if (includesRole(terms, 'smallest', 'least')) {
-    return { metric, ...grouping, limit, order: 'ascending' };
+    return { metric, ...grouping, rank, limit, order: 'ascending' };
   }
-  return { metric, ...grouping, limit, order: includesRole(terms, 'largest', 'most') ? 'descending' : undefined };
+  return { metric, ...grouping, rank, limit, order: includesRole(terms, 'largest', 'most') ? 'descending' : undefined };
 }

@@ -1,6 +1,7 @@
 import { buildKeywordPattern, type MerchantName, normalizeText } from '@expense-tracker/domain';
 import { isEqual, takeWhile } from 'es-toolkit';
 
+import { UnclearQuestionError } from '../unclear-question-error';
 import { getPhraseKey, isProductWord } from './names';
 import { normalizeQuestion } from './normalize-question';
 import { hasRole, mergeTerms, type Term, type TermMerge } from './term';
@@ -47,6 +48,14 @@ function listMerchantsWithPhrase(phrase: string, merchants: readonly MerchantNam
   return merchants.filter(({ key, name }) => key.includes(stem) && pattern.test(normalizeQuestion(name)));
 }
 
+/** True for "Tesco" in "Aldi and Tesco", when Aldi is one of the user's merchants. */
+function isListedWithMerchant(terms: readonly Term[], index: number): boolean {
+  return [-1, 1].some(
+    (step) =>
+      /^(?:and|or)$/.test(terms[index + step]?.text ?? '') && terms[index + 2 * step]?.topic?.field === 'merchantKeys',
+  );
+}
+
 /** Joins compounds into one keyword, and replaces a keyword that is part of a merchant's name with that merchant. */
 export function resolveKeywords(terms: readonly Term[], merchants: readonly MerchantName[]): Term[] {
   return mergeTerms(mergeTerms(markOccasions(terms), findNamedTax), findCompound).map((term, index, mergedTerms) => {
@@ -54,10 +63,16 @@ export function resolveKeywords(terms: readonly Term[], merchants: readonly Merc
       return term;
     }
     const matches = listMerchantsWithPhrase(term.text, merchants);
+    const isListed = isListedWithMerchant(mergedTerms, index) && !isProductWord(term.text);
+    if (isListed && matches.length === 0) {
+      throw new UnclearQuestionError(`Nothing matched “${term.text}” in your merchants.`);
+    }
     // The keyword "joes" does not find "Joe's Diner".
     const pattern = new RegExp(buildKeywordPattern([term.text]));
     const isMerchant =
-      hasRole(mergedTerms[index - 1], 'venue') || matches.some(({ name }) => !pattern.test(normalizeText(name)));
+      isListed ||
+      hasRole(mergedTerms[index - 1], 'venue') ||
+      matches.some(({ name }) => !pattern.test(normalizeText(name)));
     return isMerchant && matches.length > 0 && matches.length <= MAX_MERCHANT_COUNT
       ? { ...term, topic: { field: 'merchantKeys', values: matches.map(({ key }) => key) } }
       : term;

@@ -18,6 +18,8 @@ const REPLACEMENTS: [RegExp, string][] = [
   [/\+/g, ' plus '],
   [/[^\p{L}\p{M}\p{N}\p{Sc}\p{Extended_Pictographic}#.,/<>=%&-]+/gu, ' '],
   [/\b(week|month|quarter|year) (?:over|on) \1\b/g, 'this $1 vs last $1'],
+  // no, I meant January
+  [/^(?:(?:no|sorry|oops)[ ,]+)*i meant? /, 'what about '],
   // on make up; on take out
   [/(?<=\bon (?:make|take)) (?=(?:up|out|away)\b)/g, ''],
 ];

@@ -8,6 +8,7 @@ import { MASK } from '../../sentence/tokens/token';
 import { findSpans } from '../../sentence/tokens/words';
 import { findPeriods } from '../periods/find-periods';
 import { mergePeriodRanges } from '../periods/period-ranges';
+import { resolveOrdinals } from '../ranks';
 import { createUnclearTermError, UnclearQuestionError } from '../unclear-question-error';
 import { mergeAmountConditions } from './amount-conditions';
 import { resolveKeywords } from './keywords';
@@ -98,7 +99,7 @@ export function readTerms(text: string, context: AssistantContext): Term[] {
       throw createUnclearTermError(term);
     }
   }
-  const contentTerms = resolveKeywords(resolveParticles(terms), context.merchants).filter(
+  const contentTerms = resolveKeywords(resolveOrdinals(resolveParticles(terms)), context.merchants).filter(
     (term) => term.text !== 'the',
   );
   return mergePeriodRanges(mergeAmountConditions(contentTerms, context.homeCurrency), context.today);

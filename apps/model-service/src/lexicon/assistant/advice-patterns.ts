@@ -4,7 +4,7 @@ const IMPROVEMENT_VERB =
   |minimi[sz]e|fix|repair|rebuild|protect|maintain|keep|prevent|start|stick|roll ?over|refinance|consolidate|trim|decide
   |choose|prepare|deduct|claim|cancel|curb|control|diversify|become)`.replace(/\n */g, '');
 const JUDGEMENT =
-  '(?:good(?! (?:morning|afternoon|evening|night))|bad|better|best|worth|ok|okay|(?:wis|saf)e(?:r|st)?|smart(?:er|est)?|sensible|reasonable|risky|healthy|realistic)';
+  '(?:good(?! (?:morning|afternoon|evening|night))|bad|better|best|worth|ok|okay|(?:wis|saf)e(?:r|st)?|smart(?:er|est)?|sensible|reasonable|risky|healthy|realistic|dumb|stupid|silly|crazy|justified|wasteful|affordable)';
 const PRODUCT =
   `(?:invest\\w*|stocks?|shares|etfs?|bonds?|crypto\\w*|bitcoin|ethereum|index funds?|mutual funds?|401 ?k|ira
   |roth|pension|retire\\w*|portfolio|mortgage|loans?|debts?|credit(?! card| limit)|annuit(?:y|ies)|emergency fund|gold|real estate)`.replace(
@@ -26,7 +26,12 @@ export const ADVICE_PATTERNS = [
   `(?:how|where|what|which)(?: \\w+){0,2} (?:can|could|might|would) (?:i|we) (?:\\w+ ){0,2}${IMPROVEMENT_VERB}`,
   `(?:how (?:do|does) (?:i|we|you|one)|how to|help me|(?:i|we) (?:want|need|would like) to) (?:\\w+ )?${IMPROVEMENT_VERB}`,
   '(?:can|could) (?:i|we) (?:\\w+ )?(?:afford|retire|deduct|claim|write off|cut)|able to (?:afford|retire)',
-  'what (?:can|could|do) (?:i|we) do|what to do|what would you|would you (?:buy|sell|invest|choose|pick)|do you think',
+  'what (?:can|could|do) (?:i|we) do|what to do|what would you|would you (?:buy|sell|invest|choose|pick)|do you (?:think|reckon)',
+  'if you were (?:me|us)|in my (?:shoes|position|situation)|would you (?:keep|stop|cut|drop|cancel|switch|spend|pay)',
+  // am I spending too much; but not "did I spend too much last week", which asks for that week's figure
+  String.raw`(?:am i|are we|do i|do we|is|are) (?:\S+ ){1,7}too (?:much|many|little|often|high|low|expensive)`,
+  '(?:am i|are we) (?:overpaying|wasting)|(?:cheaper|smarter) to|^(?:rate|judge|critique|evaluate|assess|roast) (?:my|our)',
+  '(?:i|we) (?:want|plan|hope|would like) to (?:buy|move|quit)|(?:lease|rent|buy|sell|hold) or (?:lease|buy|sell|hold)',
   // is it wise to; is gold a good investment
   `(?:is|would) (?:it|that|this|now) (?:be )?(?:a )?${JUDGEMENT}`,
   `${JUDGEMENT} (?:idea|investment|time to|way|deal|choice|option|move|buy(?<!best buy))|better (?:to|off)|worth (?:it|\\w+ing)`,
@@ -47,6 +52,9 @@ const DELIBERATION =
 export const ADVICE_HINT_PATTERN = new RegExp(
   String.raw`\b(?:${MODAL}|${DELIBERATION}|${JUDGEMENT}|${PRODUCT}|${IMPROVEMENT_VERB})\b`,
 );
+
+/** A yes-or-no question in the present tense. With an unknown word, it asks for an opinion: "is my rent outrageous". */
+export const OPINION_PATTERN = /^(?:is|am|are) (?!there|you|that|this)/;
 
 /** Marks a question about recorded transactions, which outweighs `ADVICE_HINT_PATTERN`. */
 export const HISTORY_PATTERN =

@@ -23,7 +23,7 @@ export const CATEGORY_SYNONYMS: Partial<Record<CategoryKey, KeywordList>> = {
   fees: 'fees',
   other: 'miscellaneous, misc, uncategorized, uncategorised',
   salary: `salary, salaries, wage, wages, paycheck, paychecks, paycheque, paycheques, my job, at work, from work, work income,
-    work salary, employer`,
+    work salary, net salary, employer`,
   freelance: 'freelance, freelancing, freelance work',
   dividends: 'dividends, dividend',
   interest: 'interest',

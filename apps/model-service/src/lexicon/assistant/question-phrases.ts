@@ -1,3 +1,8 @@
+// Each of these lists has two roles.
+const MOST_OFTEN = `most often, most frequent, most frequently, most visited, visit most, visit the most, visited most,
+  visited the most`;
+const WHAT_WAS_IT_ON = 'was it on, was that on, was it for, was that for, did it go, did that go, did it all go';
+
 /** English phrases by the role that they have in a question, spelled as `normalizeQuestion` leaves them. */
 export const QUESTION_PHRASES = {
   // Direction of money
@@ -8,12 +13,13 @@ export const QUESTION_PHRASES = {
     shopped, order, orders, ordered, splurge, splurged, burn, burned, burn through, burned through, damage, went on,
     went to, goes to, goes on, go on, go to, gone on, gone to, debits, overspend, overspent, overspending, bill,
     given to, gave to, billed, lay out, laid out, giving, price, price of, i book, booked, make to, made to, filled up,
-    fill up, payments to, payment to`,
+    fill up, payments to, payment to, hand over, handed over`,
   income: `income, incomes, earn, earns, earned, earning, earnings, revenue, turnover, receive, received, get paid,
     got paid, getting paid, gotten paid, been paid, was i paid, i was paid, am i paid, pay me, paid me, pays me, my pay,
     bring in, brought in, bringing in, bring home, brought home, take home, take home pay, took home, came in, come in,
     comes in, coming in, inflow, inflows, deposit, deposits, deposited, pull in, pulled in, client, clients, customer,
-    customers, payer, payers, source, sources, sent me, send me, incoming, payday, paying me`,
+    customers, payer, payers, source, sources, sent me, send me, incoming, payday, paying me, they pay me,
+    they paying me, net pay`,
   /** Means income only where nothing else gives the direction: "make a purchase". */
   possibleIncome: 'make, made, making, get from, got from, get in, got in, take in, took in',
   refund: 'refund, refunds, refunded, get back, got back, gotten back, money back, returns, returned, getting back',
@@ -24,22 +30,22 @@ export const QUESTION_PHRASES = {
   items: `transactions, purchases, payments, charges, expenses, entries, items, things, orders, deposits, refunds,
     visits, times, activity, debits, ones, paychecks, transaction history, payments to`,
   list: `list, transactions, transaction, purchases, purchased, payments, charges, entries, items, activity, buy,
-    bought, transaction history, payments to, list out`,
+    bought, transaction history, transaction statement, payments to, list out`,
   sum: `how much, total, totals, totalled, totaled, sum, amount, add up, added up, altogether, combined, overall, tally,
     what kind of money, how much cash, sum up`,
 
   // Metrics
-  count:
-    'how many, number of, count, how often, how frequently, most often, most frequent, most frequently, most visited',
+  count: `how many, number of, count, how often, how frequently, ${MOST_OFTEN}`,
   average: 'average, averaged, averaging, avg, mean, typical, typically, usually, normally',
   largest: `biggest, largest, highest, greatest, most expensive, priciest, costliest, dearest, top, max, maximum, main,
     major, peak, heaviest, rank, ranked, ranking, number one`,
   smallest: 'smallest, lowest, cheapest, least expensive, min, minimum, bottom, tiniest',
-  most: 'most, mostly, most often, most frequent, most frequently, most visited, majority, bulk',
+  most: `most, mostly, majority, bulk, ${MOST_OFTEN}`,
   least: 'least, fewest',
+  ordinal: 'second, 2nd, third, 3rd, fourth, 4th, fifth, 5th',
   latest: 'last, latest, most recent, most recently, newest, recent, previous, past, last few',
   earliest: 'first, earliest, oldest',
-  when: 'when, what date, which date, how long ago, how long since, whens',
+  when: 'when, what date, which date, how long ago, how long since, whens, arrive yet, arrived yet',
   net: `net, net income, net earnings, save, saved, saving, savings, profit, profitable, loss, surplus, deficit,
     cash flow, cashflow, left over, leftover, put aside, put away, set aside, break even, broke even, in the red,
     in the black, bottom line, come out ahead, came out ahead, keep, kept, after expenses, income minus expenses,
@@ -55,7 +61,8 @@ export const QUESTION_PHRASES = {
     'left, remaining, remains, remain, exceed, exceeded, exceeding, stay, stayed, stick, sticking, close, status',
 
   // Grouping
-  category: 'category, categories, kind, kinds, type, types, area, areas, on what, source, sources',
+  category: `category, categories, kind, kinds, type, types, area, areas, on what, source, sources, all categories,
+    ${WHAT_WAS_IT_ON}`,
   merchant: `merchant, merchants, store, stores, shop, shops, vendor, vendors, retailer, retailers, place, places,
     payee, payees, company, companies, supplier, suppliers, who, whom, client, clients, customer, customers, payer,
     payers, whos`,
@@ -107,6 +114,9 @@ export const QUESTION_PHRASES = {
   orLess: 'or less, or below, or under, or lower, and below, and under',
   size: 'small, large, big, expensive, cheap',
   foreign: 'foreign, foreign currency, foreign currencies, other currencies, another currency',
+  withReceipt: 'with receipts, with a receipt, have receipts, have a receipt, has a receipt',
+  withoutReceipt: `without receipts, without a receipt, without receipt, no receipt, no receipts, missing receipts,
+    missing a receipt, dont have a receipt, dont have receipts`,
   untagged: 'untagged, no tag, no tags, without a tag, without tags, without any tag',
 
   // Links between terms
@@ -122,11 +132,12 @@ export const QUESTION_PHRASES = {
   venue: 'at, from, eat at, ate at, eaten at, shop at, get from, got from',
 
   // Follow-ups
-  continuation:
-    'and, what about, how about, now, instead, same for, same but, also, ok and, but what about, and now, and what about',
+  continuation: `and, what about, how about, now, instead, same for, same but, also, ok and, but what about, and now,
+    and what about, same thing, same question, same again, do the same, same thing but, same question but`,
   narrowing: 'only, just, but only, but just, and only, and just, alone',
+  widening: 'overall, everything, all categories',
   reference: `of that, of it, of this, was that, is that, does that, did that, compare that, compare it, that down,
-    it down, this down, split that, split it, those, these, them, they, there, one, ones`,
+    it down, this down, split that, split it, those, these, them, they, there, one, ones, ${WHAT_WAS_IT_ON}`,
   samePeriod: 'then, that month, that week, that year, that day, that quarter, that period, same period',
   subject: 'i, ive, im, my, we, weve, our',
 
@@ -148,7 +159,8 @@ export const QUESTION_PHRASES = {
     is there, are there, was there, were there, there was, there were, by how much, my account, my bank account, new,
     makes up, made up, account for, accounts for, accounted for, number of my, receipt, receipts, running, run,
     sitting at, stand, stands, say, gimme, um, yo, actual, cumulative, aggregate, involved, mind telling, telling,
-    showing, open, data, equals, how far`,
+    showing, open, data, equals, how far, gets, getting, low down, lowdown, rundown, date of,
+    including tax, after refunds, net of refunds`,
 };
 
 export type QuestionRole = keyof typeof QUESTION_PHRASES;

@@ -22,7 +22,10 @@ export const UNSUPPORTED_TOPICS: { phrases: KeywordList; reason: string }[] = [
   },
   {
     phrases: `statement, billing period, billing cycle, pay period, tax year, fiscal year, financial year, semester,
-      the holidays, usual, than normal, than average`,
+      the holidays, usual, than normal, than average, over christmas, during christmas, at christmas, around christmas,
+      over easter, during easter, at easter, since easter, over thanksgiving, during ramadan, since payday,
+      since my last paycheck, since i got paid, since i last got paid, at the start of, at the beginning of,
+      at the end of, in early, mid, by this point`,
     reason: "I don't know which dates you mean. Name them, as in “from 6 April to 5 May”.",
   },
   { phrases: 'median', reason: 'I can work out an average, but not a median.' },
