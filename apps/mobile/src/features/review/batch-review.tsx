@@ -1,4 +1,4 @@
-import { type DraftSource, isReadyDraft } from '@expense-tracker/domain';
+import { type DraftSource, findDraftPeriod, isReadyDraft } from '@expense-tracker/domain';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { type ReactNode, useState } from 'react';
@@ -6,6 +6,8 @@ import { type ReactNode, useState } from 'react';
 import { getErrorMessage } from '../../api/network-error';
 import { Button, EmptyState, IconTile, Screen } from '../../ui';
 import { useReplicaView } from '../account/use-account';
+import { DeferredContent } from '../charts/deferred-content';
+import { PeriodPreloader } from '../charts/period-preloader';
 import { listClosedDraftIds } from '../drafts/closed-drafts';
 import { isOpenDraft, useBatchDrafts } from '../drafts/draft-queries';
 import { DraftReview } from './draft-review';
@@ -26,10 +28,21 @@ export function BatchReview({ uploadSource }: { uploadSource: DraftSource | unde
     .filter(isOpenDraft)
     .filter(({ id }) => !closedDraftIds.has(id) && (draftId === undefined || id === draftId));
   const [draft] = drafts;
+  const progressView = (
+    <ProgressView
+      source={draft?.source ?? uploadSource}
+      attachmentId={draft?.attachmentId}
+      transcript={batch?.transcript}
+    />
+  );
 
   if (batch && draft && isReadyDraft(draft)) {
+    const period = findDraftPeriod(drafts);
     return batch.drafts.length > 1 && draftId === undefined ? (
-      <RowsReview batch={batch} drafts={drafts.filter(isReadyDraft)} />
+      <DeferredContent fallback={progressView}>
+        {period && <PeriodPreloader period={period} />}
+        <RowsReview batch={batch} drafts={drafts.filter(isReadyDraft)} />
+      </DeferredContent>
     ) : (
       <DraftReview key={draft.id} batch={batch} draft={draft} />
     );
@@ -62,11 +75,5 @@ export function BatchReview({ uploadSource }: { uploadSource: DraftSource | unde
       </Screen>
     );
   }
-  return (
-    <ProgressView
-      source={draft?.source ?? uploadSource}
-      attachmentId={draft?.attachmentId}
-      transcript={batch?.transcript}
-    />
-  );
+  return progressView;
 }
