@@ -1,10 +1,10 @@
 import type { CategoryKey } from '@expense-tracker/domain';
 import { memoize } from 'es-toolkit';
 
-import { listDocumentLanguages } from '../country/document-languages';
 import { CATEGORY_LEXICONS } from '../lexicon/category';
 import type { CategoryLexicon } from '../lexicon/category/category-lexicon';
 import { DERIVED_LEXICONS } from '../lexicon/category/derived/derived-lexicons';
+import { COUNTRY_PROFILES } from '../lexicon/countries';
 import { listKeywordEntries } from '../lexicon/keyword-list';
 import { createKeywordMatcher, type KeywordMatcher } from '../lexicon/keyword-matcher';
 import type { CategoryWord } from './category-words';
@@ -22,25 +22,21 @@ function listMeanings(lexicon: CategoryLexicon): [string, Meaning][] {
   );
 }
 
-/** `languageList` joins BCP 47 tags with commas, so that countries with the same languages share a matcher. */
-const getMatcher = memoize((languageList: string): KeywordMatcher<Meaning> => {
-  const lexicons = languageList
-    .split(',')
-    .flatMap((language) => [CATEGORY_LEXICONS[language], DERIVED_LEXICONS[language]])
-    .filter((lexicon) => lexicon !== undefined);
+const getMatcher = memoize((language: string): KeywordMatcher<Meaning> => {
+  const lexicons = [CATEGORY_LEXICONS[language], DERIVED_LEXICONS[language]].filter((lexicon) => lexicon !== undefined);
   return createKeywordMatcher(lexicons.flatMap(listMeanings), { toleratesOcrErrors: true });
 });
 
 /**
  * Finds weaker evidence than `findBusinessWords` and `findItemWords` do: inflected, joined and misread forms of the
- * words of `country`, and the words of its derived vocabulary.
+ * words of `country`'s languages, and their derived vocabulary.
  */
 export function findApproximateWords(text: string, country: string): Record<Section, CategoryWord[]> {
   const words: Record<Section, CategoryWord[]> = { merchants: [], items: [] };
-  const matches = getMatcher(listDocumentLanguages(country).join(','))(text);
-  for (const { start, end, labels } of matches.filter(
-    (match) => match.isExact || match.end - match.start >= MIN_INEXACT_WORD_LENGTH,
-  )) {
+  const matches = (COUNTRY_PROFILES[country]?.languages ?? [])
+    .flatMap((language) => getMatcher(language)(text))
+    .filter(({ start, end, isExact }) => isExact || end - start >= MIN_INEXACT_WORD_LENGTH);
+  for (const { start, end, labels } of matches) {
     const section = labels.every((label) => label.section === 'merchants') ? 'merchants' : 'items';
     const categoryKeys = [...new Set(labels.map(({ key }) => key))];
     words[section].push({ start, end, word: text.slice(start, end).toLowerCase(), categoryKeys });

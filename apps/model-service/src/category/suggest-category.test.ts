@@ -23,7 +23,7 @@ describe('suggestCategory', () => {
     ['Star Dental', 'health'],
     ['Harbour Parking', 'transport'],
     ['Monthly fee', 'fees'],
-  ])('categorises %s as %s', (merchant, expected) => {
+  ])('categorizes %s as %s', (merchant, expected) => {
     expect(suggestCategoryId({ merchant })).toBe(expected);
   });
 
@@ -31,7 +31,7 @@ describe('suggestCategory', () => {
     ['ACME PAYROLL', 'salary'],
     ['Upwork', 'freelance'],
     ['Interest paid', 'interest'],
-  ])('categorises income from %s as %s', (merchant, expected) => {
+  ])('categorizes income from %s as %s', (merchant, expected) => {
     expect(suggestCategoryId({ type: 'income', merchant })).toBe(expected);
   });
 

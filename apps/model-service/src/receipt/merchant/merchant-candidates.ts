@@ -4,7 +4,7 @@ import { type DocumentLine, getSegments, getTextHeight, hasRole, readLine } from
 import { findNameSpan, listLegalForms, MIN_NAME_LETTER_COUNT, trimDecoration } from './name-span';
 import { isWrappedName } from './wrapped-names';
 
-/** The part of a line, or of two consecutive lines, that can be a merchant's name. */
+/** The part of a line, or of consecutive lines, that can be a merchant's name. */
 export type MerchantCandidate = {
   name: string;
   line: DocumentLine;

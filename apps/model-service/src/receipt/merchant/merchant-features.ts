@@ -56,6 +56,7 @@ const MIN_KEY_LENGTH = 4;
 const VERY_SHORT_KEY_PATTERN = /^\P{Lo}{1,3}$/u;
 // Four words in lower case after a capital.
 const SENTENCE_PATTERN = /\p{Lu}\p{Ll}*(?:,? \p{Ll}+){4}/u;
+// 商店 and 本店 end the names of shops too.
 const BRANCH_PATTERN = /[^商本][店점]$/u;
 const MAX_LINE_COUNT = 150;
 

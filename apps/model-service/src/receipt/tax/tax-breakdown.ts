@@ -39,7 +39,7 @@ function findParts(parts: TaxedPart[], gross: number, partCount: number): TaxedP
     return Math.abs(gross) <= THOUSANDTHS_PER_CENT ? [] : null;
   }
   for (const part of parts) {
-    const higherRateParts = parts.filter(({ rate }) => rate > part.rate);
+    const higherRateParts = parts.filter(({ tax, rate }) => tax !== part.tax && rate > part.rate);
     const otherParts = findParts(higherRateParts, gross - part.gross, partCount - 1);
     if (otherParts) {
       return [part, ...otherParts];
