@@ -19,11 +19,7 @@ describe('the tax', () => {
     ['is not the taxed amount', 'Total  119,00\nMwSt 19% von  100,00  19,00', '19.00'],
     ['is read from "total includes"', 'Total  22.00\nTotal includes GST of  2.00', '2.00'],
     ['is found by its rate when the label is unreadable', 'Berlin\nSumme  23,80\nXq  20,00\nZv  3,80', '3.80'],
-    [
-      'does not count a small amount at two rates',
-      'Madrid\nTotal  0,80\nIVA\n10%  0,45  0,04\n21%  0,26  0,05',
-      '0.09',
-    ],
+    ['adds taxes of a few cents', 'Madrid\nTotal  0,80\nIVA\n10%  0,45  0,04\n21%  0,26  0,05', '0.09'],
     ['is not a service charge', 'Subtotal  50.00\nService charge 10%  5.00\nTotal  55.00', null],
     ['is not a tax number', 'VAT No 123 4567 89\nTotal  500.00', null],
     ['never exceeds the total', 'Tax  90.00\nTotal  10.00\nVisa  10.00', null],

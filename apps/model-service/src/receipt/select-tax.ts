@@ -1,4 +1,5 @@
 import type { DecimalString } from '@expense-tracker/domain';
+import { sumBy } from 'es-toolkit';
 
 import { type DocumentAmount, hasLabel } from './document-amounts';
 import type { ParsedDocument } from './read-document';
@@ -6,7 +7,7 @@ import { CONFIDENCE, groupItems, rankCandidates, scoreFeatures, type Selection }
 import { findTaxBreakdown } from './tax/tax-breakdown';
 import { listTaxComponents, MAX_TAX_SHARE, type TaxComponent } from './tax/tax-components';
 import { isTaxAtRate } from './tax-rate';
-import { formatThousandths, sumThousandths, toThousandths } from './thousandths';
+import { formatThousandths, sumThousandths, THOUSANDTHS_PER_CENT, toThousandths } from './thousandths';
 
 const FEATURE_WEIGHTS = {
   /** total − tax is printed or is the sum of the items, before or after rounding and tip. */
@@ -41,14 +42,18 @@ function listGrossAmounts({ amounts }: ParsedDocument, total: number): number[] 
   ];
 }
 
+/** Returns the amount that includes `tax` at `rate` percent. */
+function toGross(tax: number, rate: number): number {
+  return (tax * (100 + rate)) / rate;
+}
+
 function coversGross(components: TaxComponent[], gross: number, { taxRates }: ParsedDocument): boolean {
-  const taxed = components.reduce(
-    (sum, { thousandths, rate }) => sum + (rate ? (thousandths * (100 + rate)) / rate : Infinity),
-    0,
-  );
+  const taxed = sumBy(components, ({ thousandths, rate }) => (rate ? toGross(thousandths, rate) : Infinity));
+  // Each tax is rounded to a cent, which on a small receipt is a large share of it.
+  const roundingError = sumBy(components, ({ rate }) => (rate ? toGross(THOUSANDTHS_PER_CENT / 2, rate) : 0));
   const tax = { thousandths: sumThousandths(components), decimalCount: components[0]?.decimalCount ?? 0 };
   return (
-    Math.abs(taxed - gross) <= TOTAL_TOLERANCE * gross ||
+    Math.abs(taxed - gross) <= Math.max(TOTAL_TOLERANCE * gross, roundingError) ||
     taxRates.some((rate) => isTaxAtRate(tax, gross - tax.thousandths, rate))
   );
 }

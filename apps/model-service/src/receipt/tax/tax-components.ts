@@ -3,7 +3,7 @@ import { type DocumentAmount, hasLabel } from '../document-amounts';
 import { hasRole } from '../document-line';
 import type { ParsedDocument } from '../read-document';
 import { groupItems } from '../selection';
-import { isTaxAtRate } from '../tax-rate';
+import { isTaxAtPrintedRate, isTaxAtRate } from '../tax-rate';
 import { THOUSANDTHS_PER_UNIT } from '../thousandths';
 
 /** A printed tax: that of one rate, or a sum of others. */
@@ -42,13 +42,14 @@ function findRowTax(
       const nets = exactNet ? [exactNet] : largerValues.flatMap((value) => [value, value - tax.thousandths]);
       // A rate column often has no percent sign.
       const rates = [
-        ...tax.line.percentages,
         ...document.taxRates,
         ...row
           .filter((other) => other !== tax && other.thousandths % RATE_STEP === 0)
           .map(({ thousandths }) => thousandths / THOUSANDTHS_PER_UNIT),
       ];
-      const rate = rates.find((candidate) => nets.some((net) => isTaxAtRate(tax, net, candidate)));
+      const rate =
+        tax.line.percentages.find((printed) => nets.some((net) => isTaxAtPrintedRate(tax, net, printed))) ??
+        rates.find((candidate) => nets.some((net) => isTaxAtRate(tax, net, candidate)));
       const evidenceCount = [rate, exactNet, isBelowTaxHeading(tax, document)].filter(Boolean).length;
       return evidenceCount >= 2 ? [{ ...tax, rate }] : [];
     });
