@@ -47,9 +47,14 @@ function checkBundle(platform: string): void {
 }
 
 try {
-  parseReleaseApiUrl(process.env.EXPO_PUBLIC_API_URL);
+  const apiUrl = process.env.EXPO_PUBLIC_API_URL && parseReleaseApiUrl(process.env.EXPO_PUBLIC_API_URL);
   exportBundles();
   PLATFORMS.forEach(checkBundle);
+  console.log(
+    apiUrl
+      ? `The bundles call ${apiUrl}.`
+      : 'EXPO_PUBLIC_API_URL is not set, so these bundles stop at launch. Set it for a release.',
+  );
 } catch (error) {
   console.error(error instanceof Error ? error.message : error);
   process.exitCode = 1;
