@@ -25,6 +25,7 @@ export function buildProfile(overrides = {}) {
     plan: 'trial',
     trialEndsAt: '2027-04-05T12:00:00.000Z',
     proUntil: null,
+    isPaymentPastDue: false,
     createdAt: '2027-03-21T12:00:00.000Z',
     ...overrides,
   };

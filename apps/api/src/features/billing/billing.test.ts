@@ -154,6 +154,18 @@ describe('POST /billing-webhook/:store', () => {
     expect(await user.getJson('/profile')).toMatchObject({ proUntil: null });
   });
 
+  it.each([
+    ['past_due', true],
+    ['canceled', false],
+  ])('reports the status %s as isPaymentPastDue %s', async (status, expected) => {
+    const { user, purchaseToken } = await createSubscriber();
+    store.updateSubscription(purchaseToken, { status });
+
+    await sendNotification(purchaseToken);
+
+    expect(await user.getJson('/profile')).toMatchObject({ isPaymentPastDue: expected });
+  });
+
   it('keeps a refund when the handling of an earlier renewal finishes after it', async () => {
     const { user, purchaseToken } = await createSubscriber();
     const renewedSubscription = await store.fetchSubscription(purchaseToken);

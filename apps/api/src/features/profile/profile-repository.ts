@@ -16,6 +16,18 @@ export async function getProfile({ databaseTransaction, userId }: UserScope): Pr
         .where('status', '=', 'active')
         .as('proUntil'),
     )
+    .select((expression) =>
+      expression
+        .exists(
+          expression
+            .selectFrom('subscriptions')
+            .select('id')
+            .where('userId', '=', userId)
+            .where('status', '=', 'past_due'),
+        )
+        .$castTo<boolean>()
+        .as('isPaymentPastDue'),
+    )
     .where('id', '=', userId)
     .executeTakeFirstOrThrow(() => createAccountDeletedError());
 

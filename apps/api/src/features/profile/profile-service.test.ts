@@ -18,6 +18,17 @@ describe('GET /profile', () => {
 });
 
 describe('PATCH /profile', () => {
+  it("stores onboarding's budget once when the request is repeated", async () => {
+    const user = await createTestUser(testServer);
+    const update = { homeCurrency: 'JPY', budget: { monthlyAmount: '250001', currency: 'JPY' } };
+
+    await user.sendRequest('PATCH', '/profile', update);
+    await user.sendRequest('PATCH', '/profile', update);
+
+    const { budgets } = await user.pullChanges();
+    expect(budgets).toMatchObject([{ categoryId: null, monthlyAmount: '250001', currency: 'JPY' }]);
+  });
+
   it("converts each transaction to a new home currency at its own date's rate", async () => {
     const user = await createTestUser(testServer);
     const march = await user.createTransaction({ amount: '100.00', date: '2026-03-02' });

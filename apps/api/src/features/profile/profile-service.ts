@@ -10,7 +10,7 @@ import {
 import { DateTime } from 'luxon';
 
 import { acquireWriteLock, type Scope, type WriteScope } from '../../database/scope';
-import { convertBudgets } from '../budgets/budget-service';
+import { convertBudgets, setBudget } from '../budgets/budget-service';
 import { insertCategories } from '../categories/category-repository';
 import { insertTag } from '../tags/tag-repository';
 import { convertAllTransactions } from '../transactions/transaction-conversion';
@@ -50,13 +50,16 @@ async function setHomeCurrency(scope: WriteScope, homeCurrency: string): Promise
 
 export async function updateProfile(
   scope: WriteScope,
-  { homeCurrency, businessName }: ProfileUpdate,
+  { homeCurrency, businessName, budget }: ProfileUpdate,
 ): Promise<Profile> {
   if (homeCurrency !== undefined) {
     await setHomeCurrency(scope, homeCurrency);
   }
   if (businessName !== undefined) {
     await updateProfileRow(scope, { businessName });
+  }
+  if (budget !== undefined) {
+    await setBudget({ ...scope, homeCurrency: homeCurrency ?? scope.homeCurrency }, { ...budget, id: randomUUID() });
   }
   return getProfile(scope);
 }

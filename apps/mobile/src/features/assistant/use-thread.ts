@@ -5,6 +5,7 @@ import { AccessibilityInfo } from 'react-native';
 
 import { getErrorMessage } from '../../api/network-error';
 import type { Account } from '../../sync/account';
+import { requireSync } from '../../sync/require-sync';
 import { showToast } from '../../ui';
 import { useAccount, useIsOffline } from '../account/use-account';
 
@@ -33,9 +34,7 @@ async function fetchExchanges({ api }: Account): Promise<Exchange[]> {
 
 async function sendQuestion({ api, syncClient }: Account, question: string): Promise<Exchange> {
   // The server computes the figures, so it needs every queued write first.
-  if (!(await syncClient.runSync())) {
-    throw syncClient.state.getState().error;
-  }
+  await requireSync(syncClient);
   const reply = await api.requestJson<AssistantReply & { id: string }>('POST', '/ask', { question });
   AccessibilityInfo.announceForAccessibility(reply.text);
   return { id: reply.id, question, reply };

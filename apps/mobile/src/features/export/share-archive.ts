@@ -2,6 +2,7 @@ import type { ExportEstimate, ReportScope } from '@expense-tracker/domain';
 
 import type { DeviceAdapters } from '../../device/device-adapters';
 import type { Account } from '../../sync/account';
+import { requireSync } from '../../sync/require-sync';
 
 export type ArchiveProgress = { receivedBytes: number; estimatedBytes: number };
 
@@ -18,9 +19,7 @@ export class RejectedChangesError extends Error {
 
 /** The server builds the archive, so it needs every queued write and photo. A photo follows its transaction. */
 async function pushPendingChanges({ syncClient, uploadQueue }: Account): Promise<void> {
-  if (!(await syncClient.runSync())) {
-    throw syncClient.state.getState().error;
-  }
+  await requireSync(syncClient);
   if (!(await uploadQueue.runUploads())) {
     throw uploadQueue.state.getState().error;
   }
@@ -36,7 +35,7 @@ export async function shareArchive(
   { fileSharing, fileStorage }: DeviceAdapters,
   { scope, controller, onProgress }: ArchiveRequest,
 ): Promise<void> {
-  const { api, profileId, syncClient } = account;
+  const { api, storageId, syncClient } = account;
   await pushPendingChanges(account);
   const { view } = syncClient.state.getState();
   if (view.queryTransactions(scope).some(({ rejections }) => rejections !== undefined)) {
@@ -48,7 +47,7 @@ export async function shareArchive(
   const reportProgress = (receivedBytes: number): void => onProgress({ receivedBytes, estimatedBytes: sizeBytes });
   reportProgress(0);
 
-  const directoryPath = `${profileId}/export`;
+  const directoryPath = `${storageId}/export`;
   const options = { controller, onProgress: reportProgress };
   const uri = await api.downloadFile(`/export?${query}`, `${directoryPath}/archive.zip`, options);
   try {

@@ -22,13 +22,14 @@ async function signOut() {
 
 describe('onboarding', () => {
   it("saves the budget in the device's currency", async () => {
-    const { listMutations } = await renderOnboarding();
+    const updateProfile = jest.fn();
+    await renderApp({ data: { profile: { isOnboarded: false } }, routes: { 'PATCH /profile': updateProfile } });
     await tapControl('Continue with EUR');
 
     await fillInput('Monthly budget in EUR', '500');
     await tapControl('Set budget');
 
-    expect(listMutations()).toMatchObject([{ type: 'setBudget', payload: { monthlyAmount: '500', currency: 'EUR' } }]);
+    expect(updateProfile.mock.lastCall[0].body).toMatchObject({ budget: { monthlyAmount: '500', currency: 'EUR' } });
   });
 
   it("returns to the currency step on the system's back action", async () => {

@@ -1,6 +1,5 @@
 import type { DecimalString } from '@expense-tracker/domain';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
-import { randomUUID } from 'expo-crypto';
 
 import { getErrorMessage } from '../../api/network-error';
 import { useDeviceAdapters } from '../../device/device-adapters';
@@ -15,11 +14,8 @@ export function useOnboardingCompletion(homeCurrency: string): UseMutationResult
   return useMutation({
     async mutationFn(monthlyAmount) {
       account.preferences.setState({ isPasskeyOfferPending: passkeyAuthenticator.isSupported() });
-      await saveProfile(account, { homeCurrency });
-      if (monthlyAmount !== null) {
-        const budget = { id: randomUUID(), categoryId: null, monthlyAmount, currency: homeCurrency };
-        account.syncClient.enqueueMutations({ type: 'setBudget', payload: budget });
-      }
+      const budget = monthlyAmount === null ? undefined : { categoryId: null, monthlyAmount, currency: homeCurrency };
+      await saveProfile(account, { homeCurrency, budget });
     },
     onError: (error) => showToast('error', getErrorMessage(error)),
   });

@@ -14,5 +14,5 @@ export function usePlanStatus(): string {
   if (plan === 'trial') {
     return `${formatCount(countTrialDaysLeft(profile, new Date()), 'day')} left in your trial`;
   }
-  return 'Your trial has ended';
+  return profile.isPaymentPastDue ? 'Waiting for your payment' : 'Your trial has ended';
 }

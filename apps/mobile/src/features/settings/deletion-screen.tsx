@@ -29,7 +29,8 @@ export function DeletionScreen(): ReactNode {
   const { clearSession } = useSessionManager();
   const { api, syncClient } = useAccount();
   const { exportCsv, isExporting } = useCsvExport();
-  const hasSubscription = useReplicaView().profile.proUntil !== null;
+  const { isPaymentPastDue, proUntil } = useReplicaView().profile;
+  const hasSubscription = proUntil !== null || isPaymentPastDue;
   const isOffline = useIsOffline();
   const [confirmation, setConfirmation] = useState('');
 

@@ -24,6 +24,7 @@ describe('plan', () => {
     [{}, '12 days left in your trial'],
     [{ trialEndsAt: '2027-03-01T00:00:00.000Z' }, 'Free plan'],
     [PRO_PROFILE, 'Paid until June 24'],
+    [{ trialEndsAt: '2027-03-01T00:00:00.000Z', isPaymentPastDue: true }, 'Waiting for your payment'],
   ])('describes %o as "%s"', async (profile, expectedText) => {
     await renderApp({ url: '/settings', data: { profile } });
 
@@ -126,6 +127,12 @@ describe('Delete everything', () => {
 
   it('tells a subscriber that billing continues', async () => {
     await renderApp({ url: '/settings/delete', data: { profile: PRO_PROFILE } });
+
+    expect(screen.getByRole('button', { name: /billing continues/ })).toBeOnTheScreen();
+  });
+
+  it('tells a subscriber whose payment is past due that billing continues', async () => {
+    await renderApp({ url: '/settings/delete', data: { profile: { isPaymentPastDue: true } } });
 
     expect(screen.getByRole('button', { name: /billing continues/ })).toBeOnTheScreen();
   });
