@@ -80,8 +80,17 @@ export type BalanceCheck = {
   difference: DecimalString;
 };
 
+/** `rateToHome` by currency, then by date, for the foreign drafts of a batch. */
+export type DraftRates = Record<string, Record<CalendarDate, DecimalString>>;
+
 /** The optional fields describe a batch, so they are present only in a response for one `batchId`. */
-export type DraftsResponse = { drafts: Draft[]; transcript?: string; fileName?: string; balanceCheck?: BalanceCheck };
+export type DraftsResponse = {
+  drafts: Draft[];
+  rates?: DraftRates;
+  transcript?: string;
+  fileName?: string;
+  balanceCheck?: BalanceCheck;
+};
 
 /** A batch with drafts that are neither saved nor discarded. `firstDraft` is the first of those. */
 export type OpenBatch = Pick<Draft, 'source' | 'status' | 'createdAt'> & {

@@ -18,7 +18,7 @@ function listReasons(draftOverrides, savedOverrides, batch = STATEMENT) {
   const transactions = savedOverrides.map((overrides) => buildIndexedTransaction({ ...PURCHASE, ...overrides }));
   const matches = matchDuplicates(drafts, {
     queryTransactions: (period) => transactions.filter(({ date }) => isDateInPeriod(date, period)),
-    getRateToHome: (currency) => (currency === 'EUR' ? '1.25' : '1'),
+    getRateToHome: ({ currency }) => (currency === 'EUR' ? '1.25' : '1'),
   });
   return drafts.map(({ id }) => matches.get(id)?.reason ?? null);
 }

@@ -21,7 +21,7 @@ export type DuplicateMatch = { reason: DuplicateReason; transaction: IndexedTran
 
 type TransactionHistory = {
   queryTransactions: (period: Period) => IndexedTransaction[];
-  getRateToHome: (currency: string) => DecimalString;
+  getRateToHome: (fields: Pick<DraftFields, 'currency' | 'date'>) => DecimalString;
 };
 
 type DraftPayment = { payment: Payment; draftId: string; match?: DuplicateMatch };
@@ -136,8 +136,8 @@ function applyRule(rule: DuplicateRule, drafts: DraftPayment[], savedPayments: S
 export function matchDuplicates(drafts: ReadyDraft[], history: TransactionHistory): Map<string, DuplicateMatch> {
   const datedDrafts = drafts.filter(({ fields }) => fields.amount !== null && fields.date !== null);
   const draftPayments = datedDrafts.map((draft): DraftPayment => {
-    const { merchant, currency } = draft.fields;
-    const payment = toPayment(draft.fields, draft, getMerchantKey(merchant ?? ''), history.getRateToHome(currency));
+    const { merchant } = draft.fields;
+    const payment = toPayment(draft.fields, draft, getMerchantKey(merchant ?? ''), history.getRateToHome(draft.fields));
     return { payment, draftId: draft.id };
   });
   const savedPayments = listSavedPayments(datedDrafts, history);

@@ -22,6 +22,23 @@ async function importThreeRows() {
 }
 
 describe('GET /drafts', () => {
+  it.each([
+    ['2022-01-10', '1.250000000000000000'],
+    ['2022-08-30', '1.000000000000000000'],
+  ])('includes the nearest rate for a foreign draft of %s', async (date, expectedRate) => {
+    await testServer.insertRateSnapshot({ date: '2022-01-10', rates: { EUR: '0.8' } });
+    await testServer.insertRateSnapshot({ date: '2022-09-01', rates: { EUR: '1' } });
+    vi.spyOn(testServer.extractor, 'extract').mockResolvedValue({
+      drafts: [buildDraftFields({ currency: 'EUR', date })],
+    });
+    const user = await createTestUser(testServer);
+    const batchId = await user.submitBatch('/import-csv', CSV_BYTES, 'export.csv');
+
+    const { rates } = await user.getJson(`/drafts?batchId=${batchId}`);
+
+    expect(rates).toEqual({ EUR: { [date]: expectedRate } });
+  });
+
   it('is compressed for a client that accepts gzip', async () => {
     const { user } = await importThreeRows();
 

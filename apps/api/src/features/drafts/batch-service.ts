@@ -5,6 +5,7 @@ import { enqueueJob } from '../../jobs/enqueue-job';
 import type { AttachmentStorage } from '../attachments/attachment-storage';
 import { type Batch, findBatch, listClosedBatches, updateBatch } from './batch-repository';
 import { countOpenDraftsByBatch, findDrafts, listBatchDrafts } from './draft-queries';
+import { loadDraftRates } from './draft-rates';
 
 export async function getBatch(scope: UserScope, batchId: string): Promise<Batch> {
   const batch = await findBatch(scope, batchId);
@@ -16,8 +17,10 @@ export async function getBatch(scope: UserScope, batchId: string): Promise<Batch
 
 export async function getBatchDrafts(scope: UserScope, batchId: string): Promise<DraftsResponse> {
   const { source, message, fileName, balanceCheck } = await getBatch(scope, batchId);
+  const drafts = await listBatchDrafts(scope, batchId);
   return {
-    drafts: await listBatchDrafts(scope, batchId),
+    drafts,
+    rates: await loadDraftRates(scope, drafts),
     transcript: source === 'voice' ? message?.text : undefined,
     fileName: fileName ?? undefined,
     balanceCheck: balanceCheck ?? undefined,

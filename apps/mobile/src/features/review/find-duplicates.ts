@@ -11,8 +11,10 @@ export function findDuplicates(
   drafts: ReadyDraft[],
 ): Map<string, DuplicateMatch> {
   const batchDraftIds = new Set(batch.drafts.map(({ id }) => id));
+  const getLatestRate = memoize((currency: string) => getLatestRateToHome(view, currency));
   return matchDuplicates(drafts, {
     queryTransactions: (period) => view.queryTransactions(period).filter(({ id }) => !batchDraftIds.has(id)),
-    getRateToHome: memoize((currency: string) => getLatestRateToHome(view, currency)),
+    // batch.rates lacks a currency or date that the user has entered.
+    getRateToHome: ({ currency, date }) => batch.rates?.[currency]?.[date ?? ''] ?? getLatestRate(currency),
   });
 }

@@ -115,6 +115,17 @@ describe('Review of a receipt that is already saved', () => {
     ]);
   });
 
+  it("compares an old receipt at its own date's rate", async () => {
+    const draft = buildDraft({ fields: buildDraftFields({ date: '2022-09-01' }) });
+    await renderApp({
+      url: '/review/batch-id',
+      data: { transactions: [{ ...transaction, amount: '23.80', date: '2022-09-01' }] },
+      routes: { 'GET /drafts': () => ({ drafts: [draft], rates: { EUR: { '2022-09-01': '1' } } }) },
+    });
+
+    expect(await screen.findByText(/^Possible duplicate/)).toBeOnTheScreen();
+  });
+
   it('removes the warning when the amount is corrected', async () => {
     await renderReview({}, [transaction]);
 
