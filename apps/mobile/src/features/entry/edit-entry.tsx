@@ -36,9 +36,12 @@ export function EditEntry({ transactionId }: { transactionId: string }): ReactNo
     return <NotFoundScreen />;
   }
 
+  // Read on each render, because an upload can finish while the form is open.
+  const storedPhoto = getEntryPhoto(view.findTransaction(transactionId) ?? original, pendingPhoto?.id);
+
   const saveEntry = async (fields: SubmittedFields, photo: EntryPhoto | null): Promise<void> => {
     editTransaction(syncClient, original, resolveTags(syncClient, fields));
-    if (photo === null && (original.attachmentId !== null || pendingPhoto)) {
+    if (photo === null && storedPhoto !== null) {
       syncClient.enqueueMutations({ type: 'updateTransaction', payload: { id: transactionId, attachmentId: null } });
     }
     if (photo?.kind === 'new') {
@@ -52,7 +55,7 @@ export function EditEntry({ transactionId }: { transactionId: string }): ReactNo
   return (
     <EntryForm
       initialValues={toFormValues(original, view, decimalSeparator)}
-      initialPhoto={getEntryPhoto(view.findTransaction(transactionId) ?? original, pendingPhoto?.id)}
+      initialPhoto={storedPhoto}
       stored={original}
       onSave={saveEntry}
     />

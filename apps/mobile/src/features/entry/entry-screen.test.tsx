@@ -1,8 +1,13 @@
 import { buildTransaction } from '@expense-tracker/domain/test';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { TEST_RATE_SNAPSHOT, TODAY } from '../../../test/build-pull-response';
 import { advanceTimers, fillInput, renderApp, tapControl } from '../../../test/render-app';
+
+jest.mock('expo-image-picker', () => ({
+  ...jest.requireActual('expo-image-picker'),
+  launchImageLibraryAsync: async () => ({ assets: [{ uri: 'file:///photo.jpg', width: 300, height: 400 }] }),
+}));
 
 async function typeAmount(amount) {
   for (const character of amount) {
@@ -141,6 +146,22 @@ describe('manual entry', () => {
     expect(listMutations()).toMatchObject([{ payload: { type: 'expense', isRefund: true, amount: '5' } }]);
   });
 
+  it('keeps a correction made after the photo failed to save', async () => {
+    const compressPhoto = jest.fn(async ({ uri }) => uri).mockRejectedValueOnce(new Error('No space left on device'));
+    const { getAccount } = await renderApp({ url: '/entry', adapters: { compressPhoto } });
+    await typeAmount('5');
+    await tapControl('Attach a photo');
+    await tapControl('Choose from gallery');
+    await tapControl('Save expense');
+
+    await typeAmount('7');
+    await tapControl('Save expense');
+
+    expect(getAccount().syncClient.state.getState().view.queryTransactions({})).toMatchObject([
+      { amountHome: '57.00' },
+    ]);
+  });
+
   it('asks before leaving a changed form', async () => {
     await renderApp({ url: '/entry' });
     await typeAmount('5');
@@ -152,6 +173,23 @@ describe('manual entry', () => {
 });
 
 describe('editing', () => {
+  it('removes a photo whose upload finished while the form was open', async () => {
+    const transaction = buildTransaction();
+    const data = { transactions: [transaction] };
+    const { getAccount, listMutations } = await renderApp({ url: `/entry?editId=${transaction.id}`, data });
+    Object.assign(data, {
+      transactions: [{ ...transaction, attachmentId: 'photo-id', documentType: 'receipt' }],
+      cursor: 'next',
+    });
+    await act(() => getAccount().syncClient.runSync());
+
+    await tapControl('Change attachment');
+    await tapControl('Remove photo');
+    await tapControl('Save expense');
+
+    expect(listMutations()).toMatchObject([{ payload: { attachmentId: null } }]);
+  });
+
   it('queues only the changed field', async () => {
     const transaction = buildTransaction({ merchant: 'Markt' });
     const { listMutations } = await renderApp({

@@ -2,6 +2,7 @@ import { type Frequency, NO_CHARGE } from '@expense-tracker/domain';
 import { randomUUID } from 'expo-crypto';
 import { type ReactNode, useState } from 'react';
 
+import { editTransaction } from '../../sync/edit-transaction';
 import { useFormatters } from '../../ui';
 import { useAccount, useReplicaView } from '../account/use-account';
 import { usePhotoUploads } from '../attachments/use-photo-uploads';
@@ -44,9 +45,16 @@ export function NewEntry({ duplicateId, batchId, draftId, attachmentId, source }
     frequency: Frequency | null,
   ): Promise<void> {
     const keepsScan = photo !== null && photo.kind !== 'new';
-    const payload = { ...resolveTags(syncClient, fields), id, draftId: keepsScan ? draftId : undefined };
-    syncClient.enqueueMutations({ type: 'createTransaction', payload });
-    if (frequency !== null) {
+    const transactionFields = resolveTags(syncClient, fields);
+    const payload = { ...transactionFields, id, draftId: keepsScan ? draftId : undefined };
+    // An earlier attempt may have queued the transaction and then failed on its photo.
+    const queuedTransaction = view.findTransaction(id);
+    if (queuedTransaction) {
+      editTransaction(syncClient, queuedTransaction, transactionFields);
+    } else {
+      syncClient.enqueueMutations({ type: 'createTransaction', payload });
+    }
+    if (frequency !== null && !queuedTransaction?.recurringRuleId) {
       syncClient.enqueueMutations(buildRepeatMutation(payload, frequency, today));
     }
     if (draftId !== undefined && !keepsScan) {
