@@ -29,12 +29,9 @@ export function ConfirmSheet({
   ...control
 }: ConfirmSheetProps): ReactNode {
   function confirmAction(): void {
-    // The button can be tapped again while the sheet slides away.
-    if (control.isOpen) {
-      playWarningHaptic();
-      control.onClose();
-      onConfirm();
-    }
+    playWarningHaptic();
+    control.onClose();
+    onConfirm();
   }
 
   return (

@@ -20,6 +20,7 @@ export function useSheet(): { openSheet: () => void; control: SheetControl } {
 function SheetContent({
   title,
   action,
+  isOpen,
   onClose,
   isFlexible,
   children,
@@ -34,7 +35,7 @@ function SheetContent({
       onAccessibilityEscape={onClose}
       gap="gap"
       isFlexible={isFlexible}
-      style={[styles.content, { paddingBottom }]}
+      style={[styles.content, { paddingBottom }, !isOpen && styles.closing]}
     >
       <Row gap="small" justify="space-between" style={styles.title}>
         <Text role="heading" variant="subtitle">
@@ -69,5 +70,7 @@ export function ListSheet(props: SheetProps): ReactNode {
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: SPACING.margin },
+  // A second tap must not repeat an action while the sheet slides away.
+  closing: { pointerEvents: 'none' },
   title: { paddingLeft: SPACING.tight, paddingTop: SPACING.tight },
 });

@@ -36,7 +36,7 @@ export function ModelAccessGate({
   if (isLocked) {
     const footer = (
       <>
-        <Button label="See Pro plans" onPress={() => router.push('/paywall')} />
+        <Button label="See Pro plans" onPress={() => router.navigate('/paywall')} />
         {alternative ?? manualEntryButton}
       </>
     );

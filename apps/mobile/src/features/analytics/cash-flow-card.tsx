@@ -80,7 +80,7 @@ export function CashFlowCard({ report }: { report: PeriodReport }): ReactNode {
             label={report.selection.unit === 'month' ? 'Budget' : 'Monthly budget'}
             color={colors.warningFill}
             amountText={formatAmount(budgetLimit)}
-            onPress={() => router.push('/budgets')}
+            onPress={() => router.navigate('/budgets')}
           />
         )}
       </Row>

@@ -24,7 +24,7 @@ export function LockedChartCards(): ReactNode {
         <Touchable
           key={title}
           aria-label={`${title}, needs Pro`}
-          onPress={() => router.push('/paywall')}
+          onPress={() => router.navigate('/paywall')}
           style={styles.cell}
         >
           <Card style={styles.card}>

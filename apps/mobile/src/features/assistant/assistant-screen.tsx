@@ -115,7 +115,7 @@ export function AssistantScreen(): ReactNode {
         message="Get exact answers about your spending, income and budgets, with the transactions behind each one."
       />
       <Disclaimer />
-      <QuestionList questions={EXAMPLE_QUESTIONS} onAsk={() => router.push('/paywall')} />
+      <QuestionList questions={EXAMPLE_QUESTIONS} onAsk={() => router.navigate('/paywall')} />
     </Screen>
   );
 }

@@ -12,11 +12,11 @@ type BudgetRoute = {
 const OVERALL_SCOPE = 'overall';
 
 export function openBudgets(month: CalendarMonth): void {
-  router.push({ pathname: '/budgets', params: { month } });
+  router.navigate({ pathname: '/budgets', params: { month } });
 }
 
 export function openBudgetEditor({ month, categoryId }: Partial<BudgetRoute> = {}): void {
-  router.push({
+  router.navigate({
     pathname: '/budget-editor',
     params: { month, scope: categoryId === null ? OVERALL_SCOPE : categoryId },
   });

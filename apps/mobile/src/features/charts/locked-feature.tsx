@@ -19,7 +19,7 @@ export function LockedFeature({ title, message }: { title: string; message: stri
           {message}
         </Text>
       </Column>
-      <Button label="See Pro plans" onPress={() => router.push('/paywall')} />
+      <Button label="See Pro plans" onPress={() => router.navigate('/paywall')} />
     </BrandCard>
   );
 }

@@ -21,7 +21,7 @@ function DraftCard({ draft, isClosed }: { draft: ReadyDraft; isClosed: boolean }
 
   function openReview(): void {
     Keyboard.dismiss();
-    router.push(getReviewHref(draft.batchId, { draftId: draft.id }));
+    router.navigate(getReviewHref(draft.batchId, { draftId: draft.id }));
   }
 
   return (

@@ -7,7 +7,7 @@ const filterSchema = transactionFilterSchema.json();
 
 /** Pushes a list of the transactions that match `filter`. Back returns to the calling screen. */
 export function openTransactionList(filter: TransactionFilter, title?: string): void {
-  router.push({ pathname: '/transaction-list', params: { filter: JSON.stringify(filter), title } });
+  router.navigate({ pathname: '/transaction-list', params: { filter: JSON.stringify(filter), title } });
 }
 
 /** Returns null for a link whose filter is malformed. */

@@ -39,7 +39,7 @@ export function HomeHeader({ month, onSelectMonth }: HomeHeaderProps): ReactNode
     <>
       <TabHeader
         title={monthButton}
-        action={<IconButton icon={Settings} label="Settings" onPress={() => router.push('/settings')} />}
+        action={<IconButton icon={Settings} label="Settings" onPress={() => router.navigate('/settings')} />}
       />
       {month !== currentMonth && (
         <View style={styles.banner}>

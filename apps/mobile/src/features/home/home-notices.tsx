@@ -31,7 +31,7 @@ export function HomeNotices(): ReactNode {
         <Banner
           icon={Sparkles}
           message={`${formatNumber(itemCount)} to review`}
-          onPress={() => router.push('/drafts')}
+          onPress={() => router.navigate('/drafts')}
         />
       )}
       <TrialNotice />

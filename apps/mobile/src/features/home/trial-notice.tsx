@@ -20,7 +20,7 @@ export function TrialNotice(): ReactNode {
     <Banner
       icon={Hourglass}
       message={`${formatCount(daysLeft, 'day')} left in your Pro trial`}
-      onPress={() => router.push('/paywall')}
+      onPress={() => router.navigate('/paywall')}
     />
   );
 }

@@ -15,12 +15,9 @@ export function FrequencySheet({ date, selected, onSelect, ...control }: Frequen
   const { formatRelativeDate, today } = useFormatters();
 
   function selectFrequency(frequency: Frequency | null): void {
-    // An option can be tapped again while the sheet slides away.
-    if (control.isOpen) {
-      playSelectionHaptic();
-      control.onClose();
-      onSelect(frequency);
-    }
+    playSelectionHaptic();
+    control.onClose();
+    onSelect(frequency);
   }
 
   return (

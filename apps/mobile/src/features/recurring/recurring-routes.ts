@@ -2,5 +2,5 @@ import { router } from 'expo-router';
 
 /** Without `ruleId`, the editor creates a rule. */
 export function openRuleEditor(ruleId?: string): void {
-  router.push({ pathname: '/recurring-editor', params: { ruleId } });
+  router.navigate({ pathname: '/recurring-editor', params: { ruleId } });
 }

@@ -31,7 +31,7 @@ export function UpcomingCard({ month }: { month: CalendarMonth }): ReactNode {
             {`${formatCount(occurrences.length, 'entry', 'entries')} · Net ${netText}`}
           </Text>
         </Column>
-        <Button isCompact variant="plain" label="Manage" onPress={() => router.push('/recurring')} />
+        <Button isCompact variant="plain" label="Manage" onPress={() => router.navigate('/recurring')} />
       </Row>
       {occurrences.slice(0, VISIBLE_OCCURRENCE_COUNT).map(({ rule, date }) => (
         <RuleRow key={`${rule.id} ${date}`} rule={rule} date={date} />

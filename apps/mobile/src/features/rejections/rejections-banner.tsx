@@ -13,7 +13,7 @@ function RejectionList({ rejections }: { rejections: Rejection[] }): ReactNode {
 
   function openTransaction(id: string): void {
     control.onClose();
-    router.push(`/transaction/${id}`);
+    router.navigate(`/transaction/${id}`);
   }
 
   return (

@@ -51,13 +51,13 @@ function BatchRow({ batch }: { batch: OpenBatch }): ReactNode {
       title={getBatchTitle(batch)}
       subtitle={describeBatch(batch, formatters)}
       trailing={<Chevron />}
-      onPress={() => router.push(getReviewHref(batch.id))}
+      onPress={() => router.navigate(getReviewHref(batch.id))}
     />
   );
 }
 
 export function DraftsScreen(): ReactNode {
-  const { batches, unsentUploads, itemCount } = useReviewItems();
+  const { batches, localUploads, itemCount } = useReviewItems();
   return (
     <Screen header={<ScreenHeader title="To review" />}>
       {itemCount === 0 ? (
@@ -72,14 +72,14 @@ export function DraftsScreen(): ReactNode {
           {batches.map((batch) => (
             <BatchRow key={batch.id} batch={batch} />
           ))}
-          {unsentUploads.map(({ id, kind, error }) => (
+          {localUploads.map(({ id, kind, status, error }) => (
             <ListRow
               key={id}
               leading={<IconTile icon={CloudUpload} />}
               title={DRAFT_SOURCES[kind].name}
-              subtitle={error ?? 'Waiting to upload'}
+              subtitle={status === 'uploaded' ? DRAFT_SOURCES[kind].progressMessage : (error ?? 'Waiting to upload')}
               trailing={<Chevron />}
-              onPress={() => router.push(getReviewHref(id))}
+              onPress={() => router.navigate(getReviewHref(id))}
             />
           ))}
         </RowGroup>

@@ -56,11 +56,8 @@ export function DuplicateWarning({ form, batch, draft, onAttach, onUsedAsCharge 
 
   const { transaction } = match;
   const attachDocument = (): void => {
-    // The button can be tapped again while the sheet slides away.
-    if (control.isOpen) {
-      control.onClose();
-      onAttach(transaction);
-    }
+    control.onClose();
+    onAttach(transaction);
   };
   return (
     <>

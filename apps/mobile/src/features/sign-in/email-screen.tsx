@@ -18,7 +18,10 @@ export function EmailScreen(): ReactNode {
   const { field, fieldState } = useController({ control, name: 'email' });
 
   const requestCode = handleSubmit(({ email }) => {
-    codeRequest.mutate({ email }, { onSuccess: () => router.push({ pathname: '/sign-in-code', params: { email } }) });
+    codeRequest.mutate(
+      { email },
+      { onSuccess: () => router.navigate({ pathname: '/sign-in-code', params: { email } }) },
+    );
   });
 
   return (
@@ -35,7 +38,7 @@ export function EmailScreen(): ReactNode {
         placeholder="you@example.com"
         value={field.value}
         onChangeText={field.onChange}
-        onSubmitEditing={() => void requestCode()}
+        onSubmitEditing={codeRequest.isPending ? undefined : () => void requestCode()}
         error={fieldState.error?.message ?? getSignInErrorMessage(codeRequest.error)}
         autoFocus
         autoCapitalize="none"

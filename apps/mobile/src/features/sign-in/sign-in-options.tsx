@@ -35,7 +35,7 @@ export function SignInOptions(): ReactNode {
   return (
     <>
       {renderNotice()}
-      <Button icon={Mail} label="Continue with email" onPress={() => router.push('/sign-in')} />
+      <Button icon={Mail} label="Continue with email" onPress={() => router.navigate('/sign-in')} />
       {hasPasskeySupport && (
         <Button
           variant="secondary"

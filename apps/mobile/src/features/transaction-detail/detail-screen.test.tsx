@@ -1,6 +1,6 @@
 import { ApiError } from '@expense-tracker/domain';
 import { buildTransaction } from '@expense-tracker/domain/test';
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { TODAY } from '../../../test/build-pull-response';
 import { holdRequest, rejectMutations } from '../../../test/fake-api';
@@ -71,6 +71,19 @@ describe('the detail screen', () => {
     expect(listMutations()).toMatchObject([
       { type: 'createTransaction', payload: { merchant: 'Hotel Sakura', amount: '30000', date: TODAY } },
     ]);
+  });
+
+  it('opens one form for a double tap on Duplicate', async () => {
+    await renderDetail();
+    const button = screen.getByRole('button', { name: 'Duplicate' });
+    act(() => {
+      fireEvent.press(button);
+      fireEvent.press(button);
+    });
+
+    await tapControl('Save expense');
+
+    expect(screen).toHavePathname(`/transaction/${HOTEL.id}`);
   });
 
   it('reports a deletion on another device', async () => {

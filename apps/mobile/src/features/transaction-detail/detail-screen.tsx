@@ -43,8 +43,8 @@ function TransactionDetail({ transaction, onRemove }: TransactionDetailProps): R
   const { syncClient } = useAccount();
   const deleteSheet = useSheet();
   const { id, rejections = [] } = transaction;
-  const openEditor = (): void => router.push({ pathname: '/entry', params: { editId: id } });
-  const openDuplicate = (): void => router.push({ pathname: '/entry', params: { duplicateId: id } });
+  const openEditor = (): void => router.navigate({ pathname: '/entry', params: { editId: id } });
+  const openDuplicate = (): void => router.navigate({ pathname: '/entry', params: { duplicateId: id } });
 
   function deleteTransaction(): void {
     syncClient.enqueueMutations({ type: 'deleteTransaction', payload: { id } });

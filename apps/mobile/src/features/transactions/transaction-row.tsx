@@ -10,6 +10,7 @@ import { StyleSheet } from 'react-native';
 import type { LocalTransaction } from '../../sync/transaction-overlay';
 import { Badge, CategoryIcon, Checkbox, Column, Icon, ListRow, Row, SPACING, Text, useFormatters } from '../../ui';
 import { useReplicaView } from '../account/use-account';
+import { RowInsertion } from './row-insertion';
 import { useIsSyncDelayed } from './use-is-sync-delayed';
 
 type TransactionRowProps = {
@@ -81,16 +82,18 @@ export function TransactionRow({
     </Column>
   );
   return (
-    <ListRow
-      role={isCheckbox ? 'checkbox' : 'button'}
-      aria-checked={isSelected}
-      leading={leading}
-      title={merchant || category.name}
-      subtitle={<RowSubtitle transaction={transaction} text={compact(details).join(' · ')} />}
-      trailing={<RowAmounts transaction={transaction} />}
-      onPress={isCheckbox ? onToggleSelection : () => router.push(`/transaction/${id}`)}
-      onLongPress={onToggleSelection}
-    />
+    <RowInsertion id={id} createdAt={transaction.createdAt}>
+      <ListRow
+        role={isCheckbox ? 'checkbox' : 'button'}
+        aria-checked={isSelected}
+        leading={leading}
+        title={merchant || category.name}
+        subtitle={<RowSubtitle transaction={transaction} text={compact(details).join(' · ')} />}
+        trailing={<RowAmounts transaction={transaction} />}
+        onPress={isCheckbox ? onToggleSelection : () => router.navigate(`/transaction/${id}`)}
+        onLongPress={onToggleSelection}
+      />
+    </RowInsertion>
   );
 }
 
