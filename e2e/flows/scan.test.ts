@@ -37,7 +37,7 @@ it('uploads a photo after a restart when its first upload failed', async () => {
   await expectText(page, "Couldn't upload");
 
   await page.goto('/');
-  await page.unrouteAll();
+  await page.unrouteAll({ behavior: 'wait' });
 
   await tapControl(page, '1 to review');
   await expectText(page, 'Café Linden');

@@ -4,6 +4,9 @@ import { useIsFocused } from 'expo-router';
 
 import { useAccount, useReplicaView } from '../account/use-account';
 
+/** `unsentUploadIds` were not uploaded when the request began, so `batches` can lack them. */
+type OpenBatches = BatchesResponse & { unsentUploadIds: string[] };
+
 const BATCH_POLL_INTERVAL_MS = 250;
 const LIST_POLL_INTERVAL_MS = 2000;
 
@@ -30,13 +33,20 @@ export function useBatchDrafts(batchId: string): UseQueryResult<DraftsResponse> 
 }
 
 /** Loads the open batches from all of the user's devices. */
-export function useOpenBatches(): UseQueryResult<BatchesResponse> {
-  const { api } = useAccount();
-  return useQuery<BatchesResponse>({
+export function useOpenBatches(): UseQueryResult<OpenBatches> {
+  const { api, uploadQueue } = useAccount();
+
+  async function fetchOpenBatches(): Promise<OpenBatches> {
+    const unsentUploads = uploadQueue.state.getState().uploads.filter(({ status }) => status !== 'uploaded');
+    const { batches } = await api.requestJson<BatchesResponse>('GET', '/batches');
+    return { batches, unsentUploadIds: unsentUploads.map(({ id }) => id) };
+  }
+
+  return useQuery<OpenBatches>({
     // Every write on the server advances the cursor, so each sync that finds a change reloads the list.
     queryKey: ['openBatches', useReplicaView().cursor],
     placeholderData: keepPreviousData,
-    queryFn: () => api.requestJson('GET', '/batches'),
+    queryFn: fetchOpenBatches,
     refetchInterval: ({ state }) => shouldPoll(state.status, state.data?.batches) && LIST_POLL_INTERVAL_MS,
     // Subscribing again on focus refetches, so the list is current after a visit to Review.
     subscribed: useIsFocused(),

@@ -6,18 +6,21 @@ import { useAccount } from '../account/use-account';
 import { useClosedDraftIds } from './closed-drafts';
 import { useOpenBatches } from './draft-queries';
 
-type ReviewItems = { batches: OpenBatch[]; unsentUploads: BatchUpload[]; itemCount: number };
+type ReviewItems = { batches: OpenBatch[]; localUploads: BatchUpload[]; itemCount: number };
 
 /** Lists what awaits review: the server's open batches, less those closed by a queued mutation, and unsent files. */
 export function useReviewItems(): ReviewItems {
   const closedDraftIds = useClosedDraftIds();
   const uploads = useStore(useAccount().uploadQueue.state, (state) => state.uploads);
-  const openBatches = useOpenBatches().data?.batches ?? [];
+  const { data, isLoading } = useOpenBatches();
+  const openBatches = data?.batches ?? [];
 
   // A batch that was saved in part returns after the sync, with another first draft.
   const batches = openBatches.filter(({ firstDraft }) => !closedDraftIds.has(firstDraft.id));
-  const unsentUploads = uploads
+  // A file that has just been uploaded stays listed until the server's list can include its batch.
+  const localUploads = uploads
     .filter(isBatchUpload)
-    .filter(({ id, status }) => status !== 'uploaded' && !batches.some((batch) => batch.id === id));
-  return { batches, unsentUploads, itemCount: batches.length + unsentUploads.length };
+    .filter(({ id, status }) => status !== 'uploaded' || isLoading || data?.unsentUploadIds.includes(id))
+    .filter(({ id }) => !openBatches.some((batch) => batch.id === id));
+  return { batches, localUploads, itemCount: batches.length + localUploads.length };
 }

@@ -2,7 +2,8 @@ import { buildTransaction } from '@expense-tracker/domain/test';
 import { act, screen } from '@testing-library/react-native';
 
 import { TODAY } from '../../../test/build-pull-response';
-import { renderApp, tapControl } from '../../../test/render-app';
+import { failConnection } from '../../../test/fake-api';
+import { advanceTimers, renderApp, tapControl } from '../../../test/render-app';
 
 const OVERALL_BUDGET = { id: 'budget-id', categoryId: null, monthlyAmount: '500.00', currency: 'USD' };
 
@@ -71,6 +72,24 @@ describe('Home', () => {
     await tapControl('Past month · Back to March');
 
     expect(screen.getByText('Net this month')).toBeOnTheScreen();
+  });
+
+  it("counts an uploaded scan that the server's list does not include yet", async () => {
+    const data = {};
+    const handleUpload = jest.fn(failConnection);
+    const { getAccount } = await renderApp({ data, routes: { 'POST /extract': handleUpload } });
+    const { syncClient, uploadQueue } = getAccount();
+    await act(() =>
+      uploadQueue.addUpload({ kind: 'receipt', id: 'batch-id', fileName: 'receipt.jpg' }, 'file:///photo.jpg'),
+    );
+    data.cursor = 'next';
+    await act(() => syncClient.runSync());
+    await advanceTimers(0);
+
+    handleUpload.mockImplementation(() => ({}));
+    await act(() => uploadQueue.runUploads());
+
+    expect(screen.getByText('1 to review')).toBeOnTheScreen();
   });
 
   it('opens Paywall from a locked chart card', async () => {
