@@ -10,6 +10,11 @@ jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 
 const FREE_PLAN_DATA = { profile: { trialEndsAt: '2027-01-01T00:00:00.000Z' } };
 const SAVED_RENT = buildTransaction({ merchant: 'Rent', amount: '950.00' });
+const INVALID_FILES = [
+  [{ name: 'statement.pdf', size: 10_485_761 }, /larger than the limit of 10 MB/],
+  [{ name: 'statement.pdf', size: 0 }, /file is empty/],
+  [{ name: 'photo.jpg', mimeType: 'image/jpeg' }, /isn't a PDF/],
+];
 
 function mockPickedFile(file) {
   getDocumentAsync.mockResolvedValue({ assets: [{ uri: 'file:///picked', size: 1000, ...file }] });
@@ -40,17 +45,21 @@ async function fillMissingDate(date) {
 }
 
 describe('Import', () => {
-  it.each([
-    [{ name: 'statement.pdf', size: 10_485_761 }, /larger than the limit of 10 MB/],
-    [{ name: 'statement.pdf', size: 0 }, /file is empty/],
-    [{ name: 'photo.jpg', mimeType: 'image/jpeg' }, /isn't a PDF/],
-  ])('refuses %o before any upload', async (file, expectedMessage) => {
+  it.each(INVALID_FILES)('explains why %o is rejected', async (file, expectedMessage) => {
+    mockPickedFile(file);
+    await renderApp({ url: '/import' });
+
+    await tapControl('Choose a PDF');
+
+    expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+  });
+
+  it.each(INVALID_FILES)('queues no upload for %o', async (file) => {
     mockPickedFile(file);
     const { adapters } = await renderApp({ url: '/import' });
 
     await tapControl('Choose a PDF');
 
-    expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
     expect(adapters.fileStorage.files.size).toBe(0);
   });
 
@@ -101,12 +110,30 @@ describe('Review of several rows', () => {
   });
 
   it('keeps an incomplete row open when the others are saved', async () => {
-    const { listPayloads } = await renderRows([{ date: null }, {}]);
+    await renderRows([{ date: null }, {}]);
 
     await tapControl('Save 1 transaction');
     await tapControl('Save and keep the rest');
 
     expect(screen.getByText('Review 1 row')).toBeOnTheScreen();
+  });
+
+  it('closes without a question after a partial save', async () => {
+    await renderRows([{ date: null }, {}]);
+    await tapControl('Save 1 transaction');
+    await tapControl('Save and keep the rest');
+
+    await tapControl('Back');
+
+    expect(screen.queryByText('Leave without saving?')).toBeNull();
+  });
+
+  it('discards no row in a partial save', async () => {
+    const { listPayloads } = await renderRows([{ date: null }, {}]);
+
+    await tapControl('Save 1 transaction');
+    await tapControl('Save and keep the rest');
+
     expect(listPayloads('discardDrafts')).toEqual([]);
   });
 

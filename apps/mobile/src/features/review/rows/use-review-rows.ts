@@ -23,12 +23,20 @@ function toUncheckedRow(draft: ReadyDraft): ReviewRow {
   return { ...draft, isSelected: !draft.fields.transferKind, missingField: null, duplicate: undefined };
 }
 
+/** An empty selection, as after a partial save, is no change that leaving would lose. */
+function hasUnsavedChanges(rows: ReviewRow[], initialRowsById: Map<string, ReviewRow>): boolean {
+  const hasEdits = rows.some(({ id, fields }) => fields !== initialRowsById.get(id)?.fields);
+  const isSelectionChanged = rows.some(({ id, isSelected }) => isSelected !== initialRowsById.get(id)?.isSelected);
+  return hasEdits || (isSelectionChanged && rows.some(({ isSelected }) => isSelected));
+}
+
 /** Holds the selection and the edits. Its inputs are read once, so that a sync never changes what the user has chosen. */
 export function useReviewRows(batch: DraftsResponse, drafts: ReadyDraft[]): ReviewRows {
   const view = useReplicaView();
   const { today } = useFormatters();
   const [context] = useState(() => ({ batch, view, maxDate: getMaxTransactionDate(today) }));
   const [initialRows] = useState(() => checkRows(drafts.map(toUncheckedRow), context));
+  const [initialRowsById] = useState(() => new Map(initialRows.map((row) => [row.id, row])));
   const [rows, setRows] = useState(initialRows);
 
   // Stable, so that a change of the selection renders only the rows that it affects.
@@ -57,5 +65,5 @@ export function useReviewRows(batch: DraftsResponse, drafts: ReadyDraft[]): Revi
     };
   }, [context]);
 
-  return { rows, hasChanges: rows !== initialRows, actions };
+  return { rows, hasChanges: hasUnsavedChanges(rows, initialRowsById), actions };
 }
