@@ -1,7 +1,7 @@
 import type { DraftSource } from '@expense-tracker/domain';
 import { type ReactNode, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useReducedMotion, useSharedValue, withRepeat, withTiming } from 'react-native-reanimated';
+import Animated, { Easing, useAnimatedStyle, useSharedValue, withRepeat, withTiming } from 'react-native-reanimated';
 
 import { EmptyState, ProgressBar, RADII, Screen, useColors } from '../../ui';
 import { DRAFT_SOURCES } from '../drafts/draft-sources';
@@ -17,20 +17,21 @@ type ProgressViewProps = {
   uploadProgress?: number;
 };
 
-const SWEEP_DURATION_MS = 1200;
+const SWEEP_CYCLE_MS = 2400;
+const SWEEP_AMPLITUDE = ILLUSTRATION_HEIGHT / 2;
 
+/** A cycle starts and ends in the middle, where the line stays when the system asks for reduced motion. */
 function SweepLine(): ReactNode {
   const colors = useColors();
-  const isMotionReduced = useReducedMotion();
-  const translateY = useSharedValue(isMotionReduced ? ILLUSTRATION_HEIGHT / 2 : 0);
-  useEffect(() => {
-    if (!isMotionReduced) {
-      translateY.set(withRepeat(withTiming(ILLUSTRATION_HEIGHT, { duration: SWEEP_DURATION_MS }), -1, true));
-    }
-  }, [isMotionReduced, translateY]);
-  return (
-    <Animated.View style={[styles.sweepLine, { backgroundColor: colors.incomeFill, transform: [{ translateY }] }]} />
+  const phase = useSharedValue(0);
+  const sweepStyle = useAnimatedStyle(
+    () => ({ transform: [{ translateY: SWEEP_AMPLITUDE * (1 + Math.sin(phase.get())) }] }),
+    [phase],
   );
+  useEffect(() => {
+    phase.set(withRepeat(withTiming(2 * Math.PI, { duration: SWEEP_CYCLE_MS, easing: Easing.linear }), -1));
+  }, [phase]);
+  return <Animated.View style={[styles.sweepLine, { backgroundColor: colors.incomeFill }, sweepStyle]} />;
 }
 
 export function ProgressView({ source, attachmentId, transcript, uploadProgress }: ProgressViewProps): ReactNode {
