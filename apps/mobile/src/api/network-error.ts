@@ -6,7 +6,7 @@ export class NetworkError extends Error {
 }
 
 /** True when the server declined the request deliberately, as opposed to failing or being unreachable. */
-export function isRefusal(error: unknown): error is ApiError {
+export function isRequestRejected(error: unknown): error is ApiError {
   return error instanceof ApiError && (API_ERROR_STATUSES[error.code] < 500 || error.code === 'not_configured');
 }
 

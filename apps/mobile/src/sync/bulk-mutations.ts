@@ -4,18 +4,21 @@ import { chunk } from 'es-toolkit';
 import type { SyncClient } from './sync-client';
 import type { LocalTransaction } from './transaction-overlay';
 
-/** Queues one mutation for each `MAX_PUSH_ROWS` of `transactions`. */
-function enqueueInChunks(
+/** Queues one mutation for each `MAX_PUSH_ROWS` of `items`. */
+export function enqueueInChunks<Item>(
   syncClient: SyncClient,
-  transactions: LocalTransaction[],
-  buildRequest: (transactionIds: string[]) => MutationRequest,
+  items: Item[],
+  buildRequest: (items: Item[]) => MutationRequest,
 ): void {
-  const ids = transactions.map(({ id }) => id);
-  syncClient.enqueueMutations(...chunk(ids, MAX_PUSH_ROWS).map(buildRequest));
+  syncClient.enqueueMutations(...chunk(items, MAX_PUSH_ROWS).map(buildRequest));
+}
+
+function listIds(transactions: LocalTransaction[]): string[] {
+  return transactions.map(({ id }) => id);
 }
 
 export function tagTransactions(syncClient: SyncClient, transactions: LocalTransaction[], change: TagChange): void {
-  enqueueInChunks(syncClient, transactions, (transactionIds) => ({
+  enqueueInChunks(syncClient, listIds(transactions), (transactionIds) => ({
     type: 'tagTransactions',
     payload: { transactionIds, ...change },
   }));
@@ -26,7 +29,7 @@ export function categorizeTransactions(
   transactions: LocalTransaction[],
   category: Category,
 ): void {
-  enqueueInChunks(syncClient, transactions, (transactionIds) => ({
+  enqueueInChunks(syncClient, listIds(transactions), (transactionIds) => ({
     type: 'categorizeTransactions',
     payload: { transactionIds, type: category.kind, categoryId: category.id },
   }));
@@ -34,7 +37,7 @@ export function categorizeTransactions(
 
 /** Also discards the rejected changes of `transactions`. */
 export function deleteTransactions(syncClient: SyncClient, transactions: LocalTransaction[]): void {
-  enqueueInChunks(syncClient, transactions, (transactionIds) => ({
+  enqueueInChunks(syncClient, listIds(transactions), (transactionIds) => ({
     type: 'deleteTransactions',
     payload: { transactionIds },
   }));

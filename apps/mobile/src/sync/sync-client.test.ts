@@ -127,7 +127,7 @@ describe('a rejected write', () => {
     ]);
   });
 
-  it('syncs once it has been edited', async () => {
+  it('leaves the queue once it has been edited', async () => {
     const device = await createTestDevice(testServer);
     const id = device.createTransaction({ date: '2999-01-01' });
     await device.runSync();
@@ -136,6 +136,16 @@ describe('a rejected write', () => {
     await device.runSync();
 
     expect(device.getView().queueEntries).toEqual([]);
+  });
+
+  it('syncs once it has been edited', async () => {
+    const device = await createTestDevice(testServer);
+    const id = device.createTransaction({ date: '2999-01-01' });
+    await device.runSync();
+
+    editTransaction(device.getAccount().syncClient, device.getView().findTransaction(id), buildNewTransaction());
+    await device.runSync();
+
     expect(device.getView().findTransaction(id)).toMatchObject({ date: '2026-03-02' });
   });
 
@@ -185,6 +195,18 @@ describe('two devices', () => {
 });
 
 describe('the replica view', () => {
+  it('totals VND 500,000 as USD 20', async () => {
+    const device = await createTestDevice(testServer);
+    device.enqueueMutation('setBudget', { id: randomUUID(), categoryId: null, monthlyAmount: '22', currency: 'USD' });
+    device.createTransaction({ amount: '500000', currency: 'VND' });
+    await device.runSync();
+
+    const { getMonthTransactions } = device.getView();
+    const { expenses } = calculateTotals(getMonthTransactions('2026-03'));
+
+    expect(expenses).toBe(2000n);
+  });
+
   it('counts VND 500,000 toward a USD budget', async () => {
     const device = await createTestDevice(testServer);
     device.enqueueMutation('setBudget', { id: randomUUID(), categoryId: null, monthlyAmount: '22', currency: 'USD' });
@@ -194,7 +216,6 @@ describe('the replica view', () => {
     const { budgets, getMonthTransactions } = device.getView();
     const { expenses } = calculateTotals(getMonthTransactions('2026-03'));
 
-    expect(expenses).toBe(2000n);
     expect(getBudgetLevel(expenses, toMinorUnits(budgets[0].monthlyAmount, 'USD'))).toBe('warning');
   });
 

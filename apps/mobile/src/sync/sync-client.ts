@@ -34,7 +34,7 @@ export type SyncClient = {
 };
 
 /** A restored server accepts no push until the device has pulled, which the caller does next. */
-function ignoreRestoreRefusal(error: unknown): void {
+function ignoreRestoreError(error: unknown): void {
   if (!(error instanceof ApiError && error.code === 'database_restored')) {
     throw error;
   }
@@ -138,7 +138,7 @@ export function createSyncClient(
     const previousHead = replica.getHead();
     const hadQueuedEntries = queue.listEntries().length > 0;
     try {
-      await pushMutations().catch(ignoreRestoreRefusal);
+      await pushMutations().catch(ignoreRestoreError);
       const { latestRateDate } = await pullChanges();
       // The pull began after these were applied, so the replica includes them.
       const appliedEntries = queue.listEntries().filter(({ status }) => status === 'applied');

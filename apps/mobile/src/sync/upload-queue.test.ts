@@ -39,13 +39,21 @@ describe('a receipt upload', () => {
     expect(await device.getAccount().api.requestJson('GET', '/drafts')).toMatchObject({ drafts: [{ batchId }] });
   });
 
-  it('keeps its file when the server refuses it', async () => {
+  it('records why the server rejects it', async () => {
     const device = await createTestDevice(testServer);
     await testServer.app.inject({ method: 'POST', url: '/dev/expire-trial', body: { email: device.email } });
 
     await addUpload(device, { kind: 'receipt' });
 
     expect(listUploads(device)).toMatchObject([{ status: 'rejected', error: 'This feature needs Pro' }]);
+  });
+
+  it('keeps its file when the server rejects it', async () => {
+    const device = await createTestDevice(testServer);
+    await testServer.app.inject({ method: 'POST', url: '/dev/expire-trial', body: { email: device.email } });
+
+    await addUpload(device, { kind: 'receipt' });
+
     expect(device.fileStorage.files.size).toBe(1);
   });
 });

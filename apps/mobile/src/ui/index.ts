@@ -1,3 +1,4 @@
+export * from './amount-column';
 export * from './badge';
 export * from './banner';
 export * from './button';
@@ -18,6 +19,7 @@ export * from './layout';
 export * from './list-row';
 export * from './message-composer';
 export * from './navigation';
+export * from './pro-badge';
 export * from './progress-bar';
 export * from './retry-card';
 export * from './screen';

@@ -4,6 +4,7 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { Icon } from './icon';
 import { Chevron, ListRow } from './list-row';
+import { ProBadge } from './pro-badge';
 import { Text } from './text';
 import { useColors } from './theme';
 
@@ -14,10 +15,19 @@ type SettingsRowProps = {
   /** `link` opens a screen or a sheet, `action` takes effect directly, and `danger` deletes. */
   kind?: 'link' | 'action' | 'danger';
   isLoading?: boolean;
+  isLocked?: boolean;
   onPress: () => void;
 };
 
-export function SettingsRow({ icon, title, value, kind = 'link', isLoading, onPress }: SettingsRowProps): ReactNode {
+export function SettingsRow({
+  icon,
+  title,
+  value,
+  kind = 'link',
+  isLoading,
+  isLocked,
+  onPress,
+}: SettingsRowProps): ReactNode {
   const colors = useColors();
   const indicator = isLoading ? <ActivityIndicator color={colors.textSecondary} /> : kind === 'link' && <Chevron />;
   const trailing = (
@@ -27,6 +37,7 @@ export function SettingsRow({ icon, title, value, kind = 'link', isLoading, onPr
           {value}
         </Text>
       )}
+      {isLocked && <ProBadge />}
       {indicator}
     </>
   );

@@ -2,7 +2,6 @@ import { hasProAccess } from '@expense-tracker/domain';
 import { router } from 'expo-router';
 import type { LucideIcon } from 'lucide-react-native';
 import FileText from 'lucide-react-native/icons/file-text';
-import Lock from 'lucide-react-native/icons/lock';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Mic from 'lucide-react-native/icons/mic';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
@@ -11,11 +10,11 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import {
-  Badge,
   BrandCard,
   Card,
   Column,
   IconTile,
+  ProBadge,
   Row,
   Sheet,
   type SheetControl,
@@ -56,7 +55,7 @@ function OptionTile({ option, isFeatured = false, onClose }: OptionTileProps): R
     router.navigate(isLocked ? '/paywall' : option.path);
   }
 
-  const lockBadge = isLocked && <Badge icon={Lock} label="Pro" />;
+  const lockBadge = isLocked && <ProBadge />;
   const caption = (
     <Column isFlexible={isFeatured}>
       <Text variant="heading">{option.title}</Text>

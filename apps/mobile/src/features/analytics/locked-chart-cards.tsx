@@ -1,10 +1,9 @@
 import { chunk } from 'es-toolkit';
 import { router } from 'expo-router';
-import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Badge, Card, Row, Text, Touchable } from '../../ui';
+import { Card, ProBadge, Row, Text, Touchable } from '../../ui';
 import { ChartIllustration, type IllustrationName } from './chart-illustrations';
 
 const PRO_CHARTS: { title: string; illustration: IllustrationName }[] = [
@@ -29,7 +28,7 @@ export function LockedChartCards(): ReactNode {
         >
           <Card style={styles.card}>
             <Row>
-              <Badge icon={Lock} label="Pro" />
+              <ProBadge />
             </Row>
             <ChartIllustration name={illustration} />
             <Text variant="secondary" weight="semibold">

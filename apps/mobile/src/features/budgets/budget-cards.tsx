@@ -1,10 +1,8 @@
 import { type BudgetProgress, type CalendarMonth, type Category, getAbsoluteValue } from '@expense-tracker/domain';
 import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
 import {
-  Badge,
   Card,
   CategoryIcon,
   Chevron,
@@ -14,55 +12,16 @@ import {
   MoneyFigure,
   Row,
   RowGroup,
-  SPACING,
   Text,
   Touchable,
   useFormatters,
 } from '../../ui';
-import { BUDGET_LEVEL_APPEARANCES, BudgetBar } from './budget-bar';
+import { BUDGET_LEVEL_APPEARANCES } from './budget-bar';
+import { BudgetBadge, BudgetMeter, SplitRow } from './budget-meter';
 import { openBudgetEditor } from './budget-routes';
 import { describeBudget } from './budget-texts';
 
 type BudgetCardProps = { progress: BudgetProgress; month: CalendarMonth };
-
-export function BudgetBadge({ progress }: { progress: BudgetProgress }): ReactNode {
-  const { formatPercent } = useFormatters();
-  return (
-    <Badge
-      tone={BUDGET_LEVEL_APPEARANCES[progress.level].tone}
-      label={`${formatPercent(progress.spentPercent)} of budget`}
-    />
-  );
-}
-
-/** Two items at opposite ends of a line, or on two lines when they do not fit. */
-export function SplitRow({ children }: { children: ReactNode }): ReactNode {
-  return (
-    <Row justify="space-between" style={styles.splitRow}>
-      {children}
-    </Row>
-  );
-}
-
-/** The bar, above the amount spent and the amount for each remaining day. */
-export function BudgetMeter({ progress }: { progress: BudgetProgress }): ReactNode {
-  const { usage, pace } = describeBudget(useFormatters(), progress);
-  return (
-    <>
-      <BudgetBar progress={progress} />
-      <SplitRow>
-        <Text variant="caption" color="textSecondary">
-          {usage}
-        </Text>
-        {pace !== null && (
-          <Text variant="caption" color="textSecondary">
-            {pace}
-          </Text>
-        )}
-      </SplitRow>
-    </>
-  );
-}
 
 export function OverallBudgetCard({ progress, month }: BudgetCardProps): ReactNode {
   const { formatMonth } = useFormatters();
@@ -127,5 +86,3 @@ export function SetBudgetRow(): ReactNode {
     </RowGroup>
   );
 }
-
-const styles = StyleSheet.create({ splitRow: { flexWrap: 'wrap', columnGap: SPACING.small, rowGap: 2 } });

@@ -1,26 +1,20 @@
-import {
-  type Budget,
-  budgetSchema,
-  type DecimalSeparator,
-  findAmountError,
-  formatAmountInput,
-  parseAmountInput,
-  toMinorUnits,
-} from '@expense-tracker/domain';
+import { type Budget, budgetSchema, formatAmountInput, toMinorUnits } from '@expense-tracker/domain';
 import { randomUUID } from 'expo-crypto';
 import { type ReactNode, useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 
 import {
+  AmountField,
   Button,
   ConfirmSheet,
   navigateBack,
   playSuccessHaptic,
+  playWarningHaptic,
   Row,
   Screen,
   ScreenHeader,
   showToast,
-  AmountField,
+  tryWrite,
   UnsavedChangesGuard,
   useFormatters,
   useLeaveScreen,
@@ -28,17 +22,12 @@ import {
 } from '../../ui';
 import { useAccount, useReplicaView } from '../account/use-account';
 import { createAmountResolver } from '../transaction-form/amount-resolver';
+import { parseValidAmount } from '../transaction-form/parse-valid-amount';
 import { BudgetHistoryCard } from './budget-history-card';
 import { useBudgetRoute } from './budget-routes';
 import { BudgetScopeField, listUnbudgetedCategoryIds } from './budget-scope-field';
 
 type BudgetValues = Omit<Budget, 'id'>;
-
-/** Returns the minor units of `text`, or null while it is not a valid amount. */
-function parseLimit(text: string, currency: string, decimalSeparator: DecimalSeparator): bigint | null {
-  const amount = parseAmountInput(text, decimalSeparator);
-  return amount === null || findAmountError(amount, currency) !== null ? null : toMinorUnits(amount, currency);
-}
 
 export function BudgetEditorScreen(): ReactNode {
   const { syncClient } = useAccount();
@@ -61,13 +50,14 @@ export function BudgetEditorScreen(): ReactNode {
   });
   const { field: scopeField } = useController({ control, name: 'categoryId' });
   const { field: amountField, fieldState: amountState } = useController({ control, name: 'monthlyAmount' });
+  const typedAmount = parseValidAmount(amountField.value, currency, decimalSeparator);
 
-  const saveBudget = handleSubmit((values) => {
+  function saveBudget(values: BudgetValues): void {
     syncClient.enqueueMutations({ type: 'setBudget', payload: { ...values, id: savedBudget?.id ?? randomUUID() } });
     playSuccessHaptic();
     showToast('success', 'Budget saved');
     leaveScreen(navigateBack);
-  });
+  }
 
   function deleteBudget(): void {
     syncClient.enqueueMutations({ type: 'deleteBudget', payload: { categoryId: scopeField.value } });
@@ -75,10 +65,11 @@ export function BudgetEditorScreen(): ReactNode {
     leaveScreen(navigateBack);
   }
 
+  const submitForm = handleSubmit((values) => tryWrite(() => saveBudget(values)), playWarningHaptic);
   const footer = (
     <Row gap="gap">
       {savedBudget && <Button variant="danger" label="Delete" isDisabled={isLeaving} onPress={deleteSheet.openSheet} />}
-      <Button isFlexible label="Save budget" isDisabled={isLeaving} onPress={() => void saveBudget()} />
+      <Button isFlexible label="Save budget" isDisabled={isLeaving} onPress={() => void submitForm()} />
     </Row>
   );
   return (
@@ -95,14 +86,14 @@ export function BudgetEditorScreen(): ReactNode {
       <BudgetHistoryCard
         categoryId={scopeField.value}
         lastMonth={route.month}
-        limit={parseLimit(amountField.value, currency, decimalSeparator)}
+        limit={typedAmount === null ? null : toMinorUnits(typedAmount, currency)}
       />
       <ConfirmSheet
         {...deleteSheet.control}
         title="Delete this budget?"
         message="Your transactions stay as they are."
         confirmLabel="Delete budget"
-        onConfirm={deleteBudget}
+        onConfirm={() => tryWrite(deleteBudget)}
       />
       <UnsavedChangesGuard hasChanges={formState.isDirty && !isLeaving} />
     </Screen>

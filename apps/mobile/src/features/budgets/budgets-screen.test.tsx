@@ -98,6 +98,18 @@ describe('Budgets', () => {
     expect(screen.getByRole('alert')).toHaveTextContent(message);
   });
 
+  it('reports a budget that the phone cannot store', async () => {
+    const { adapters } = await renderApp({ url: '/budget-editor' });
+    jest.spyOn(adapters.storageProvider.openStorage('profile-id.mutations'), 'set').mockImplementation(() => {
+      throw new Error('No space left on device');
+    });
+
+    await fillInput(AMOUNT_LABEL, '450');
+    await tapControl('Save budget');
+
+    expect(screen.getByText(/^Couldn't save/, { hidden: true })).toBeOnTheScreen();
+  });
+
   it('asks before leaving a changed amount', async () => {
     await renderDiningBudget();
 

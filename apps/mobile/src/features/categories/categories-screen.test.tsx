@@ -37,7 +37,7 @@ describe('categories', () => {
   it.each([
     ['groceries', 'This name is already in use'],
     [' ', 'Enter a name'],
-  ])('refuses the name "%s"', async (name, expectedError) => {
+  ])('rejects the name "%s"', async (name, expectedError) => {
     await renderCategories();
     await tapControl(/^Dining/);
 
@@ -70,12 +70,19 @@ describe('categories', () => {
     expect(screen.getByText(/Its monthly budget of \$350.00 will be deleted too/)).toBeOnTheScreen();
   });
 
-  it('offers no deletion of Other', async () => {
+  it('opens the editor for Other', async () => {
     await renderCategories();
 
     await tapControl(/^Other/);
 
     expect(screen.getByRole('button', { name: 'Save' })).toBeOnTheScreen();
+  });
+
+  it('offers no deletion of Other', async () => {
+    await renderCategories();
+
+    await tapControl(/^Other/);
+
     expect(screen.queryByRole('button', { name: 'Delete' })).not.toBeOnTheScreen();
   });
 });
@@ -92,7 +99,7 @@ describe('tags', () => {
     expect(listMutations()).toMatchObject([{ type: 'updateTag', payload: { id: TEST_IDS.business, name: 'Work' } }]);
   });
 
-  it('refuses a duplicate name', async () => {
+  it('rejects a duplicate name', async () => {
     await renderCategories();
     await tapControl('Tags', 'radio');
     await tapControl('New tag');

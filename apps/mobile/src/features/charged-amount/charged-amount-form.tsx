@@ -1,4 +1,4 @@
-import { findAmountError, getAmountAtDayRate, isMoneyIn, parseAmountInput } from '@expense-tracker/domain';
+import { getAmountAtDayRate, isMoneyIn } from '@expense-tracker/domain';
 import { type ReactNode, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
@@ -19,6 +19,7 @@ import {
 } from '../../ui';
 import { useAccount, useReplicaView } from '../account/use-account';
 import { ChargedAmountField } from '../transaction-form/charged-amount-field';
+import { parseValidAmount } from '../transaction-form/parse-valid-amount';
 import { resolveTags } from '../transaction-form/resolve-tags';
 import { type SubmittedFields, toFormValues, useTransactionForm } from '../transaction-form/transaction-form';
 import { ConversionCostRow } from './conversion-cost-row';
@@ -34,11 +35,8 @@ export function ChargedAmountForm({ transaction, onSaved }: ChargedAmountFormPro
   const [original] = useState(transaction);
   const form = useTransactionForm(toFormValues(original, view, decimalSeparator));
   const [text, chargedCurrency] = useWatch({ control: form.control, name: ['chargedAmount', 'chargedCurrency'] });
-  const chargedAmount = parseAmountInput(text, decimalSeparator) ?? '';
-  const isComparable =
-    chargedCurrency === homeCurrency &&
-    Number(chargedAmount) > 0 &&
-    findAmountError(chargedAmount, homeCurrency) === null;
+  const chargedAmount = parseValidAmount(text, homeCurrency, decimalSeparator);
+  const isComparable = chargedCurrency === homeCurrency && chargedAmount !== null && Number(chargedAmount) > 0;
   const originalAmount = formatOriginalAmount(original.amount, original.currency);
 
   function saveCharge(fields: SubmittedFields): void {

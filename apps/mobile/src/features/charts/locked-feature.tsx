@@ -1,15 +1,14 @@
 import { router } from 'expo-router';
-import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 
-import { Badge, BrandCard, Button, Column, Row, Text } from '../../ui';
+import { BrandCard, Button, Column, ProBadge, Row, Text } from '../../ui';
 
 /** Tells a free user what a Pro screen offers, and leads to Paywall. */
 export function LockedFeature({ title, message }: { title: string; message: string }): ReactNode {
   return (
     <BrandCard>
       <Row>
-        <Badge tone="primary" icon={Lock} label="Pro" />
+        <ProBadge tone="primary" />
       </Row>
       <Column gap="tight">
         <Text role="heading" variant="subtitle">

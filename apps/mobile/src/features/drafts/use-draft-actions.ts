@@ -1,6 +1,6 @@
-import { MAX_PUSH_ROWS, type MutationRequest, scaleTaxAmount, type Transaction } from '@expense-tracker/domain';
-import { chunk } from 'es-toolkit';
+import { scaleTaxAmount, type Transaction } from '@expense-tracker/domain';
 
+import { enqueueInChunks } from '../../sync/bulk-mutations';
 import { useAccount } from '../account/use-account';
 import { createDraftResolver, type ReviewedDraft } from './resolve-draft';
 
@@ -16,17 +16,16 @@ type DraftActions = {
 export function useDraftActions(): DraftActions {
   const { syncClient } = useAccount();
 
-  function enqueueInChunks<Item>(items: Item[], buildRequest: (items: Item[]) => MutationRequest): void {
-    syncClient.enqueueMutations(...chunk(items, MAX_PUSH_ROWS).map(buildRequest));
-  }
-
   return {
     saveDraft(draft) {
       syncClient.enqueueMutations({ type: 'createTransaction', payload: createDraftResolver(syncClient)(draft) });
     },
     saveDrafts(drafts) {
       const newTransactions = drafts.map(createDraftResolver(syncClient));
-      enqueueInChunks(newTransactions, (transactions) => ({ type: 'createTransactions', payload: { transactions } }));
+      enqueueInChunks(syncClient, newTransactions, (transactions) => ({
+        type: 'createTransactions',
+        payload: { transactions },
+      }));
     },
     attachDraft({ id: draftId, fields }, { id, amount, currency }) {
       syncClient.enqueueMutations({ type: 'attachDraft', payload: { draftId, transactionId: id } });
@@ -37,7 +36,7 @@ export function useDraftActions(): DraftActions {
     },
     discardDrafts(drafts) {
       const ids = drafts.map(({ id }) => id);
-      enqueueInChunks(ids, (draftIds) => ({ type: 'discardDrafts', payload: { draftIds } }));
+      enqueueInChunks(syncClient, ids, (draftIds) => ({ type: 'discardDrafts', payload: { draftIds } }));
     },
   };
 }

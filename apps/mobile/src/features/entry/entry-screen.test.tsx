@@ -59,7 +59,7 @@ describe('manual entry', () => {
     expect(screen.getByRole('alert')).toHaveTextContent('Enter an amount');
   });
 
-  it('refuses a tax above the amount', async () => {
+  it('rejects a tax above the amount', async () => {
     await renderApp({ url: '/entry' });
     await typeAmount('5');
     await tapControl(/^Tax, tags and note/);

@@ -26,7 +26,7 @@ async function pushPendingChanges({ syncClient, uploadQueue }: Account): Promise
 }
 
 function buildQuery({ from, to, tagIds = [] }: ReportScope): string {
-  return [`from=${from}`, `to=${to}`, ...tagIds.map((tagId) => `tagId=${tagId}`)].join('&');
+  return new URLSearchParams([['from', from], ['to', to], ...tagIds.map((tagId) => ['tagId', tagId])]).toString();
 }
 
 /** Downloads the ZIP of `scope` and opens the share sheet. Rejects when `controller` is aborted. */

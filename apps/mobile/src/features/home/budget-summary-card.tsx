@@ -5,7 +5,8 @@ import type { ReactNode } from 'react';
 
 import { Card, Divider, Icon, Row, Text, Touchable, useFormatters } from '../../ui';
 import { useReplicaView } from '../account/use-account';
-import { BudgetBadge, BudgetMeter, SetBudgetRow, SplitRow } from '../budgets/budget-cards';
+import { SetBudgetRow } from '../budgets/budget-cards';
+import { BudgetBadge, BudgetMeter, SplitRow } from '../budgets/budget-meter';
 import { openBudgets } from '../budgets/budget-routes';
 import { describeBudget } from '../budgets/budget-texts';
 

@@ -1,7 +1,7 @@
 import type { BillingPeriod } from '@expense-tracker/domain';
 import { useMutation } from '@tanstack/react-query';
 
-import { isRefusal } from '../../api/network-error';
+import { isRequestRejected } from '../../api/network-error';
 import type { StorePurchase } from '../../device/billing';
 import { useDeviceAdapters } from '../../device/device-adapters';
 import { playSuccessHaptic, showToast, type Tone } from '../../ui';
@@ -40,7 +40,7 @@ export function useCheckout(): Checkout {
         return noticeWithoutPro;
       }
     } catch (error) {
-      return isRefusal(error) ? { tone: 'danger', message: error.message } : NOTICES.unconfirmed;
+      return isRequestRejected(error) ? { tone: 'danger', message: error.message } : NOTICES.unconfirmed;
     }
     playSuccessHaptic();
     return null;

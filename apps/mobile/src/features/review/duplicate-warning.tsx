@@ -1,11 +1,4 @@
-import {
-  type DraftFields,
-  type DraftsResponse,
-  findAmountError,
-  parseAmountInput,
-  type ReadyDraft,
-  type Transaction,
-} from '@expense-tracker/domain';
+import type { DraftFields, DraftsResponse, ReadyDraft, Transaction } from '@expense-tracker/domain';
 import Copy from 'lucide-react-native/icons/copy';
 import { type ReactNode, useMemo } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -13,6 +6,7 @@ import { useWatch } from 'react-hook-form';
 import { Banner, Button, Text, useFormatters, useSheet } from '../../ui';
 import { useReplicaView } from '../account/use-account';
 import { ChargedAmountOffer } from '../charged-amount/charged-amount-offer';
+import { parseValidAmount } from '../transaction-form/parse-valid-amount';
 import type { TransactionForm } from '../transaction-form/transaction-form';
 import { hasOwnDocument } from './draft-values';
 import { DuplicateSheet } from './duplicate-sheet';
@@ -33,8 +27,7 @@ function useCorrectedFields({ control }: TransactionForm, fields: DraftFields): 
     control,
     name: ['type', 'isRefund', 'amount', 'currency', 'date'],
   });
-  const parsedAmount = parseAmountInput(amountText, decimalSeparator) ?? '';
-  const amount = findAmountError(parsedAmount, currency) === null ? parsedAmount : null;
+  const amount = parseValidAmount(amountText, currency, decimalSeparator);
   return useMemo(
     () => ({ ...fields, type, isRefund, amount, currency, date: date || null }),
     [fields, type, isRefund, amount, currency, date],

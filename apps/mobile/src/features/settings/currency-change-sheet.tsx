@@ -6,8 +6,8 @@ import { StyleSheet } from 'react-native';
 
 import { getErrorMessage } from '../../api/network-error';
 import {
+  AmountColumn,
   Button,
-  Column,
   ListRow,
   SettingsSection,
   Sheet,
@@ -25,14 +25,10 @@ function ConvertedBudgetRow({ budget, currency }: { budget: Budget; currency: st
   const { formatOriginalAmount } = useFormatters();
   const { categories, rateSnapshot } = useReplicaView();
   const amounts = (
-    <Column align="flex-end">
-      <Text weight="semibold" isTabular>
-        {formatOriginalAmount(convertBudget(budget, currency, rateSnapshot).monthlyAmount, currency)}
-      </Text>
-      <Text variant="caption" color="textSecondary" isTabular>
-        was {formatOriginalAmount(budget.monthlyAmount, budget.currency)}
-      </Text>
-    </Column>
+    <AmountColumn
+      text={formatOriginalAmount(convertBudget(budget, currency, rateSnapshot).monthlyAmount, currency)}
+      caption={`was ${formatOriginalAmount(budget.monthlyAmount, budget.currency)}`}
+    />
   );
   return (
     <ListRow title={categories.find(({ id }) => id === budget.categoryId)?.name ?? 'Overall'} trailing={amounts} />

@@ -20,6 +20,12 @@ async function confirmDeletion() {
 }
 
 describe('plan', () => {
+  it('marks the tax report as Pro for a free user', async () => {
+    await renderApp({ url: '/settings', data: { profile: { trialEndsAt: '2027-03-01T00:00:00.000Z' } } });
+
+    expect(screen.getByRole('button', { name: /^Tax report/ })).toHaveTextContent(/Pro$/);
+  });
+
   it.each([
     [{}, '12 days left in your trial'],
     [{ trialEndsAt: '2027-03-01T00:00:00.000Z' }, 'Free plan'],

@@ -1,14 +1,14 @@
 import type { SignInResponse } from '@expense-tracker/domain';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
-import { isRefusal } from '../../api/network-error';
+import { isRequestRejected } from '../../api/network-error';
 import { useSessionManager } from '../account/use-session';
 
 export function getSignInErrorMessage(error: Error | null): string | undefined {
   if (error === null) {
     return undefined;
   }
-  return isRefusal(error) ? error.message : 'Sign-in unavailable, retry';
+  return isRequestRejected(error) ? error.message : 'Sign-in unavailable, retry';
 }
 
 export function useCodeRequest(): UseMutationResult<undefined, Error, { email: string }> {

@@ -1,10 +1,9 @@
 import { hasProAccess } from '@expense-tracker/domain';
 import { router } from 'expo-router';
 import Landmark from 'lucide-react-native/icons/landmark';
-import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 
-import { Badge, Chevron, IconTile, ListRow, RowGroup } from '../../ui';
+import { Chevron, IconTile, ListRow, ProBadge, RowGroup } from '../../ui';
 import { usePlan } from '../account/use-account';
 
 export function TaxReportLink(): ReactNode {
@@ -15,7 +14,7 @@ export function TaxReportLink(): ReactNode {
         leading={<IconTile icon={Landmark} />}
         title="Tax report"
         subtitle="Totals, tax and receipts"
-        trailing={isLocked ? <Badge icon={Lock} label="Pro" /> : <Chevron />}
+        trailing={isLocked ? <ProBadge /> : <Chevron />}
         onPress={() => router.navigate('/tax-report')}
       />
     </RowGroup>

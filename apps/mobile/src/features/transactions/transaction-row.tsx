@@ -8,7 +8,19 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { LocalTransaction } from '../../sync/transaction-overlay';
-import { Badge, CategoryIcon, Checkbox, Column, Icon, ListRow, Row, SPACING, Text, useFormatters } from '../../ui';
+import {
+  AmountColumn,
+  Badge,
+  CategoryIcon,
+  Checkbox,
+  Column,
+  Icon,
+  ListRow,
+  Row,
+  SPACING,
+  Text,
+  useFormatters,
+} from '../../ui';
 import { useReplicaView } from '../account/use-account';
 import { RowInsertion } from './row-insertion';
 import { useIsSyncDelayed } from './use-is-sync-delayed';
@@ -48,17 +60,13 @@ export function RowAmounts({ transaction }: RowAmountsProps): ReactNode {
   const { homeCurrency } = useReplicaView().profile;
   const { formatMoney, formatOriginalAmount } = useFormatters();
   const cashFlow = getCashFlow(transaction);
+  const { amount, currency } = transaction;
   return (
-    <Column align="flex-end">
-      <Text weight="semibold" color={cashFlow > 0n ? 'income' : 'text'} isTabular>
-        {formatMoney(cashFlow, homeCurrency, { showPlusSign: true })}
-      </Text>
-      {transaction.currency !== homeCurrency && (
-        <Text variant="caption" color="textSecondary" isTabular>
-          {formatOriginalAmount(transaction.amount, transaction.currency)}
-        </Text>
-      )}
-    </Column>
+    <AmountColumn
+      text={formatMoney(cashFlow, homeCurrency, { showPlusSign: true })}
+      caption={currency === homeCurrency ? undefined : formatOriginalAmount(amount, currency)}
+      isIncome={cashFlow > 0n}
+    />
   );
 }
 

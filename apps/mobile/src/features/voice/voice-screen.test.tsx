@@ -70,7 +70,7 @@ describe('Voice', () => {
     expect(setIsAudioActiveAsync).toHaveBeenCalledWith(false);
   });
 
-  it('refuses a recording that is too short', async () => {
+  it('rejects a recording that is too short', async () => {
     await renderVoice();
 
     await recordFor(300);

@@ -8,7 +8,8 @@ import { FailureScreen } from './failure-screen';
 
 export function PasswordQuestion({ draft, retry }: { draft: Draft; retry: ExtractionRetry }): ReactNode {
   const [password, setPassword] = useState('');
-  const isRefused = draft.errorCode === 'wrong_password' && retry.isSuccess && retry.variables.password === password;
+  const isPasswordRejected =
+    draft.errorCode === 'wrong_password' && retry.isSuccess && retry.variables.password === password;
 
   function submitPassword(): void {
     if (password !== '' && !retry.isPending) {
@@ -38,7 +39,7 @@ export function PasswordQuestion({ draft, retry }: { draft: Draft; retry: Extrac
         value={password}
         onChangeText={setPassword}
         onSubmitEditing={submitPassword}
-        error={isRefused ? "That password doesn't open this PDF" : undefined}
+        error={isPasswordRejected ? "That password doesn't open this PDF" : undefined}
         autoCapitalize="none"
         autoComplete="off"
         autoCorrect={false}

@@ -1,12 +1,12 @@
 import { type Category, TRANSACTION_TYPES } from '@expense-tracker/domain';
 import Shapes from 'lucide-react-native/icons/shapes';
 import Tag from 'lucide-react-native/icons/tag';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 
 import { Chip, Icon, Sheet, useFormatters, useSheet } from '../../../ui';
 import { useReplicaView } from '../../account/use-account';
+import { BulkTagPicker } from '../../categories/bulk-tag-picker';
 import { CategorySheet } from '../../categories/category-sheet';
-import { TagPicker } from '../../categories/tag-picker';
 import { applyCategory, applyTags, type ReviewRow } from './review-row';
 import type { RowActions } from './use-review-rows';
 
@@ -20,20 +20,6 @@ function listSharedTagNames(rows: ReviewRow[]): string[] {
   return (rows[0]?.fields.tagNames ?? []).filter((name) => rows.every(({ fields }) => fields.tagNames.includes(name)));
 }
 
-function RowTagPicker({ selectedRows, actions, onClose }: BulkEditProps & { onClose: () => void }): ReactNode {
-  const [sharedNames] = useState(() => listSharedTagNames(selectedRows));
-  const [selectedNames, setSelectedNames] = useState(sharedNames);
-
-  function tagRows(names: string[]): void {
-    onClose();
-    actions.editRows(isRowSelected, (fields) => applyTags(fields, names, sharedNames));
-  }
-
-  return (
-    <TagPicker selectedNames={selectedNames} doneLabel="Apply tags" onChange={setSelectedNames} onDone={tagRows} />
-  );
-}
-
 /** Sets a category or tags for the selected rows. */
 export function BulkEditChips({ selectedRows, actions }: BulkEditProps): ReactNode {
   const { categories } = useReplicaView();
@@ -44,6 +30,11 @@ export function BulkEditChips({ selectedRows, actions }: BulkEditProps): ReactNo
 
   function categorizeRows(category: Category): void {
     actions.editRows(isRowSelected, (fields) => applyCategory(fields, category));
+  }
+
+  function tagRows(names: string[], sharedNames: string[]): void {
+    tagSheet.control.onClose();
+    actions.editRows(isRowSelected, (fields) => applyTags(fields, names, sharedNames));
   }
 
   return (
@@ -68,7 +59,7 @@ export function BulkEditChips({ selectedRows, actions }: BulkEditProps): ReactNo
         onSelect={categorizeRows}
       />
       <Sheet title={`Tag ${countLabel}`} {...tagSheet.control}>
-        <RowTagPicker selectedRows={selectedRows} actions={actions} onClose={tagSheet.control.onClose} />
+        <BulkTagPicker listSharedNames={() => listSharedTagNames(selectedRows)} onApply={tagRows} />
       </Sheet>
     </>
   );

@@ -11,13 +11,13 @@ export type RowEditorRequest = { row: ReviewRow; onSubmit: (fields: ReviewedFiel
 export const rowEditorStore = createStore<{ request: RowEditorRequest | null }>(() => ({ request: null }));
 
 export function openRowEditor(row: ReviewRow, { editRows }: RowActions): void {
-  function onSubmit(edited: ReviewedFields): void {
+  function applyRowEdit(edited: ReviewedFields): void {
     editRows(
       ({ id }) => id === row.id,
       (fields) => applyEdit(fields, edited),
     );
   }
 
-  rowEditorStore.setState({ request: { row, onSubmit } });
+  rowEditorStore.setState({ request: { row, onSubmit: applyRowEdit } });
   router.navigate('/review-row');
 }

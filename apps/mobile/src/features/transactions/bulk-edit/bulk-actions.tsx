@@ -23,8 +23,8 @@ import {
   useSheet,
 } from '../../../ui';
 import { useReplicaView } from '../../account/use-account';
+import { BulkTagPicker } from '../../categories/bulk-tag-picker';
 import { CategorySheet } from '../../categories/category-sheet';
-import { BulkTagPicker } from './bulk-tag-picker';
 import { useBulkEdit } from './use-bulk-edit';
 import type { Selection } from './use-selection';
 
@@ -53,7 +53,7 @@ function ActionButton({ icon, label, tone = 'primary', isDisabled, onPress }: Ac
 
 export function BulkActions({ selection, paddingBottom }: BulkActionsProps): ReactNode {
   const colors = useColors();
-  const { categories } = useReplicaView();
+  const { categories, tags } = useReplicaView();
   const { formatCount } = useFormatters();
   const { tagSelection, categorizeSelection, deleteSelection } = useBulkEdit(selection);
   const tagSheet = useSheet();
@@ -64,13 +64,18 @@ export function BulkActions({ selection, paddingBottom }: BulkActionsProps): Rea
   const countLabel = formatCount(transactions.length, 'transaction');
   const selectedTypes = TRANSACTION_TYPES.filter((type) => transactions.some((row) => row.type === type));
 
+  function listSharedTagNames(): string[] {
+    const sharedTags = tags.filter(({ id }) => transactions.every(({ tagIds }) => tagIds.includes(id)));
+    return sharedTags.map(({ name }) => name);
+  }
+
   return (
     <Row gap="small" style={[styles.bar, { borderColor: colors.border, paddingBottom }]}>
       <ActionButton icon={Tag} label="Tag" isDisabled={isDisabled} onPress={tagSheet.openSheet} />
       <ActionButton icon={Shapes} label="Categorise" isDisabled={isDisabled} onPress={categorySheet.openSheet} />
       <ActionButton icon={Trash} label="Delete" tone="danger" isDisabled={isDisabled} onPress={deleteSheet.openSheet} />
       <Sheet title={`Tag ${countLabel}`} {...tagSheet.control}>
-        <BulkTagPicker transactions={transactions} onApply={tagSelection} />
+        <BulkTagPicker listSharedNames={listSharedTagNames} onApply={tagSelection} />
       </Sheet>
       <CategorySheet
         {...categorySheet.control}

@@ -3,19 +3,20 @@ import { difference } from 'es-toolkit';
 
 import { categorizeTransactions, deleteTransactions, tagTransactions } from '../../../sync/bulk-mutations';
 import { showToast, tryWrite, useFormatters } from '../../../ui';
-import { useAccount } from '../../account/use-account';
+import { useAccount, useReplicaView } from '../../account/use-account';
 import { resolveTagIds } from '../../transaction-form/resolve-tags';
 import type { Selection } from './use-selection';
 
 type BulkEditActions = {
-  /** Adds `tagNames`, and removes those of `sharedTagIds` that are not among them. */
-  tagSelection: (tagNames: string[], sharedTagIds: string[]) => void;
+  /** Adds `tagNames`, and removes those of `sharedNames` that are not among them. */
+  tagSelection: (tagNames: string[], sharedNames: string[]) => void;
   categorizeSelection: (category: Category) => void;
   deleteSelection: () => void;
 };
 
 export function useBulkEdit({ transactions, endSelection }: Selection): BulkEditActions {
   const { syncClient } = useAccount();
+  const { tags } = useReplicaView();
   const { formatCount } = useFormatters();
   // A rejected row may not exist on the server, where its edit would have no effect.
   const editableTransactions = transactions.filter(({ rejections }) => !rejections);
@@ -25,7 +26,8 @@ export function useBulkEdit({ transactions, endSelection }: Selection): BulkEdit
     endSelection();
   }
 
-  function tagSelection(tagNames: string[], sharedTagIds: string[]): void {
+  function tagSelection(tagNames: string[], sharedNames: string[]): void {
+    const sharedTagIds = tags.filter(({ name }) => sharedNames.includes(name)).map(({ id }) => id);
     tryWrite(() => {
       const tagIds = resolveTagIds(syncClient, tagNames);
       tagTransactions(syncClient, editableTransactions, {
