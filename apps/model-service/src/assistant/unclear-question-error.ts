@@ -1,4 +1,4 @@
-/** A question that cannot become a query without a guess. `message` is shown to the user. */
+/** A question that does not map to exactly one query. `message` is shown to the user. */
 export class UnclearQuestionError extends Error {
   override readonly name = 'UnclearQuestionError';
 }

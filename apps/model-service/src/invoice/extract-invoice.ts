@@ -15,7 +15,7 @@ import { isPrintedName } from './parties/party-name';
 import { selectParties } from './parties/select-parties';
 import { type Invoice, readInvoice } from './read-invoice';
 
-function isSellerDoubtful(invoice: Invoice | null): boolean {
+function hasLowSellerConfidence(invoice: Invoice | null): boolean {
   return isLowConfidence(invoice?.seller?.confidence ?? 0);
 }
 
@@ -37,7 +37,7 @@ export async function extractInvoice(
   const printedInvoice = readInvoice(pages, context);
   let invoice = printedInvoice && mergeEmbeddedInvoice(printedInvoice, xmlFiles);
   // A letterhead, or a whole invoice pasted into an email, is a picture on a page that also has a text layer.
-  if (recognizeFirstPage && isSellerDoubtful(invoice)) {
+  if (recognizeFirstPage && hasLowSellerConfidence(invoice)) {
     const firstPage = await recognizeFirstPage();
     invoice = invoice ? mergeLetterhead(invoice, firstPage) : readInvoice([firstPage], context);
   }

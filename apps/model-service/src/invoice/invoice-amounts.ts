@@ -122,7 +122,7 @@ function isSum(amount: DocumentAmount): boolean {
 }
 
 /** A quantity or a reference number that stands in the column before "$30.00" is no price. */
-function borrowsCurrency({ currency, line, segments }: DocumentAmount): boolean {
+function hasAdjacentAmountCurrency({ currency, line, segments }: DocumentAmount): boolean {
   const isInteger = segments.every(({ text }) => /^\d+$/.test(text));
   return isInteger && currency !== null && getSegments(line, currency).some(({ text }) => /\d/.test(text));
 }
@@ -130,7 +130,7 @@ function borrowsCurrency({ currency, line, segments }: DocumentAmount): boolean 
 /** Corrects the labels that the receipt lexicon gave to the amounts of an invoice. */
 export function relabelAmounts({ amounts, taxRates }: ParsedDocument): InvoiceAmount[] {
   const lines = groupItems(
-    amounts.filter((amount) => !borrowsCurrency(amount)),
+    amounts.filter((amount) => !hasAdjacentAmountCurrency(amount)),
     ({ line }) => line,
   );
   return relabelNetTotals(lines.map(relabelLine).flatMap(relabelTotalRow), taxRates);

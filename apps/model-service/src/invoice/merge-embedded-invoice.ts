@@ -17,7 +17,7 @@ function agreesWithPage({ total, currency }: EmbeddedInvoice, invoice: Invoice):
   return occurrences.some((amount) => !hasOtherTotal || amount.label !== null);
 }
 
-/** A value that the page does not print replaces only a doubtful reading of the page. */
+/** A value that the page does not print replaces only a low-confidence reading of the page. */
 function mergeField(
   embeddedValue: string | null,
   pageField: Field<string> | null,

@@ -53,7 +53,7 @@ export function selectGrandTotal(document: ParsedDocument): TotalSelection | nul
       score: scoreFeatures<keyof typeof FEATURE_WEIGHTS>(features, FEATURE_WEIGHTS),
     };
   });
-  const [best, runnerUp] = rankCandidates(candidates);
+  const [best, secondBest] = rankCandidates(candidates);
   if (!best) {
     return null;
   }
@@ -67,7 +67,8 @@ export function selectGrandTotal(document: ParsedDocument): TotalSelection | nul
   ].some(Boolean);
   const isLegible = amount.segments.every(({ confidence }) => confidence >= MIN_LEGIBLE_CONFIDENCE);
   const isLabelled = amount.label?.isClear === true && hasLabel(amount, 'total', 'payable', 'paid');
-  const isLikely = isLabelled && (isConfirmed || isLegible) && best.score - (runnerUp?.score ?? 0) >= MIN_CLEAR_MARGIN;
+  const isLikely =
+    isLabelled && (isConfirmed || isLegible) && best.score - (secondBest?.score ?? 0) >= MIN_CLEAR_MARGIN;
   const confidence = isLikely ? CONFIDENCE.likely : CONFIDENCE.uncertain;
   return { value: amount.value, confidence, segments: amount.segments, amount, occurrences };
 }

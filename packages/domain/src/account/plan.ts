@@ -1,11 +1,13 @@
+import { clamp } from 'es-toolkit';
+
+import { MILLISECONDS_PER_DAY } from '../dates/calendar-date';
+
 export type Plan = 'free' | 'trial' | 'pro';
 
 /** ISO 8601 instants. `proUntil` is the latest `currentPeriodEnd` among the user's active subscriptions. */
 export type PlanDates = { trialEndsAt: string; proUntil: string | null };
 
 export const TRIAL_DAYS = 15;
-
-const MILLISECONDS_PER_DAY = 24 * 60 * 60 * 1000;
 
 /** Pro outranks the trial, so a purchase during the trial shows as Pro. */
 export function getCurrentPlan({ trialEndsAt, proUntil }: PlanDates, now: Date): Plan {
@@ -22,5 +24,5 @@ export function hasProAccess(plan: Plan): boolean {
 /** Rounds up. The cap keeps a device whose clock is behind the server's from showing an extra day. */
 export function countTrialDaysLeft({ trialEndsAt }: PlanDates, now: Date): number {
   const daysLeft = Math.ceil((Date.parse(trialEndsAt) - now.getTime()) / MILLISECONDS_PER_DAY);
-  return Math.min(Math.max(daysLeft, 0), TRIAL_DAYS);
+  return clamp(daysLeft, 0, TRIAL_DAYS);
 }

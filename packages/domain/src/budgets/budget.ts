@@ -1,8 +1,8 @@
 import { object } from 'yup';
 
 import { type DecimalString, toDecimalString } from '../money/minor-units';
-import { convertAmount, getExchangeRate } from '../rates/conversion';
-import { BUNDLED_RATE_SNAPSHOT, type RateSnapshot } from '../rates/rate-snapshot';
+import { convertAtLatestRate } from '../rates/conversion';
+import type { RateSnapshot } from '../rates/rate-snapshot';
 import { currencySchema, idSchema, positiveAmountSchema } from '../validation/field-schemas';
 
 /** A user has at most one budget for each `categoryId`. */
@@ -29,9 +29,11 @@ export function getBudgetLevel(spent: bigint, limit: bigint): BudgetLevel {
 
 /** Converts `budget` at the latest rate. The result is at least one minor unit, so that it stays a valid budget. */
 export function convertBudget(budget: Budget, homeCurrency: string, latestSnapshot: RateSnapshot): Budget {
-  const request = { currency: budget.currency, homeCurrency, date: latestSnapshot.date };
-  const { rateToHome } = getExchangeRate([latestSnapshot, BUNDLED_RATE_SNAPSHOT], request);
-  const convertedAmount = convertAmount(budget.monthlyAmount, rateToHome, homeCurrency);
+  const convertedAmount = convertAtLatestRate(
+    { amount: budget.monthlyAmount, currency: budget.currency },
+    homeCurrency,
+    latestSnapshot,
+  );
   const monthlyAmount = Number(convertedAmount) === 0 ? toDecimalString(1n, homeCurrency) : convertedAmount;
   return { ...budget, monthlyAmount, currency: homeCurrency };
 }

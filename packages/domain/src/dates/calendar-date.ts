@@ -6,8 +6,10 @@ export type CalendarDate = string;
 /** A calendar month as "YYYY-MM". */
 export type CalendarMonth = string;
 
-/** The time zone in which a date begins first. No device's today is later than its today. */
-export const EARLIEST_TIME_ZONE = 'UTC+14';
+export const MILLISECONDS_PER_DAY = 86_400_000;
+
+// The time zone in which a date begins first.
+const EARLIEST_TIME_ZONE = 'UTC+14';
 
 const CALENDAR_DATE_PATTERN = /^\d{4}-\d{2}-\d{2}$/;
 
@@ -39,6 +41,11 @@ export function getCalendarDate(instant: Date, timeZone = 'system'): CalendarDat
     throw new RangeError(`instant and timeZone must be valid, received ${instant.getTime()} and "${timeZone}"`);
   }
   return dateTime.toISODate();
+}
+
+/** Returns the latest date on Earth. No device's today is later. */
+export function getLatestToday(): CalendarDate {
+  return getCalendarDate(new Date(), EARLIEST_TIME_ZONE);
 }
 
 export function addDays(date: CalendarDate, dayCount: number): CalendarDate {

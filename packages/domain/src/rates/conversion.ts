@@ -3,7 +3,7 @@ import Big from 'big.js';
 import type { CalendarDate } from '../dates/calendar-date';
 import { getCurrency } from '../money/currencies';
 import type { DecimalString } from '../money/minor-units';
-import type { RateSnapshot } from './rate-snapshot';
+import { BUNDLED_RATE_SNAPSHOT, type RateSnapshot } from './rate-snapshot';
 
 export type RateRequest = { currency: string; homeCurrency: string; date: CalendarDate };
 
@@ -56,4 +56,15 @@ export function getExchangeRate(snapshots: readonly RateSnapshot[], request: Rat
 /** Multiplies exactly and rounds once, half away from zero, to the minor digits of `homeCurrency`. */
 export function convertAmount(amount: DecimalString, rateToHome: DecimalString, homeCurrency: string): DecimalString {
   return new Big(amount).times(rateToHome).toFixed(getCurrency(homeCurrency).minorDigits, Big.roundHalfUp);
+}
+
+/** Converts at the rate of `latestSnapshot`, or at the bundled rate when that snapshot lacks a currency. */
+export function convertAtLatestRate(
+  { amount, currency }: { amount: DecimalString; currency: string },
+  homeCurrency: string,
+  latestSnapshot: RateSnapshot,
+): DecimalString {
+  const request = { currency, homeCurrency, date: latestSnapshot.date };
+  const { rateToHome } = getExchangeRate([latestSnapshot, BUNDLED_RATE_SNAPSHOT], request);
+  return convertAmount(amount, rateToHome, homeCurrency);
 }

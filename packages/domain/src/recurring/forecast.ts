@@ -3,8 +3,8 @@ import Big from 'big.js';
 import type { CalendarDate, CalendarMonth } from '../dates/calendar-date';
 import { getMonthPeriod } from '../dates/period';
 import { toMinorUnits } from '../money/minor-units';
-import { convertAmount, getExchangeRate } from '../rates/conversion';
-import { BUNDLED_RATE_SNAPSHOT, type RateSnapshot } from '../rates/rate-snapshot';
+import { convertAtLatestRate } from '../rates/conversion';
+import type { RateSnapshot } from '../rates/rate-snapshot';
 import type { TransactionType } from '../transactions/transaction';
 import type { RecurringRule } from './recurring-rule';
 import { type Frequency, listOccurrenceDates, skipDatesBefore } from './schedule';
@@ -18,9 +18,7 @@ const MONTHS_PER_YEAR = 12;
 const OCCURRENCES_PER_YEAR: Record<Frequency, bigint> = { weekly: 52n, monthly: 12n, quarterly: 4n, yearly: 1n };
 
 export function convertRule(rule: RecurringRule, homeCurrency: string, latestSnapshot: RateSnapshot): ConvertedRule {
-  const request = { currency: rule.currency, homeCurrency, date: latestSnapshot.date };
-  const { rateToHome } = getExchangeRate([latestSnapshot, BUNDLED_RATE_SNAPSHOT], request);
-  const minorUnits = toMinorUnits(convertAmount(rule.amount, rateToHome, homeCurrency), homeCurrency);
+  const minorUnits = toMinorUnits(convertAtLatestRate(rule, homeCurrency, latestSnapshot), homeCurrency);
   return { ...rule, homeMinorUnits: rule.isRefund ? -minorUnits : minorUnits };
 }
 

@@ -15,7 +15,7 @@ import { invariant } from 'es-toolkit';
 import { type RawBuilder, sql } from 'kysely';
 
 import type { UserScope } from '../../database/scope';
-import { buildFilterCondition } from './filter-condition';
+import { buildFilterCondition } from '../transactions/filter-condition';
 
 type AggregateScope = UserScope & { homeCurrency: string };
 

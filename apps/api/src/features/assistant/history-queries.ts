@@ -2,7 +2,7 @@ import type { CalendarDate, MerchantName, QueryFilter, RankedTransaction, RowMet
 import { type RawBuilder, sql } from 'kysely';
 
 import type { UserScope } from '../../database/scope';
-import { buildFilterCondition } from './filter-condition';
+import { buildFilterCondition } from '../transactions/filter-condition';
 
 const NEWEST_FIRST = sql`date desc, created_at desc`;
 

@@ -82,8 +82,16 @@ describe('POST /auth/email/verify', () => {
 
     const { profile } = (await verifyCode(email, code)).json();
 
-    expect(profile).toMatchObject({ email, plan: 'trial', isOnboarded: false });
+    expect(profile.plan).toBe('trial');
     expect(countTrialDaysLeft(profile, new Date())).toBe(15);
+  });
+
+  it('creates a profile that awaits onboarding on the first sign-in', async () => {
+    const { email, code } = await startSignIn();
+
+    const { profile } = (await verifyCode(email, code)).json();
+
+    expect(profile).toMatchObject({ email, isOnboarded: false });
   });
 
   it('creates the default categories', async () => {

@@ -1,8 +1,8 @@
 import { RECEIPT_DOCUMENT_TYPES, type ReportScope, type Transaction } from '@expense-tracker/domain';
 
 import type { UserScope } from '../../database/scope';
-import { buildFilterCondition } from '../assistant/filter-condition';
 import type { Attachment } from '../attachments/attachment-repository';
+import { buildFilterCondition } from '../transactions/filter-condition';
 
 export type ExportedReceipt = Pick<Attachment, 'id' | 'kind' | 'storageKey' | 'sizeBytes'> &
   Pick<Transaction, 'date' | 'merchant'>;

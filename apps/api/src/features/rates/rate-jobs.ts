@@ -1,7 +1,6 @@
 import {
   type CalendarDate,
-  EARLIEST_TIME_ZONE,
-  getCalendarDate,
+  getLatestToday,
   type RateSnapshot,
   type RateTable,
   toRateSnapshot,
@@ -19,7 +18,7 @@ type RateJobDependencies = Pick<Dependencies, 'database' | 'rateSource'>;
 
 async function saveRateTable(database: Database, rateTable: RateTable): Promise<RateSnapshot> {
   const snapshot = toRateSnapshot(rateTable);
-  if (snapshot.date > getCalendarDate(new Date(), EARLIEST_TIME_ZONE)) {
+  if (snapshot.date > getLatestToday()) {
     throw new RangeError(`rateTable must not be dated in the future, received ${snapshot.date}`);
   }
   if (Object.keys(snapshot.rates).every((currency) => currency === snapshot.base)) {

@@ -1,4 +1,4 @@
-import { EARLIEST_TIME_ZONE, getCalendarDate } from '@expense-tracker/domain';
+import { getLatestToday } from '@expense-tracker/domain';
 
 import { runAsSystem, writeAsUser } from '../../database/scope';
 import type { Dependencies } from '../../dependencies';
@@ -10,8 +10,7 @@ export async function runRecurringRules({
   database,
   logger,
 }: Pick<Dependencies, 'database' | 'logger'>): Promise<void> {
-  const latestToday = getCalendarDate(new Date(), EARLIEST_TIME_ZONE);
-  const scheduledUsers = await runAsSystem(database, (scope) => listScheduledUsers(scope, latestToday));
+  const scheduledUsers = await runAsSystem(database, (scope) => listScheduledUsers(scope, getLatestToday()));
   for (const { userId } of scheduledUsers.filter((user) => user.nextDate <= getUserToday(user))) {
     try {
       await writeAsUser(database, userId, createDueOccurrences);

@@ -1,10 +1,8 @@
 import {
-  type CalendarDate,
   calendarDateSchema,
   createScheduleSchema,
   createTransactionSchema,
-  EARLIEST_TIME_ZONE,
-  getCalendarDate,
+  getLatestToday,
   idSchema,
   type NewRecurringRule,
   type RecurringRuleChange,
@@ -12,10 +10,6 @@ import {
   type TransactionTemplate,
 } from '@expense-tracker/domain';
 import { boolean, mixed, object, type ObjectSchema } from 'yup';
-
-function getLatestToday(): CalendarDate {
-  return getCalendarDate(new Date(), EARLIEST_TIME_ZONE);
-}
 
 export const ruleChangeSchema: ObjectSchema<RecurringRuleChange> = object({
   id: idSchema.required(),

@@ -7,6 +7,7 @@ import {
   MAX_PUSH_ROWS,
   type PushResponse,
 } from '@expense-tracker/domain';
+import { sumBy } from 'es-toolkit';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { array, mixed, object, string } from 'yup';
 
@@ -35,7 +36,7 @@ function parseMutations(body: unknown): UnvalidatedMutation[] {
     );
   }
   const mutations = entries.map((entry) => mutationSchema.validateSync(entry));
-  const rowCount = mutations.reduce((count, mutation) => count + countMutationRows(mutation), 0);
+  const rowCount = sumBy(mutations, countMutationRows);
   if (rowCount > MAX_PUSH_ROWS) {
     throw new ApiError('too_large', `A push can have at most ${MAX_PUSH_ROWS} rows, received ${rowCount}`);
   }

@@ -1,7 +1,6 @@
 import {
   createTransactionSchema,
-  EARLIEST_TIME_ZONE,
-  getCalendarDate,
+  getLatestToday,
   idSchema,
   type NewTransaction,
   type TransactionFields,
@@ -10,7 +9,7 @@ import type { ObjectSchema } from 'yup';
 
 /** Uses the latest date on Earth as today, so that travel between entry and sync cannot invalidate a queued row. */
 function createServerSchema(): ObjectSchema<TransactionFields> {
-  return createTransactionSchema(getCalendarDate(new Date(), EARLIEST_TIME_ZONE));
+  return createTransactionSchema(getLatestToday());
 }
 
 export function parseTransactionFields(input: unknown): TransactionFields {

@@ -1,4 +1,5 @@
 import { getMerchantKey, normalizeText } from '@expense-tracker/domain';
+import { clamp } from 'es-toolkit';
 
 import { findBrands } from '../../category/brands';
 import { splitKeywords } from '../../lexicon/keyword-list';
@@ -134,7 +135,7 @@ export function scoreParties(cells: Cell[], allMentions: Mention[]): Party[] {
       isBrand: findBrands(name).some(({ isWellKnown, start }) => isWellKnown && start === 0),
       isRepeated: mentions.length > 1,
       isImprint: mentions.some(isImprint),
-      closenessToTop: firstCell.pageIndex === 0 ? Math.min(1, Math.max(0, 1 - depth / HEADER_HEIGHT)) : 0,
+      closenessToTop: firstCell.pageIndex === 0 ? clamp(1 - depth / HEADER_HEIGHT, 0, 1) : 0,
       typeSize: Math.min(1, Math.max(0, ...mentions.map(({ cell }) => cell.height / bodyHeight - 1))),
       isSubordinate: mentions.every(({ parent }) => parent),
       isThirdParty: mentions.every(isThirdParty),
