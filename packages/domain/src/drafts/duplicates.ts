@@ -1,6 +1,6 @@
 import Big from 'big.js';
 
-import { addDays } from '../dates/calendar-date';
+import { addDays, MILLISECONDS_PER_DAY } from '../dates/calendar-date';
 import { isDateInPeriod, type Period } from '../dates/period';
 import type { DecimalString } from '../money/minor-units';
 import { convertAmount } from '../rates/conversion';
@@ -30,7 +30,6 @@ type PaymentsByDay = Map<number, SavedPayment[]>;
 type PaymentSource = Pick<Transaction, 'source' | 'documentType'>;
 type PaymentFields = Pick<DraftFields, 'type' | 'isRefund' | 'amount' | 'currency' | 'date' | 'categoryId'>;
 
-const MILLISECONDS_PER_DAY = 86_400_000;
 // Keeps the time linear when thousands of rows share one amount and date.
 const MAX_COMPARISONS_PER_DAY = 20;
 
