@@ -2,6 +2,7 @@ const MIN_TARGET_SIZE = 44;
 const CONTROL_ROLES = ['button', 'checkbox', 'link', 'radio', 'switch', 'tab', 'textbox'];
 
 // react-native-web makes every pressable element focusable, or marks it as disabled.
+// Its focusable elements with the role "presentation" only keep the focus inside a modal.
 const CONTROL_SELECTOR = '[tabindex="0"]:not([role="presentation"]), [aria-disabled], button, a, input, textarea';
 
 /** Runs in the page. A mark of a chart, which is a sibling of the chart's summary, has the size of its plot. */

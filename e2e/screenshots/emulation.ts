@@ -48,6 +48,24 @@ async function emulateInsets(page, devToolsSession, insets) {
   await waitForStableLayout(page);
 }
 
+/** Removes two effects that a phone does not have. */
+function removeBrowserArtifacts(page) {
+  return page.evaluate(() => {
+    // Chromium rounds the width of each glyph to pixels, which spaces text unevenly.
+    if (document.adoptedStyleSheets.length === 0) {
+      const styleSheet = new CSSStyleSheet();
+      styleSheet.insertRule('* { text-rendering: geometricPrecision }');
+      document.adoptedStyleSheets = [styleSheet];
+    }
+    // It also scrolls a clipping container to reveal an input that receives focus while its sheet is opening.
+    for (let element = document.activeElement.parentElement; element; element = element.parentElement) {
+      if (getComputedStyle(element).overflowY === 'hidden') {
+        element.scrollTop = 0;
+      }
+    }
+  });
+}
+
 /** The viewport changes after the insets, because an open sheet applies a new top inset only when it is resized. */
 export async function emulateScreen(page, screen) {
   if (!emulationsByPage.has(page)) {
@@ -60,5 +78,6 @@ export async function emulateScreen(page, screen) {
     await emulateInsets(page, emulation.devToolsSession, screen.insets);
     await page.setViewportSize(screen.viewport);
   }
+  await removeBrowserArtifacts(page);
   await waitForStableLayout(page);
 }

@@ -3,13 +3,6 @@ import { inject, onTestFinished } from 'vitest';
 import which from 'which';
 
 const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
-const BROWSER_ARGUMENTS = [
-  '--disable-gpu',
-  '--use-fake-device-for-media-stream',
-  '--deny-permission-prompts',
-  // Hinting rounds each glyph's width to pixels, so text would wrap differently than on a phone.
-  '--font-render-hinting=none',
-];
 const ACTION_TIMEOUT_MS = 45_000;
 
 export const PHONE_SCREENS = {
@@ -34,7 +27,7 @@ function findChromium() {
 export async function openApp(backend, { browserArguments = [], ...contextOptions } = {}) {
   const browser = await chromium.launch({
     executablePath: findChromium(),
-    args: [...BROWSER_ARGUMENTS, ...browserArguments],
+    args: ['--disable-gpu', '--use-fake-device-for-media-stream', '--deny-permission-prompts', ...browserArguments],
   });
   const page = await browser.newPage({
     baseURL: inject('previewUrl'),

@@ -28,7 +28,7 @@ export function MessageComposer({ onSend, isSendDisabled = false, ...inputProps 
   }
 
   return (
-    <Row gap="small" style={[styles.composer, { backgroundColor: colors.surface }]}>
+    <Row gap="tight" style={[styles.composer, { backgroundColor: colors.surface }]}>
       <TextInput
         enterKeyHint="send"
         maxLength={MAX_MESSAGE_LENGTH}
@@ -43,6 +43,6 @@ export function MessageComposer({ onSend, isSendDisabled = false, ...inputProps 
 }
 
 const styles = StyleSheet.create({
-  composer: { padding: 6, paddingLeft: SPACING.margin + 2, borderRadius: RADII.pill },
+  composer: { padding: 6, paddingLeft: SPACING.margin, borderRadius: RADII.pill },
   input: { flex: 1 },
 });

@@ -26,4 +26,4 @@ export function SettingsSection({ title, footnote, children }: SettingsSectionPr
   );
 }
 
-const styles = StyleSheet.create({ section: { paddingTop: SPACING.tight }, text: { paddingHorizontal: 6 } });
+const styles = StyleSheet.create({ section: { paddingTop: SPACING.tight }, text: { paddingHorizontal: SPACING.tight } });

@@ -21,7 +21,7 @@ export function AmountDisplay({ form, stored, isCompact }: AmountDisplayProps): 
         prefix={getCurrencySymbol(currency, locale)}
         text={text}
         color={field.value === '' ? 'textSecondary' : 'text'}
-        maxFontSize={isCompact ? 40 : 60}
+        maxFontSize={isCompact ? 36 : 60}
         align={isCompact ? undefined : 'center'}
       />
       {fieldState.error ? (

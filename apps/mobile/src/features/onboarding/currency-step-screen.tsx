@@ -59,6 +59,6 @@ export function CurrencyStepScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  header: { paddingLeft: SPACING.margin },
+  header: { paddingLeft: SPACING.margin + SPACING.tight },
   content: { paddingHorizontal: SPACING.margin },
 });

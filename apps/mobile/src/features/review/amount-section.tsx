@@ -102,7 +102,7 @@ function TypeChip({ form, mark, parties }: FieldProps & Pick<DraftFields, 'parti
 export function AmountSection({ form, fields, marks }: AmountSectionProps): ReactNode {
   const { fieldState } = useController({ control: form.control, name: 'amount' });
   const currencyNotice = fields.isCurrencyDefaulted
-    ? 'No currency found, so this is your home currency'
+    ? 'No currency found, so we used yours'
     : 'Check the currency';
   return (
     <FieldFrame mark={marks.amount}>

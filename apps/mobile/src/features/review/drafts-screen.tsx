@@ -12,9 +12,9 @@ import {
   IconTile,
   ListRow,
   navigateBack,
-  RowGroup,
   Screen,
   ScreenHeader,
+  SettingsSection,
   useColors,
   useFormatters,
 } from '../../ui';
@@ -68,7 +68,7 @@ export function DraftsScreen(): ReactNode {
           action={<Button label="Done" onPress={navigateBack} />}
         />
       ) : (
-        <RowGroup>
+        <SettingsSection footnote="These count towards your totals only once you save them.">
           {batches.map((batch) => (
             <BatchRow key={batch.id} batch={batch} />
           ))}
@@ -82,7 +82,7 @@ export function DraftsScreen(): ReactNode {
               onPress={() => router.navigate(getReviewHref(id))}
             />
           ))}
-        </RowGroup>
+        </SettingsSection>
       )}
     </Screen>
   );

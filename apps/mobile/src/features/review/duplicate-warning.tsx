@@ -66,8 +66,8 @@ export function DuplicateWarning({ form, batch, draft, onAttach, onUsedAsCharge 
           <>
             <Text variant="caption" color="textSecondary" align="center">
               {transaction.attachmentId === null
-                ? 'Adding gives the saved one this file and its tax.'
-                : 'Adding gives the saved one this tax, and replaces its file.'}
+                ? 'The saved one gets this file and its tax.'
+                : 'The saved one gets this tax, and this file replaces its own.'}
             </Text>
             <Button label="Add to the saved one" onPress={attachDocument} />
           </>

@@ -1,5 +1,6 @@
 import { accountDeletionSchema, DELETION_CONFIRMATION } from '@expense-tracker/domain';
 import { useMutation } from '@tanstack/react-query';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import Share from 'lucide-react-native/icons/share';
 import { type ReactNode, useState } from 'react';
@@ -9,7 +10,6 @@ import { useDeviceAdapters } from '../../device/device-adapters';
 import {
   Banner,
   Button,
-  FieldError,
   playWarningHaptic,
   RowGroup,
   Screen,
@@ -48,7 +48,7 @@ export function DeletionScreen(): ReactNode {
   const footer = (
     <>
       <OfflineBanner />
-      {deletion.isError && !isOffline && <FieldError message={getErrorMessage(deletion.error)} />}
+      {deletion.isError && !isOffline && <Banner icon={CircleAlert} tone="danger" message={getErrorMessage(deletion.error)} />}
       <Button
         variant="danger"
         label={deletion.isPending ? 'Deleting…' : 'Delete everything'}

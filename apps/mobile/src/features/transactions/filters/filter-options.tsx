@@ -3,7 +3,7 @@ import { uniq, xor } from 'es-toolkit';
 import { type ReactNode, useMemo } from 'react';
 import { View } from 'react-native';
 
-import { Button, CategoryGlyph, Chip, ChipGroup, OptionRow, RowGroup, Text } from '../../../ui';
+import { Button, CategoryGlyph, Chip, ChipGroup, OptionRow, RowGroup, SPACING, Text } from '../../../ui';
 import { useReplicaView } from '../../account/use-account';
 import { useTransactionQuery } from '../../history/use-transaction-query';
 import { type FilterProps, type ListField, TYPE_PLURAL_LABELS } from './filter-chips';
@@ -61,7 +61,7 @@ export function CategoryOptions({ onDone, ...props }: FilterOptionsProps): React
     <>
       {TRANSACTION_TYPES.map((type) => (
         <View key={type}>
-          <Text role="heading" variant="label" color="textSecondary">
+          <Text role="heading" variant="label" weight="semibold" color="textSecondary" style={{ paddingLeft: SPACING.tight }}>
             {TYPE_PLURAL_LABELS[type]}
           </Text>
           <OptionChips field="categoryIds" options={options.filter(({ kind }) => kind === type)} {...props} />
