@@ -25,7 +25,7 @@ export function Banner({ icon, message, tone = 'primary', onPress }: BannerProps
 
   if (!onPress) {
     return (
-      <View accessible aria-live="polite" style={style}>
+      <View accessible role={tone === 'danger' ? 'alert' : undefined} aria-live="polite" style={style}>
         {content}
       </View>
     );

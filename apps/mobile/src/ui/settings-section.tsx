@@ -26,4 +26,7 @@ export function SettingsSection({ title, footnote, children }: SettingsSectionPr
   );
 }
 
-const styles = StyleSheet.create({ section: { paddingTop: SPACING.tight }, text: { paddingHorizontal: SPACING.tight } });
+const styles = StyleSheet.create({
+  section: { paddingTop: SPACING.tight },
+  text: { paddingHorizontal: SPACING.tight },
+});

@@ -79,7 +79,7 @@ export function SetBudgetRow(): ReactNode {
       <ListRow
         leading={<IconTile icon={Wallet} />}
         title="Set a monthly budget"
-        subtitle="See what's left for each day"
+        subtitle="See what's left each day"
         trailing={<Chevron />}
         onPress={() => openBudgetEditor({ categoryId: null })}
       />

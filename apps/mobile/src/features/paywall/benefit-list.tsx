@@ -4,8 +4,9 @@ import Mic from 'lucide-react-native/icons/mic';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { Column, IconTile, Row, Text } from '../../ui';
+import { Column, Icon, IconTile, Row, SPACING, Text } from '../../ui';
 
 const BENEFITS = [
   { icon: ScanLine, title: 'Receipt scanning', description: 'Merchant, total, tax and category' },
@@ -28,3 +29,21 @@ export function BenefitList(): ReactNode {
     </Row>
   ));
 }
+
+/** Only the titles, so that all of them fit above the plans on a short screen. */
+export function CompactBenefitList(): ReactNode {
+  return (
+    <Row style={styles.compactList}>
+      {BENEFITS.map(({ icon, title }) => (
+        <Row key={title} gap="tight">
+          <Icon icon={icon} color="primary" size={16} />
+          <Text variant="caption" weight="medium">
+            {title}
+          </Text>
+        </Row>
+      ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ compactList: { flexWrap: 'wrap', columnGap: SPACING.gap, rowGap: SPACING.small } });

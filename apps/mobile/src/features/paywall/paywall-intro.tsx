@@ -1,24 +1,26 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Badge, Row, SPACING, Text } from '../../ui';
-import { BenefitList } from './benefit-list';
+import { Badge, Row, SPACING, Text, useIsCompactLayout } from '../../ui';
+import { BenefitList, CompactBenefitList } from './benefit-list';
 import { usePlanStatus } from './use-plan-status';
 
 export function PaywallIntro({ firstLine, secondLine }: { firstLine: string; secondLine: string }): ReactNode {
+  const isCompact = useIsCompactLayout();
+  const variant = isCompact ? 'subtitle' : 'display';
   return (
     <>
       <Row>
         <Badge tone="primary" label={usePlanStatus()} />
       </Row>
-      <Text role="heading" variant="display" style={styles.heading}>
+      <Text role="heading" variant={variant} style={styles.heading}>
         {firstLine}
-        {'\n'}
-        <Text variant="display" color="accent">
+        {isCompact ? ' ' : '\n'}
+        <Text variant={variant} color="accent">
           {secondLine}
         </Text>
       </Text>
-      <BenefitList />
+      {isCompact ? <CompactBenefitList /> : <BenefitList />}
     </>
   );
 }

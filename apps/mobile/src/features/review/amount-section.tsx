@@ -101,9 +101,7 @@ function TypeChip({ form, mark, parties }: FieldProps & Pick<DraftFields, 'parti
 
 export function AmountSection({ form, fields, marks }: AmountSectionProps): ReactNode {
   const { fieldState } = useController({ control: form.control, name: 'amount' });
-  const currencyNotice = fields.isCurrencyDefaulted
-    ? 'No currency found, so we used yours'
-    : 'Check the currency';
+  const currencyNotice = fields.isCurrencyDefaulted ? 'No currency found, so we used yours' : 'Check the currency';
   return (
     <FieldFrame mark={marks.amount}>
       <Column gap="tight" style={styles.section}>

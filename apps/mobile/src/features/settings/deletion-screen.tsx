@@ -48,7 +48,9 @@ export function DeletionScreen(): ReactNode {
   const footer = (
     <>
       <OfflineBanner />
-      {deletion.isError && !isOffline && <Banner icon={CircleAlert} tone="danger" message={getErrorMessage(deletion.error)} />}
+      {deletion.isError && !isOffline && (
+        <Banner icon={CircleAlert} tone="danger" message={getErrorMessage(deletion.error)} />
+      )}
       <Button
         variant="danger"
         label={deletion.isPending ? 'Deleting…' : 'Delete everything'}

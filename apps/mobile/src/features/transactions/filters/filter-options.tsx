@@ -61,7 +61,13 @@ export function CategoryOptions({ onDone, ...props }: FilterOptionsProps): React
     <>
       {TRANSACTION_TYPES.map((type) => (
         <View key={type}>
-          <Text role="heading" variant="label" weight="semibold" color="textSecondary" style={{ paddingLeft: SPACING.tight }}>
+          <Text
+            role="heading"
+            variant="label"
+            weight="semibold"
+            color="textSecondary"
+            style={{ paddingLeft: SPACING.tight }}
+          >
             {TYPE_PLURAL_LABELS[type]}
           </Text>
           <OptionChips field="categoryIds" options={options.filter(({ kind }) => kind === type)} {...props} />
