@@ -12,7 +12,7 @@ const FILE_VARIANTS = {
 export type FileVariant = keyof typeof FILE_VARIANTS;
 
 /** An attachment on this device, with the transaction or the batch that it was last shown for. */
-export type Download = { attachmentId: string; transactionId?: string; batchId?: string };
+type Download = { attachmentId: string; transactionId?: string; batchId?: string };
 
 export type DownloadCache = {
   /** Resolves to a local URI. A file is downloaded once, and is then available offline. */

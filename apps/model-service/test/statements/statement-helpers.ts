@@ -12,7 +12,7 @@ const PAGE_BREAK = /^ *-{3,} *$/m;
 export const STATEMENT_CONTEXT = buildExtractionContext({ today: '2026-12-31', homeCurrency: 'ZAR' });
 
 /** Positions monospaced text. Two spaces separate segments, and a line of dashes separates pages. */
-export function buildPages(text, confidence = 1) {
+function buildPages(text, confidence = 1) {
   return text.split(PAGE_BREAK).map((pageText) => {
     const segments = pageText.split('\n').flatMap((line, lineIndex) =>
       [...line.matchAll(/\S+(?: \S+)*/g)].map(({ 0: segmentText, index }) => {
