@@ -7,7 +7,7 @@ import { applyOpacity, PaletteContext, SPACING, useColors, usePaletteName } from
 
 export type SheetControl = { isOpen: boolean; onClose: () => void };
 
-type SheetModalProps = SheetControl & { isFullHeight?: boolean; children: ReactNode };
+type SheetModalProps = SheetControl & { isFullHeight?: boolean; maxHeight?: number; children: ReactNode };
 
 const FULL_HEIGHT_SNAP_POINTS = ['100%'];
 const SHEET_ANIMATION = { duration: 250 };
@@ -31,7 +31,7 @@ export function useAndroidBack({ isOpen, onClose }: SheetControl): void {
 }
 
 /** A declarative bottom sheet. Its contents render in a portal, outside the contexts of the screen that opens it. */
-export function SheetModal({ isOpen, onClose, isFullHeight = false, children }: SheetModalProps): ReactNode {
+export function SheetModal({ isOpen, onClose, isFullHeight = false, maxHeight, children }: SheetModalProps): ReactNode {
   const colors = useColors();
   const paletteName = usePaletteName();
   const { top } = useSafeAreaInsets();
@@ -70,6 +70,7 @@ export function SheetModal({ isOpen, onClose, isFullHeight = false, children }: 
       backgroundStyle={[styles.background, { backgroundColor: colors.background, borderColor: colors.border }]}
       enableDynamicSizing={!isFullHeight}
       handleIndicatorStyle={[styles.handle, { backgroundColor: applyOpacity(colors.textSecondary, 0.3) }]}
+      maxDynamicContentSize={maxHeight}
       onDismiss={handleDismiss}
       snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
       stackBehavior="push"

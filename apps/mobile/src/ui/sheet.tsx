@@ -1,7 +1,8 @@
 import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { type ReactNode, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Column, Row } from './layout';
 import { useBottomPadding } from './screen';
@@ -50,8 +51,10 @@ function SheetContent({
 
 /** A sheet as tall as its contents. It rises with the keyboard, and scrolls when it reaches the top of the screen. */
 export function Sheet(props: SheetProps): ReactNode {
+  // Less than the full height, because the library does not move a sheet to position 0 when the window is resized.
+  const maxHeight = useWindowDimensions().height - useSafeAreaInsets().top - SPACING.margin;
   return (
-    <SheetModal isOpen={props.isOpen} onClose={props.onClose}>
+    <SheetModal maxHeight={maxHeight} isOpen={props.isOpen} onClose={props.onClose}>
       <BottomSheetScrollView keyboardShouldPersistTaps="handled" showsVerticalScrollIndicator={false}>
         <SheetContent {...props} />
       </BottomSheetScrollView>

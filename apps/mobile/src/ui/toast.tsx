@@ -18,7 +18,7 @@ const TOAST_DURATIONS_MS = { success: 2000, error: 5000 };
 function ToastContent({ icon, iconColor, message }: ToastContentProps): ReactNode {
   const colors = useColors();
   return (
-    <Row aria-hidden gap="small" style={[styles.toast, { backgroundColor: colors.surfaceMuted }]}>
+    <Row aria-hidden gap="small" justify="center" style={[styles.toast, { backgroundColor: colors.surfaceMuted }]}>
       <Icon icon={icon} color={iconColor} size={18} />
       <Text variant="label">{message}</Text>
     </Row>
@@ -47,6 +47,8 @@ export function ToastHost(): ReactNode {
 const styles = StyleSheet.create({
   toast: {
     minHeight: SIZES.touchTarget,
+    // Wide enough to cover a screen's title.
+    minWidth: 208,
     maxWidth: '90%',
     paddingHorizontal: SPACING.margin,
     paddingVertical: SPACING.small,

@@ -49,15 +49,17 @@ export function PhotoCard({ uri, regions = [] }: PhotoCardProps): ReactNode {
         onLayout={(event) => setCardWidth(event.nativeEvent.layout.width)}
         style={[styles.card, { height: cardHeight, backgroundColor: colors.surfaceMuted }]}
       >
-        {/* A blurred copy fills the sides of a photo that is narrower than the card. */}
+        {/* A dimmed, blurred copy fills the sides of a photo that is narrower than the card. */}
         {left > 0 && (
-          <Image
-            source={{ uri }}
-            alt=""
-            blurRadius={BACKDROP_BLUR_RADIUS}
-            cachePolicy="memory"
-            style={styles.backdrop}
-          />
+          <View style={styles.backdrop}>
+            <Image
+              source={{ uri }}
+              alt=""
+              blurRadius={BACKDROP_BLUR_RADIUS}
+              cachePolicy="memory"
+              style={styles.backdropImage}
+            />
+          </View>
         )}
         <View style={[styles.photo, { left, top }]}>
           <OutlinedPhoto
@@ -98,7 +100,8 @@ export function StoredPhotoCard({ reference, regions }: StoredPhotoCardProps): R
 
 const styles = StyleSheet.create({
   card: { borderRadius: RADII.card, overflow: 'hidden' },
-  backdrop: { position: 'absolute', inset: -BACKDROP_BLUR_RADIUS },
+  backdrop: { position: 'absolute', inset: -2 * BACKDROP_BLUR_RADIUS, backgroundColor: 'black' },
+  backdropImage: { flex: 1, opacity: 0.55 },
   photo: { position: 'absolute' },
   expandIcon: {
     position: 'absolute',

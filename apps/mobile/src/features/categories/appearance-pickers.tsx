@@ -2,7 +2,7 @@ import { type Category, CATEGORY_COLORS, CATEGORY_ICONS, type CategoryIconName }
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { CategoryGlyph, Column, RADII, Row, SIZES, Text, Touchable, useColors } from '../../ui';
+import { CategoryGlyph, Column, RADII, Row, SIZES, SPACING, Text, Touchable, useColors } from '../../ui';
 
 type OptionProps = { label: string; color: string; isSelected: boolean; onPress: () => void; children: ReactNode };
 type ColorPickerProps = { selectedColor: string; onSelect: (color: string) => void };
@@ -25,7 +25,7 @@ function Option({ label, color, isSelected, onPress, children }: OptionProps): R
 function OptionGroup({ label, children }: { label: string; children: ReactNode }): ReactNode {
   return (
     <Column role="radiogroup" aria-label={label} gap="tight">
-      <Text variant="label" color="textSecondary">
+      <Text variant="label" color="textSecondary" style={styles.label}>
         {label}
       </Text>
       <Row style={styles.options}>{children}</Row>
@@ -74,6 +74,7 @@ export function IconPicker({ selected, onSelect }: IconPickerProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  label: { paddingLeft: SPACING.tight },
   options: { flexWrap: 'wrap' },
   option: {
     width: SIZES.touchTarget,

@@ -29,7 +29,7 @@ type BarChartProps = {
   budgetValue?: number;
 };
 
-const MUTED_OPACITY = 0.45;
+const MUTED_OPACITY = 0.55;
 const MAX_BAR_RADIUS = 5;
 
 function buildStackData({ columns, columnWidth, barWidth, baselineY }: BarLayout, emptyColor: string): stackDataItem[] {

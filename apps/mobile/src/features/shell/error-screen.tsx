@@ -1,4 +1,5 @@
 import type { ErrorBoundaryProps } from 'expo-router';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 
@@ -13,7 +14,7 @@ export function ErrorScreen({ retry }: ErrorBoundaryProps): ReactNode {
         illustration={<IconTile icon={TriangleAlert} color={colors.warningFill} size={72} />}
         title="Something went wrong"
         message="What you've saved is safe."
-        action={<Button label="Retry" onPress={() => void retry()} />}
+        action={<Button icon={RefreshCw} label="Retry" onPress={() => void retry()} />}
       />
     </Column>
   );
