@@ -1,5 +1,6 @@
 import { createRequire } from 'node:module';
 
+import { noop } from 'es-toolkit';
 import koffi from 'koffi';
 
 /** A C pointer. */
@@ -15,6 +16,8 @@ export type VoskLibrary = {
   acceptSamples: (recognizer: Handle, samples: Int16Array, sampleCount: number) => number;
   getFinalResult: (recognizer: Handle) => string;
   freeRecognizer: (recognizer: Handle) => void;
+  /** Returns the memory that Vosk has freed to the system. glibc would keep it. */
+  trimHeap: (paddingBytes: number) => void;
 };
 
 const LIBRARY_PATHS: Partial<Record<string, string>> = {
@@ -43,5 +46,6 @@ export function loadVoskLibrary(): VoskLibrary {
     acceptSamples: library.func('int vosk_recognizer_accept_waveform_s(void *, const int16_t *, int)'),
     getFinalResult: library.func('const char *vosk_recognizer_final_result(void *)'),
     freeRecognizer: library.func('void vosk_recognizer_free(void *)'),
+    trimHeap: process.platform === 'linux' ? koffi.load('libc.so.6').func('int malloc_trim(size_t)') : noop,
   };
 }

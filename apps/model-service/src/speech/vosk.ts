@@ -17,10 +17,10 @@ export type SpeechModel = {
 
 export const SAMPLE_RATE = 16_000;
 
-// A recognizer's cache of the decoding graph only grows, so it is replaced before it has decoded more audio than this.
-// With the open vocabulary, it grows by about 2 MB for each second.
-const MAX_OPEN_DECODING_SECONDS = 65;
-const MAX_PHRASE_DECODING_SECONDS = 200;
+// A recognizer's cache of the decoding graph only grows, so it is reused for only this much audio.
+// With the open vocabulary, the cache grows by over 1 MB for each second.
+const MAX_OPEN_DECODING_SECONDS = 45;
+const MAX_PHRASE_DECODING_SECONDS = 180;
 const MAX_INT16 = 2 ** 15 - 1;
 // Warnings can quote the words of a phrase list, which include the user's merchants.
 const ERRORS_ONLY_LOG_LEVEL = -2;
@@ -30,6 +30,7 @@ function wrapRecognizer(vosk: VoskLibrary, maxDecodedSeconds: number, createHand
   let decodedSeconds = 0;
   const dispose = (): void => {
     vosk.freeRecognizer(handle);
+    vosk.trimHeap(0);
     handle = null;
     decodedSeconds = 0;
   };
@@ -52,6 +53,9 @@ function wrapRecognizer(vosk: VoskLibrary, maxDecodedSeconds: number, createHand
       // Vosk counts time from the first sample that a recognizer ever received.
       const offsetSeconds = decodedSeconds;
       decodedSeconds += durationSeconds;
+      if (decodedSeconds > maxDecodedSeconds) {
+        dispose();
+      }
       if (status < 0) {
         throw new Error(`Vosk failed to decode ${samples.length} samples`);
       }

@@ -1,7 +1,12 @@
 import Tesseract from 'tesseract.js';
 
 import type { GrayImage } from '../gray-image';
-import { startTesseractWorkers, type TesseractLanguage } from './tesseract-worker';
+import {
+  selectLanguage,
+  startTesseractWorkers,
+  type TesseractLanguage,
+  type TesseractWorker,
+} from './tesseract-worker';
 
 export type TesseractPool = {
   /** Reads one line of dark text on white. The words are in logical order. */
@@ -9,60 +14,51 @@ export type TesseractPool = {
   close(): Promise<void>;
 };
 
-type PoolWorker = { worker: Tesseract.Worker; language: TesseractLanguage | null };
-
 /** A worker for each language would take over 1 GB, so a worker changes its language when a line needs another. */
 export async function startTesseractPool(workerCount: number): Promise<TesseractPool> {
   const workers = await startTesseractWorkers(workerCount);
-  const idleWorkers = workers.map((worker): PoolWorker => ({ worker, language: null }));
-  const waitingCallers: ((poolWorker: PoolWorker) => void)[] = [];
+  const idleWorkers = [...workers];
+  const waitingCallers: ((worker: TesseractWorker) => void)[] = [];
 
-  async function acquireWorker(): Promise<PoolWorker> {
+  async function acquireWorker(): Promise<TesseractWorker> {
     return idleWorkers.pop() ?? new Promise((resolve) => waitingCallers.push(resolve));
   }
 
-  function releaseWorker(poolWorker: PoolWorker): void {
+  function releaseWorker(worker: TesseractWorker): void {
     const resolveCaller = waitingCallers.shift();
     if (resolveCaller) {
-      resolveCaller(poolWorker);
+      resolveCaller(worker);
     } else {
-      idleWorkers.push(poolWorker);
+      idleWorkers.push(worker);
     }
   }
 
   return {
     async recognizeLine(line, language) {
-      const poolWorker = await acquireWorker();
+      const worker = await acquireWorker();
       try {
-        await selectLanguage(poolWorker, language);
-        const words = await recognizeWords(poolWorker.worker, line, Tesseract.PSM.SINGLE_LINE);
+        await selectLanguage(worker, language);
+        const words = await recognizeWords(worker.thread, line, Tesseract.PSM.SINGLE_LINE);
         // Line finding improves accuracy, but it discards some lines as noise.
-        return words.length > 0 ? words : await recognizeWords(poolWorker.worker, line, Tesseract.PSM.RAW_LINE);
+        return words.length > 0 ? words : await recognizeWords(worker.thread, line, Tesseract.PSM.RAW_LINE);
       } finally {
-        releaseWorker(poolWorker);
+        releaseWorker(worker);
       }
     },
     async close() {
-      await Promise.all(workers.map((worker) => worker.terminate()));
+      await Promise.all(workers.map(({ thread }) => thread.terminate()));
     },
   };
 }
 
-async function selectLanguage(poolWorker: PoolWorker, language: TesseractLanguage): Promise<void> {
-  if (poolWorker.language !== language) {
-    await poolWorker.worker.reinitialize(language);
-    poolWorker.language = language;
-  }
-}
-
 async function recognizeWords(
-  worker: Tesseract.Worker,
+  thread: Tesseract.Worker,
   line: GrayImage,
   mode: Tesseract.PSM,
 ): Promise<Tesseract.Word[]> {
   // Without `debug_file`, Tesseract prints diagnostics to stderr.
-  await worker.setParameters({ tessedit_pageseg_mode: mode, debug_file: '/dev/null' });
-  const { data } = await worker.recognize(encodePortableGraymap(line), {}, { text: false, blocks: true });
+  await thread.setParameters({ tessedit_pageseg_mode: mode, debug_file: '/dev/null' });
+  const { data } = await thread.recognize(encodePortableGraymap(line), {}, { text: false, blocks: true });
   const paragraphs = (data.blocks ?? []).flatMap((block) => block.paragraphs);
   return paragraphs.flatMap(({ lines }) => lines).flatMap(({ words }) => words);
 }
