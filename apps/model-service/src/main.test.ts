@@ -8,7 +8,8 @@ import { buildExtractionContext } from '@expense-tracker/domain/test';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 
 const TOKEN = '0123456789abcdef0123456789abcdef';
-const START_TIMEOUT_MS = 50_000;
+// Start-up takes over 10 s of CPU time, which can be a minute on a busy machine.
+const TIMEOUT_MS = 180_000;
 
 function spawnService(env) {
   const mainPath = fileURLToPath(new URL('main.ts', import.meta.url));
@@ -16,7 +17,7 @@ function spawnService(env) {
   onTestFinished(() => service.kill('SIGKILL'));
   let log = '';
   service.stdout.on('data', (chunk) => (log += chunk));
-  return { service, waitForLog: (pattern) => vi.waitUntil(() => pattern.exec(log)?.[0], START_TIMEOUT_MS) };
+  return { service, waitForLog: (pattern) => vi.waitUntil(() => pattern.exec(log)?.[0], TIMEOUT_MS) };
 }
 
 async function postSampleReceipt(origin) {
@@ -29,7 +30,7 @@ async function postSampleReceipt(origin) {
   return response.json();
 }
 
-describe('the model service', () => {
+describe('the model service', { timeout: TIMEOUT_MS }, () => {
   it('names a missing setting', async () => {
     const { service } = spawnService({});
 

@@ -37,6 +37,7 @@ async function startWorker(languageDirectory: string): Promise<TesseractWorker> 
     // A failed job rejects its promise. Without a handler, tesseract.js would also throw an uncaught exception.
     errorHandler: () => undefined,
   });
+  // The first use of each language must occur while `languageDirectory` exists.
   for (const language of LANGUAGES) {
     await initializeLanguage(thread, language);
   }
