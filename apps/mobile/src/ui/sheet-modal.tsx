@@ -1,6 +1,6 @@
 import { BottomSheetBackdrop, type BottomSheetBackdropProps, BottomSheetModal } from '@gorhom/bottom-sheet';
 import { type ReactNode, useEffect, useRef } from 'react';
-import { BackHandler, Keyboard, Platform, StyleSheet } from 'react-native';
+import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { applyOpacity, PaletteContext, SPACING, useColors, usePaletteName } from './theme';
@@ -14,6 +14,15 @@ const SHEET_ANIMATION = { duration: 250 };
 
 function Backdrop(props: BottomSheetBackdropProps): ReactNode {
   return <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} accessibilityLabel="Close sheet" />;
+}
+
+/** Keeps VoiceOver inside the sheet. A modal view hides only its siblings, and this one is a sibling of the screens. */
+function ModalContainer({ children }: { children?: ReactNode }): ReactNode {
+  return (
+    <View accessibilityViewIsModal style={[StyleSheet.absoluteFill, styles.container]}>
+      {children}
+    </View>
+  );
 }
 
 /** While `isOpen`, Android's back button calls `onClose` instead of leaving the screen. */
@@ -68,6 +77,7 @@ export function SheetModal({ isOpen, onClose, isFullHeight = false, maxHeight, c
       animationConfigs={SHEET_ANIMATION}
       backdropComponent={Backdrop}
       backgroundStyle={[styles.background, { backgroundColor: colors.background, borderColor: colors.border }]}
+      containerComponent={ModalContainer}
       enableDynamicSizing={!isFullHeight}
       handleIndicatorStyle={[styles.handle, { backgroundColor: applyOpacity(colors.textSecondary, 0.3) }]}
       maxDynamicContentSize={maxHeight}
@@ -82,6 +92,7 @@ export function SheetModal({ isOpen, onClose, isFullHeight = false, maxHeight, c
 }
 
 const styles = StyleSheet.create({
+  container: { pointerEvents: 'box-none' },
   background: { borderRadius: 0, borderTopLeftRadius: 32, borderTopRightRadius: 32, borderTopWidth: 1 },
   handle: { width: 40, height: 5 },
 });
