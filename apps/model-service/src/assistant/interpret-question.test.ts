@@ -74,6 +74,8 @@ it.each([
   ['My top category', 'And the smallest?', { groupBy: 'category', order: 'ascending' }],
   ['Spending by week', 'Which was the highest?', { groupBy: 'week', order: 'descending' }],
   ['My last purchase at Aldi', 'How much was it?', { metric: 'latest', limit: 1 }],
+  ['My biggest purchase', 'When was that?', { metric: 'largest', limit: 1 }],
+  ['Income last month', 'So what did I save?', { metric: 'net', filter: FEBRUARY }],
   ['Groceries last year', 'Monthly average?', { averageUnit: 'month', filter: { categoryIds: ['groceries'] } }],
 ])('after "%s", reads "%s"', (previousQuestion, question, expected) => {
   const previousQuery = interpretTestQuestion(previousQuestion).query;
@@ -131,6 +133,7 @@ it.each([
   'Gold or bonds?',
   'Am I spending too much on food?',
   'Is my rent outrageous?',
+  'How would you split my paycheck?',
 ])('refuses "%s" with the disclaimer', (question) => {
   expect(interpretTestQuestion(question).reply).toMatchObject({
     kind: 'refusal',

@@ -28,3 +28,7 @@ export function selectRanked<Entry>(ranking: Entry[], rank: number | undefined):
 export function describeRank(superlative: string, rank: number | undefined): string {
   return rank === undefined ? superlative : `${ORDINAL_WORDS[rank - 1] ?? `${rank}th`} ${superlative}`;
 }
+
+export function describeMissingRank(entryCount: number): string {
+  return `There ${entryCount === 1 ? 'is' : 'are'} only ${entryCount} to rank.`;
+}

@@ -29,6 +29,7 @@ it.each([
     'Third biggest category last month',
     'The category with the third highest spending in February 2027 was Transport ($20.00).',
   ],
+  ['Fifth biggest expense last month', 'There are only 3 to rank.'],
   ['Spending at Aldi and Tesco', 'Nothing matched “tesco” in your merchants.'],
   ['My last purchase this year', 'Your latest expense in 2027 was $20.00 at Uber on Feb 20, 2027.'],
   ['Income last month', 'You received $1,000.00 in February 2027.'],

@@ -10,7 +10,7 @@ import {
 import { upperFirst } from 'es-toolkit';
 import { Interval } from 'luxon';
 
-import { describeRank, selectRanked } from '../ranks';
+import { describeMissingRank, describeRank, selectRanked } from '../ranks';
 import type { AnswerContent } from './answer-content';
 import { describeFilter, getTransactionNoun } from './describe-filter';
 import { buildGroupPoints } from './group-points';
@@ -112,7 +112,7 @@ function writeRanking(
   const points = buildGroupPoints(groups, aggregates);
   const [first, ...others] = points;
   if (!first) {
-    return null;
+    return namedGroups.length === 0 ? null : { text: describeMissingRank(namedGroups.length) };
   }
   const superlative = describeRank(query.order === 'ascending' ? 'lowest' : 'highest', query.rank);
   const extreme = `${superlative} ${describeRankedValue(query)}`;

@@ -8,7 +8,7 @@ import {
 } from '@expense-tracker/domain';
 import { compact } from 'es-toolkit';
 
-import { describeRank, selectRanked } from '../ranks';
+import { describeMissingRank, describeRank, selectRanked } from '../ranks';
 import type { AnswerContent } from './answer-content';
 import { describeFilter, getGroupName, getTransactionNoun } from './describe-filter';
 import { getTotalAmount, toPeriodTotals } from './measure';
@@ -62,7 +62,7 @@ export function writeRowAnswer(metric: RowMetric, aggregates: AssistantAggregate
   const points = transactions.map((row) => buildRowPoint(row, aggregates));
   const [firstRow] = transactions;
   if (!firstRow) {
-    return totals.count === 0 ? { text: describeNoMatch(aggregates) } : writeListSummary(aggregates);
+    return { text: totals.count === 0 ? describeNoMatch(aggregates) : describeMissingRank(totals.count) };
   }
   if (metric === 'list') {
     return { ...writeListSummary(aggregates), chart: { style: 'list', points } };

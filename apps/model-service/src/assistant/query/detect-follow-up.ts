@@ -21,7 +21,7 @@ export function isQuestionWithoutScope(terms: readonly Term[]): boolean {
     (term, index) => term.text === 'all' || (hasRole(term, 'latest') && hasRole(terms[index + 1], 'list')),
   );
   const isListRequest = includesRole(terms, 'list') && terms.every((term) => hasRole(term, 'list', 'filler'));
-  const isQuestion = hasRole(terms[0], 'which', 'where', 'when', 'count', 'sum');
+  const isQuestion = hasRole(terms[0], 'which', 'where', 'when', 'count', 'sum') || hasRole(terms.at(-1), 'where');
   return (isQuestion || isListRequest) && !hasScope && !namesWholeHistory;
 }
 

@@ -71,7 +71,8 @@ export function inheritFilter(terms: readonly Term[], previousQuery: AssistantQu
   }
   const shiftedFilter = applyRelativePeriod(terms, previousQuery.filter);
   if (!isDependent) {
-    const keepsPeriod = hasRole(terms[0], 'continuation') || includesRole(terms, 'samePeriod', 'precedingPeriod');
+    const isContinuation = hasRole(terms[0], 'continuation') || terms[0]?.text === 'so';
+    const keepsPeriod = isContinuation || includesRole(terms, 'samePeriod', 'precedingPeriod');
     return keepsPeriod ? { from: shiftedFilter.from, to: shiftedFilter.to } : {};
   }
   // Other metrics leave refunds out without being asked to.

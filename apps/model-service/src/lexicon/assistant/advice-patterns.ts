@@ -32,6 +32,7 @@ export const ADVICE_PATTERNS = [
   String.raw`(?:am i|are we|do i|do we|is|are) (?:\S+ ){1,7}too (?:much|many|little|often|high|low|expensive)`,
   '(?:am i|are we) (?:overpaying|wasting)|(?:cheaper|smarter) to|^(?:rate|judge|critique|evaluate|assess|roast) (?:my|our)',
   '(?:i|we) (?:want|plan|hope|would like) to (?:buy|move|quit)|(?:lease|rent|buy|sell|hold) or (?:lease|buy|sell|hold)',
+  '(?:how|which|where) would you|(?:any|your) thoughts|is too much|(?:can|could) (?:i|we) (?:treat|splurge|justify)',
   // is it wise to; is gold a good investment
   `(?:is|would) (?:it|that|this|now) (?:be )?(?:a )?${JUDGEMENT}`,
   `${JUDGEMENT} (?:idea|investment|time to|way|deal|choice|option|move|buy(?<!best buy))|better (?:to|off)|worth (?:it|\\w+ing)`,
