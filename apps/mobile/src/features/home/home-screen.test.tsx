@@ -47,6 +47,17 @@ describe('Home', () => {
     expect(screen.getByRole('progressbar', { name })).toBeOnTheScreen();
   });
 
+  it('shows a rate that the server corrects after the last sync', async () => {
+    const estimated = buildTransaction({ date: TODAY, amount: '23.80', currency: 'EUR', amountHome: '27.04' });
+    const data = { transactions: [estimated] };
+    await renderApp({ data });
+
+    Object.assign(data, { transactions: [{ ...estimated, amountHome: '25.87' }], cursor: 'next' });
+    await advanceTimers(2500);
+
+    expect(screen.getByLabelText('Expenses: $25.87')).toBeOnTheScreen();
+  });
+
   it('names a category that is over its own budget', async () => {
     const diningBudget = { ...OVERALL_BUDGET, id: 'dining-budget-id', categoryId: 'dining', monthlyAmount: '20.00' };
 

@@ -11,6 +11,7 @@ import { useQuickActions } from '../quick-actions/use-quick-actions';
 import { FirstSyncScreen } from './first-sync-screen';
 import { QueryProvider } from './query-provider';
 import { useStackOptions } from './use-stack-options';
+import { useSyncPolling } from './use-sync-polling';
 import { useSyncTriggers } from './use-sync-triggers';
 
 // Not a native modal, which would cover the sheets and toasts.
@@ -27,6 +28,7 @@ function AccountStack(): ReactNode {
   const { isPasskeyOfferPending } = useStore(useAccount().preferences);
   const isSetupComplete = isOnboarded && !isPasskeyOfferPending;
   useSyncTriggers();
+  useSyncPolling();
   usePurchaseRecovery();
   useQuickActions(isSetupComplete);
   return (
