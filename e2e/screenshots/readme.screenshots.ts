@@ -35,7 +35,7 @@ it('writes the image strip of the README', async () => {
   const analytics = await captureImage(page, 'Housing', 'dark');
 
   await tapControl(page, 'Assistant', 'tab');
-  await askQuestion(page, 'Groceries by month for the last 6 full months');
+  await askQuestion(page, 'Dining by month for the last 6 full months');
   const assistant = await captureImage(page, 'See the');
 
   await scanPhotos(page, getSamplePath('receipt-cafe-linden.jpg'));

@@ -34,8 +34,8 @@ export function BenefitList(): ReactNode {
 export function CompactBenefitList(): ReactNode {
   return (
     <Row style={styles.compactList}>
-      {BENEFITS.map(({ icon, title }) => (
-        <Row key={title} gap="tight">
+      {BENEFITS.map(({ icon, title }, index) => (
+        <Row key={title} gap="tight" style={index % 2 === 0 ? styles.firstColumn : styles.secondColumn}>
           <Icon icon={icon} color="primary" size={16} />
           <Text variant="caption" weight="medium">
             {title}
@@ -46,4 +46,8 @@ export function CompactBenefitList(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ compactList: { flexWrap: 'wrap', columnGap: SPACING.gap, rowGap: SPACING.small } });
+const styles = StyleSheet.create({
+  compactList: { flexWrap: 'wrap', rowGap: SPACING.small },
+  firstColumn: { width: '48%' },
+  secondColumn: { width: '52%' },
+});

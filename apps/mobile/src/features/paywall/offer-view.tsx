@@ -5,7 +5,7 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { type ReactNode, useState } from 'react';
 
 import { NetworkError } from '../../api/network-error';
-import { Banner, Button, Column, Screen, ScreenHeader, Text } from '../../ui';
+import { Banner, Button, Column, Screen, ScreenHeader, Text, useIsCompactLayout } from '../../ui';
 import { PaywallIntro } from './paywall-intro';
 import { PaywallLink, PaywallLinks } from './paywall-links';
 import { PlanOptions, PlanOptionsSkeleton } from './plan-options';
@@ -13,6 +13,7 @@ import { useCheckout } from './use-checkout';
 import { useStorePrices } from './use-store-prices';
 
 export function OfferView(): ReactNode {
+  const isCompact = useIsCompactLayout();
   const [period, setPeriod] = useState<BillingPeriod>('year');
   const { runAction, runningAction, notice } = useCheckout();
   const prices = useStorePrices();
@@ -55,7 +56,7 @@ export function OfferView(): ReactNode {
 
   return (
     <Screen header={<ScreenHeader exit="close" />} footer={footer}>
-      <PaywallIntro firstLine="Let Pro do" secondLine="the typing." />
+      <PaywallIntro isCompact={isCompact} firstLine="Let Pro do" secondLine="the typing." />
     </Screen>
   );
 }

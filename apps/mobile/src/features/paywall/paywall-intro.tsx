@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Badge, Row, SPACING, Text, useIsCompactLayout } from '../../ui';
+import { Badge, Row, SPACING, Text } from '../../ui';
 import { BenefitList, CompactBenefitList } from './benefit-list';
 import { usePlanStatus } from './use-plan-status';
 
-export function PaywallIntro({ firstLine, secondLine }: { firstLine: string; secondLine: string }): ReactNode {
-  const isCompact = useIsCompactLayout();
+type PaywallIntroProps = { firstLine: string; secondLine: string; isCompact?: boolean };
+
+export function PaywallIntro({ firstLine, secondLine, isCompact = false }: PaywallIntroProps): ReactNode {
   const variant = isCompact ? 'subtitle' : 'display';
   return (
     <>

@@ -68,7 +68,7 @@ export function DraftsScreen(): ReactNode {
           action={<Button label="Done" onPress={navigateBack} />}
         />
       ) : (
-        <SettingsSection footnote="These count towards your totals only once you save them.">
+        <SettingsSection footnote="These aren't in your totals until you save them.">
           {batches.map((batch) => (
             <BatchRow key={batch.id} batch={batch} />
           ))}
