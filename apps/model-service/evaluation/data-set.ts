@@ -24,6 +24,6 @@ export function getHashBucket(name: string): number {
 }
 
 /** A third of each data set, fixed by the hash of `name`, is never used for tuning. */
-export function isHeldOut(name: string): boolean {
+export function isValidationFile(name: string): boolean {
   return getHashBucket(name) === 0;
 }

@@ -1,6 +1,6 @@
 import { type DraftFields, ExtractionError, isLowConfidence } from '@expense-tracker/domain';
 
-import { isHeldOut } from './data-set';
+import { isValidationFile } from './data-set';
 import { type DocumentLabel, type FieldScores, SCORED_FIELDS, scoreFields } from './score-fields';
 import { formatDurations, formatShare } from './statistics';
 
@@ -52,8 +52,8 @@ export async function evaluateDocuments(labels: DocumentLabel[], extractFields: 
   }
   const splits = Object.entries({
     all: results,
-    tuning: results.filter(({ label }) => !isHeldOut(label.file)),
-    'held out': results.filter(({ label }) => isHeldOut(label.file)),
+    tuning: results.filter(({ label }) => !isValidationFile(label.file)),
+    validation: results.filter(({ label }) => isValidationFile(label.file)),
   });
   const languages = [...new Set(labels.map(({ language }) => language))].sort();
   printTable(splits, summarizeAccuracy);

@@ -17,7 +17,7 @@ type StatementLabel = { file: string; password?: string; expected: { currency: s
 type FileResult = { label: StatementLabel; extraction: ExtractionResult; matchCount: number; durationMs: number };
 
 /** The third of the statements and CSV files that was not used for tuning. */
-const HELD_OUT_BUCKET = 1;
+const VALIDATION_BUCKET = 1;
 
 function matchesRow({ date, type, isRefund, amount }: DraftFields, expected: ExpectedRow): boolean {
   const isMoneyIn = (type === 'income') !== isRefund;
@@ -99,11 +99,11 @@ export const statementEvaluator: Evaluator = {
     } finally {
       await engine.close();
     }
-    const isHeldOut = ({ label }: FileResult): boolean => getHashBucket(label.file) === HELD_OUT_BUCKET;
+    const isValidationFile = ({ label }: FileResult): boolean => getHashBucket(label.file) === VALIDATION_BUCKET;
     console.table({
       all: summarizeResults(results),
-      tuning: summarizeResults(results.filter((result) => !isHeldOut(result))),
-      'held out': summarizeResults(results.filter(isHeldOut)),
+      tuning: summarizeResults(results.filter((result) => !isValidationFile(result))),
+      validation: summarizeResults(results.filter(isValidationFile)),
     });
     console.log(`Time for each file: ${formatDurations(results.map(({ durationMs }) => durationMs))}`);
   },
