@@ -23,7 +23,7 @@ export function getHashBucket(name: string): number {
   return createHash('sha256').update(name).digest().readUInt8(0) % 3;
 }
 
-/** A third of each data set, fixed by the hash of `name`, is never used for tuning. */
+/** A third of each data set, fixed by the hash of `name`. Tune a change without it, to see whether it generalises. */
 export function isValidationFile(name: string): boolean {
   return getHashBucket(name) === 0;
 }

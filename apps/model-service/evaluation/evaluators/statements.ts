@@ -16,7 +16,7 @@ type ExpectedRow = { date: string | null; alternativeDate?: string; type: string
 type StatementLabel = { file: string; password?: string; expected: { currency: string | null; rows: ExpectedRow[] } };
 type FileResult = { label: StatementLabel; extraction: ExtractionResult; matchCount: number; durationMs: number };
 
-/** The third of the statements and CSV files that was not used for tuning. */
+/** The third of the statements and CSV files that is reported apart from the tuning files. */
 const VALIDATION_BUCKET = 1;
 
 function matchesRow({ date, type, isRefund, amount }: DraftFields, expected: ExpectedRow): boolean {
