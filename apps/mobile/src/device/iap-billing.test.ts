@@ -8,7 +8,7 @@ jest.mock('expo-iap', () => ({
   fetchProducts: jest.fn(),
   finishTransaction: jest.fn(),
   getAvailablePurchases: jest.fn(),
-  initConnection: jest.fn(),
+  initConnection: jest.fn(async () => true),
   purchaseErrorListener: jest.fn(() => ({ remove: jest.fn() })),
   purchaseUpdatedListener: jest.fn(() => ({ remove: jest.fn() })),
   requestPurchase: jest.fn(),
@@ -74,11 +74,24 @@ describe('createIapBilling', () => {
     ['deferred-payment', 'pending'],
     ['already-owned', 'alreadyOwned'],
     ['network-error', 'storeUnavailable'],
+    ['service-error', 'storeUnavailable'],
     ['purchase-error', 'declined'],
   ])('maps the error %s to %s', async (code, status) => {
     emitOnCheckout(Iap.purchaseErrorListener, { code });
 
     expect(await createIapBilling().charge('month', 'profile-id')).toEqual({ status });
+  });
+
+  it('listens for an already delivered transaction during checkout', async () => {
+    await createIapBilling().charge('month', 'profile-id');
+
+    expect(Iap.purchaseUpdatedListener).toHaveBeenCalledWith(expect.any(Function), { dedupeTransactionIOS: false });
+  });
+
+  it('connects to the store for a subscriber', () => {
+    createIapBilling().subscribeToPurchases(jest.fn());
+
+    expect(Iap.initConnection).toHaveBeenCalledTimes(1);
   });
 
   it("does not also pass a checkout's purchase to a subscriber", async () => {

@@ -18,6 +18,7 @@ const RESULTS_BY_ERROR_CODE = new Map<unknown, ChargeResult>([
   [Iap.ErrorCode.NetworkError, { status: 'storeUnavailable' }],
   [Iap.ErrorCode.Pending, { status: 'pending' }],
   [Iap.ErrorCode.ServiceDisconnected, { status: 'storeUnavailable' }],
+  [Iap.ErrorCode.ServiceError, { status: 'storeUnavailable' }],
   [Iap.ErrorCode.ServiceTimeout, { status: 'storeUnavailable' }],
   [Iap.ErrorCode.UserCancelled, { status: 'canceled' }],
 ]);
@@ -77,7 +78,11 @@ async function runCheckout(period: BillingPeriod, profileId: string): Promise<Ch
     function handleError(error: unknown): void {
       resolve(RESULTS_BY_ERROR_CODE.get((error as Iap.PurchaseError).code) ?? { status: 'declined' });
     }
-    listeners.push(Iap.purchaseUpdatedListener(handlePurchase), Iap.purchaseErrorListener(handleError));
+    listeners.push(
+      // A repeated checkout on iOS yields the same transaction, whose event the library drops by default.
+      Iap.purchaseUpdatedListener(handlePurchase, { dedupeTransactionIOS: false }),
+      Iap.purchaseErrorListener(handleError),
+    );
     Iap.requestPurchase({ type: 'subs', request }).catch(handleError);
   });
   listeners.forEach((listener) => listener.remove());
@@ -120,6 +125,8 @@ export function createIapBilling(): Billing {
           listener(purchase);
         }
       });
+      // The library emits no event before it is connected.
+      Iap.initConnection().catch((error: unknown) => console.warn('The store connection failed', error));
       return () => subscription.remove();
     },
 
