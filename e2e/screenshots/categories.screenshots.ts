@@ -1,6 +1,6 @@
 import { it } from 'vitest';
 
-import { findInput, openAppAsUser, tapControl } from '../support/actions';
+import { findControl, findInput, openAppAsUser, tapControl } from '../support/actions';
 import { startBackend } from '../support/backend';
 import { openAppWithDemoData } from '../support/demo-user';
 import { createStateRecorder } from './capture';
@@ -22,6 +22,9 @@ it('captures the categories', async () => {
   await tapControl(page, 'Save');
   await captureState(page, 'duplicate-name');
   await findInput(page, 'Name').fill('Pets');
+  await findControl(page, 'Close sheet').click({ position: { x: 20, y: 20 } });
+  await captureState(page, 'unsaved-changes', 'Leave without saving?');
+  await tapControl(page, 'Keep editing');
   await tapControl(page, 'Save');
 
   await tapControl(page, /^Dining/);

@@ -1,19 +1,35 @@
 import { BottomSheetBackdrop, type BottomSheetBackdropProps, BottomSheetModal } from '@gorhom/bottom-sheet';
-import { type ReactNode, useEffect, useRef } from 'react';
+import { type ReactNode, useCallback, useEffect, useRef } from 'react';
 import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useHiddenUnderlay } from './sheet-underlay';
 import { applyOpacity, PaletteContext, SPACING, useColors, usePaletteName } from './theme';
 
 export type SheetControl = { isOpen: boolean; onClose: () => void };
 
-type SheetModalProps = SheetControl & { isFullHeight?: boolean; maxHeight?: number; children: ReactNode };
+export type SheetDismissal = SheetControl & {
+  /** When set, a swipe cannot close the sheet, and the backdrop and back button call this instead of closing it. */
+  onDismissAttempt?: () => void;
+};
+
+type SheetModalProps = SheetDismissal & { isFullHeight?: boolean; maxHeight?: number; children: ReactNode };
 
 const FULL_HEIGHT_SNAP_POINTS = ['100%'];
+const OPEN_SNAP_INDEX = 0;
 const SHEET_ANIMATION = { duration: 250 };
 
-function Backdrop(props: BottomSheetBackdropProps): ReactNode {
-  return <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} accessibilityLabel="Close sheet" />;
+function Backdrop(props: BottomSheetBackdropProps & { onPress?: () => void }): ReactNode {
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={OPEN_SNAP_INDEX}
+      disappearsOnIndex={-1}
+      // With "none", the library would not call `onPress`.
+      pressBehavior={props.onPress ? OPEN_SNAP_INDEX : 'close'}
+      accessibilityLabel="Close sheet"
+    />
+  );
 }
 
 /** Keeps VoiceOver inside the sheet. A modal view hides only its siblings, and this one is a sibling of the screens. */
@@ -40,14 +56,26 @@ export function useAndroidBack({ isOpen, onClose }: SheetControl): void {
 }
 
 /** A declarative bottom sheet. Its contents render in a portal, outside the contexts of the screen that opens it. */
-export function SheetModal({ isOpen, onClose, isFullHeight = false, maxHeight, children }: SheetModalProps): ReactNode {
+export function SheetModal({
+  isOpen,
+  onClose,
+  onDismissAttempt,
+  isFullHeight = false,
+  maxHeight,
+  children,
+}: SheetModalProps): ReactNode {
   const colors = useColors();
   const paletteName = usePaletteName();
   const { top } = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
   // The library never presents a modal again once it has been dismissed while closed.
   const isPresentedRef = useRef(false);
-  useAndroidBack({ isOpen, onClose });
+  const renderBackdrop = useCallback(
+    (props: BottomSheetBackdropProps) => <Backdrop {...props} onPress={onDismissAttempt} />,
+    [onDismissAttempt],
+  );
+  useAndroidBack({ isOpen, onClose: onDismissAttempt ?? onClose });
+  useHiddenUnderlay(isOpen);
 
   useEffect(() => {
     if (isOpen) {
@@ -75,10 +103,11 @@ export function SheetModal({ isOpen, onClose, isFullHeight = false, maxHeight, c
       accessibilityRole="none"
       accessibilityLabel={null}
       animationConfigs={SHEET_ANIMATION}
-      backdropComponent={Backdrop}
+      backdropComponent={renderBackdrop}
       backgroundStyle={[styles.background, { backgroundColor: colors.background, borderColor: colors.border }]}
       containerComponent={ModalContainer}
       enableDynamicSizing={!isFullHeight}
+      enablePanDownToClose={!onDismissAttempt}
       handleIndicatorStyle={[styles.handle, { backgroundColor: applyOpacity(colors.textSecondary, 0.3) }]}
       maxDynamicContentSize={maxHeight}
       onDismiss={handleDismiss}

@@ -6,11 +6,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Column, Row } from './layout';
 import { useBottomPadding } from './screen';
-import { type SheetControl, SheetModal } from './sheet-modal';
+import { type SheetControl, type SheetDismissal, SheetModal } from './sheet-modal';
 import { Text } from './text';
 import { SPACING } from './theme';
 
-type SheetProps = SheetControl & { title: string; action?: ReactNode; children: ReactNode };
+type SheetProps = SheetDismissal & { title: string; action?: ReactNode; children: ReactNode };
 
 /** Holds whether a sheet is open. Spread `control` into the sheet. */
 export function useSheet(): { openSheet: () => void; control: SheetControl } {
@@ -23,6 +23,7 @@ function SheetContent({
   action,
   isOpen,
   onClose,
+  onDismissAttempt,
   isFlexible,
   children,
 }: SheetProps & { isFlexible?: boolean }): ReactNode {
@@ -33,7 +34,7 @@ function SheetContent({
       role="dialog"
       aria-modal
       aria-label={title}
-      onAccessibilityEscape={onClose}
+      onAccessibilityEscape={onDismissAttempt ?? onClose}
       gap="gap"
       isFlexible={isFlexible}
       style={[styles.content, { paddingBottom }, !isOpen && styles.closing]}
@@ -54,7 +55,7 @@ export function Sheet(props: SheetProps): ReactNode {
   // Less than the full height, because the library does not move a sheet to position 0 when the window is resized.
   const maxHeight = useWindowDimensions().height - useSafeAreaInsets().top - SPACING.margin;
   return (
-    <SheetModal maxHeight={maxHeight} isOpen={props.isOpen} onClose={props.onClose}>
+    <SheetModal {...props} maxHeight={maxHeight}>
       <BottomSheetScrollView keyboardShouldPersistTaps="handled" showsVerticalScrollIndicator={false}>
         <SheetContent {...props} />
       </BottomSheetScrollView>
@@ -65,7 +66,7 @@ export function Sheet(props: SheetProps): ReactNode {
 /** A full-height sheet whose children bring their own virtualised list. */
 export function ListSheet(props: SheetProps): ReactNode {
   return (
-    <SheetModal isFullHeight isOpen={props.isOpen} onClose={props.onClose}>
+    <SheetModal {...props} isFullHeight>
       <SheetContent isFlexible {...props} />
     </SheetModal>
   );

@@ -3,6 +3,19 @@ import { type NavigationAction, usePreventRemove } from 'expo-router/react-navig
 import { type ReactNode, useState } from 'react';
 
 import { ConfirmSheet } from './confirm-sheet';
+import type { SheetControl } from './sheet-modal';
+
+export function UnsavedChangesSheet(props: SheetControl & { onConfirm: () => void }): ReactNode {
+  return (
+    <ConfirmSheet
+      {...props}
+      title="Leave without saving?"
+      message="What you entered here will be lost."
+      confirmLabel="Leave"
+      cancelLabel="Keep editing"
+    />
+  );
+}
 
 /** Asks before the screen is left, by any button or gesture, while `hasChanges` is true. */
 export function UnsavedChangesGuard({ hasChanges }: { hasChanges: boolean }): ReactNode {
@@ -17,13 +30,9 @@ export function UnsavedChangesGuard({ hasChanges }: { hasChanges: boolean }): Re
   }
 
   return (
-    <ConfirmSheet
+    <UnsavedChangesSheet
       isOpen={blockedAction !== null}
       onClose={() => setBlockedAction(null)}
-      title="Leave without saving?"
-      message="What you entered here will be lost."
-      confirmLabel="Leave"
-      cancelLabel="Keep editing"
       onConfirm={leaveScreen}
     />
   );

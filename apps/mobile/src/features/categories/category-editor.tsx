@@ -12,7 +12,7 @@ import type { ReactNode } from 'react';
 import { useController, useForm, useWatch } from 'react-hook-form';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
-import { playSuccessHaptic, Sheet, TextField, tryWrite } from '../../ui';
+import { FormSheet, playSuccessHaptic, TextField, tryWrite, useFormSheetGuard } from '../../ui';
 import { useAccount, useReplicaView } from '../account/use-account';
 import { ColorPicker, IconPicker } from './appearance-pickers';
 import { CategoryDeletionSheet } from './category-deletion-sheet';
@@ -32,6 +32,7 @@ function CategoryForm({ category, isNew, onDone, onDelete }: CategoryFormProps):
   const form = useForm<CategoryFields>({ defaultValues, resolver: yupResolver(categorySchema) });
   const { field, fieldState } = useController({ control: form.control, name: 'name' });
   const [color, icon] = useWatch({ control: form.control, name: ['color', 'icon'] });
+  useFormSheetGuard(form.formState.isDirty);
 
   function saveCategory(fields: CategoryFields): void {
     if (findDuplicateCategory(categories, { ...fields, id })) {
@@ -63,8 +64,14 @@ function CategoryForm({ category, isNew, onDone, onDelete }: CategoryFormProps):
       {/* With the pickers, the keyboard would cover Save. */}
       {!isKeyboardVisible && (
         <>
-          <ColorPicker selectedColor={color} onSelect={(value) => form.setValue('color', value)} />
-          <IconPicker selected={{ color, icon }} onSelect={(value) => form.setValue('icon', value)} />
+          <ColorPicker
+            selectedColor={color}
+            onSelect={(value) => form.setValue('color', value, { shouldDirty: true })}
+          />
+          <IconPicker
+            selected={{ color, icon }}
+            onSelect={(value) => form.setValue('icon', value, { shouldDirty: true })}
+          />
         </>
       )}
       <EditorButtons
@@ -84,7 +91,7 @@ export function CategoryEditor({ editor, countUsage }: CategoryEditorProps): Rea
   const isNew = category.name === '';
   return (
     <>
-      <Sheet title={isNew ? `New ${category.kind} category` : 'Edit category'} {...formControl}>
+      <FormSheet title={isNew ? `New ${category.kind} category` : 'Edit category'} {...formControl}>
         <CategoryForm
           key={category.id}
           category={category}
@@ -92,7 +99,7 @@ export function CategoryEditor({ editor, countUsage }: CategoryEditorProps): Rea
           onDone={formControl.onClose}
           onDelete={openDeletion}
         />
-      </Sheet>
+      </FormSheet>
       {!isFallbackCategory(category) && (
         <CategoryDeletionSheet
           key={category.id}

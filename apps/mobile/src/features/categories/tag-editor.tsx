@@ -9,7 +9,15 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import type { ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 
-import { ConfirmSheet, playSuccessHaptic, Sheet, TextField, tryWrite, useFormatters } from '../../ui';
+import {
+  ConfirmSheet,
+  FormSheet,
+  playSuccessHaptic,
+  TextField,
+  tryWrite,
+  useFormatters,
+  useFormSheetGuard,
+} from '../../ui';
 import { useAccount, useReplicaView } from '../account/use-account';
 import { EditorButtons } from './editor-buttons';
 import type { Editor } from './use-editor';
@@ -23,6 +31,7 @@ function TagForm({ tag, isNew, onDone, onDelete }: TagFormProps): ReactNode {
   const { tags } = useReplicaView();
   const form = useForm({ defaultValues: { name: tag.name }, resolver: yupResolver(tagSchema) });
   const { field, fieldState } = useController({ control: form.control, name: 'name' });
+  useFormSheetGuard(fieldState.isDirty);
 
   function saveTag({ name }: Pick<Tag, 'name'>): void {
     const payload = { id: tag.id, name };
@@ -68,9 +77,9 @@ export function TagEditor({ editor, countUsage }: TagEditorProps): ReactNode {
   const deleteTag = (): void => syncClient.enqueueMutations({ type: 'deleteTag', payload: { id: tag.id } });
   return (
     <>
-      <Sheet title={isNew ? 'New tag' : 'Edit tag'} {...formControl}>
+      <FormSheet title={isNew ? 'New tag' : 'Edit tag'} {...formControl}>
         <TagForm key={tag.id} tag={tag} isNew={isNew} onDone={formControl.onClose} onDelete={openDeletion} />
-      </Sheet>
+      </FormSheet>
       <ConfirmSheet
         {...deletionControl}
         title={`Delete “${tag.name}”?`}

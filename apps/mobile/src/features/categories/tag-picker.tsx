@@ -3,7 +3,7 @@ import { compact, uniqBy, xorBy } from 'es-toolkit';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
 
-import { Button, Chip, ChipGroup, Icon, TextField } from '../../ui';
+import { Button, Chip, ChipGroup, Icon, TextField, useFormSheetGuard } from '../../ui';
 import { useReplicaView } from '../account/use-account';
 
 type TagPickerProps = {
@@ -24,6 +24,7 @@ export function TagPicker({ selectedNames, doneLabel = 'Done', onChange, onDone 
   const matchingNames = names.filter((name) => normalizeText(name).includes(normalizeText(typedName)));
   const selectedAndTypedNames = uniqBy(compact([...selectedNames, typedName]), getNameKey);
   const isNewName = typedName !== '' && !names.some((name) => getNameKey(name) === getNameKey(typedName));
+  useFormSheetGuard(typedName !== '');
 
   function toggleName(name: string): void {
     onChange(xorBy(selectedNames, [name], getNameKey));

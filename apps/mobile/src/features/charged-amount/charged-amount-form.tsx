@@ -16,6 +16,7 @@ import {
   Text,
   tryWrite,
   useFormatters,
+  useFormSheetGuard,
 } from '../../ui';
 import { useAccount, useReplicaView } from '../account/use-account';
 import { ChargedAmountField } from '../transaction-form/charged-amount-field';
@@ -38,6 +39,7 @@ export function ChargedAmountForm({ transaction, onSaved }: ChargedAmountFormPro
   const chargedAmount = parseValidAmount(text, homeCurrency, decimalSeparator);
   const isComparable = chargedCurrency === homeCurrency && chargedAmount !== null && Number(chargedAmount) > 0;
   const originalAmount = formatOriginalAmount(original.amount, original.currency);
+  useFormSheetGuard(form.formState.dirtyFields.chargedAmount === true);
 
   function saveCharge(fields: SubmittedFields): void {
     editTransaction(syncClient, original, resolveTags(syncClient, fields));

@@ -2,7 +2,7 @@ import { isMoneyIn, toMinorUnits } from '@expense-tracker/domain';
 import type { ReactNode } from 'react';
 
 import type { LocalTransaction } from '../../sync/transaction-overlay';
-import { PickerRow, Sheet, useFormatters, useSheet } from '../../ui';
+import { FormSheet, PickerRow, useFormatters, useSheet } from '../../ui';
 import { useReplicaView } from '../account/use-account';
 import { getChargeLabel } from '../transaction-form/charge-texts';
 import { ChargedAmountForm } from './charged-amount-form';
@@ -21,9 +21,9 @@ export function ChargedAmountRow({ transaction }: { transaction: LocalTransactio
   return (
     <>
       <PickerRow label={getChargeLabel(transaction)} value={value} onPress={openSheet} />
-      <Sheet title={isMoneyIn(transaction) ? 'Amount received' : 'Amount charged'} {...control}>
+      <FormSheet title={isMoneyIn(transaction) ? 'Amount received' : 'Amount charged'} {...control}>
         <ChargedAmountForm transaction={transaction} onSaved={control.onClose} />
-      </Sheet>
+      </FormSheet>
     </>
   );
 }

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 
 import { getErrorMessage } from '../../api/network-error';
-import { Button, Sheet, type SheetControl, TextField } from '../../ui';
+import { Button, FormSheet, type SheetControl, TextField, useFormSheetGuard } from '../../ui';
 import { saveProfile } from '../account/save-profile';
 import { useAccount, useReplicaView } from '../account/use-account';
 
@@ -19,6 +19,7 @@ function BusinessNameForm({ onSaved }: { onSaved: () => void }): ReactNode {
     defaultValues: { businessName },
   });
   const { field, fieldState } = useController({ control, name: 'businessName' });
+  useFormSheetGuard(fieldState.isDirty);
   const update = useMutation({
     mutationFn: (values: ProfileUpdate) => saveProfile(account, values),
     onSuccess: onSaved,
@@ -44,8 +45,8 @@ function BusinessNameForm({ onSaved }: { onSaved: () => void }): ReactNode {
 
 export function BusinessNameSheet(control: SheetControl): ReactNode {
   return (
-    <Sheet title="Business name" {...control}>
+    <FormSheet title="Business name" {...control}>
       <BusinessNameForm onSaved={control.onClose} />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -3,6 +3,7 @@ import { type NativeStackNavigationOptions, Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
+import { SheetUnderlay } from '../../ui';
 import { AccountContext, useAccount, useReplicaView } from '../account/use-account';
 import { useSessionManager } from '../account/use-session';
 import { AppLockGate } from '../app-lock/app-lock-gate';
@@ -63,7 +64,9 @@ export function AccountLayout(): ReactNode {
       <QueryProvider>
         <AppLockGate>
           <BottomSheetModalProvider>
-            <AccountStack />
+            <SheetUnderlay>
+              <AccountStack />
+            </SheetUnderlay>
           </BottomSheetModalProvider>
         </AppLockGate>
       </QueryProvider>

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 
-import { PickerRow, Sheet, useSheet } from '../../ui';
+import { FormSheet, PickerRow, useSheet } from '../../ui';
 import { TagPicker } from '../categories/tag-picker';
 import type { FieldProps } from './transaction-form';
 
@@ -11,9 +11,9 @@ export function TagsField({ form }: FieldProps): ReactNode {
   return (
     <>
       <PickerRow label="Tags" value={field.value.join(', ') || 'None'} onPress={openSheet} />
-      <Sheet title="Tags" {...control}>
+      <FormSheet title="Tags" {...control}>
         <TagPicker selectedNames={field.value} onChange={field.onChange} onDone={control.onClose} />
-      </Sheet>
+      </FormSheet>
     </>
   );
 }

@@ -3,7 +3,7 @@ import Shapes from 'lucide-react-native/icons/shapes';
 import Tag from 'lucide-react-native/icons/tag';
 import type { ReactNode } from 'react';
 
-import { Chip, Icon, Sheet, useFormatters, useSheet } from '../../../ui';
+import { Chip, FormSheet, Icon, useFormatters, useSheet } from '../../../ui';
 import { useReplicaView } from '../../account/use-account';
 import { BulkTagPicker } from '../../categories/bulk-tag-picker';
 import { CategorySheet } from '../../categories/category-sheet';
@@ -58,9 +58,9 @@ export function BulkEditChips({ selectedRows, actions }: BulkEditProps): ReactNo
         categories={categories.filter(({ kind }) => selectedTypes.includes(kind))}
         onSelect={categorizeRows}
       />
-      <Sheet title={`Tag ${countLabel}`} {...tagSheet.control}>
+      <FormSheet title={`Tag ${countLabel}`} {...tagSheet.control}>
         <BulkTagPicker listSharedNames={() => listSharedTagNames(selectedRows)} onApply={tagRows} />
-      </Sheet>
+      </FormSheet>
     </>
   );
 }

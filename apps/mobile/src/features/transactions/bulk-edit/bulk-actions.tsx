@@ -8,10 +8,10 @@ import { StyleSheet } from 'react-native';
 
 import {
   ConfirmSheet,
+  FormSheet,
   Icon,
   RADII,
   Row,
-  Sheet,
   SIZES,
   SPACING,
   Text,
@@ -74,9 +74,9 @@ export function BulkActions({ selection, paddingBottom }: BulkActionsProps): Rea
       <ActionButton icon={Tag} label="Tag" isDisabled={isDisabled} onPress={tagSheet.openSheet} />
       <ActionButton icon={Shapes} label="Categorise" isDisabled={isDisabled} onPress={categorySheet.openSheet} />
       <ActionButton icon={Trash} label="Delete" tone="danger" isDisabled={isDisabled} onPress={deleteSheet.openSheet} />
-      <Sheet title={`Tag ${countLabel}`} {...tagSheet.control}>
+      <FormSheet title={`Tag ${countLabel}`} {...tagSheet.control}>
         <BulkTagPicker listSharedNames={listSharedTagNames} onApply={tagSelection} />
-      </Sheet>
+      </FormSheet>
       <CategorySheet
         {...categorySheet.control}
         title="Move to category"
