@@ -1,9 +1,24 @@
 import { it } from 'vitest';
 
-import { chooseFiles, findInput, getSamplePath, openAddOption, tapControl, typeOnKeypad } from '../support/actions';
+import {
+  chooseFiles,
+  findInput,
+  getSamplePath,
+  openAddOption,
+  openAppAsUser,
+  tapControl,
+  typeOnKeypad,
+} from '../support/actions';
 import { startBackend } from '../support/backend';
 import { openAppWithDemoData } from '../support/demo-user';
 import { createStateRecorder } from './capture';
+
+const TAX_ERROR_STATES = [
+  ['non-numeric-tax', '19%', 'Enter a number'],
+  ['negative-tax', '-2', "can't be negative"],
+  ['tax-decimals-error', '1.2345', 'USD has at most 2 decimals'],
+  ['tax-digits-error', '1234567890123456', /Use at most \d+ digits/],
+];
 
 const backend = await startBackend();
 const captureState = createStateRecorder('entry');
@@ -38,6 +53,27 @@ it('captures an expense', async () => {
   await chooseFiles(page, 'Choose from gallery', getSamplePath('receipt-cafe-linden.jpg'));
   await tapControl(page, 'Change attachment');
   await captureState(page, 'with-photo');
+});
+
+it('captures the validation errors', async () => {
+  const { page } = await openAppAsUser(backend);
+  await openAddOption(page, 'Manual');
+  await typeOnKeypad(page, '0');
+  await tapControl(page, 'Save expense');
+  await captureState(page, 'zero-amount', 'Enter an amount above zero');
+
+  await typeOnKeypad(page, '20');
+  await tapControl(page, /^Tax, tags and note/);
+  await findInput(page, 'Note').fill('Team lunch. '.repeat(50));
+  await tapControl(page, 'Done');
+  await tapControl(page, 'Save expense');
+  await captureState(page, 'long-note', 'Use at most 500 characters');
+
+  await findInput(page, 'Note').fill('');
+  for (const [stateName, taxText, expectedError] of TAX_ERROR_STATES) {
+    await findInput(page, 'Tax').fill(taxText);
+    await captureState(page, stateName, expectedError);
+  }
 });
 
 it('captures an edit', async () => {
