@@ -75,6 +75,6 @@ const styles = StyleSheet.create({
     borderRadius: RADII.pill,
   },
   compact: { minHeight: SIZES.touchTarget, paddingHorizontal: SPACING.margin },
-  flexible: { flex: 1 },
+  flexible: { flex: 1, paddingHorizontal: SPACING.margin },
   disabled: { opacity: 0.4 },
 });

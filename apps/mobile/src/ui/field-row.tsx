@@ -12,6 +12,7 @@ import { TextInput, type TextInputProps } from './text-input';
 import { SIZES, SPACING, useColors } from './theme';
 import { Touchable } from './touchable';
 import { FONT_FAMILIES } from './typography';
+import { useIsTextLarge } from './use-is-text-large';
 
 /** How Review marks a field that the user has not changed yet. */
 export type FieldMark = 'uncertain' | 'missing';
@@ -46,7 +47,7 @@ export function FieldFrame({ mark, error, children }: FieldFrameProps): ReactNod
     <View style={[styles.frame, mark && { backgroundColor: colors[MARK_BACKGROUNDS[mark]] }]}>
       {children}
       {error !== undefined && (
-        <Column style={styles.error}>
+        <Column style={styles.message}>
           <FieldError message={error} />
         </Column>
       )}
@@ -55,16 +56,22 @@ export function FieldFrame({ mark, error, children }: FieldFrameProps): ReactNod
 }
 
 function FieldRow({ label, mark, error, children }: FieldRowProps): ReactNode {
+  const isTextLarge = useIsTextLarge();
   return (
     <FieldFrame mark={mark} error={error}>
       <Row gap="small" style={styles.row}>
         <Text variant="secondary" color="textSecondary" style={styles.label}>
           {label}
         </Text>
-        {mark === 'uncertain' && <UncertaintyNotice />}
+        {mark === 'uncertain' && !isTextLarge && <UncertaintyNotice />}
         {mark === 'missing' && <Icon icon={CircleAlert} color="danger" size={15} />}
         {children}
       </Row>
+      {mark === 'uncertain' && isTextLarge && (
+        <Column style={styles.message}>
+          <UncertaintyNotice />
+        </Column>
+      )}
     </FieldFrame>
   );
 }
@@ -90,6 +97,7 @@ export function InputRow({ mark, error, unit, ...inputProps }: InputRowProps): R
 
 export function PickerRow({ accessibilityLabel, value, leading, onPress, ...rowProps }: PickerRowProps): ReactNode {
   const { label, mark } = rowProps;
+  const maxLineCount = useIsTextLarge() ? 2 : 1;
   return (
     <Touchable
       aria-label={`${accessibilityLabel ?? label}: ${value}${mark === 'uncertain' ? '. Check this' : ''}`}
@@ -98,7 +106,7 @@ export function PickerRow({ accessibilityLabel, value, leading, onPress, ...rowP
       <FieldRow {...rowProps}>
         <Row gap="small" justify="flex-end" isFlexible>
           {leading}
-          <Text weight="medium" color={mark === 'missing' ? 'danger' : 'text'} numberOfLines={1}>
+          <Text weight="medium" color={mark === 'missing' ? 'danger' : 'text'} numberOfLines={maxLineCount}>
             {value}
           </Text>
           <Chevron />
@@ -113,5 +121,5 @@ const styles = StyleSheet.create({
   row: { minHeight: SIZES.fieldRow - 2 },
   label: { flexShrink: 0 },
   input: { flex: 1, fontFamily: FONT_FAMILIES.medium, textAlign: 'right' },
-  error: { paddingBottom: SPACING.gap },
+  message: { paddingBottom: SPACING.gap },
 });

@@ -8,11 +8,12 @@ import { Column } from './layout';
 import { Text } from './text';
 import { type ColorName, SIZES, SPACING } from './theme';
 import { Touchable } from './touchable';
+import { useIsTextLarge } from './use-is-text-large';
 
 type ListRowProps = Omit<PressableProps, 'style' | 'children'> & {
   title: string;
   titleColor?: ColorName;
-  /** A string is shown as one line of secondary text. */
+  /** A string is shown as secondary text. */
   subtitle?: ReactNode;
   leading?: ReactNode;
   trailing?: ReactNode;
@@ -29,16 +30,21 @@ export function ListRow({
   ...pressableProps
 }: ListRowProps): ReactNode {
   const hasSubtitle = subtitle !== undefined;
+  const maxLineCount = useIsTextLarge() ? 2 : 1;
   const style = [styles.row, hasSubtitle && styles.twoLineRow];
   const content = (
     <>
       {leading}
       <Column isFlexible>
-        <Text weight={hasSubtitle ? 'semibold' : 'regular'} color={titleColor} numberOfLines={hasSubtitle ? 1 : 2}>
+        <Text
+          weight={hasSubtitle ? 'semibold' : 'regular'}
+          color={titleColor}
+          numberOfLines={hasSubtitle ? maxLineCount : 2}
+        >
           {title}
         </Text>
         {typeof subtitle === 'string' ? (
-          <Text variant="caption" color="textSecondary" numberOfLines={1}>
+          <Text variant="caption" color="textSecondary" numberOfLines={maxLineCount}>
             {subtitle}
           </Text>
         ) : (

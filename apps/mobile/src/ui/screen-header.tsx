@@ -20,6 +20,9 @@ type ScreenHeaderProps = {
 
 type TabHeaderProps = { title: ReactNode; action?: ReactNode };
 
+// A title shares its line with buttons, so a larger one would be truncated.
+const MAX_TITLE_SCALE = 1.25;
+
 const EXIT_BUTTONS = { back: { icon: ChevronLeft, label: 'Back' }, close: { icon: X, label: 'Close' } };
 
 export function ScreenHeader({ title, exit = 'back', onExit = navigateBack, action }: ScreenHeaderProps): ReactNode {
@@ -28,7 +31,7 @@ export function ScreenHeader({ title, exit = 'back', onExit = navigateBack, acti
       <IconButton {...EXIT_BUTTONS[exit]} onPress={onExit} />
       <Column isFlexible align="center">
         {typeof title === 'string' ? (
-          <Text role="heading" variant="heading" numberOfLines={1}>
+          <Text role="heading" variant="heading" numberOfLines={1} maxFontSizeMultiplier={MAX_TITLE_SCALE}>
             {title}
           </Text>
         ) : (
@@ -45,7 +48,13 @@ export function TabHeader({ title, action }: TabHeaderProps): ReactNode {
   return (
     <Row gap="small" justify="space-between" style={[styles.header, styles.tabHeader]}>
       {typeof title === 'string' ? (
-        <Text role="heading" variant="title" numberOfLines={1}>
+        <Text
+          role="heading"
+          variant="title"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          maxFontSizeMultiplier={MAX_TITLE_SCALE}
+        >
           {title}
         </Text>
       ) : (

@@ -8,17 +8,19 @@ import { Row } from './layout';
 import { TextInput } from './text-input';
 import { RADII, SIZES, SPACING, useColors } from './theme';
 import { Touchable } from './touchable';
+import { useIsTextLarge } from './use-is-text-large';
 
 type SearchFieldProps = { label: string; value: string; onChangeText: (text: string) => void };
 
 export function SearchField({ label, value, onChangeText }: SearchFieldProps): ReactNode {
   const colors = useColors();
+  const placeholder = useIsTextLarge() ? 'Search' : label;
   return (
     <Row gap="small" style={[styles.field, { backgroundColor: colors.surface }]}>
       <Icon icon={Search} color="textSecondary" size={18} />
       <TextInput
         label={label}
-        placeholder={label}
+        placeholder={placeholder}
         value={value}
         onChangeText={onChangeText}
         autoCapitalize="none"

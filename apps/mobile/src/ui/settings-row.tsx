@@ -1,12 +1,13 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ActivityIndicator } from 'react-native';
 
 import { Icon } from './icon';
 import { Chevron, ListRow } from './list-row';
 import { ProBadge } from './pro-badge';
 import { Text } from './text';
 import { useColors } from './theme';
+import { useIsTextLarge } from './use-is-text-large';
 
 type SettingsRowProps = {
   icon: LucideIcon;
@@ -29,11 +30,12 @@ export function SettingsRow({
   onPress,
 }: SettingsRowProps): ReactNode {
   const colors = useColors();
+  const maxValueWidth = useIsTextLarge() ? '30%' : '45%';
   const indicator = isLoading ? <ActivityIndicator color={colors.textSecondary} /> : kind === 'link' && <Chevron />;
   const trailing = (
     <>
       {value !== undefined && (
-        <Text variant="secondary" color="textSecondary" numberOfLines={1} style={styles.value}>
+        <Text variant="secondary" color="textSecondary" numberOfLines={1} style={{ maxWidth: maxValueWidth }}>
           {value}
         </Text>
       )}
@@ -53,5 +55,3 @@ export function SettingsRow({
     />
   );
 }
-
-const styles = StyleSheet.create({ value: { maxWidth: '45%' } });

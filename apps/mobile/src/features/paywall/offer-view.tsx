@@ -3,9 +3,10 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { type ReactNode, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { NetworkError } from '../../api/network-error';
-import { Banner, Button, Column, Screen, ScreenHeader, Text, useIsCompactLayout } from '../../ui';
+import { Banner, Button, Column, Screen, ScreenHeader, Text, useIsCompactLayout, useIsTextLarge } from '../../ui';
 import { PaywallIntro } from './paywall-intro';
 import { PaywallLink, PaywallLinks } from './paywall-links';
 import { PlanOptions, PlanOptionsSkeleton } from './plan-options';
@@ -14,6 +15,7 @@ import { useStorePrices } from './use-store-prices';
 
 export function OfferView(): ReactNode {
   const isCompact = useIsCompactLayout();
+  const isTextLarge = useIsTextLarge();
   const [period, setPeriod] = useState<BillingPeriod>('year');
   const { runAction, runningAction, notice } = useCheckout();
   const prices = useStorePrices();
@@ -21,7 +23,7 @@ export function OfferView(): ReactNode {
   const priceErrorMessage =
     prices.error instanceof NetworkError ? 'Needs connection' : "The store isn't available right now";
 
-  const footer = (
+  const purchaseControls = (
     <>
       {notice && <Banner icon={CircleAlert} {...notice} />}
       {prices.isPending && <PlanOptionsSkeleton />}
@@ -54,9 +56,17 @@ export function OfferView(): ReactNode {
     </>
   );
 
+  // With large text the controls scroll, because they can be taller than a small screen.
   return (
-    <Screen header={<ScreenHeader exit="close" />} footer={footer}>
-      <PaywallIntro isCompact={isCompact} firstLine="Let Pro do" secondLine="the typing." />
+    <Screen header={<ScreenHeader exit="close" />} footer={!isTextLarge && purchaseControls}>
+      <PaywallIntro isCompact={isCompact || isTextLarge} firstLine="Let Pro do" secondLine="the typing." />
+      {isTextLarge && (
+        <Column gap="gap" style={styles.scrollingControls}>
+          {purchaseControls}
+        </Column>
+      )}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ scrollingControls: { marginTop: 'auto' } });

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Row, SIZES, Skeleton, Text, Touchable, useFormatters } from '../../ui';
+import { Row, SIZES, Skeleton, Text, Touchable, useFormatters, useIsTextLarge } from '../../ui';
 import type { TransactionQuery } from '../history/transaction-query';
 import type { Selection } from './bulk-edit/use-selection';
 
@@ -19,6 +19,8 @@ function getSelectionAction({ query, selection }: ListSummaryProps): { label: st
 /** The count and total of the matching transactions, beside the button that selects them. */
 export function ListSummary({ query, selection }: ListSummaryProps): ReactNode {
   const { formatCount, formatMoney } = useFormatters();
+  // An automatic line break would separate the total from its sign.
+  const separator = useIsTextLarge() ? '\n' : ' · ';
   const { isComplete, net, transactions, view } = query;
   if (!isComplete) {
     return (
@@ -36,7 +38,7 @@ export function ListSummary({ query, selection }: ListSummaryProps): ReactNode {
   return (
     <Row gap="small" justify="space-between" style={styles.summary}>
       <Text aria-live="polite" variant="caption" color="textSecondary">
-        {`${formatCount(transactions.length, 'transaction')} · Net ${total}`}
+        {`${formatCount(transactions.length, 'transaction')}${separator}Net ${total}`}
       </Text>
       <Touchable onPress={action.onPress} style={styles.action}>
         <Text variant="label" weight="semibold" color="primary" align="right">

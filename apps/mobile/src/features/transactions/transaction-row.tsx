@@ -20,6 +20,7 @@ import {
   SPACING,
   Text,
   useFormatters,
+  useIsTextLarge,
 } from '../../ui';
 import { useReplicaView } from '../account/use-account';
 import { RowInsertion } from './row-insertion';
@@ -78,13 +79,15 @@ export function TransactionRow({
 }: TransactionRowProps): ReactNode {
   const { categories, tags } = useReplicaView();
   const { formatRelativeDate } = useFormatters();
+  const isTextLarge = useIsTextLarge();
   const { id, categoryId, date, isRefund, merchant, tagIds, type } = transaction;
   const category = resolveCategory(categories, categoryId, type);
   const tagNames = tags.filter((tag) => tagIds.includes(tag.id)).map(({ name }) => name);
   const details = [isRefund && 'Refund', category.name, ...(showDate ? [formatRelativeDate(date, 'short')] : tagNames)];
   const isCheckbox = isSelected !== undefined;
 
-  const leading = (
+  // With large text, the icon's space goes to the name.
+  const leading = (isCheckbox || !isTextLarge) && (
     <Column align="center" style={styles.leading}>
       {isCheckbox ? <Checkbox isChecked={isSelected} /> : <CategoryIcon category={category} />}
     </Column>

@@ -20,6 +20,7 @@ import {
   Touchable,
   useColors,
   useFormatters,
+  useIsTextLarge,
 } from '../../../ui';
 import { useReplicaView } from '../../account/use-account';
 import { SignedAmount } from '../../drafts/signed-amount';
@@ -43,6 +44,7 @@ function RowContent({ row, title }: { row: ReviewRow; title: string }): ReactNod
   const { categories } = useReplicaView();
   const { formatDate } = useFormatters();
   const { width, fontScale } = useWindowDimensions();
+  const isTextLarge = useIsTextLarge();
   const { fields } = row;
   const flag = getRowFlag(row);
   const category = resolveCategory(categories, fields.categoryId, fields.type ?? 'expense');
@@ -53,6 +55,24 @@ function RowContent({ row, title }: { row: ReviewRow; title: string }): ReactNod
   ) : (
     <CategoryIcon category={category} />
   );
+  if (isTextLarge) {
+    return (
+      <Column align="flex-start" style={styles.content}>
+        <Text weight="semibold" numberOfLines={2}>
+          {title}
+        </Text>
+        <SignedAmount fields={fields} />
+        <Text variant="caption" color="textSecondary">
+          {compact(details).join(' · ')}
+        </Text>
+        {flag && (
+          <Row>
+            <Badge {...flag} />
+          </Row>
+        )}
+      </Column>
+    );
+  }
   return (
     <Row gap="gap" style={styles.content}>
       {width / fontScale >= MIN_WIDTH_FOR_ICON && icon}

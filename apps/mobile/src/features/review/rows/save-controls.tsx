@@ -12,6 +12,7 @@ import {
   UnsavedChangesGuard,
   useFormatters,
   useIsCompactLayout,
+  useIsTextLarge,
   useLeaveScreen,
   useSheet,
 } from '../../../ui';
@@ -28,12 +29,14 @@ export function SaveControls({ rows, hasChanges, actions }: SaveControlsProps): 
   const { saveDrafts, discardDrafts } = useDraftActions();
   const { finishReview } = useReviewRoute();
   const { isLeaving, leaveScreen } = useLeaveScreen();
+  const isCompact = useIsCompactLayout();
+  const isTextLarge = useIsTextLarge();
   const remainderSheet = useSheet();
   const discardSheet = useSheet();
   const [selectedRows, unselectedRows] = partition(rows, ({ isSelected }) => isSelected);
   const needsConfirmation = unselectedRows.some(({ duplicate, fields }) => !duplicate && !fields.transferKind);
   const selectedLabel = formatCount(selectedRows.length, 'transaction');
-  const saveLabel = `Save ${useIsCompactLayout() ? formatNumber(selectedRows.length) : selectedLabel}`;
+  const saveLabel = `Save ${isCompact || isTextLarge ? formatNumber(selectedRows.length) : selectedLabel}`;
   const unselectedLabel = formatCount(unselectedRows.length, 'unselected row');
 
   function closeBatch(discardedRows: ReviewRow[]): void {
