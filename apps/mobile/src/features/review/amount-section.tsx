@@ -44,7 +44,9 @@ function getChipVariant(mark: FieldMark | undefined): ChipVariant {
 function AmountInput({ form }: FieldProps): ReactNode {
   const { locale } = useFormatters();
   const { field } = useController({ control: form.control, name: 'amount' });
-  const symbol = getCurrencySymbol(useWatch({ control: form.control, name: 'currency' }), locale);
+  const currency = useWatch({ control: form.control, name: 'currency' });
+  // A currency without a symbol gets no prefix, because the chip beside the amount already shows its code.
+  const symbol = getCurrencySymbol(currency, locale).replace(currency, '');
   const [width, setWidth] = useState(Infinity);
   const fontSize = calculateFittingFontSize(symbol.length + field.value.length, width, MAX_AMOUNT_FONT_SIZE);
   const fontStyle = { fontFamily: FONT_FAMILIES.semibold, fontSize, letterSpacing: -fontSize / 25 };
