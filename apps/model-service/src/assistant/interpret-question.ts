@@ -5,16 +5,11 @@ import {
   type Interpretation,
   type QuestionContext,
 } from '@expense-tracker/domain';
+import { trimEnd } from 'es-toolkit';
 
-import {
-  ADVICE_HINT_PATTERN,
-  ADVICE_PATTERNS,
-  HISTORY_PATTERN,
-  OPINION_PATTERN,
-} from '../lexicon/assistant/advice-patterns';
+import { isAdviceRequest } from './detect-advice';
 import { buildQuery } from './query/build-query';
 import { isAboutHistory } from './question-scope';
-import { isProductWord } from './terms/names';
 import { normalizeQuestion } from './terms/normalize-question';
 import { readTerms } from './terms/read-terms';
 import { UnclearQuestionError } from './unclear-question-error';
@@ -24,7 +19,7 @@ const OUT_OF_SCOPE_TEXT =
   'I answer questions in English about your spending, income, tax and budgets. Try one of these.';
 const SUGGESTIONS = EXAMPLE_QUESTIONS.slice(0, 3);
 
-function readQuery(text: string, context: QuestionContext): Interpretation {
+function readQuery(question: string, text: string, context: QuestionContext): Interpretation {
   try {
     const terms = readTerms(text, context);
     return isAboutHistory(terms, context.previousQuery)
@@ -32,30 +27,21 @@ function readQuery(text: string, context: QuestionContext): Interpretation {
       : { reply: buildTextReply('clarification', OUT_OF_SCOPE_TEXT, SUGGESTIONS) };
   } catch (error) {
     if (error instanceof UnclearQuestionError) {
-      return { reply: buildTextReply('clarification', error.message, SUGGESTIONS) };
+      const rewordings = error.completions.map((completion) => `${trimEnd(question, [' ', '?', '.'])} ${completion}?`);
+      return {
+        reply: buildTextReply('clarification', error.message, rewordings.length > 0 ? rewordings : SUGGESTIONS),
+      };
     }
     throw error;
   }
 }
 
-function isAdviceRequest(text: string, interpretation: Interpretation): boolean {
-  if (ADVICE_PATTERNS.some((pattern) => pattern.test(text))) {
-    return true;
-  }
-  const query = 'query' in interpretation ? interpretation.query : undefined;
-  const keywords = query?.filter.keywords;
-  if ((query && !keywords) || HISTORY_PATTERN.test(text)) {
-    return false;
-  }
-  const hasKnownMeaning = query?.baselineFilter !== undefined || keywords?.every(isProductWord) === true;
-  return ADVICE_HINT_PATTERN.test(text) || (OPINION_PATTERN.test(text) && !hasKnownMeaning);
-}
-
 /** Turns `question` into a query that accounts for each of its words, or else into a refusal or a clarification. */
 export function interpretQuestion(question: string, context: QuestionContext): Interpretation {
   const text = normalizeQuestion(question);
-  const interpretation = readQuery(text, context);
-  return isAdviceRequest(text, interpretation)
+  const interpretation = readQuery(question, text, context);
+  const query = 'query' in interpretation ? interpretation.query : undefined;
+  return isAdviceRequest(text, query, context)
     ? { reply: buildTextReply('refusal', REFUSAL_TEXT, SUGGESTIONS) }
     : interpretation;
 }

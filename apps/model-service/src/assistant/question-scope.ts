@@ -15,6 +15,7 @@ const QUANTITY_ROLES: QuestionRole[] = ['sum', 'count', 'average', 'largest', 's
 const FOLLOW_UP_ROLES: QuestionRole[] = [
   'latest',
   'precedingPeriod',
+  'followingPeriod',
   'yearEarlier',
   'reference',
   'per',
@@ -39,7 +40,10 @@ export function isAboutHistory(terms: readonly Term[], previousQuery: AssistantQ
   const hasPeriod = terms.some(({ period }) => period);
   const hasQuantity = includesRole(terms, ...QUANTITY_ROLES);
   if (keywordCount > 0) {
-    return hasPeriod || hasQuantity || hasRole(terms[0], 'continuation', 'narrowing', 'exclusion');
+    const asksForOwnPurchase = includesRole(terms, 'latest') && includesRole(terms, 'subject');
+    return (
+      hasPeriod || hasQuantity || asksForOwnPurchase || hasRole(terms[0], 'continuation', 'narrowing', 'exclusion')
+    );
   }
   if (previousQuery && (isFragment(terms) || isQuestionWithoutScope(terms) || includesRole(terms, 'reference'))) {
     return hasPeriod || hasQuantity || includesRole(terms, ...FOLLOW_UP_ROLES);

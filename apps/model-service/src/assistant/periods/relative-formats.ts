@@ -64,10 +64,11 @@ export const RELATIVE_FORMATS: PeriodFormat[] = [
     readPeriod: ([unit], today) => toPeriod(today.startOf(parseUnit(unit)), today),
   },
   { pattern: 'ytd', readPeriod: (_, today) => toPeriod(today.startOf('year'), today) },
+  { pattern: 'current(?= (?:spending|expenses))', readPeriod: (_, today) => getUnitPeriod(today, 'month') },
   { pattern: 'mtd', readPeriod: (_, today) => toPeriod(today.startOf('month'), today) },
   {
     // this month; for the year; but not "day of the week" or "for the month before"
-    pattern: `(?:this|current|the whole(?= ${UNIT}$)|(?<=(?:for|start of|beginning of) )the)(?: calendar)? (${UNIT})s?(?<!the ${UNIT}s)(?!(?<=the ${UNIT}) (?:of|before))`,
+    pattern: `(?:this|current|the whole(?= ${UNIT}$)|(?<=(?:for|(?:start|beginning|expenses?|purchases?|transactions?) of) )the)(?: calendar)? (${UNIT})s?(?<!the ${UNIT}s)(?!(?<=the ${UNIT}) (?:of|before))`,
     readPeriod: ([unit], today) => getUnitPeriod(today, parseUnit(unit)),
   },
   {

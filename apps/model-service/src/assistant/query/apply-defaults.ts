@@ -15,7 +15,7 @@ import { getTrailingPeriod, toPeriod } from '../periods/named-period';
 const TWO_SIDED_METRICS: Metric[] = ['net', 'savingsRate'];
 const ANY_TYPE_METRICS: Metric[] = ['list', 'count', 'latest', 'earliest'];
 /** A refund is not a purchase, so it is neither counted, averaged nor ranked as one. */
-const PURCHASE_METRICS: Metric[] = ['count', 'average', 'largest', 'smallest', 'latest', 'earliest'];
+export const PURCHASE_METRICS: Metric[] = ['count', 'average', 'largest', 'smallest', 'latest', 'earliest'];
 
 /** The history up to the last complete `unit`, because an unfinished one would lower the average. */
 function getDefaultAveragePeriod(unit: TimeUnit, { today, firstDate }: AssistantContext): Period {

@@ -12,6 +12,7 @@ import { readFilter } from './read-filter';
 import { readGrouping } from './read-grouping';
 import { type QueryShape, readShape } from './read-shape';
 import { readShare } from './read-share';
+import { resolveHabit } from './resolve-habit';
 
 const YES_OR_NO_PATTERN = /^(?:did|do|have|has|am|is|are|was|were)$/;
 
@@ -50,7 +51,7 @@ export function buildQuery(questionTerms: readonly Term[], context: QuestionCont
   const { previousQuery } = context;
   const anchoredTerms = anchorPeriods(removeThresholdOfTotal(questionTerms), previousQuery);
   const terms = addPreviousTopics(anchoredTerms, previousQuery);
-  const statedShape = readShape(terms);
+  const statedShape = resolveHabit(terms, readShape(terms));
   const shape = previousQuery ? inheritShape(terms, statedShape, previousQuery) : statedShape;
   const query = applyDefaults({ ...shape, ...readFilters(terms, shape, context) }, context);
   checkQuery(query, terms);

@@ -61,6 +61,7 @@ function mapExpressedRoles(query: AssistantQuery, terms: readonly Term[]): Parti
     atMost: false,
     orMore: isCompared,
     orLess: isCompared,
+    followingPeriod: false,
     since: false,
     after: false,
     before: false,
@@ -79,9 +80,9 @@ function hasOtherMeaning(term: Term, previous: Term | undefined): boolean {
       ? hasRole(term, 'filler', 'sum', 'budget')
       : /^(?:on|by)$/.test(previous?.text ?? '') && hasRole(term, 'filler');
   const isUnknownTag = hasRole(previous, 'tag') && term.topic?.field === 'keywords';
-  // "How many merchants" does not count transactions.
+  // "How many merchants" does not count transactions, and "new merchants" are not all merchants.
   const isCountedGroup =
-    /^(?:how many|number of)$/.test(previous?.text ?? '') && hasRole(term, ...GROUP_DIMENSIONS, 'compare');
+    /^(?:how many|number of|new)$/.test(previous?.text ?? '') && hasRole(term, ...GROUP_DIMENSIONS, 'compare');
   return (isName && !WORD_AFTER_PREPOSITION_PATTERN.test(term.text)) || isUnknownTag || isCountedGroup;
 }
 

@@ -16,7 +16,9 @@ export function hasReference(terms: readonly Term[]): boolean {
 
 /** "Which merchant was the biggest?", "how many times?" and "show the transactions" do not say which transactions. */
 export function isQuestionWithoutScope(terms: readonly Term[]): boolean {
-  const hasScope = terms.some(({ period, topic }) => period ?? topic) || includesRole(terms, ...SCOPE_ROLES);
+  // "The largest purchase" is one of the previous answer's transactions, unlike "my largest purchase".
+  const scopeTerms = terms.filter((term) => !(hasRole(term, 'expense') && hasRole(term, 'item', 'items')));
+  const hasScope = terms.some(({ period, topic }) => period ?? topic) || includesRole(scopeTerms, ...SCOPE_ROLES);
   const namesWholeHistory = terms.some(
     (term, index) => term.text === 'all' || (hasRole(term, 'latest') && hasRole(terms[index + 1], 'list')),
   );

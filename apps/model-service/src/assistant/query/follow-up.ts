@@ -1,12 +1,24 @@
 import { type AssistantQuery, countDaysBetween, EXCLUSION_FIELDS, type QueryFilter } from '@expense-tracker/domain';
 import { omit, union } from 'es-toolkit';
 
-import { getPrecedingPeriod, isClosedPeriod, movePeriod, moveToYear } from '../periods/named-period';
-import { hasRole, includesRole, type Term } from '../terms/term';
+import { findPeriodUnit, getPrecedingPeriod, isClosedPeriod, movePeriod, moveToYear } from '../periods/named-period';
+import { hasRole, includesRole, joinTerms, type Term } from '../terms/term';
 import { createUnclearTermError, UnclearQuestionError } from '../unclear-question-error';
 import { hasReference, isFragment, isQuestionWithoutScope } from './detect-follow-up';
 
 const TOPIC_FIELDS = ['categoryIds', 'merchantKeys', 'keywords', 'tagIds'] as const;
+const BARE_TOTAL_PATTERN = /^(?:and |so )?how much did (?:i|we) (?:spend|pay)(?: in total| altogether)?$/;
+
+/** Gives "the month after" its period if `previousFilter` covers exactly one month. */
+function resolveFollowingPeriod(term: Term, previousFilter: QueryFilter | undefined): Term {
+  if (!isClosedPeriod(previousFilter)) {
+    return term;
+  }
+  const unit = findPeriodUnit(previousFilter);
+  return unit && term.text.includes(unit)
+    ? { ...term, roles: [], period: movePeriod(previousFilter, { [unit]: 1 }) }
+    : term;
+}
 
 /** After a question about March 2025, "April" means April 2025 and "the previous month" February 2025. */
 export function anchorPeriods(terms: readonly Term[], previousQuery: AssistantQuery | null): readonly Term[] {
@@ -15,6 +27,9 @@ export function anchorPeriods(terms: readonly Term[], previousQuery: AssistantQu
     return terms;
   }
   return terms.map((term) => {
+    if (hasRole(term, 'followingPeriod')) {
+      return resolveFollowingPeriod(term, previousQuery?.filter);
+    }
     if (/^(?:previous|prior) /.test(term.text) && terms.filter(({ period }) => period).length === 1) {
       return { ...term, period: undefined, roles: [term.text.endsWith('year') ? 'yearEarlier' : 'precedingPeriod'] };
     }
@@ -56,9 +71,18 @@ function applyRelativePeriod(terms: readonly Term[], filter: QueryFilter): Query
   return includesRole(terms, 'precedingPeriod') ? { ...filter, ...getPrecedingPeriod(filter) } : filter;
 }
 
+/** After a count of Uber rides, "and how much did I spend?" asks for the total of the same transactions. */
+function asksForCountedTotal(terms: readonly Term[], previousQuery: AssistantQuery | null): boolean {
+  return previousQuery?.metric === 'count' && BARE_TOTAL_PATTERN.test(joinTerms(terms));
+}
+
 /** Returns the conditions of `previousQuery` that still apply to the question. */
 export function inheritFilter(terms: readonly Term[], previousQuery: AssistantQuery | null): QueryFilter {
-  const isDependent = hasReference(terms) || isFragment(terms) || isQuestionWithoutScope(terms);
+  const isDependent =
+    hasReference(terms) ||
+    isFragment(terms) ||
+    isQuestionWithoutScope(terms) ||
+    asksForCountedTotal(terms, previousQuery);
   if (!previousQuery) {
     if (
       hasReference(terms) ||
@@ -72,7 +96,10 @@ export function inheritFilter(terms: readonly Term[], previousQuery: AssistantQu
   const shiftedFilter = applyRelativePeriod(terms, previousQuery.filter);
   if (!isDependent) {
     const isContinuation = hasRole(terms[0], 'continuation') || terms[0]?.text === 'so';
-    const keepsPeriod = isContinuation || includesRole(terms, 'samePeriod', 'precedingPeriod');
+    // "Which restaurants?" asks for details of the previous answer.
+    const asksForDetails =
+      terms[0]?.text === 'which' && terms[1]?.topic !== undefined && !includesRole(terms, 'subject');
+    const keepsPeriod = isContinuation || asksForDetails || includesRole(terms, 'samePeriod', 'precedingPeriod');
     return keepsPeriod ? { from: shiftedFilter.from, to: shiftedFilter.to } : {};
   }
   // Other metrics leave refunds out without being asked to.

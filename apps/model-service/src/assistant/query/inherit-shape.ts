@@ -1,7 +1,7 @@
 import { type AssistantQuery, isRowMetric, isScalarMetric } from '@expense-tracker/domain';
 import { omit } from 'es-toolkit';
 
-import { includesRole, type Term } from '../terms/term';
+import { includesRole, joinTerms, type Term } from '../terms/term';
 import { isFragment, isQuestionWithoutScope } from './detect-follow-up';
 import type { QueryShape } from './read-shape';
 
@@ -15,7 +15,7 @@ function ranksPreviousGroups(terms: readonly Term[], { metric }: QueryShape, { g
 
 /** After an answer that is one transaction, "how much was it?" and "when was that?" ask for the same transaction. */
 function refersToPreviousRow(terms: readonly Term[], { metric, limit, rank = 1 }: QueryShape): boolean {
-  return isRowMetric(metric) && limit === rank && ROW_DETAIL_PATTERN.test(terms.map(({ text }) => text).join(' '));
+  return isRowMetric(metric) && limit === rank && ROW_DETAIL_PATTERN.test(joinTerms(terms));
 }
 
 /** A follow-up keeps the previous metric and grouping unless it names its own. Any other question keeps `shape`. */

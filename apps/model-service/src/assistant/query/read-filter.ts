@@ -1,10 +1,12 @@
 import type { AssistantContext, Period, QueryFilter, TransactionType } from '@expense-tracker/domain';
 import { uniq } from 'es-toolkit';
 
-import { hasRole, includesRole, type Term } from '../terms/term';
+import { hasRole, includesRole, joinTerms, type Term } from '../terms/term';
 import { UnclearQuestionError } from '../unclear-question-error';
 import { readConditions } from './read-conditions';
 import { contrastsIncomeWithExpenses } from './read-shape';
+
+const MONEY_RECEIVED_PATTERN = /\bhow much (?:money )?(?:did|do|have) (?:i|we) (?:get|gotten|collect|collected)\b/;
 
 /** Returns undefined when `terms` name no period. "After March and before June" is one period. */
 export function readPeriod(terms: readonly Term[]): Partial<Period> | undefined {
@@ -34,6 +36,10 @@ function readStatedType(terms: readonly Term[]): TransactionType | undefined {
   }
   if (expenseTerms.length > 0) {
     return 'expense';
+  }
+  // "How much did I get" is income, unlike "how much gas did I get".
+  if (MONEY_RECEIVED_PATTERN.test(joinTerms(terms))) {
+    return 'income';
   }
   return includesRole(terms, 'possibleIncome') && !includesRole(terms, 'item', 'items', 'count') ? 'income' : undefined;
 }

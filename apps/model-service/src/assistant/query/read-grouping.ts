@@ -15,6 +15,11 @@ export type Grouping = Pick<AssistantQuery, 'groupBy' | 'averageUnit'>;
 const MAX_DAYS_PER_MONTH = 31;
 const MERCHANT_KIND_PATTERN = /(?:restaurant|supermarket|store)s?$/;
 
+/** True when `terms` name a period of at most one month. */
+export function namesShortPeriod(terms: readonly Term[]): boolean {
+  return terms.some(({ period }) => isClosedPeriod(period) && countPeriodDays(period) <= MAX_DAYS_PER_MONTH);
+}
+
 /** True for the noun of "the Dining category" or "tagged as Business", which only introduces a name. */
 function isNameLabel(terms: readonly Term[], index: number): boolean {
   const [previous, next, afterNext] = [terms[index - 1], terms[index + 1], terms[index + 2]];
@@ -53,8 +58,7 @@ function inferDimension(terms: readonly Term[]): GroupDimension | undefined {
     return 'merchant';
   }
   if (includesRole(terms, 'when') && includesRole(terms, 'most', 'least')) {
-    const isShort = terms.some(({ period }) => isClosedPeriod(period) && countPeriodDays(period) <= MAX_DAYS_PER_MONTH);
-    return isShort ? 'day' : 'month';
+    return namesShortPeriod(terms) ? 'day' : 'month';
   }
   // "The most I spent" and "where was my last purchase" ask for one transaction.
   const isMostANoun = terms.some(

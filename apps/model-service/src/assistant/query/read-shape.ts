@@ -7,7 +7,7 @@ import {
 } from '@expense-tracker/domain';
 
 import { findRank } from '../ranks';
-import { hasRole, includesRole, type Term } from '../terms/term';
+import { hasRole, includesRole, joinTerms, type Term } from '../terms/term';
 import { createUnclearTermError, UnclearQuestionError } from '../unclear-question-error';
 import { type Grouping, readGrouping } from './read-grouping';
 
@@ -99,7 +99,9 @@ export function readShape(terms: readonly Term[]): QueryShape {
   const limit = rank ?? readLimit(terms);
   const metric = readNamedMetric(terms, grouping) ?? readRowMetric(terms, grouping) ?? 'total';
   if (isRowMetric(metric)) {
-    const isPlural = metric === 'list' || (includesRole(terms, 'items') && !includesRole(terms, 'item'));
+    // "Which of my orders was the largest" asks for one.
+    const isSingular = includesRole(terms, 'item') || /^which of .* (?:is|was) /.test(joinTerms(terms));
+    const isPlural = metric === 'list' || (includesRole(terms, 'items') && !isSingular);
     return { metric, rank, limit: limit ?? (isPlural ? DEFAULT_ROW_COUNT : 1) };
   }
   if (metric === 'budget' && grouping.averageUnit === 'month') {

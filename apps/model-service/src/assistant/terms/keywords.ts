@@ -11,16 +11,17 @@ const MAX_MERCHANT_COUNT = 8;
 
 const OCCASION_PATTERN = /^(?:ride|trip|fare|run|stop|stay|booking|subscription|invoice|bill)(s?)$/;
 
-/** The "rides" of "Uber rides" are transactions, while the "trips" of "business trips" are a subject. */
+/** "Uber rides" and "trips to Aldi" are transactions, while the "trips" of "business trips" are a subject. */
 function markOccasions(terms: readonly Term[]): Term[] {
   return terms.map((term, index) => {
     const previous = terms[index - 1];
     const match = OCCASION_PATTERN.exec(term.text);
-    if (!match || term.topic?.field !== 'keywords' || !previous?.topic || previous.topic.field === 'tagIds') {
+    if (!match || term.topic?.field !== 'keywords' || previous?.topic?.field === 'tagIds') {
       return term;
     }
-    const isOccasion =
-      previous.topic.field === 'merchantKeys' || (isProductWord(previous.text) && !/^(?:trip|subs)/.test(term.text));
+    const isOccasion = previous?.topic
+      ? previous.topic.field === 'merchantKeys' || (isProductWord(previous.text) && !/^(?:trip|subs)/.test(term.text))
+      : terms.some(({ topic }) => topic?.field === 'merchantKeys') && /^(?:trips|rides?)$/.test(term.text);
     return isOccasion ? { ...term, topic: undefined, roles: [match[1] ? 'items' : 'item'] } : term;
   });
 }

@@ -1,4 +1,5 @@
 import type { AssistantContext, MerchantName } from '@expense-tracker/domain';
+import { identity } from 'es-toolkit';
 
 import { CATEGORY_SYNONYMS } from '../../lexicon/assistant/category-synonyms';
 import { listKeywordEntries } from '../../lexicon/keyword-list';
@@ -21,10 +22,10 @@ export function getPhraseKey(phrase: string): string {
   return phrase.replace(/ and /g, '').replace(/[^\p{L}\p{M}\p{N}]/gu, '');
 }
 
-function indexNames(entities: readonly { id: string; name: string }[]): NameIndex {
+function indexNames(entities: readonly { id: string; name: string }[], normalizeName = normalizeQuestion): NameIndex {
   const index: NameIndex = new Map();
   for (const { id, name } of entities) {
-    const key = getPhraseKey(normalizeQuestion(name));
+    const key = getPhraseKey(normalizeName(name));
     index.set(key, [...(index.get(key) ?? []), id]);
   }
   return index;
@@ -46,7 +47,9 @@ export function isProductWord(phrase: string): boolean {
 /** Finds the merchant named `phrase`, or else those whose names start with its several words: "whole foods". */
 function findMerchantKeys(phrase: string, textBefore: string, merchants: readonly MerchantName[]): string[] {
   const phraseKeys = [getPhraseKey(phrase), getPhraseKey(phrase.replaceAll(' ', ''))];
-  const exactMatches = merchants.filter(({ key }) => phraseKeys.includes(key));
+  // how many Ubers
+  const canBePlural = textBefore.endsWith('how many ');
+  const exactMatches = merchants.filter(({ key }) => phraseKeys.includes(key) || (canBePlural && phrase === `${key}s`));
   const [, ...laterWords] = phrase.split(' ');
   const canBePrefix =
     laterWords.length > 0 &&
@@ -71,6 +74,8 @@ export function findNames(text: string, { categories, tags, merchants }: Assista
     listKeywordEntries(CATEGORY_SYNONYMS).flatMap(([name, key]) =>
       categories.filter((category) => category.key === key).map(({ id }) => ({ id, name })),
     ),
+    // The lexicon is normalised already.
+    identity,
   );
   const letters = text.replaceAll(' ', '').replaceAll('&', '');
   const candidateMerchants = merchants.filter(({ key }) => letters.includes(key.slice(0, 3)));

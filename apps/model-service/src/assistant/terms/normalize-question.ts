@@ -1,5 +1,6 @@
 import { normalizeText } from '@expense-tracker/domain';
 
+import { PREAMBLE_PATTERN } from '../../lexicon/assistant/request-patterns';
 import { normalizeMessage } from '../../sentence/tokens/tokenize';
 import { MONTH } from '../periods/period-words';
 
@@ -18,8 +19,14 @@ const REPLACEMENTS: [RegExp, string][] = [
   [/\+/g, ' plus '],
   [/[^\p{L}\p{M}\p{N}\p{Sc}\p{Extended_Pictographic}#.,/<>=%&-]+/gu, ' '],
   [/\b(week|month|quarter|year) (?:over|on) \1\b/g, 'this $1 vs last $1'],
+  [
+    /^(?:(?:ok|okay|thanks|hey|hi|hello|wow|hmm|alright|great|cool|nice)[ ,]+)+(?=(?:and|so|what|how|can|could|i)\b)/,
+    '',
+  ],
+  [PREAMBLE_PATTERN, ''],
   // no, I meant January
   [/^(?:(?:no|sorry|oops)[ ,]+)*i meant? /, 'what about '],
+  [/^(?:and )?including (?!tax)/, 'plus '],
   // on make up; on take out
   [/(?<=\bon (?:make|take)) (?=(?:up|out|away)\b)/g, ''],
 ];

@@ -47,13 +47,19 @@ function findUnknownWords(text: string): Term[] {
   );
 }
 
-/** Gives each "up" or "down" the role that the rest of the question implies, if any. */
+/** Gives each "up", "down", "by" or "drop" the role that the rest of the question implies, if any. */
 function resolveParticles(terms: Term[]): Term[] {
-  const hasPhrasalVerb = terms.some(({ text }) => /^(?:break|total|sum|tally)$/.test(text));
+  const hasPhrasalVerb = terms.some(({ text }) => /^(?:break|split|total|sum|tally)$/.test(text));
   const asksForState = terms.slice(0, 3).some(({ text }) => /^(?:is|are|was|were)$/.test(text));
   return terms.map((term, index) => {
     const previous = terms[index - 1];
     const followsSubject = hasRole(previous, 'expense', 'income') || previous?.topic?.field === 'categoryIds';
+    if (term.text === 'by' && terms[index + 1]?.topic?.field === 'merchantKeys') {
+      return { ...term, roles: ['venue'] };
+    }
+    if (followsSubject && /^drop(?:ped)?$/.test(term.text)) {
+      return { ...term, roles: ['change'] };
+    }
     if (!hasRole(term, 'particle') || !followsSubject || hasPhrasalVerb === asksForState) {
       return term;
     }

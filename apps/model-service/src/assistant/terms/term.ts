@@ -32,6 +32,10 @@ export function includesRole(terms: readonly Term[], ...roles: QuestionRole[]): 
   return terms.some((term) => hasRole(term, ...roles));
 }
 
+export function joinTerms(terms: readonly Term[]): string {
+  return terms.map(({ text }) => text).join(' ');
+}
+
 /** Replaces `length` terms with one that has only `fields`. */
 export type TermMerge = { length: number; fields: Partial<Term> };
 
@@ -45,9 +49,7 @@ export function mergeTerms(terms: readonly Term[], findMerge: (remainingTerms: T
       nextIndex += merge?.length ?? 1;
       const parts = terms.slice(index, nextIndex);
       const span = { start: term.start, end: parts.at(-1)?.end ?? term.end };
-      merged.push(
-        merge ? { ...span, text: parts.map(({ text }) => text).join(' '), roles: [], ...merge.fields } : term,
-      );
+      merged.push(merge ? { ...span, text: joinTerms(parts), roles: [], ...merge.fields } : term);
     }
   }
   return merged;

@@ -1,62 +1,89 @@
-const IMPROVEMENT_VERB =
-  `(?:save|cut|reduce|lower|improve|increase|boost|raise|grow|build|invest|afford|avoid|stop|budget
-  |spend less|earn more|make more|pay off|pay down|pay less|get out of|get rich|retire|manage|plan|optimi[sz]e|maximi[sz]e
-  |minimi[sz]e|fix|repair|rebuild|protect|maintain|keep|prevent|start|stick|roll ?over|refinance|consolidate|trim|decide
-  |choose|prepare|deduct|claim|cancel|curb|control|diversify|become)`.replace(/\n */g, '');
-const JUDGEMENT =
-  '(?:good(?! (?:morning|afternoon|evening|night))|bad|better|best|worth|ok|okay|(?:wis|saf)e(?:r|st)?|smart(?:er|est)?|sensible|reasonable|risky|healthy|realistic|dumb|stupid|silly|crazy|justified|wasteful|affordable)';
-const PRODUCT =
-  `(?:invest\\w*|stocks?|shares|etfs?|bonds?|crypto\\w*|bitcoin|ethereum|index funds?|mutual funds?|401 ?k|ira
-  |roth|pension|retire\\w*|portfolio|mortgage|loans?|debts?|credit(?! card| limit)|annuit(?:y|ies)|emergency fund|gold|real estate)`.replace(
-    /\n */g,
-    '',
-  );
+import { MONTH } from '../../assistant/periods/period-words';
+import { buildAlternation } from './request-patterns';
 
-/** Each pattern marks a normalised question as a request for advice. */
-export const ADVICE_PATTERNS = [
-  // should I sell; what I should do
-  '(?:should|shouldnt|shall|must|ought) (?:i|we)|(?:i|we) (?:should|shouldnt|ought)',
-  // what should my budget be
-  String.raw`should (?:my|our|a|an|the|go|be)\b(?! income)`,
-  'advice|advise(?! me of)|advisable|recommend\\w*|suggest\\w*|strateg(?:y|ies)|guidance|pros and cons|your opinion',
-  // any tips; but not "spent on tips"
-  '(?:any|some|me|have|saving|money|tax|budgeting|investment|investing|financial|need) (?:tips?|tricks|ideas|pointers)',
-  '(?<!(?:on|in|for|from) )(?:tips?|tricks|ideas|steps|ways?) (?:to|for|on|about)',
-  // how can I save more
-  `(?:how|where|what|which)(?: \\w+){0,2} (?:can|could|might|would) (?:i|we) (?:\\w+ ){0,2}${IMPROVEMENT_VERB}`,
-  `(?:how (?:do|does) (?:i|we|you|one)|how to|help me|(?:i|we) (?:want|need|would like) to) (?:\\w+ )?${IMPROVEMENT_VERB}`,
-  '(?:can|could) (?:i|we) (?:\\w+ )?(?:afford|retire|deduct|claim|write off|cut)|able to (?:afford|retire)',
-  'what (?:can|could|do) (?:i|we) do|what to do|what would you|would you (?:buy|sell|invest|choose|pick)|do you (?:think|reckon)',
-  'if you were (?:me|us)|in my (?:shoes|position|situation)|would you (?:keep|stop|cut|drop|cancel|switch|spend|pay)',
-  // am I spending too much; but not "did I spend too much last week", which asks for that week's figure
-  String.raw`(?:am i|are we|do i|do we|is|are) (?:\S+ ){1,7}too (?:much|many|little|often|high|low|expensive)`,
-  '(?:am i|are we) (?:overpaying|wasting)|(?:cheaper|smarter) to|^(?:rate|judge|critique|evaluate|assess|roast) (?:my|our)',
-  '(?:i|we) (?:want|plan|hope|would like) to (?:buy|move|quit)|(?:lease|rent|buy|sell|hold) or (?:lease|buy|sell|hold)',
-  '(?:how|which|where) would you|(?:any|your) thoughts|is too much|(?:can|could) (?:i|we) (?:treat|splurge|justify)',
-  // is it wise to; is gold a good investment
-  `(?:is|would) (?:it|that|this|now) (?:be )?(?:a )?${JUDGEMENT}`,
-  `${JUDGEMENT} (?:idea|investment|time to|way|deal|choice|option|move|buy(?<!best buy))|better (?:to|off)|worth (?:it|\\w+ing)`,
-  // best crypto to buy
-  `(?:best|good|better|safest|right|ideal) (?:\\w+ )?(?:${PRODUCT}|savings|bank|budget|insurance|account)`,
-  `${PRODUCT} (?:\\w+ ){0,2}to (?:buy|sell|pick|choose|get)|to invest|invest in(?<!did i invest in)|invest my`,
-  `will (?:the )?(?:${PRODUCT}|market)|${PRODUCT} (?:will|going to)`,
-  `(?:${IMPROVEMENT_VERB}|improving|raising|building|help|helps|hurt|hurts|affect|affects) (?:\\w+ ){0,3}credit(?! card)`,
-  'roll(?:ing)? ?over|(?:saving|save|have|earning) enough|do i need (?:a|an|to|more|life)|(?:which|what) is better',
-  '(?:make|create|build|plan|give)(?: me)? an? (?:\\w+ )?(?:budget|plan)(?! (?:status|update|summary|overview))',
-].map((source) => new RegExp(String.raw`\b(?:${source})\b`));
+const MODAL = buildAlternation('should, shouldnt, shall, ought, must, might, would, wouldnt, could, supposed to');
+const PRESENT_AUXILIARY = buildAlternation('is, isnt, am, are, arent, do, does, will');
 
-const MODAL = 'would|should|ought|might|(?:can|could) (?:i|we)(?! (?:see|get|have|view|know))|(?<!when )do i need';
-const DELIBERATION =
-  'how (?:do|to|can)(?!(?: i)? (?:export|import|add|delete|edit|change|scan|find|see)\\b)|help|teach|ideal|right(?! now)|sell|to do with|normal|enough|too (?:much|high|low)|sense|time to|or not|think\\w*|consider\\w*|options?';
+/** Evaluative words. */
+const VERDICT = buildAlternation(String.raw`good(?! morning| afternoon| evening| night), bad, badly, better, worse,
+  (?:best|worst)(?! day| week| month| quarter| year| client| customer| paying), (?<!net )worth(?! of), worthwhile,
+  ok, okay, alright, (?:wis|saf)e(?:r|st|ly)?, smart(?:er|est)?, (?:easi|quick|fast)est, sensible,
+  (?:un)?reasonable, risky, (?:un)?healthy, (?:un)?realistic, (?:un)?necessary, (?:ir)?responsible, sustainable,
+  acceptable, appropriate, decent, ideal, optimal, prudent, (?:the|all) right, wrong, mistake, problem, a waste,
+  wasteful, justified, affordable, foolish, dumb, stupid, silly, crazy, sense`);
 
-/** Suggests advice, but also occurs in other questions. It counts only in a question that was not understood. */
-export const ADVICE_HINT_PATTERN = new RegExp(
-  String.raw`\b(?:${MODAL}|${DELIBERATION}|${JUDGEMENT}|${PRODUCT}|${IMPROVEMENT_VERB})\b`,
+/** Words that compare an amount with an unstated standard. */
+const DEGREE = buildAlternation(String.raw`too \w+, enough, a lot, high, low, normal, excessive\w*,
+  over(?:spend|pay|do)\w*, wasting, (?:other|most) people`);
+
+const ADVICE_WORD = buildAlternation(String.raw`advice, advise(?! me of), advisable, recommend\w*, suggest\w*,
+  strateg(?:y|ies), guidance, opinions?, thoughts, your \w+ (?:on|of|about), pros and cons,
+  (?:my|our) (?:options|chances), enough (?:to|for), afford`);
+
+const FINANCE_TOPIC = buildAlternation(String.raw`invest\w*, stocks?, shares, etfs?, bonds?, crypto\w*, bitcoin,
+  ethereum, funds?, 401 ?k, ira, isa, roth, pensions?, retire\w*, portfolio, mortgages?, refinanc\w*, loans?,
+  debts?, borrow\w*, credit(?! card| limit), annuit(?:y|ies), gold, real estate, market, inflation, recession,
+  deduct\w*, write off, taxed, taxable, bracket, financ\w*, wealth\w*, rich, broke, frugal, lease`);
+
+const MONEY_WORD = buildAlternation(String.raw`money, cash, spend\w*, sav(?:e|ing|ings), budget\w*, income, earn\w*,
+  salary, paycheck, raise, bonus, pay\w*, buy\w*, sell\w*, rent\w*, costs?, expenses?, bills?, prices?, cheaper,
+  tax(?:es)?, vat, interest, dividends?, banks?, insurance, subscriptions?, spare, cut, cancel`);
+
+const HABIT_VERB = buildAlternation(
+  'spend, pay, make, making, earn, get, owe, buy, go, shop, eat, visit, order, have(?! to)',
 );
+const APP_VERB = buildAlternation('export, import, add, delete, remove, edit, change, scan, log, record, find, see');
 
-/** A yes-or-no question in the present tense. With an unknown word, it asks for an opinion: "is my rent outrageous". */
-export const OPINION_PATTERN = /^(?:is|am|are) (?!there|you|that|this)/;
+function compilePatterns(sources: string[]): RegExp {
+  return new RegExp(String.raw`\b(?:${sources.join('|')})\b`);
+}
 
-/** Marks a question about recorded transactions, which outweighs `ADVICE_HINT_PATTERN`. */
-export const HISTORY_PATTERN =
-  /\b(?:did|(?:have|has) (?:i|we|my)|was|were|spent|paid|earned|transactions?|purchases|payments|total|show|list|(?:last|this) (?:week|month)|last year|what(?:s| is) my|how much do (?:i|we) (?:spend|pay)|like to (?:know|see))\b/;
+/** Sentence forms that never ask about recorded transactions. */
+export const ADVICE_FORM_PATTERN = compilePatterns([
+  // An obligation or a possibility. "How much can I spend" asks for a budget, and "can I get my total" for a figure.
+  MODAL,
+  String.raw`can (?:i|we) (?!(?:please )?(?:get|have) (?:an?|the|my|our|some|all|more)\b|(?:still )?spend(?! \W?\d)|${APP_VERB})\w+`,
+  // A hypothesis
+  'what (?:happens )?if|^(?:suppose|supposing|imagine|assuming)|will (?:i|we) .* if|if (?:i|we) .* will',
+  // A method: "how do I save", "which subscriptions to cancel", "ways to earn"
+  String.raw`how (?:do|does|can) (?:i|we|you|one|people) (?!${APP_VERB}|spend (?:my|our))\w+`,
+  String.raw`(?:how|how much|what|where|when|whether|which \S+) to (?!${APP_VERB}|date)\w+`,
+  '(?<!(?:on|in|for|from) )(?:tips?|tricks|ideas|steps|ways?) (?:to|for|on|about)',
+  String.raw`(?:any|some|me|need) (?:\w+ )?(?:tips?|tricks|ideas|pointers)|find (?:me |us )?(?:some )?savings`,
+  // An intention or a plan
+  String.raw`(?:(?:i|we) (?:want|need|plan|hope|intend)|id like|(?:im|am|are) (?:trying|planning|hoping)) to (?!${APP_VERB}|get (?:an?|the|my)\b)\w+`,
+  String.raw`(?:help|teach) (?:me|us) (?!${APP_VERB}|get (?:an?|the|my)\b|understand)\w+`,
+  String.raw`(?:make|create|build|design)(?: me| us)? an? (?:\S+ )?budget|(?:me|us|need|make|create) an? (?:\S+ )?plan|^plan`,
+  // An evaluation. "Did I spend too much last week" asks for that week's figure.
+  String.raw`(?:(?:^|, )(?:${PRESENT_AUXILIARY}|was|were|did)|(?:is|was) (?:that|this|it)) .*\b${VERDICT}`,
+  String.raw`(?:whats|wheres|whens|(?:what|which|where|when|how much)(?: \S+){0,3} (?:is|are|was|were)) (?:\S+ ){0,2}${VERDICT}`,
+  String.raw`(?:(?:^|, )${PRESENT_AUXILIARY}|(?:am|do) i|(?:are|do) we|is that|how much is) (?:.* )?${DEGREE}`,
+  String.raw`do you (?!have|support|understand|do|make)\w+`,
+  '^(?:rate|grade|judge|critique|evaluate|assess|roast) (?:my|our)',
+  `(?<!(?:spend|spent|pay|paid) (?:on|for) (?:\\w+ )?)${ADVICE_WORD}`,
+]);
+
+/** Marks a question about the user's own records or about the app, even if a word of it is unknown. */
+export const HISTORY_FORM_PATTERN = compilePatterns([
+  'did|(?:have|has|had) (?:i|we|my|our)|was|were|spent|paid|earned|bought',
+  String.raw`(?<!^|if )(?:i|ive|we|weve) (?!need)\w+ed|(?:what|how much) (?:i|we) (?:spend|pay)`,
+  '^(?:show|give|tell|get)(?: me| us)? (?:my|our|all)',
+  `(?:last|this|past) (?:week|month|quarter)|last year|yesterday|(?:in|since) ${MONTH}`,
+  'transactions?|purchases|payments|charges|total|breakdown|(?:over|under) budget|list (?:of )?(?:my|our|all|the)',
+  '(?:whats|whens|(?:what|when|how much) (?:is|are)) (?:my|our)',
+  String.raw`(?:what|where|how (?:much|many|often))(?: \S+)? (?:do|am|are|will) (?:i|we) (?:\w+ly |even |ever )?${HABIT_VERB}\w*`,
+  `(?:^|how (?:do i|can i|to) )${APP_VERB}(?! me)`,
+  String.raw`(?:am i|are we) .*(?:my|our) (?:\S+ )?budgets?`,
+  '^(?:what|how) about|^how much (?:money )?(?:is|are|does|on|at|for)',
+]);
+
+/** Marks a money question or a deliberation. It counts only where `HISTORY_FORM_PATTERN` does not match. */
+export const GENERAL_QUESTION_PATTERN = compilePatterns([
+  FINANCE_TOPIC,
+  VERDICT,
+  DEGREE,
+  String.raw`^${PRESENT_AUXILIARY} (?!there|you|that|this)\S+`,
+  String.raw`(?:can|if) (?:i|we)|(?:i|we) need|think\w*|consider\w*|time to|or not`,
+  // A sentence, a choice or a command with a money word, unlike the noun phrase "pizza spending"
+  String.raw`^(?=.*\b(?:i|im|ive|we|me|you|your|how|what|whats|which|where|when|why|is|are|or)\b|\w+ (?:my|our) ).*\b${MONEY_WORD}`,
+]);
