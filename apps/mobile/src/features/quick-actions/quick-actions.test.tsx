@@ -3,7 +3,9 @@ import { act, screen } from '@testing-library/react-native';
 
 import { createFakeStorageProvider } from '../../../test/fake-storage';
 import { advanceTimers, fillInput, renderApp, tapControl } from '../../../test/render-app';
+import { getIosLaunchAction } from '../../device/launch-action';
 
+jest.mock('../../device/launch-action');
 jest.mock('expo-quick-actions', () => ({
   __esModule: true,
   initial: undefined,
@@ -15,6 +17,7 @@ const quickActions = jest.requireMock('expo-quick-actions');
 
 afterEach(() => {
   quickActions.initial = undefined;
+  getIosLaunchAction.mockReset();
 });
 
 async function chooseAction(id) {
@@ -54,6 +57,14 @@ describe('quick actions', () => {
 
   it('open manual entry at launch', async () => {
     await launchWithAction('manual');
+
+    expect(queryKeypad()).not.toBeNull();
+  });
+
+  it('open manual entry at an iOS launch that the library does not report', async () => {
+    getIosLaunchAction.mockReturnValue({ id: 'manual' });
+
+    await renderApp();
 
     expect(queryKeypad()).not.toBeNull();
   });

@@ -5,7 +5,10 @@ import { router } from 'expo-router';
 import { use, useEffect } from 'react';
 import { Platform } from 'react-native';
 
+import { getIosLaunchAction } from '../../device/launch-action';
 import { IsAppUnlockedContext } from '../app-lock/app-lock-gate';
+
+type ChosenAction = Pick<Action, 'id'>;
 
 // The Android icons are resources that the plugin in app.json generates.
 const QUICK_ACTIONS: Action[] = [
@@ -22,9 +25,9 @@ const QUICK_ACTIONS: Action[] = [
 ];
 
 // The library reports the action that launched the app again on each mount, such as after the next sign-in.
-const handledActions = new WeakSet<Action>();
+const handledActions = new WeakSet<ChosenAction>();
 
-function openActionScreen({ id }: Action): void {
+function openActionScreen({ id }: ChosenAction): void {
   if (id === 'scan') {
     // The screen checks the plan and the connection itself.
     router.navigate('/scan');
@@ -36,7 +39,7 @@ function openActionScreen({ id }: Action): void {
 
 /** Registers the home-screen quick actions. A chosen one waits until `canNavigate` is true and the app is unlocked. */
 export function useQuickActions(canNavigate: boolean): void {
-  const action = useQuickAction();
+  const action = useQuickAction() ?? getIosLaunchAction();
   const isUnlocked = use(IsAppUnlockedContext);
   const { dismissAll: dismissSheets } = useBottomSheetModal();
 
