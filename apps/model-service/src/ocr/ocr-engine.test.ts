@@ -29,7 +29,7 @@ beforeAll(async () => {
 afterAll(() => engine.close());
 
 async function recognizeCanvas(canvas) {
-  return engine.recognizePage(await canvas.encode('jpeg', 85), { locale: 'en-US' });
+  return engine.recognizePage(canvas.encodeSync('jpeg', 85), { locale: 'en-US' });
 }
 
 async function recognizeLines(canvas) {

@@ -19,6 +19,7 @@ export async function renderJpeg(page: PDFPageProxy, { pixelCount, quality }: Jp
   const canvas = await renderPage(page, pixelCount);
   const jpeg = await canvas.encode('jpeg', quality);
   // Frees the pixels now. Otherwise the canvases of all pages would stay until the next garbage collection.
+  // This use also keeps `canvas` alive during `encode`, which crashes the process if the canvas is collected.
   canvas.height = 1;
   return jpeg;
 }

@@ -10,7 +10,7 @@ import { loadImageModel } from './image-model';
 import { editModel } from './onnx-graph';
 
 async function runModel(modelBytes, height) {
-  const { pixels, width } = await decodeGrayImage(await drawReceipt([['Total', '14.65']]).encode('png'));
+  const { pixels, width } = await decodeGrayImage(drawReceipt([['Total', '14.65']]).encodeSync('png'));
   const model = await loadImageModel(modelBytes, 1);
   const output = await model.runInference({
     pixels: pixels.subarray(38 * width, (38 + height) * width),
